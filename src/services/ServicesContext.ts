@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+import type { DeviceServices } from './deviceServices';
+
+export const ServicesContext = createContext<DeviceServices | null>(null);
+
+export function useServices(): DeviceServices {
+  const services = useContext(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices requires a ServicesContext provider');
+  }
+  return services;
+}
