@@ -1,1 +1,3 @@
-export {};
+export * from './currency.ts';
+export * from './formatMoney.ts';
+export * from './parseAmount.ts';
