@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getCardFrame } from './cardMetrics';
+
+interface CardSlotProps {
+  width: number;
+}
+
+export default function CardSlot({ width }: CardSlotProps): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="border border-dashed border-foreground/20 bg-background/10"
+      style={getCardFrame(width)}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { artworkColors, artworkShadows } from '../../theme/artwork';
+import { getCardFrame } from './cardMetrics';
+import { SUIT_PATHS, type SuitName } from './suitPaths';
+
+export interface CardFace {
+  /** As printed: `2` to `10`, `J`, `Q`, `K` or `A`. */
+  rank: string;
+  suit: SuitName;
+}
+
+interface PlayingCardProps extends CardFace {
+  width: number;
+}
+
+const SPOKEN_RANKS: Record<string, string> = {
+  J: 'Jack',
+  Q: 'Queen',
+  K: 'King',
+  A: 'Ace',
+};
+
+export default function PlayingCard({
+  rank,
+  suit,
+  width,
+}: PlayingCardProps): ReactElement {
+  const isRed = suit === 'hearts' || suit === 'diamonds';
+  const color = isRed ? artworkColors.redSuit : artworkColors.blackSuit;
+  const rankStyle = {
+    color,
+    top: width * 0.06,
+    left: width * 0.12,
+    fontSize: width * 0.48,
+    lineHeight: width * 0.56,
+    letterSpacing: width * -0.02,
+  };
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${SPOKEN_RANKS[rank] ?? rank} of ${suit}`}
+      style={[styles.card, getCardFrame(width)]}
+    >
+      <Svg width="100%" height="100%" viewBox="0 0 100 140">
+        <Path
+          d={SUIT_PATHS[suit]}
+          fill={color}
+          transform="translate(35 74) scale(0.54)"
+        />
+      </Svg>
+      <Text allowFontScaling={false} style={[styles.rank, rankStyle]}>
+        {rank}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: artworkColors.cardFace,
+    boxShadow: artworkShadows.card,
+  },
+  rank: { position: 'absolute', fontWeight: '800' },
+});
