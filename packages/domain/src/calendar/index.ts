@@ -1,1 +1,2 @@
-export {};
+export * from './calendarDates.ts';
+export * from './seasons.ts';
