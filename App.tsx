@@ -1,45 +1,23 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import './global.css';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Provider } from 'react-redux';
+import type { DeviceServices } from './src/services/deviceServices';
+import { ServicesContext } from './src/services/ServicesContext';
+import { createStore } from './src/store/createStore';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface AppProps {
+  services: DeviceServices;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
+export default function App({ services }: AppProps): ReactElement {
+  const [store] = useState(() => createStore({ services, credentials: null }));
 
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <View className="flex-1 bg-background" />
+      </Provider>
+    </ServicesContext>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

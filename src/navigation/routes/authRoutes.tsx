@@ -1,0 +1,6 @@
+export type AuthParamList = {
+  Welcome: undefined;
+  SignIn: undefined;
+  EnterCode: { email: string };
+  ProfileSetup: undefined;
+};

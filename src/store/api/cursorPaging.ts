@@ -1,0 +1,31 @@
+import { isApiError, type ApiError } from './apiError';
+
+/** Undefined requests the first page. */
+export type PageCursor = string | undefined;
+
+interface Page {
+  nextCursor: string | null;
+}
+
+/** `infiniteQueryOptions` for a route that answers `{ items, nextCursor }`. */
+export const CURSOR_PAGING = {
+  initialPageParam: undefined,
+  getNextPageParam: (lastPage: Page): string | null => lastPage.nextCursor,
+};
+
+/** `initiate` options for a request whose reply the caller stores itself. */
+export const UNCACHED = { subscribe: false, forceRefetch: true } as const;
+
+/** Converts a dispatched generated endpoint into the result of a `queryFn`. */
+export async function toQueryResult<Data>(request: {
+  unwrap(): Promise<Data>;
+}): Promise<{ data: Data } | { error: ApiError }> {
+  try {
+    return { data: await request.unwrap() };
+  } catch (error) {
+    if (isApiError(error)) {
+      return { error };
+    }
+    throw error;
+  }
+}

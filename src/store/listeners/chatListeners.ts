@@ -1,0 +1,3 @@
+import type { StartListening } from '../createStore';
+
+export function addChatListeners(_startListening: StartListening): void {}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../createStore';
+
+export function addCommunityListeners(_startListening: StartListening): void {}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../createStore';
+
+export function addLeagueListeners(_startListening: StartListening): void {}

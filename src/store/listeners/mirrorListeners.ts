@@ -1,0 +1,3 @@
+import type { StartListening } from '../createStore';
+
+export function addMirrorListeners(_startListening: StartListening): void {}

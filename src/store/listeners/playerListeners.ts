@@ -1,0 +1,3 @@
+import type { StartListening } from '../createStore';
+
+export function addPlayerListeners(_startListening: StartListening): void {}
