@@ -1,3 +1,28 @@
+// Packages that ship only ES modules or untranspiled source.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@gorhom',
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-native',
+  'react-redux',
+  'uuid',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: '<rootDir>/__tests__/support/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+  ],
+  // With an empty cache, a file's first test also transforms React Native.
+  testTimeout: 120_000,
 };

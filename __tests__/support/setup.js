@@ -1,0 +1,13 @@
+// Each vendor's own Jest setup. Homefelt's modules are never mocked.
+require('react-native-gesture-handler/jestSetup');
+require('react-native-reanimated').setUpTests();
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
