@@ -1,1 +1,10 @@
-export {};
+export * from './bestHand.ts';
+export * from './cards.ts';
+export * from './evaluator.ts';
+export * from './hand.ts';
+export * from './handState.ts';
+export * from './legalActions.ts';
+export * from './match.ts';
+export * from './matchClock.ts';
+export * from './random.ts';
+export * from './seatView.ts';
