@@ -47,7 +47,7 @@ export function formatNet(net: number, currency: Currency): string {
 }
 
 /** Formats minor units without symbol or grouping: "10", "0.50", "1240". */
-export function formatAmount(amount: number, currency: Currency): string {
+export function formatPlainAmount(amount: number, currency: Currency): string {
   return formatMinorUnits(amount, currency, { useGrouping: false });
 }
 

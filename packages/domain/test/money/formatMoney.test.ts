@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { formatAmount, formatMoney, formatNet } from '../../src/index.ts';
+import { formatPlainAmount, formatMoney, formatNet } from '../../src/index.ts';
 import { EUR, JPY, KWD, USD } from './currencies.ts';
 
 describe('formatMoney', () => {
@@ -25,12 +25,12 @@ describe('formatNet', () => {
   });
 });
 
-describe('formatAmount', () => {
+describe('formatPlainAmount', () => {
   it.each([
     [1000, '10'],
     [50, '0.50'],
     [124000, '1240'],
   ])('formats %i as %s', (amount, expectedText) => {
-    expect(formatAmount(amount, USD)).toBe(expectedText);
+    expect(formatPlainAmount(amount, USD)).toBe(expectedText);
   });
 });

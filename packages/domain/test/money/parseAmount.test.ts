@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatAmount, parseAmount } from '../../src/index.ts';
+import { formatPlainAmount, parseAmount } from '../../src/index.ts';
 import { CAD, EUR, JPY, KWD, USD } from './currencies.ts';
 
 describe('parseAmount', () => {
@@ -45,12 +45,15 @@ describe('parseAmount', () => {
     expect(parseAmount(text, currency)).toEqual({ isValid: false, message });
   });
 
-  it('inverts formatAmount', () => {
+  it('inverts formatPlainAmount', () => {
     const roundTrip = fc.property(
       fc.integer({ min: 0, max: 10_000_000_000 }),
       fc.constantFrom(USD, JPY, KWD),
       (amount, currency) => {
-        const parsed = parseAmount(formatAmount(amount, currency), currency);
+        const parsed = parseAmount(
+          formatPlainAmount(amount, currency),
+          currency,
+        );
 
         expect(parsed).toEqual({ isValid: true, amount });
       },
