@@ -1,0 +1,5 @@
+import type { DemoContext } from './demo-context.js';
+
+export async function seedLeagues(context: DemoContext): Promise<void> {
+  void context;
+}

@@ -1,0 +1,1 @@
+export const challengeEventSchemas = [] as const;

@@ -1,0 +1,39 @@
+import { ConsoleLogger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import {
+  FastifyAdapter,
+  type NestFastifyApplication,
+} from '@nestjs/platform-fastify';
+import { WsAdapter } from '@nestjs/platform-ws';
+import type { AppDependencies } from './app-dependencies.module.js';
+import { AppModule } from './app.module.js';
+import {
+  DEFAULT_BODY_LIMIT_BYTES,
+  enableRouteBodyLimits,
+} from './common/body-limit.js';
+import { enableRequestLogging } from './common/request-logging.js';
+
+/** Builds the application for `src/main.ts`, `dev/main.ts` and the tests. The caller makes it listen. */
+export async function createApp(
+  dependencies: AppDependencies,
+): Promise<NestFastifyApplication> {
+  const { trustedProxies, logLevel } = dependencies.config;
+  const adapter = new FastifyAdapter({
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    trustProxy: trustedProxies,
+  });
+  enableRouteBodyLimits(adapter);
+  enableRequestLogging(adapter);
+
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.forRoot(dependencies),
+    adapter,
+    {
+      abortOnError: false,
+      logger: new ConsoleLogger({ json: true, logLevels: [logLevel] }),
+    },
+  );
+  app.useSecurityHeaders();
+  app.useWebSocketAdapter(new WsAdapter(app));
+  return app;
+}

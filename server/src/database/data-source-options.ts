@@ -1,0 +1,26 @@
+import { join } from 'node:path';
+import type { DataSourceOptions } from 'typeorm';
+
+export const CONNECT_TIMEOUT_MS = 10_000;
+
+export function createDataSourceOptions(
+  databaseUrl: string,
+): DataSourceOptions & { type: 'postgres' } {
+  return {
+    type: 'postgres',
+    url: databaseUrl,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    // Selects gen_random_uuid(), which needs no extension since PostgreSQL 13.
+    uuidExtension: 'pgcrypto',
+    installExtensions: false,
+  };
+}
+
+/** Adds the compiled entities and migrations, for use outside the Nest application. */
+export function createMigrationOptions(databaseUrl: string): DataSourceOptions {
+  return {
+    ...createDataSourceOptions(databaseUrl),
+    entities: [join(import.meta.dirname, '../**/*.entity.js')],
+    migrations: [join(import.meta.dirname, 'migrations/*.js')],
+  };
+}

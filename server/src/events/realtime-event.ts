@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { challengeEventSchemas } from '../challenges/challenge.events.js';
+import { chatEventSchemas } from '../chat/chat.events.js';
+import { leagueEventSchemas } from '../leagues/league.events.js';
+import { matchEventSchemas } from '../matches/match.events.js';
+import { notificationEventSchemas } from '../notifications/notification.events.js';
+import { presenceEventSchemas } from '../presence/presence.events.js';
+import { sessionEventSchemas } from '../sessions/session.events.js';
+
+export const realtimeEventSchema = z
+  .discriminatedUnion('type', [
+    ...challengeEventSchemas,
+    ...chatEventSchemas,
+    ...leagueEventSchemas,
+    ...matchEventSchemas,
+    ...notificationEventSchemas,
+    ...presenceEventSchemas,
+    ...sessionEventSchemas,
+  ])
+  .meta({ id: 'RealtimeEvent' });
+export type RealtimeEvent = z.infer<typeof realtimeEventSchema>;

@@ -1,0 +1,1 @@
+export const sessionEventSchemas = [] as const;
