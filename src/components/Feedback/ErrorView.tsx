@@ -1,0 +1,39 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import ActionButton from '../Button/ActionButton';
+import IconTile from '../Layout/IconTile';
+import CenteredMessage from './CenteredMessage';
+
+interface ErrorViewProps {
+  /** What failed, as in "Couldn’t load your leagues". */
+  title: string;
+  message: string;
+  onRetry(): void;
+  isRetrying?: boolean;
+}
+
+export default function ErrorView({
+  title,
+  message,
+  onRetry,
+  isRetrying,
+}: ErrorViewProps): ReactNode {
+  return (
+    <CenteredMessage
+      artwork={<IconTile icon={TriangleAlert} color="loss" size={64} />}
+      title={title}
+      message={message}
+    >
+      <ActionButton
+        label="Retry"
+        icon={RotateCw}
+        variant="secondary"
+        size="compact"
+        className="min-w-32"
+        isSubmitting={isRetrying}
+        onPress={onRetry}
+      />
+    </CenteredMessage>
+  );
+}

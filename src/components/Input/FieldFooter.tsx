@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import AppText from '../Text/AppText';
+import ErrorText from '../Text/ErrorText';
+
+export interface CharacterCounter {
+  count: number;
+  maxCount: number;
+}
+
+interface FieldFooterProps {
+  /** Replaces `hint`. */
+  error?: string;
+  hint?: string;
+  counter?: CharacterCounter;
+}
+
+export default function FieldFooter({
+  error,
+  hint,
+  counter,
+}: FieldFooterProps): ReactNode {
+  if (!error && !hint && !counter) {
+    return null;
+  }
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-1">
+        {error ? (
+          <ErrorText message={error} />
+        ) : (
+          <AppText variant="caption">{hint}</AppText>
+        )}
+      </View>
+      {counter && (
+        <AppText
+          variant="caption"
+          color={counter.count > counter.maxCount ? 'loss' : 'foregroundSubtle'}
+          isTabular
+        >
+          {counter.count}/{counter.maxCount}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import clsx from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { colors } from '../../theme/colors';
+import ListRow, { type ListRowProps } from '../Layout/ListRow';
+
+interface OptionRowProps extends Pick<
+  ListRowProps,
+  'subtitle' | 'icon' | 'iconColor' | 'left' | 'isDisabled' | 'className'
+> {
+  title: string;
+  role?: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress(): void;
+}
+
+/** One choice of a radio group or a checklist. Place it in a `ListGroup`. */
+export default function OptionRow({
+  role = 'radio',
+  isSelected,
+  ...rowProps
+}: OptionRowProps): ReactNode {
+  return (
+    <ListRow
+      {...rowProps}
+      role={role}
+      accessibilityLabel={rowProps.title}
+      isChecked={isSelected}
+      right={
+        <View
+          className={clsx(
+            'h-6 w-6 items-center justify-center border-2',
+            role === 'radio' ? 'rounded-full' : 'rounded-lg',
+            isSelected ? 'border-brand bg-brand' : 'border-foregroundSubtle',
+          )}
+        >
+          {isSelected && (
+            <Check size={14} strokeWidth={3.5} color={colors.foreground} />
+          )}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import AppText from '../Text/AppText';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Read by screen readers. */
+  label: string;
+  options: readonly Segment<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export default function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled = false,
+  className,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      className={clsx(
+        'flex-row rounded-field border border-divider bg-card px-1',
+        isDisabled && 'opacity-50',
+        className,
+      )}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            disabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 py-1 active:opacity-70"
+          >
+            <View
+              className={clsx(
+                'grow items-center justify-center rounded-[10px] px-1',
+                isSelected ? 'bg-brand' : 'bg-card',
+              )}
+            >
+              <AppText
+                variant="caption"
+                weight="semibold"
+                color={isSelected ? 'foreground' : 'foregroundMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import {
+  useContext,
+  useState,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors } from '../../theme/colors';
+import { sizes } from '../../theme/metrics';
+import { IsInSheetContext } from '../Sheet/IsInSheetContext';
+import AppText, { MAX_FONT_SCALE } from '../Text/AppText';
+import FieldFooter, { type CharacterCounter } from './FieldFooter';
+
+interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+// A sheet moves above the keyboard only for its own input component, which
+// forwards a `TextInput` ref but declares gesture-handler's type for it.
+const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
+
+export interface TextFieldProps extends InputProps {
+  label: string;
+  /** Leaves `label` to screen readers only. */
+  isLabelHidden?: boolean;
+  icon?: LucideIcon;
+  error?: string;
+  hint?: string;
+  counter?: CharacterCounter;
+  /** Rendered inside the field, after the text. */
+  right?: ReactNode;
+}
+
+export default function TextField({
+  label,
+  isLabelHidden = false,
+  icon: Icon,
+  error,
+  hint,
+  counter,
+  right,
+  className,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+  const validBorderClass = isFocused ? 'border-brandText' : 'border-outline';
+
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      {!isLabelHidden && (
+        <AppText variant="caption" weight="semibold">
+          {label}
+        </AppText>
+      )}
+      <View
+        className={clsx(
+          'flex-row items-center gap-3 rounded-field border bg-card px-4',
+          error ? 'border-loss' : validBorderClass,
+          inputProps.editable === false && 'opacity-60',
+        )}
+      >
+        {Icon && <Icon size={20} color={colors.foregroundMuted} />}
+        <Input
+          aria-label={label}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.foregroundSubtle}
+          selectionColor={colors.brandText}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {right}
+      </View>
+      <FieldFooter error={error} hint={hint} counter={counter} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.mainButton - 2,
+    padding: 0,
+    color: colors.foreground,
+    fontSize: 16,
+    // The field's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 120, paddingVertical: 14, textAlignVertical: 'top' },
+});

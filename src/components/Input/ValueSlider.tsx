@@ -1,0 +1,77 @@
+import Slider from '@react-native-community/slider';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { sizes } from '../../theme/metrics';
+import ProgressBar from '../Feedback/ProgressBar';
+import AppText from '../Text/AppText';
+
+const THUMB_SIZE = 24;
+
+interface ValueSliderProps {
+  label: string;
+  /** Hides the row with `label` and `value` above the track. */
+  isLabelHidden?: boolean;
+  value: number;
+  onChange(value: number): void;
+  minValue?: number;
+  maxValue?: number;
+  step?: number;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export default function ValueSlider({
+  label,
+  isLabelHidden = false,
+  value,
+  onChange,
+  minValue = 0,
+  maxValue = 100,
+  step = 1,
+  isDisabled = false,
+  className,
+}: ValueSliderProps): ReactNode {
+  const range = maxValue - minValue;
+  return (
+    <View className={className}>
+      {!isLabelHidden && (
+        <View className="flex-row justify-between gap-3">
+          <AppText weight="semibold" className="shrink">
+            {label}
+          </AppText>
+          <AppText weight="bold" color="highlight" isTabular>
+            {value}
+          </AppText>
+        </View>
+      )}
+      <View className="justify-center">
+        {/* The native track's thickness is fixed, so it is hidden and drawn here. */}
+        <ProgressBar
+          progress={range === 0 ? 1 : (value - minValue) / range}
+          color={isDisabled ? 'outlineStrong' : 'brand'}
+          className="absolute left-1 right-1"
+        />
+        <Slider
+          accessibilityLabel={label}
+          value={value}
+          onValueChange={onChange}
+          minimumValue={minValue}
+          maximumValue={maxValue}
+          step={step}
+          disabled={isDisabled}
+          tapToSeek
+          thumbSize={THUMB_SIZE}
+          thumbTintColor={
+            isDisabled ? colors.foregroundSubtle : colors.foreground
+          }
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          style={styles.slider}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: sizes.touchTarget } });

@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getTint, resolveColor, type ThemeColor } from '../../theme/themeColor';
+
+interface IconTileProps {
+  icon: LucideIcon;
+  color?: ThemeColor;
+  size?: number;
+}
+
+export default function IconTile({
+  icon: Icon,
+  color = 'brandText',
+  size = 40,
+}: IconTileProps): ReactNode {
+  return (
+    <View
+      className="items-center justify-center"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * 0.3,
+        backgroundColor: getTint(color),
+      }}
+    >
+      <Icon size={size / 2} color={resolveColor(color)} />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import IconButton from '../Button/IconButton';
+import AppText from '../Text/AppText';
+
+interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  right?: ReactNode;
+  /** Defaults to going back one screen. */
+  onBack?(): void;
+}
+
+export default function ScreenHeader({
+  title,
+  subtitle,
+  right,
+  onBack,
+}: ScreenHeaderProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
+      <IconButton
+        icon={ChevronLeft}
+        label="Back"
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View className="flex-1">
+        {Boolean(title) && (
+          <AppText variant="heading" role="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(subtitle) && (
+          <AppText variant="caption" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {right}
+    </View>
+  );
+}

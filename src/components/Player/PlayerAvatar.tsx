@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getAvatarPalette } from '../../theme/avatarPalettes';
+import { resolveColor, type ThemeColor } from '../../theme/themeColor';
+import GradientFill from '../Layout/GradientFill';
+import AppText from '../Text/AppText';
+
+/** The ring's width plus the gap inside it. */
+const RING_INSET = 4;
+
+interface PlayerAvatarProps {
+  /** Picks the colours: the user's id, or the membership's id for a player without a user. */
+  id: string;
+  name: string;
+  /** Includes the ring. */
+  size?: number;
+  ringColor?: ThemeColor;
+  isOnline?: boolean;
+}
+
+/** Decorative: the text beside it gives the name and the online status. */
+export default function PlayerAvatar({
+  id,
+  name,
+  size = 36,
+  ringColor,
+  isOnline = false,
+}: PlayerAvatarProps): ReactNode {
+  const palette = getAvatarPalette(id);
+  const diameter = ringColor ? size - 2 * RING_INSET : size;
+  const [initial = ''] = name.trim();
+
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center"
+      style={{ width: size, height: size }}
+    >
+      {ringColor && (
+        <View
+          className="absolute h-full w-full rounded-full border-2"
+          style={{ borderColor: resolveColor(ringColor) }}
+        />
+      )}
+      <View
+        className="items-center justify-center overflow-hidden rounded-full"
+        style={{ width: diameter, height: diameter }}
+      >
+        <GradientFill startColor={palette.start} endColor={palette.end} />
+        <AppText
+          weight="bold"
+          allowFontScaling={false}
+          style={{ fontSize: diameter * 0.42, lineHeight: diameter * 0.56 }}
+        >
+          {initial.toUpperCase()}
+        </AppText>
+      </View>
+      {isOnline && (
+        <View className="absolute -bottom-px -right-px h-3.5 w-3.5 rounded-full border-2 border-card bg-profit" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { fontSizes } from '../../theme/metrics';
+import type { ThemeColor } from '../../theme/themeColor';
+import VerifiedCheck from '../Artwork/VerifiedCheck';
+import AppText, { type TextVariant } from '../Text/AppText';
+import Pill from '../Text/Pill';
+
+interface PlayerNameProps {
+  name: string;
+  isVerified?: boolean;
+  isViewer?: boolean;
+  isGuest?: boolean;
+  variant?: TextVariant;
+  color?: ThemeColor;
+  className?: string;
+}
+
+export default function PlayerName({
+  name,
+  isVerified = false,
+  isViewer = false,
+  isGuest = false,
+  variant = 'body',
+  color = 'foreground',
+  className,
+}: PlayerNameProps): ReactNode {
+  return (
+    <View className={clsx('shrink flex-row items-center gap-1.5', className)}>
+      <AppText
+        variant={variant}
+        weight="bold"
+        color={color}
+        numberOfLines={1}
+        className="shrink"
+      >
+        {name}
+      </AppText>
+      {isVerified && <VerifiedCheck size={fontSizes[variant].fontSize} />}
+      {isViewer && <Pill label="You" color="brandText" />}
+      {isGuest && <Pill label="Guest" />}
+    </View>
+  );
+}

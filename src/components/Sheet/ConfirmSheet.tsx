@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import ActionButton from '../Button/ActionButton';
+import ErrorText from '../Text/ErrorText';
+import Sheet from './Sheet';
+
+interface ConfirmSheetProps {
+  isOpen: boolean;
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isSubmitting?: boolean;
+  /** Why the last attempt failed. */
+  error?: string;
+  /** The sheet stays open until the caller clears `isOpen`. */
+  onConfirm(): void;
+  onClose(): void;
+  /** Rendered above the buttons. */
+  children?: ReactNode;
+}
+
+export default function ConfirmSheet({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = true,
+  isSubmitting,
+  error,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmSheetProps): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} title={title} subtitle={message} onClose={onClose}>
+      {children}
+      <ErrorText message={error} />
+      <ActionButton
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        isSubmitting={isSubmitting}
+        onPress={onConfirm}
+      />
+      <ActionButton label={cancelLabel} variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { Portal } from '@gorhom/portal';
+import type { ReactNode } from 'react';
+import SheetContent from './SheetContent';
+import SheetPanel from './SheetPanel';
+import { useSheetPresence } from './useSheetPresence';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called on a drag down, a press outside the sheet and Android's back button. */
+  onClose(): void;
+  title?: string;
+  subtitle?: string;
+  /** Set it to false when `onClose` may leave the sheet open. */
+  canDragToClose?: boolean;
+  /** Mounted each time the sheet opens, outside the screen's own contexts. */
+  children: ReactNode;
+}
+
+export default function Sheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  canDragToClose = true,
+  children,
+}: SheetProps): ReactNode {
+  const { isMounted, openCount } = useSheetPresence(isOpen);
+  if (!isMounted) {
+    return null;
+  }
+
+  return (
+    <Portal>
+      <SheetPanel
+        key={openCount}
+        isOpen={isOpen}
+        canDragToClose={canDragToClose}
+        onClose={onClose}
+      >
+        <SheetContent isOpen={isOpen} title={title} subtitle={subtitle}>
+          {children}
+        </SheetContent>
+      </SheetPanel>
+    </Portal>
+  );
+}

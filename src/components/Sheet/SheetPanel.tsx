@@ -1,0 +1,118 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import { SHEET_ANIMATION_MS } from './useSheetPresence';
+
+const CLOSED_INDEX = -1;
+const ANIMATION = {
+  duration: SHEET_ANIMATION_MS,
+  easing: Easing.out(Easing.cubic),
+};
+
+interface SheetPanelProps {
+  isOpen: boolean;
+  canDragToClose: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Drives the imperative `BottomSheet` from `isOpen`. */
+export default function SheetPanel({
+  isOpen,
+  canDragToClose,
+  onClose,
+  children,
+}: SheetPanelProps): ReactNode {
+  const safeArea = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: animatedIndex.get() - CLOSED_INDEX,
+  }));
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) {
+      Keyboard.dismiss();
+      sheetRef.current?.forceClose();
+      return;
+    }
+    // The newest listener runs first, so the back button closes the top sheet.
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      handleBackPress,
+    );
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label="Close sheet"
+          disabled={!isOpen}
+          onPress={() => onClose()}
+          className="flex-1 bg-background/80"
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION}
+        topInset={safeArea.top + spacing.gap}
+        enablePanDownToClose={canDragToClose}
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        onClose={isOpen ? onClose : undefined}
+      >
+        {children}
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    // The side and bottom borders fall outside the screen.
+    marginHorizontal: -1,
+    marginBottom: -1,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: 0,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    backgroundColor: colors.heroEnd,
+  },
+  handle: { width: 40, backgroundColor: colors.outlineStrong },
+});

@@ -1,0 +1,49 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getTint, resolveColor, type ThemeColor } from '../../theme/themeColor';
+import AppText from './AppText';
+
+interface PillProps {
+  label: string;
+  color?: ThemeColor;
+  icon?: LucideIcon;
+  hasDot?: boolean;
+  className?: string;
+}
+
+export default function Pill({
+  label,
+  color = 'foregroundMuted',
+  icon: Icon,
+  hasDot = false,
+  className,
+}: PillProps): ReactNode {
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center gap-1.5 rounded-full px-2.5 py-[3px]',
+        className,
+      )}
+      style={{ backgroundColor: getTint(color) }}
+    >
+      {hasDot && (
+        <View
+          className="h-[7px] w-[7px] rounded-full"
+          style={{ backgroundColor: resolveColor(color) }}
+        />
+      )}
+      {Icon && <Icon size={13} color={resolveColor(color)} />}
+      <AppText
+        variant="pill"
+        color={color}
+        isTabular
+        numberOfLines={1}
+        className="shrink"
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}

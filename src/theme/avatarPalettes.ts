@@ -1,0 +1,24 @@
+const AVATAR_PALETTES = [
+  { start: '#E0317F', end: '#7A1526', text: '#FF8AC0' },
+  { start: '#8035DD', end: '#64177A', text: '#C79BFF' },
+  { start: '#1FB58C', end: '#11606B', text: '#6EEBC4' },
+  { start: '#D07F26', end: '#6B6114', text: '#FFBE78' },
+  { start: '#2E9BDD', end: '#172A78', text: '#7FCFFF' },
+  { start: '#4553E8', end: '#33177F', text: '#A3ACFF' },
+  { start: '#EB5A3C', end: '#7D1D2C', text: '#FF9E88' },
+  { start: '#B93BD6', end: '#471A8A', text: '#E79BFF' },
+] as const;
+
+export type AvatarPalette = (typeof AVATAR_PALETTES)[number];
+
+const HASH_MULTIPLIER = 31;
+const HASH_MODULUS = 1_000_003;
+
+/** The same `playerId` gets the same palette on every screen and phone. */
+export function getAvatarPalette(playerId: string): AvatarPalette {
+  let hash = 0;
+  for (const character of playerId) {
+    hash = (hash * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS;
+  }
+  return AVATAR_PALETTES[hash % AVATAR_PALETTES.length];
+}
