@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { LeagueAccessModule } from './league-access.module.js';
+import { League } from './league.entity.js';
 
-@Module({})
+@Module({ imports: [TypeOrmModule.forFeature([League]), LeagueAccessModule] })
 export class LeaguesModule {}

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { Standing } from './standing.entity.js';
+import { StandingsService } from './standings.service.js';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([Standing])],
+  providers: [StandingsService],
+  exports: [StandingsService],
+})
 export class StandingsModule {}
