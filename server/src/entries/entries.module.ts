@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { EntryChange } from './entry-change.entity.js';
+import { Entry } from './entry.entity.js';
 
-@Module({})
+@Module({ imports: [TypeOrmModule.forFeature([Entry, EntryChange])] })
 export class EntriesModule {}

@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { Result } from './result.entity.js';
+import { Session } from './session.entity.js';
 
-@Module({})
+@Module({ imports: [TypeOrmModule.forFeature([Session, Result])] })
 export class SessionsModule {}

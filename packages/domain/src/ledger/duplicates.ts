@@ -22,11 +22,11 @@ function isPossibleDuplicate(
   ) {
     return false;
   }
-  // `loggedAt` of a queued entry is its arrival time, so the window does not apply.
+  // `createdAt` of a queued entry is its arrival time, so the window does not apply.
   if (first.wasQueuedOffline || second.wasQueuedOffline) {
     return true;
   }
-  const intervalMs = Date.parse(first.loggedAt) - Date.parse(second.loggedAt);
+  const intervalMs = Date.parse(first.createdAt) - Date.parse(second.createdAt);
   return Math.abs(intervalMs) <= DUPLICATE_WINDOW_MS;
 }
 

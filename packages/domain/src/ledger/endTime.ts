@@ -3,12 +3,12 @@ import { listActiveEntries, type LedgerEntry } from './entry.ts';
 const IDLE_THRESHOLD_MS = 60 * 60 * 1000;
 
 export interface TimedEntry extends LedgerEntry {
-  /** ISO 8601. A correction keeps it; a cash-out set again after a re-entry renews it. */
-  loggedAt: string;
+  /** ISO 8601. */
+  createdAt: string;
 }
 
 function getLatestTimeMs(entries: readonly TimedEntry[]): number {
-  return Math.max(...entries.map(entry => Date.parse(entry.loggedAt)));
+  return Math.max(...entries.map(entry => Date.parse(entry.createdAt)));
 }
 
 /**

@@ -6,17 +6,17 @@ type Variation = [string, Partial<AuthoredEntry>];
 
 function createEntryPair(override: Partial<AuthoredEntry>): AuthoredEntry[] {
   return createEntries([
-    { authorMembershipId: 'first', loggedAt: '2027-04-08T20:00:00Z' },
+    { authorMembershipId: 'first', createdAt: '2027-04-08T20:00:00Z' },
     { authorMembershipId: 'second', ...override },
   ]);
 }
 
 describe('listPossibleDuplicates', () => {
   it.each<Variation>([
-    ['10 minutes later', { loggedAt: '2027-04-08T20:10:00Z' }],
+    ['10 minutes later', { createdAt: '2027-04-08T20:10:00Z' }],
     [
       'hours later from the offline queue',
-      { loggedAt: '2027-04-08T23:00:00Z', wasQueuedOffline: true },
+      { createdAt: '2027-04-08T23:00:00Z', wasQueuedOffline: true },
     ],
   ])('marks both when another author logs the same entry %s', (_, override) => {
     const entries = createEntryPair(override);
@@ -25,7 +25,7 @@ describe('listPossibleDuplicates', () => {
   });
 
   it.each<Variation>([
-    ['is over 10 minutes later', { loggedAt: '2027-04-08T20:10:01Z' }],
+    ['is over 10 minutes later', { createdAt: '2027-04-08T20:10:01Z' }],
     ['has the same author', { authorMembershipId: 'first' }],
     ['has another player', { membershipId: 'second' }],
     ['has another type', { type: 'rebuy' }],

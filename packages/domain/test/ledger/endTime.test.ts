@@ -4,9 +4,9 @@ import { createEntries } from './entryFactories.ts';
 
 describe('suggestEndTime', () => {
   const entries = createEntries([
-    { type: 'buyin', loggedAt: '2027-04-08T19:00:00Z' },
-    { type: 'cashout', loggedAt: '2027-04-08T21:30:00Z' },
-    { type: 'rebuy', loggedAt: '2027-04-08T22:00:00Z' },
+    { type: 'buyin', createdAt: '2027-04-08T19:00:00Z' },
+    { type: 'cashout', createdAt: '2027-04-08T21:30:00Z' },
+    { type: 'rebuy', createdAt: '2027-04-08T22:00:00Z' },
   ]);
 
   it('returns null until the last entry is over an hour old', () => {

@@ -12,7 +12,7 @@ export function createEntries(
     amount: 2000,
     deleted: false,
     wasQueuedOffline: false,
-    loggedAt: '2027-04-08T20:00:00Z',
+    createdAt: '2027-04-08T20:00:00Z',
     createdRevision: index + 1,
     revision: index + 1,
     ...override,
