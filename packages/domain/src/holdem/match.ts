@@ -16,8 +16,8 @@ import { drawIndex, type RandomSource } from './random.ts';
 
 export const STARTING_STACK = 1000;
 
-const FOLD_DISPLAY_MS = 1500;
-const SHOWDOWN_DISPLAY_MS = 3500;
+const FOLD_DISPLAY_MS = 1800;
+const SHOWDOWN_DISPLAY_MS = 4500;
 export const RUN_OUT_CARD_DELAY_MS = 700;
 
 export const MATCH_END_REASONS = ['bust', 'overtime', 'forfeit'] as const;

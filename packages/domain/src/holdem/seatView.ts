@@ -1,7 +1,6 @@
 import type { Card } from './cards.ts';
 import {
   BOARD_CARD_COUNTS,
-  getHandNet,
   getOpponentSeatIndex,
   getTotalPot,
   type ActionRecord,
@@ -18,8 +17,6 @@ import {
   type MatchState,
 } from './match.ts';
 import type { MatchClock } from './matchClock.ts';
-
-const RECENT_HAND_COUNT = 6;
 
 /** One seat's knowledge of a hand. Shared fields are as in `HandState`. */
 export interface HandView {
@@ -51,8 +48,6 @@ export interface SeatView {
   /** Unless it is split, this hand decides the match. */
   isOvertimeHand: boolean;
   hand: HandView;
-  /** The viewer's net in the last few hands, newest first. */
-  recentNets: number[];
   result: MatchResult | null;
 }
 
@@ -89,10 +84,6 @@ export function getSeatView(match: MatchState, seatIndex: number): SeatView {
     handNumber: getHandNumber(match),
     isOvertimeHand: match.isOvertimeHand,
     hand: getHandView(match.hand, seatIndex),
-    recentNets: match.previousHands
-      .slice(-RECENT_HAND_COUNT)
-      .map(hand => getHandNet(hand, seatIndex))
-      .reverse(),
     result: match.result,
   };
 }
