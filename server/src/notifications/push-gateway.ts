@@ -1,10 +1,4 @@
-export interface PushPayload {
-  id: string;
-  title: string;
-  body: string;
-  /** The `homefelt://` link that the notification opens. */
-  link: string;
-}
+import type { PushPayload } from './notification.schemas.js';
 
 /** Delivers notifications to a user's devices. */
 export abstract class PushGateway {

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { Clock } from '../clock/clock.js';
+import { Notification, type NotificationKind } from './notification.entity.js';
+import { type Push, PushDispatcher } from './push-dispatcher.js';
+
+/** Shown on a lock screen: it must contain no amount, email, code or token. */
+export interface NotificationContent {
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  link: `homefelt://${string}`;
+  /** Required when `title` or `body` names a user. */
+  actorId?: string;
+}
+
+@Injectable()
+export class NotificationsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly pushDispatcher: PushDispatcher,
+  ) {}
+
+  /** Stores a notification for each of `userIds`, and pushes it when `manager`'s transaction commits. */
+  async notify(
+    manager: EntityManager,
+    userIds: string[],
+    content: NotificationContent,
+  ): Promise<void> {
+    const pushes = await this.storeNotifications(manager, userIds, content);
+    this.pushDispatcher.sendAfterCommit(manager, pushes);
+  }
+
+  /** Adds to the in-app lists only. Returns the pushes that `notify` would send. */
+  async storeNotifications(
+    manager: EntityManager,
+    userIds: string[],
+    content: NotificationContent,
+  ): Promise<Push[]> {
+    const createdAt = this.clock.now();
+    const rows = userIds.map(userId => ({
+      ...content,
+      id: randomUUID(),
+      userId,
+      createdAt,
+    }));
+    await manager.insert(Notification, rows);
+
+    return rows.map(({ id, userId, title, body, link }) => ({
+      userId,
+      payload: { id, title, body, link },
+    }));
+  }
+}
