@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { artworkShadows } from '../../theme/artwork';
@@ -10,7 +10,7 @@ interface BrandMarkProps {
   size: number;
 }
 
-export default function BrandMark({ size }: BrandMarkProps): ReactElement {
+export default function BrandMark({ size }: BrandMarkProps): ReactNode {
   return (
     <View
       aria-hidden

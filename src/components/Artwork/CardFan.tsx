@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import CardBack from './CardBack';
 import PlayingCard, { type CardFace } from './PlayingCard';
@@ -20,7 +20,7 @@ export default function CardFan({
   cardWidth,
   spreadDegrees = 22,
   overlapRatio = 0.2,
-}: CardFanProps): ReactElement {
+}: CardFanProps): ReactNode {
   const overlap = cardWidth * overlapRatio;
   const centerIndex = (cards.length - 1) / 2;
 

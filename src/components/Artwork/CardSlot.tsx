@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getCardFrame } from './cardMetrics';
 
@@ -6,7 +6,7 @@ interface CardSlotProps {
   width: number;
 }
 
-export default function CardSlot({ width }: CardSlotProps): ReactElement {
+export default function CardSlot({ width }: CardSlotProps): ReactNode {
   return (
     <View
       aria-hidden

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../theme/colors';
 import PokerChip from './PokerChip';
@@ -16,7 +16,7 @@ const OVERLAP_RATIO = 0.32;
 export default function ChipRow({
   size = 44,
   chipColors = DEFAULT_CHIP_COLORS,
-}: ChipRowProps): ReactElement {
+}: ChipRowProps): ReactNode {
   const overlap = size * OVERLAP_RATIO;
 
   return (

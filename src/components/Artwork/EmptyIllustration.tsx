@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 import { colors } from '../../theme/colors';
@@ -36,7 +36,7 @@ export default function EmptyIllustration({
   icon,
   color = colors.highlight,
   size = 220,
-}: EmptyIllustrationProps): ReactElement {
+}: EmptyIllustrationProps): ReactNode {
   const scale = size / VIEW_BOX_WIDTH;
 
   return (

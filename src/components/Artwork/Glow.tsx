@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../theme/colors';
@@ -24,7 +24,7 @@ export default function Glow({
   color = colors.brand,
   opacity = 0.35,
   style = StyleSheet.absoluteFill,
-}: GlowProps): ReactElement {
+}: GlowProps): ReactNode {
   const gradientId = useId();
 
   return (

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
-import { useId, type ReactElement } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Polygon, Stop } from 'react-native-svg';
 import { colors } from '../../theme/colors';
@@ -21,7 +21,7 @@ export default function HexMedal({
   color = colors.highlight,
   size = 48,
   isLocked = false,
-}: HexMedalProps): ReactElement {
+}: HexMedalProps): ReactNode {
   const gradientId = useId();
   const Icon = isLocked ? Lock : icon;
   const medalColor = isLocked ? colors.foregroundSubtle : color;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { artworkColors, artworkShadows } from '../../theme/artwork';
@@ -26,7 +26,7 @@ export default function PlayingCard({
   rank,
   suit,
   width,
-}: PlayingCardProps): ReactElement {
+}: PlayingCardProps): ReactNode {
   const isRed = suit === 'hearts' || suit === 'diamonds';
   const color = isRed ? artworkColors.redSuit : artworkColors.blackSuit;
   const rankStyle = {

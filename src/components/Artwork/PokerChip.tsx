@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import { artworkColors } from '../../theme/artwork';
 import { colors } from '../../theme/colors';
@@ -21,7 +21,7 @@ export default function PokerChip({
   size,
   color = colors.highlight,
   children,
-}: PokerChipProps): ReactElement {
+}: PokerChipProps): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100">
       <Circle cx={50} cy={50} r={50} fill={color} />

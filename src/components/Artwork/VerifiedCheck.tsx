@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme/colors';
@@ -12,7 +12,7 @@ const SEAL_ROTATION_DEGREES = [0, 45];
 
 export default function VerifiedCheck({
   size = 16,
-}: VerifiedCheckProps): ReactElement {
+}: VerifiedCheckProps): ReactNode {
   return (
     <View accessible role="img" aria-label="Verified">
       <Svg width={size} height={size} viewBox="0 0 24 24">

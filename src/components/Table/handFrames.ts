@@ -38,7 +38,10 @@ const AWARD_DURATION_MS = 700;
 
 function createDealFrame(hand: HandView): HandFrame {
   const bets = hand.startingStacks.map((stack, seatIndex) =>
-    Math.min(stack, seatIndex === hand.buttonSeatIndex ? hand.smallBlind : hand.bigBlind),
+    Math.min(
+      stack,
+      seatIndex === hand.buttonSeatIndex ? hand.smallBlind : hand.bigBlind,
+    ),
   );
   return {
     phase: 'betting',
@@ -52,9 +55,13 @@ function createDealFrame(hand: HandView): HandFrame {
   };
 }
 
-function createActionFrame(previous: HandFrame, action: ActionRecord): HandFrame {
+function createActionFrame(
+  previous: HandFrame,
+  action: ActionRecord,
+): HandFrame {
   const { seatIndex, type, amount } = action;
-  const addedChips = type === 'raise' ? amount - previous.bets[seatIndex] : amount;
+  const addedChips =
+    type === 'raise' ? amount - previous.bets[seatIndex] : amount;
   const stacks = [...previous.stacks];
   const bets = [...previous.bets];
   stacks[seatIndex] -= addedChips;
@@ -70,13 +77,18 @@ function createActionFrame(previous: HandFrame, action: ActionRecord): HandFrame
 }
 
 function collectBets(previous: HandFrame): HandFrame {
-  const bettingSeatIndexes = SEAT_INDEXES.filter(seatIndex => previous.bets[seatIndex] > 0);
+  const bettingSeatIndexes = SEAT_INDEXES.filter(
+    seatIndex => previous.bets[seatIndex] > 0,
+  );
   return {
     ...previous,
     bets: [0, 0],
     pot: previous.pot + previous.bets[0] + previous.bets[1],
     streetActions: [],
-    transfers: bettingSeatIndexes.map(seatIndex => ({ seatIndex, kind: 'collect' })),
+    transfers: bettingSeatIndexes.map(seatIndex => ({
+      seatIndex,
+      kind: 'collect',
+    })),
   };
 }
 
@@ -87,7 +99,11 @@ function buildBettingFrames(hand: HandView): HandFrame[] {
     const previous = frames[frames.length - 1];
     const boardCardCount = BOARD_CARD_COUNTS[street];
     if (boardCardCount > previous.boardCardCount) {
-      frames.push({ ...collectBets(previous), durationMs: DEAL_DURATION_MS, boardCardCount });
+      frames.push({
+        ...collectBets(previous),
+        durationMs: DEAL_DURATION_MS,
+        boardCardCount,
+      });
     }
   }
 
@@ -99,7 +115,11 @@ function buildBettingFrames(hand: HandView): HandFrame[] {
   return frames;
 }
 
-function buildSettlementFrames(hand: HandView, result: HandResult, lastBettingFrame: HandFrame): HandFrame[] {
+function buildSettlementFrames(
+  hand: HandView,
+  result: HandResult,
+  lastBettingFrame: HandFrame,
+): HandFrame[] {
   const closedFrame: HandFrame = {
     ...collectBets(lastBettingFrame),
     phase: 'closed',
@@ -108,7 +128,8 @@ function buildSettlementFrames(hand: HandView, result: HandResult, lastBettingFr
     stacks: hand.startingStacks.map(stack => stack - result.pot / 2),
     pot: result.pot,
   };
-  const paidSeatIndexes = result.winnerSeatIndex === null ? SEAT_INDEXES : [result.winnerSeatIndex];
+  const paidSeatIndexes =
+    result.winnerSeatIndex === null ? SEAT_INDEXES : [result.winnerSeatIndex];
   const awardFrame: HandFrame = {
     ...closedFrame,
     phase: 'decided',
@@ -122,12 +143,15 @@ function buildSettlementFrames(hand: HandView, result: HandResult, lastBettingFr
     return [closedFrame, awardFrame];
   }
 
-  const runOutFrames = Array.from({ length: result.runOutCardCount }, (_, index) => ({
-    ...closedFrame,
-    durationMs: RUN_OUT_CARD_DELAY_MS,
-    boardCardCount: closedFrame.boardCardCount + index + 1,
-    transfers: [],
-  }));
+  const runOutFrames = Array.from(
+    { length: result.runOutCardCount },
+    (_, index) => ({
+      ...closedFrame,
+      durationMs: RUN_OUT_CARD_DELAY_MS,
+      boardCardCount: closedFrame.boardCardCount + index + 1,
+      transfers: [],
+    }),
+  );
   const showdownFrame: HandFrame = {
     ...closedFrame,
     phase: 'decided',
@@ -148,5 +172,8 @@ export function buildHandFrames(hand: HandView): HandFrame[] {
     return bettingFrames;
   }
   const lastBettingFrame = bettingFrames[bettingFrames.length - 1];
-  return [...bettingFrames, ...buildSettlementFrames(hand, hand.result, lastBettingFrame)];
+  return [
+    ...bettingFrames,
+    ...buildSettlementFrames(hand, hand.result, lastBettingFrame),
+  ];
 }

@@ -1,0 +1,115 @@
+import type { PlayerAction, SeatView } from '@homefelt/domain';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme/metrics';
+import IconButton from '../Button/IconButton';
+import BlindLevel from './BlindLevel';
+import IdleControls from './IdleControls';
+import MatchTimer from './MatchTimer';
+import OvertimeBanner from './OvertimeBanner';
+import type { TablePlayer } from './tablePlayer';
+import { describeFrame } from './tableStatus';
+import TableSurface from './TableSurface';
+import TurnControls from './TurnControls';
+import type { TurnTimer } from './TurnCountdown';
+import { useHandPlayback } from './useHandPlayback';
+import { MatchTimeOffsetContext } from './useMatchTime';
+import { useTableFeedback } from './useTableFeedback';
+
+interface HeadsUpTableProps {
+  view: SeatView;
+  viewer: TablePlayer;
+  opponent: TablePlayer;
+  /** The time source of `view.clock` minus phone time. */
+  timeOffsetMs?: number;
+  turnTimer?: TurnTimer | null;
+  /** A `TableBanner` that replaces the overtime banner. */
+  banner?: ReactNode;
+  isDisabled?: boolean;
+  /** Replaces the table once the current hand has played out. */
+  resultView?: ReactNode;
+  onAction(action: PlayerAction): void;
+  onLeave(): void;
+}
+
+/** Renders a seat view and emits actions. It does not know where the match runs. */
+export default function HeadsUpTable({
+  view,
+  viewer,
+  opponent,
+  timeOffsetMs = 0,
+  turnTimer = null,
+  banner,
+  isDisabled = false,
+  resultView,
+  onAction,
+  onLeave,
+}: HeadsUpTableProps): ReactNode {
+  const safeArea = useSafeAreaInsets();
+  const { hand, handNumber, clock } = view;
+  const playback = useHandPlayback(hand, handNumber);
+  const legalActions = playback.isCurrent ? hand.legalActions : null;
+  const status = describeFrame(hand, playback.frame, opponent.name);
+
+  useTableFeedback({
+    status,
+    isViewerTurn: legalActions !== null,
+    hasViewerWonHand:
+      playback.frame.phase === 'decided' &&
+      hand.result?.winnerSeatIndex === hand.seatIndex,
+  });
+
+  if (resultView && playback.isIdle) {
+    return resultView;
+  }
+  return (
+    <MatchTimeOffsetContext value={timeOffsetMs}>
+      <View
+        className="flex-1 overflow-hidden bg-background"
+        style={{
+          paddingTop: safeArea.top,
+          paddingBottom: Math.max(safeArea.bottom + 4, spacing.gap),
+        }}
+      >
+        <View className="z-10">
+          <View className="flex-row items-center gap-2 px-5 py-1">
+            <IconButton
+              icon={X}
+              label="Leave match"
+              className="mr-1"
+              onPress={onLeave}
+            />
+            <BlindLevel clock={clock} handBlinds={hand} />
+            <MatchTimer clock={clock} />
+          </View>
+          {banner ?? (
+            <OvertimeBanner
+              clock={clock}
+              isOvertimeHand={view.isOvertimeHand}
+            />
+          )}
+        </View>
+        <TableSurface
+          view={view}
+          playback={playback}
+          viewer={viewer}
+          opponent={opponent}
+          turnTimer={turnTimer}
+        />
+        {legalActions !== null && !isDisabled ? (
+          <TurnControls
+            key={`${handNumber}-${hand.actions.length}`}
+            view={view}
+            legalActions={legalActions}
+            status={status}
+            onAction={onAction}
+          />
+        ) : (
+          <IdleControls status={status} />
+        )}
+      </View>
+    </MatchTimeOffsetContext>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, type ReactNode } from 'react';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import ChipRow from '../Artwork/ChipRow';
+import Anchored from './Anchored';
+import { calculateOffset, type Point } from './tableLayout';
+
+const CHIP_SIZE = 24;
+
+interface MovingChipsProps {
+  from: Point;
+  to: Point;
+  durationMs: number;
+}
+
+/** Slides once when it mounts and ends invisible. */
+export default function MovingChips({
+  from,
+  to,
+  durationMs,
+}: MovingChipsProps): ReactNode {
+  const progress = useSharedValue(0);
+  const { x: distanceX, y: distanceY } = calculateOffset(from, to);
+
+  useEffect(() => {
+    progress.value = withTiming(1, {
+      duration: durationMs,
+      easing: Easing.inOut(Easing.cubic),
+    });
+  }, [progress, durationMs]);
+
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.value, [0, 0.05, 0.9, 1], [0, 1, 1, 0]),
+    transform: [
+      { translateX: distanceX * progress.value },
+      { translateY: distanceY * progress.value },
+    ],
+  }));
+
+  return (
+    <Anchored point={from}>
+      <Animated.View style={motionStyle}>
+        <ChipRow size={CHIP_SIZE} />
+      </Animated.View>
+    </Anchored>
+  );
+}

@@ -1,0 +1,90 @@
+import type { Card } from '@homefelt/domain';
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { colors } from '../../theme/colors';
+import PokerChip from '../Artwork/PokerChip';
+import Anchored from './Anchored';
+import HoleCards from './HoleCards';
+import SeatPlate, { type SeatPlateProps } from './SeatPlate';
+import TableLabel from './TableLabel';
+import { calculateOffset, type Point, type SeatLayout } from './tableLayout';
+
+const HAND_NAME_STYLES = {
+  undecided: { className: 'bg-highlight/15', color: 'highlight' },
+  won: { className: 'bg-highlight', color: 'background' },
+  lost: { className: 'bg-background/50', color: 'foregroundMuted' },
+} as const;
+
+interface SeatProps extends SeatPlateProps {
+  layout: SeatLayout;
+  deckPoint: Point;
+  winningCards: readonly Card[] | null;
+}
+
+export default function Seat({
+  layout,
+  deckPoint,
+  winningCards,
+  ...plateProps
+}: SeatProps): ReactNode {
+  const { display } = plateProps;
+  const handNameStyle = HAND_NAME_STYLES[display.outcome ?? 'undecided'];
+
+  return (
+    <>
+      <Anchored point={layout.cards}>
+        <HoleCards
+          cards={display.holeCards}
+          cardWidth={layout.cardWidth}
+          deckOffset={calculateOffset(layout.cards, deckPoint)}
+          isFolded={display.isFolded}
+          winningCards={winningCards}
+        />
+      </Anchored>
+      <Anchored point={layout.plate}>
+        <SeatPlate {...plateProps} />
+      </Anchored>
+      {display.actionLabel !== null && (
+        <Anchored point={layout.bet}>
+          <View className="flex-row items-center gap-1.5">
+            {display.bet > 0 && (
+              <PokerChip
+                size={22}
+                color={display.isViewer ? colors.brand : colors.loss}
+              />
+            )}
+            <TableLabel weight="bold">{display.actionLabel}</TableLabel>
+          </View>
+        </Anchored>
+      )}
+      {display.handName !== null && (
+        <Anchored point={layout.handName}>
+          <View
+            className={clsx(
+              'rounded-full px-2.5 py-[3px]',
+              handNameStyle.className,
+            )}
+          >
+            <TableLabel variant="pill" color={handNameStyle.color}>
+              {display.handName}
+            </TableLabel>
+          </View>
+        </Anchored>
+      )}
+      {display.hasButton && (
+        <Anchored point={layout.dealerButton}>
+          <View
+            accessible
+            aria-label={`Dealer: ${plateProps.player.name}`}
+            className="h-6 w-6 items-center justify-center rounded-full bg-foreground"
+          >
+            <TableLabel variant="pill" weight="extrabold" color="background">
+              D
+            </TableLabel>
+          </View>
+        </Anchored>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { getOpponentSeatIndex, type SeatView } from '@homefelt/domain';
+import { Fragment, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Anchored from './Anchored';
+import BoardCards from './BoardCards';
+import Felt from './Felt';
+import type { ChipTransfer } from './handFrames';
+import MovingChips from './MovingChips';
+import PotLabel from './PotLabel';
+import Seat from './Seat';
+import { getSeatDisplay } from './seatDisplay';
+import { findWinningCards } from './showdown';
+import {
+  calculateTableLayout,
+  MIN_REGULAR_WINDOW_HEIGHT,
+  type Point,
+  type SeatLayout,
+  type Size,
+} from './tableLayout';
+import type { TablePlayer } from './tablePlayer';
+import type { TurnTimer } from './TurnCountdown';
+import type { HandPlayback } from './useHandPlayback';
+
+/** The surface's share of the window's height, assumed until it is measured. */
+const ESTIMATED_HEIGHT_RATIO = 0.62;
+
+interface TableSurfaceProps {
+  view: SeatView;
+  playback: HandPlayback;
+  viewer: TablePlayer;
+  opponent: TablePlayer;
+  turnTimer: TurnTimer | null;
+}
+
+function getChipPath(
+  kind: ChipTransfer['kind'],
+  seat: SeatLayout,
+  pot: Point,
+): { from: Point; to: Point } {
+  switch (kind) {
+    case 'bet':
+      return { from: seat.plate, to: seat.bet };
+    case 'collect':
+      return { from: seat.bet, to: pot };
+    case 'award':
+      return { from: pot, to: seat.plate };
+  }
+}
+
+export default function TableSurface({
+  view,
+  playback,
+  viewer,
+  opponent,
+  turnTimer,
+}: TableSurfaceProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const [size, setSize] = useState<Size>({
+    width,
+    height: height * ESTIMATED_HEIGHT_RATIO,
+  });
+  const layout = calculateTableLayout(size, height < MIN_REGULAR_WINDOW_HEIGHT);
+
+  const { hand } = view;
+  const { frame, frameIndex, isCurrent } = playback;
+  const winningCards =
+    frame.phase === 'decided' ? findWinningCards(hand) : null;
+
+  const getSeatLayout = (seatIndex: number): SeatLayout =>
+    seatIndex === hand.seatIndex ? layout.viewer : layout.opponent;
+
+  const renderSeat = (seatIndex: number, player: TablePlayer): ReactNode => (
+    <Seat
+      player={player}
+      display={getSeatDisplay(hand, frame, seatIndex)}
+      isActing={isCurrent && hand.actingSeatIndex === seatIndex}
+      turnTimer={turnTimer}
+      layout={getSeatLayout(seatIndex)}
+      deckPoint={layout.board}
+      winningCards={winningCards}
+    />
+  );
+
+  return (
+    <View
+      className="flex-1"
+      onLayout={event => setSize(event.nativeEvent.layout)}
+    >
+      <Felt {...layout.felt} />
+      {/* Cards and chips animate when they mount, so each hand mounts its own. */}
+      <Fragment key={view.handNumber}>
+        {renderSeat(getOpponentSeatIndex(hand.seatIndex), opponent)}
+        <Anchored point={layout.pot}>
+          <PotLabel hand={hand} frame={frame} opponentName={opponent.name} />
+        </Anchored>
+        <Anchored point={layout.board}>
+          <BoardCards
+            cards={hand.boardCards.slice(0, frame.boardCardCount)}
+            cardWidth={layout.boardCardWidth}
+            winningCards={winningCards}
+          />
+        </Anchored>
+        {renderSeat(hand.seatIndex, viewer)}
+        {frame.transfers.map(({ kind, seatIndex }) => (
+          <MovingChips
+            key={`${frameIndex}-${seatIndex}`}
+            durationMs={frame.durationMs}
+            {...getChipPath(kind, getSeatLayout(seatIndex), layout.pot)}
+          />
+        ))}
+      </Fragment>
+    </View>
+  );
+}

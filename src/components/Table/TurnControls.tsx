@@ -1,0 +1,96 @@
+import {
+  getCheckOrCall,
+  type LegalActions,
+  type PlayerAction,
+  type SeatView,
+} from '@homefelt/domain';
+import { useState, type ReactNode } from 'react';
+import ConfirmSheet from '../Sheet/ConfirmSheet';
+import BetButton from './BetButton';
+import BetSizePicker from './BetSizePicker';
+import { DEFAULT_BET_SIZE, getRaiseRange, resolveRaiseTo } from './betSizing';
+import ControlPanel from './ControlPanel';
+import { formatActionLabel } from './tableText';
+
+interface TurnControlsProps {
+  view: SeatView;
+  legalActions: LegalActions;
+  status: string;
+  onAction(action: PlayerAction): void;
+}
+
+/** The controls of one decision. Mount it again for the next one, to reset the bet size. */
+export default function TurnControls({
+  view,
+  legalActions,
+  status,
+  onAction,
+}: TurnControlsProps): ReactNode {
+  const [betSize, setBetSize] = useState(DEFAULT_BET_SIZE);
+  const [isConfirmingFold, setIsConfirmingFold] = useState(false);
+
+  const { hand, isOvertimeHand } = view;
+  const { callAmount } = legalActions;
+  const checkOrCall = getCheckOrCall(legalActions);
+  const range = getRaiseRange(hand);
+  const raiseTo = resolveRaiseTo(hand, betSize);
+  const canRaise = range !== null && raiseTo !== null;
+
+  const handleFold = (): void => onAction({ type: 'fold' });
+  const handleFoldPress = isOvertimeHand
+    ? () => setIsConfirmingFold(true)
+    : handleFold;
+
+  return (
+    <ControlPanel
+      status={status}
+      sizePicker={
+        canRaise ? (
+          <BetSizePicker
+            betSize={betSize}
+            raiseTo={raiseTo}
+            range={range}
+            onChange={setBetSize}
+          />
+        ) : null
+      }
+    >
+      <BetButton
+        kind="fold"
+        label="Fold"
+        onPress={callAmount > 0 ? handleFoldPress : undefined}
+      />
+      <BetButton
+        kind="call"
+        label={formatActionLabel({
+          type: checkOrCall.type,
+          amount: callAmount,
+          isAllIn: false,
+        })}
+        onPress={() => onAction(checkOrCall)}
+      />
+      {canRaise ? (
+        <BetButton
+          kind="raise"
+          label={formatActionLabel({
+            type: Math.max(...hand.bets) === 0 ? 'bet' : 'raise',
+            amount: raiseTo,
+            isAllIn: raiseTo === range.maxRaiseTo,
+          })}
+          onPress={() => onAction({ type: 'raise', raiseTo })}
+        />
+      ) : (
+        <BetButton kind="raise" label="Raise" />
+      )}
+      <ConfirmSheet
+        isOpen={isConfirmingFold}
+        title="Fold and lose the match?"
+        message="In overtime this hand decides the match, whatever the stacks."
+        confirmLabel="Fold and lose"
+        cancelLabel="Keep playing"
+        onConfirm={handleFold}
+        onClose={() => setIsConfirmingFold(false)}
+      />
+    </ControlPanel>
+  );
+}

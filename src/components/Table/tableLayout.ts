@@ -1,0 +1,123 @@
+/** `x` is measured from the table's centre line and `y` from its top. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface SeatLayout {
+  cardWidth: number;
+  cards: Point;
+  plate: Point;
+  bet: Point;
+  handName: Point;
+  dealerButton: Point;
+}
+
+export interface TableLayout {
+  felt: Size & { top: number };
+  boardCardWidth: number;
+  board: Point;
+  pot: Point;
+  viewer: SeatLayout;
+  opponent: SeatLayout;
+}
+
+/** Text on the felt has fixed room, so it follows the system text size only this far. */
+export const TABLE_MAX_FONT_SCALE = 1.15;
+
+/** Shorter windows put each seat's cards beside its plate. */
+export const MIN_REGULAR_WINDOW_HEIGHT = 760;
+
+const REGULAR_SIZE: Size = { width: 390, height: 530 };
+const REGULAR_LAYOUT: TableLayout = {
+  felt: { top: 56, width: 366, height: 440 },
+  boardCardWidth: 54,
+  board: { x: 0, y: 254 },
+  pot: { x: 0, y: 190 },
+  opponent: {
+    cardWidth: 50,
+    cards: { x: 0, y: 40 },
+    plate: { x: 0, y: 95 },
+    bet: { x: 0, y: 143 },
+    handName: { x: 0, y: 141 },
+    dealerButton: { x: 104, y: 122 },
+  },
+  viewer: {
+    cardWidth: 72,
+    cards: { x: 0, y: 424 },
+    plate: { x: 0, y: 493 },
+    bet: { x: 0, y: 317 },
+    handName: { x: 0, y: 352 },
+    dealerButton: { x: 104, y: 450 },
+  },
+};
+
+const COMPACT_SIZE: Size = { width: 320, height: 344 };
+const COMPACT_LAYOUT: TableLayout = {
+  felt: { top: 26, width: 308, height: 286 },
+  boardCardWidth: 46,
+  board: { x: 0, y: 168 },
+  pot: { x: 0, y: 115 },
+  opponent: {
+    cardWidth: 44,
+    cards: { x: -64, y: 35 },
+    plate: { x: 60, y: 35 },
+    bet: { x: 0, y: 82 },
+    handName: { x: 0, y: 83 },
+    dealerButton: { x: 122, y: 80 },
+  },
+  viewer: {
+    cardWidth: 52,
+    cards: { x: -70, y: 298 },
+    plate: { x: 60, y: 300 },
+    bet: { x: 0, y: 217 },
+    handName: { x: 0, y: 244 },
+    dealerButton: { x: 122, y: 255 },
+  },
+};
+
+/** Stretches the positions of a reference layout to `size` and scales its cards uniformly. */
+export function calculateTableLayout(
+  size: Size,
+  isCompact: boolean,
+): TableLayout {
+  const referenceSize = isCompact ? COMPACT_SIZE : REGULAR_SIZE;
+  const reference = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const verticalScale = size.height / referenceSize.height;
+  const scale = Math.min(size.width / referenceSize.width, verticalScale);
+
+  const scalePoint = ({ x, y }: Point): Point => ({
+    x: x * scale,
+    y: y * verticalScale,
+  });
+  const scaleSeat = (seat: SeatLayout): SeatLayout => ({
+    cardWidth: Math.round(seat.cardWidth * scale),
+    cards: scalePoint(seat.cards),
+    plate: scalePoint(seat.plate),
+    bet: scalePoint(seat.bet),
+    handName: scalePoint(seat.handName),
+    dealerButton: scalePoint(seat.dealerButton),
+  });
+
+  return {
+    felt: {
+      top: reference.felt.top * verticalScale,
+      width: reference.felt.width * scale,
+      height: reference.felt.height * verticalScale,
+    },
+    boardCardWidth: Math.round(reference.boardCardWidth * scale),
+    board: scalePoint(reference.board),
+    pot: scalePoint(reference.pot),
+    viewer: scaleSeat(reference.viewer),
+    opponent: scaleSeat(reference.opponent),
+  };
+}
+
+export function calculateOffset(from: Point, to: Point): Point {
+  return { x: to.x - from.x, y: to.y - from.y };
+}

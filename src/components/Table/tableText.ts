@@ -1,0 +1,101 @@
+import {
+  findBestHand,
+  type ActionRecord,
+  type Blinds,
+  type ClockStatus,
+  type HandResult,
+  type HandView,
+} from '@homefelt/domain';
+import { formatInteger } from '../../utils/formatCount';
+import { formatClock, SECOND_MS } from '../../utils/formatTime';
+
+const ACTION_WORDS: Record<
+  ActionRecord['type'],
+  { label: string; thirdPerson: string }
+> = {
+  fold: { label: 'Fold', thirdPerson: 'folds' },
+  check: { label: 'Check', thirdPerson: 'checks' },
+  call: { label: 'Call', thirdPerson: 'calls' },
+  bet: { label: 'Bet', thirdPerson: 'bets' },
+  raise: { label: 'Raise to', thirdPerson: 'raises to' },
+};
+const ALL_IN_WORDS = { label: 'All-in', thirdPerson: 'is all-in for' };
+
+type ActionSummary = Pick<ActionRecord, 'type' | 'amount' | 'isAllIn'>;
+
+function appendAmount(text: string, amount: number): string {
+  return amount === 0 ? text : `${text} ${formatInteger(amount)}`;
+}
+
+/** "Check", "Raise to 240" or "All-in 760". */
+export function formatActionLabel({
+  type,
+  amount,
+  isAllIn,
+}: ActionSummary): string {
+  const words = isAllIn ? ALL_IN_WORDS : ACTION_WORDS[type];
+  return appendAmount(words.label, amount);
+}
+
+/** "Maya raises to 240" */
+export function describeAction(
+  { type, amount, isAllIn }: ActionSummary,
+  playerName: string,
+): string {
+  const words = isAllIn ? ALL_IN_WORDS : ACTION_WORDS[type];
+  return appendAmount(`${playerName} ${words.thirdPerson}`, amount);
+}
+
+/** "You win 480", "Maya wins 480" or "Split pot". */
+export function describeHandWinner(
+  hand: HandView,
+  result: HandResult,
+  opponentName: string,
+): string {
+  if (result.winnerSeatIndex === null) {
+    return 'Split pot';
+  }
+  const subject =
+    result.winnerSeatIndex === hand.seatIndex
+      ? 'You win'
+      : `${opponentName} wins`;
+  return appendAmount(subject, result.pot);
+}
+
+/** The name of the winning hand, or who folded. */
+export function describeHandEnding(
+  hand: HandView,
+  result: HandResult,
+  opponentName: string,
+): string {
+  const isViewerWinner = result.winnerSeatIndex === hand.seatIndex;
+  if (hand.opponentHoleCards === null) {
+    return `${isViewerWinner ? opponentName : 'You'} folded`;
+  }
+  const holeCards = isViewerWinner ? hand.holeCards : hand.opponentHoleCards;
+  return findBestHand([...holeCards, ...hand.boardCards]).name;
+}
+
+/** "20/40" */
+export function formatBlinds({ smallBlind, bigBlind }: Blinds): string {
+  return `${formatInteger(smallBlind)}/${formatInteger(bigBlind)}`;
+}
+
+/** Rounds up, so that "0:00" appears only when the time is over. */
+export function formatTimeLeft(remainingMs: number): string {
+  return formatClock(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
+}
+
+/** "Level 2 · 40/80 in 0:24". A hand in progress keeps `handBlinds` after the level changes. */
+export function describeBlindLevel(
+  { level, blinds, nextLevel }: ClockStatus,
+  handBlinds: Blinds,
+): string {
+  if (blinds.bigBlind > handBlinds.bigBlind) {
+    return `Level ${level} · ${formatBlinds(blinds)} next hand`;
+  }
+  if (nextLevel === null) {
+    return `Level ${level}`;
+  }
+  return `Level ${level} · ${formatBlinds(nextLevel.blinds)} in ${formatTimeLeft(nextLevel.startsInMs)}`;
+}
