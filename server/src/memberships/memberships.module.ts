@@ -2,6 +2,12 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { LeagueAccessModule } from '../leagues/league-access.module.js';
 import { InviteLookupFailure } from './invite-lookup-failure.entity.js';
+import { InviteLookupService } from './invite-lookup.service.js';
+import { JoinPageController } from './join-page.controller.js';
+import { JoinRequestsController } from './join-requests.controller.js';
+import { JoinRequestsService } from './join-requests.service.js';
+import { MembersController } from './members.controller.js';
+import { MembersService } from './members.service.js';
 import { Membership } from './membership.entity.js';
 import { MembershipsService } from './memberships.service.js';
 
@@ -10,7 +16,13 @@ import { MembershipsService } from './memberships.service.js';
     TypeOrmModule.forFeature([Membership, InviteLookupFailure]),
     LeagueAccessModule,
   ],
-  providers: [MembershipsService],
+  controllers: [JoinPageController, JoinRequestsController, MembersController],
+  providers: [
+    InviteLookupService,
+    JoinRequestsService,
+    MembersService,
+    MembershipsService,
+  ],
   exports: [MembershipsService],
 })
 export class MembershipsModule {}

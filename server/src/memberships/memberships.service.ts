@@ -104,9 +104,33 @@ export class MembershipsService {
   }
 
   /**
-   * Prepares the deletion of `userId`: their memberships keep their results and lose
-   * their name, and a league in which they are the last member is closed.
+   * Ends every membership and join request of a league whose only member is its
+   * commissioner. Results stay, for past players' lifetime stats. Requires `lockLeague`.
    */
+  async closeLeague(manager: EntityManager, league: League): Promise<void> {
+    const memberships = await manager.findBy(Membership, {
+      leagueId: league.id,
+      kind: 'member',
+      status: Not('removed'),
+    });
+    const hasOtherMembers = memberships.some(
+      ({ status, userId }) =>
+        status === 'active' && userId !== league.commissionerId,
+    );
+    if (hasOtherMembers) {
+      throw new HandOverRequiredException(league.name);
+    }
+
+    for (const membership of memberships) {
+      await this.changeStatus(manager, membership, 'removed');
+    }
+    await manager.update(League, league.id, {
+      commissionerId: null,
+      isPublic: false,
+    });
+  }
+
+  /** Prepares the deletion of `userId`: their memberships keep their results and lose their name. */
   async detachUser(manager: EntityManager, userId: string): Promise<void> {
     const memberships = await manager.find(Membership, {
       where: { userId },
@@ -117,42 +141,15 @@ export class MembershipsService {
       await lockLeague(manager, leagueId);
     }
 
-    const otherMember = await manager.findOne(Membership, {
-      where: {
-        ...ACTIVE_MEMBER,
-        userId: Not(userId),
-        league: { commissionerId: userId },
-      },
-      relations: { league: true },
-    });
-    if (otherMember) {
-      throw new HandOverRequiredException(otherMember.league.name);
+    const ownLeagues = await manager.findBy(League, { commissionerId: userId });
+    for (const league of ownLeagues) {
+      await this.closeLeague(manager, league);
     }
-
-    await this.closeLeagues(manager, userId);
     await manager.update(
       Membership,
       { userId },
       { userId: null, kind: 'deleted', status: 'removed' },
     );
     await this.leagueEvents.publishLeagueUpdated(manager, ...leagueIds);
-  }
-
-  private async closeLeagues(
-    manager: EntityManager,
-    commissionerId: string,
-  ): Promise<void> {
-    const joinRequests = await manager.findBy(Membership, {
-      status: 'pending',
-      league: { commissionerId },
-    });
-    for (const joinRequest of joinRequests) {
-      await this.changeStatus(manager, joinRequest, 'removed');
-    }
-    await manager.update(
-      League,
-      { commissionerId },
-      { commissionerId: null, isPublic: false },
-    );
   }
 }
