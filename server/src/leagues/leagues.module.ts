@@ -3,6 +3,7 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { CitiesModule } from '../cities/cities.module.js';
 import { FishModule } from '../fish/fish.module.js';
 import { MembershipsModule } from '../memberships/memberships.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { SeasonsModule } from '../seasons/seasons.module.js';
 import { StandingsModule } from '../standings/standings.module.js';
 import { LeagueAccessModule } from './league-access.module.js';
@@ -20,6 +21,7 @@ import { PublicLeaguesService } from './public-leagues.service.js';
     FishModule,
     LeagueAccessModule,
     MembershipsModule,
+    NotificationsModule,
     SeasonsModule,
     StandingsModule,
   ],

@@ -5,9 +5,15 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { CitiesService } from '../cities/cities.service.js';
 import { Clock } from '../clock/clock.js';
 import { createFishSchedule } from '../fish/fish-schedule.js';
-import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
+import { describeHandOver } from '../memberships/membership-notifications.js';
+import {
+  ACTIVE_MEMBER,
+  getMemberUserId,
+  Membership,
+} from '../memberships/membership.entity.js';
 import { NotAMemberException } from '../memberships/membership.exceptions.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import { SeasonsService } from '../seasons/seasons.service.js';
 import { getCurrencyOption } from './currencies.js';
 import { LeagueAccessService } from './league-access.service.js';
@@ -38,6 +44,7 @@ export class LeaguesService {
     private readonly leagueAccess: LeagueAccessService,
     private readonly leagueEvents: LeagueEventsService,
     private readonly memberships: MembershipsService,
+    private readonly notifications: NotificationsService,
     private readonly seasons: SeasonsService,
   ) {}
 
@@ -110,7 +117,7 @@ export class LeaguesService {
     leagueId: string,
     membershipId: string,
   ): Promise<void> {
-    return this.changeLeague(userId, leagueId, async manager => {
+    return this.changeLeague(userId, leagueId, async (manager, league) => {
       const successor = await manager.findOneBy(Membership, {
         id: membershipId,
         leagueId,
@@ -119,9 +126,13 @@ export class LeaguesService {
       if (!successor) {
         throw new NotAMemberException();
       }
-      await manager.update(League, leagueId, {
-        commissionerId: successor.userId,
-      });
+      const commissionerId = getMemberUserId(successor);
+      await manager.update(League, leagueId, { commissionerId });
+      await this.notifications.notify(
+        manager,
+        [commissionerId],
+        describeHandOver(league),
+      );
     });
   }
 

@@ -1,14 +1,6 @@
 import { parseInviteCode } from '@homefelt/domain';
-import {
-  Controller,
-  Get,
-  Header,
-  HttpStatus,
-  Param,
-  Res,
-} from '@nestjs/common';
+import { Controller, Get, Header, Param } from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
-import type { FastifyReply } from 'fastify';
 import { Public } from '../auth/access.decorators.js';
 import { renderBrokenLinkPage, renderJoinPage } from './join-page.js';
 
@@ -19,15 +11,8 @@ export class JoinPageController {
   @Get(':inviteCode')
   @Public()
   @Header('Content-Type', 'text/html; charset=utf-8')
-  getJoinPage(
-    @Param('inviteCode') inviteText: string,
-    @Res({ passthrough: true }) reply: FastifyReply,
-  ): string {
+  getJoinPage(@Param('inviteCode') inviteText: string): string {
     const inviteCode = parseInviteCode(inviteText);
-    if (inviteCode === null) {
-      reply.status(HttpStatus.NOT_FOUND);
-      return renderBrokenLinkPage();
-    }
-    return renderJoinPage(inviteCode);
+    return inviteCode ? renderJoinPage(inviteCode) : renderBrokenLinkPage();
   }
 }

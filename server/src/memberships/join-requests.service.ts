@@ -9,8 +9,11 @@ import { Clock } from '../clock/clock.js';
 import { League } from '../leagues/league.entity.js';
 import { LeagueNotFoundException } from '../leagues/league.exceptions.js';
 import { lockLeague } from '../leagues/lock-league.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import { User } from '../users/user.entity.js';
 import { findMembershipForUpdate } from './find-membership-for-update.js';
 import { InviteLookupService } from './invite-lookup.service.js';
+import { describeJoinRequest } from './membership-notifications.js';
 import { Membership } from './membership.entity.js';
 import { JoinRequestClosedException } from './membership.exceptions.js';
 import {
@@ -28,6 +31,7 @@ export class JoinRequestsService {
     private readonly clock: Clock,
     private readonly inviteLookup: InviteLookupService,
     private readonly memberships: MembershipsService,
+    private readonly notifications: NotificationsService,
   ) {}
 
   /** A repeated request, or a member's, changes nothing and returns the current status. */
@@ -123,6 +127,13 @@ export class JoinRequestsService {
         requestedAt: this.clock.now(),
       }));
     await this.memberships.changeStatus(manager, membership, 'pending');
+
+    const requester = await manager.findOneByOrFail(User, { id: userId });
+    await this.notifications.notify(
+      manager,
+      [league.commissionerId],
+      describeJoinRequest(league, requester),
+    );
     return membership.id;
   }
 

@@ -70,3 +70,11 @@ export class Membership {
   @Column('timestamptz', { nullable: true })
   joinedAt: Date | null;
 }
+
+/** Requires `kind` to be `member`. */
+export function getMemberUserId({ id, kind, userId }: Membership): string {
+  if (userId === null) {
+    throw new Error(`membership ${id} of kind ${kind} has no userId`);
+  }
+  return userId;
+}

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { LeagueAccessModule } from '../leagues/league-access.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { InviteLookupFailure } from './invite-lookup-failure.entity.js';
 import { InviteLookupService } from './invite-lookup.service.js';
 import { JoinPageController } from './join-page.controller.js';
@@ -15,6 +16,7 @@ import { MembershipsService } from './memberships.service.js';
   imports: [
     TypeOrmModule.forFeature([Membership, InviteLookupFailure]),
     LeagueAccessModule,
+    NotificationsModule,
   ],
   controllers: [JoinPageController, JoinRequestsController, MembersController],
   providers: [

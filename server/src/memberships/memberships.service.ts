@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { normalizeDisplayName } from '@homefelt/domain';
 import { Injectable } from '@nestjs/common';
 import { type EntityManager, In, Not } from 'typeorm';
@@ -9,6 +10,7 @@ import { League } from '../leagues/league.entity.js';
 import { lockLeague } from '../leagues/lock-league.js';
 import {
   ACTIVE_MEMBER,
+  getMemberUserId,
   Membership,
   type MembershipStatus,
 } from './membership.entity.js';
@@ -41,12 +43,11 @@ export class MembershipsService {
   /** Saves `status` and announces it to the membership's user and league. Requires `lockLeague`. */
   async changeStatus(
     manager: EntityManager,
-    { id, leagueId, userId }: Membership,
+    membership: Membership,
     status: MembershipStatus,
   ): Promise<void> {
-    if (userId === null) {
-      throw new Error(`membership ${id} has no userId`);
-    }
+    const { id, leagueId } = membership;
+    const userId = getMemberUserId(membership);
     const now = this.clock.now();
     await manager.update(Membership, id, {
       status,
@@ -66,11 +67,12 @@ export class MembershipsService {
     await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
   }
 
-  /** Names that differ only in case or spacing are the same guest. */
+  /** Names that differ only in case or spacing are the same guest. `id` applies to a new guest only. */
   async findOrCreateGuest(
     manager: EntityManager,
     leagueId: string,
     guestName: string,
+    id: string = randomUUID(),
   ): Promise<Membership> {
     const now = this.clock.now();
     const normalizedGuestName = normalizeDisplayName(guestName);
@@ -79,6 +81,7 @@ export class MembershipsService {
       .insert()
       .into(Membership)
       .values({
+        id,
         leagueId,
         kind: 'guest',
         guestName,
