@@ -1,6 +1,6 @@
 import { applyDecorators } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { ApiExtension } from '@nestjs/swagger';
+import { ApiExtension, ApiSecurity } from '@nestjs/swagger';
 
 /** A route that declares nothing is `player`: it needs a token and a profile. */
 export type AccessLevel = 'public' | 'account' | 'player' | 'admin';
@@ -17,7 +17,8 @@ function declareAccess(level: AccessLevel): RouteDecorator {
 }
 
 export function Public(): RouteDecorator {
-  return declareAccess('public');
+  // An empty security requirement overrides the document's bearer requirement.
+  return applyDecorators(declareAccess('public'), ApiSecurity({}));
 }
 
 export function AllowWithoutProfile(): RouteDecorator {

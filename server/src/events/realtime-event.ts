@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { challengeEventSchemas } from '../challenges/challenge.events.js';
 import { chatEventSchemas } from '../chat/chat.events.js';
+import { friendEventSchemas } from '../friends/friend.events.js';
 import { leagueEventSchemas } from '../leagues/league.events.js';
 import { matchEventSchemas } from '../matches/match.events.js';
 import { notificationEventSchemas } from '../notifications/notification.events.js';
@@ -11,6 +12,7 @@ export const realtimeEventSchema = z
   .discriminatedUnion('type', [
     ...challengeEventSchemas,
     ...chatEventSchemas,
+    ...friendEventSchemas,
     ...leagueEventSchemas,
     ...matchEventSchemas,
     ...notificationEventSchemas,

@@ -9,6 +9,7 @@ import { DataSource } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { describeError } from '../common/describe-error.js';
 import { AppConfig } from '../config/app-config.js';
+import { acquireAdvisoryLock } from '../database/advisory-lock.js';
 
 /** Must be idempotent, and do all work that is due at `now`. */
 type Job = (now: Date) => Promise<unknown>;
@@ -74,9 +75,7 @@ export class JobRunner
   private async runWithAdvisoryLock(name: string, job: Job): Promise<void> {
     // This transaction only holds the lock. The job commits its work on other connections.
     await this.dataSource.transaction(async manager => {
-      await manager.query('SELECT pg_advisory_xact_lock(hashtext($1))', [
-        `job:${name}`,
-      ]);
+      await acquireAdvisoryLock(manager, `job:${name}`);
       await job(this.clock.now());
     });
   }

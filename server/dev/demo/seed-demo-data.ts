@@ -1,0 +1,62 @@
+import { DataSource } from 'typeorm';
+import { addMilliseconds, DAY_MS } from '../../src/clock/durations.js';
+import type { AppConfig } from '../../src/config/app-config.js';
+import { createApp } from '../../src/create-app.js';
+import { JobRunner } from '../../src/jobs/job-runner.js';
+import { User } from '../../src/users/user.entity.js';
+import { OffsetClock } from '../offset-clock.js';
+import type { DemoContext } from './demo-context.js';
+import { seedBots } from './seed-bots.js';
+import { seedChat } from './seed-chat.js';
+import { seedFeed } from './seed-feed.js';
+import { seedFriends } from './seed-friends.js';
+import { seedLeagues } from './seed-leagues.js';
+import { seedMatches } from './seed-matches.js';
+import { seedModeration } from './seed-moderation.js';
+import { seedSessions } from './seed-sessions.js';
+import { seedUsers } from './seed-users.js';
+
+const ACCOUNT_AGE_MS = 450 * DAY_MS;
+const FEATURE_SEEDS = [
+  seedFriends,
+  seedLeagues,
+  seedSessions,
+  seedChat,
+  seedFeed,
+  seedBots,
+  seedMatches,
+  seedModeration,
+];
+
+async function runSeeds(
+  app: DemoContext['app'],
+  clock: OffsetClock,
+): Promise<void> {
+  const now = clock.now();
+  clock.setTime(addMilliseconds(now, -ACCOUNT_AGE_MS));
+  const userIds = await seedUsers(app);
+  for (const seedFeature of FEATURE_SEEDS) {
+    clock.setTime(now);
+    await seedFeature({ app, clock, now, userIds });
+  }
+  clock.setTime(now);
+  await app.get(JobRunner).runJobs();
+}
+
+/** Seeds a database that has no users. Its application runs no scheduler, because the seeds move the clock. */
+export async function seedDemoData(config: AppConfig): Promise<void> {
+  const clock = new OffsetClock();
+  const app = await createApp({
+    config: { ...config, isSchedulerEnabled: false },
+    clock,
+  });
+  try {
+    await app.init();
+    if (!(await app.get(DataSource).manager.exists(User))) {
+      console.log('Seeding demo data...');
+      await runSeeds(app, clock);
+    }
+  } finally {
+    await app.close();
+  }
+}

@@ -1,0 +1,39 @@
+import type { MigrationInterface } from 'typeorm';
+import type { TestProject } from 'vitest/node';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  exitUnlessPostgresAnswers,
+  runMigrations,
+} from '../../dev/database-admin.js';
+import { createDataSourceOptions } from '../../src/database/data-source-options.js';
+import { generateTestDatabaseUrl } from './test-database-url.js';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateDatabaseUrl: string;
+  }
+}
+
+type MigrationModule = Record<string, new () => MigrationInterface>;
+
+// TypeORM's own glob loader bypasses Vitest and cannot import TypeScript.
+const migrationModules = import.meta.glob<MigrationModule>(
+  '../../src/database/migrations/*.ts',
+  { eager: true },
+);
+
+/** Migrates the template database that each test file clones. Returns the teardown. */
+export default async function createTemplateDatabase(
+  project: TestProject,
+): Promise<() => Promise<void>> {
+  const templateUrl = generateTestDatabaseUrl();
+  await exitUnlessPostgresAnswers(templateUrl);
+  await createDatabaseIfMissing(templateUrl);
+  await runMigrations({
+    ...createDataSourceOptions(templateUrl),
+    migrations: Object.values(migrationModules).flatMap(Object.values),
+  });
+  project.provide('templateDatabaseUrl', templateUrl);
+  return () => dropDatabase(templateUrl);
+}

@@ -1,0 +1,94 @@
+import { serverApi as api } from '../serverApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+      query: () => ({ url: `/ws` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = void;
+export type ClientFrame =
+  | {
+      type: 'authenticate';
+      token: string;
+    }
+  | {
+      type: 'subscribe';
+      channel: string;
+    }
+  | {
+      type: 'unsubscribe';
+      channel: string;
+    }
+  | {
+      type: 'heartbeat';
+    };
+export type FriendshipUpdatedEvent = {
+  type: 'friendship.updated';
+  userId: string;
+};
+export type LeagueUpdatedEvent = {
+  type: 'league.updated';
+};
+export type MembershipUpdatedEvent = {
+  type: 'membership.updated';
+  leagueId: string;
+  membershipId: string;
+  status: 'pending' | 'active' | 'removed';
+};
+export type PushPayload = {
+  id: string;
+  title: string;
+  body: string;
+  /** The homefelt:// link that the notification opens. */
+  link: string;
+};
+export type NotificationCreatedEvent = {
+  type: 'notification.created';
+  notification: PushPayload;
+};
+export type PresenceChangedEvent = {
+  type: 'presence.changed';
+  userId: string;
+  isOnline: boolean;
+  lastSeenAt: string;
+};
+export type RealtimeEvent =
+  | FriendshipUpdatedEvent
+  | LeagueUpdatedEvent
+  | MembershipUpdatedEvent
+  | NotificationCreatedEvent
+  | PresenceChangedEvent;
+export type ServerFrame =
+  | {
+      type: 'authenticated';
+      serverTime: string;
+    }
+  | {
+      type: 'subscribed';
+      channel: string;
+    }
+  | {
+      type: 'refused';
+      channel: string;
+    }
+  | {
+      type: 'heartbeat';
+      serverTime: string;
+    }
+  | {
+      type: 'event';
+      channel: string;
+      event: RealtimeEvent;
+    };
+export type SocketProtocol = {
+  clientFrame: ClientFrame;
+  serverFrame: ServerFrame;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+};
