@@ -1,0 +1,39 @@
+import {
+  CURSOR_PAGING,
+  toQueryResult,
+  UNCACHED,
+  type PageCursor,
+} from './cursorPaging';
+import { generatedApi, type ArchivedSeasonPage } from './generated/seasons';
+import { provideLeagueTag } from './leagueTags';
+
+export const {
+  useArchivedSeasonPagesInfiniteQuery,
+  useGetArchivedSeasonQuery,
+} = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getArchivedSeason: { providesTags: provideLeagueTag('Seasons') },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      archivedSeasonPages: build.infiniteQuery<
+        ArchivedSeasonPage,
+        { leagueId: string },
+        PageCursor
+      >({
+        infiniteQueryOptions: CURSOR_PAGING,
+        queryFn: ({ queryArg, pageParam }, { dispatch }) =>
+          toQueryResult(
+            dispatch(
+              generatedApi.endpoints.listArchivedSeasons.initiate(
+                { ...queryArg, cursor: pageParam },
+                UNCACHED,
+              ),
+            ),
+          ),
+        providesTags: provideLeagueTag('Seasons'),
+      }),
+    }),
+  });
