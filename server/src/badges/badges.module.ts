@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { NotificationsModule } from '../notifications/notifications.module.js';
+import { Badge } from './badge.entity.js';
+import { BadgesService } from './badges.service.js';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([Badge]), NotificationsModule],
+  providers: [BadgesService],
+  exports: [BadgesService],
+})
 export class BadgesModule {}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { badgeEventSchemas } from '../badges/badge.events.js';
 import { challengeEventSchemas } from '../challenges/challenge.events.js';
 import { chatEventSchemas } from '../chat/chat.events.js';
 import { friendEventSchemas } from '../friends/friend.events.js';
@@ -10,6 +11,7 @@ import { sessionEventSchemas } from '../sessions/session.events.js';
 
 export const realtimeEventSchema = z
   .discriminatedUnion('type', [
+    ...badgeEventSchemas,
     ...challengeEventSchemas,
     ...chatEventSchemas,
     ...friendEventSchemas,

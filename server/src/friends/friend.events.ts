@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { idSchema } from '../common/common.schemas.js';
 
 export const friendEventSchemas = [
   z
-    .object({ type: z.literal('friendship.updated'), userId: idSchema })
+    .object({ type: z.literal('friendship.updated') })
     .meta({ id: 'FriendshipUpdatedEvent' }),
 ] as const;

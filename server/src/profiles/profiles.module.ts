@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { BadgesModule } from '../badges/badges.module.js';
+import { FriendsModule } from '../friends/friends.module.js';
+import { ProfilesController } from './profiles.controller.js';
+import { ProfilesService } from './profiles.service.js';
 
-@Module({})
+@Module({
+  imports: [FriendsModule, BadgesModule],
+  controllers: [ProfilesController],
+  providers: [ProfilesService],
+})
 export class ProfilesModule {}

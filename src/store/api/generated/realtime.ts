@@ -26,9 +26,33 @@ export type ClientFrame =
   | {
       type: 'heartbeat';
     };
+export type BadgeCode =
+  | 'feltMileage'
+  | 'theHaul'
+  | 'firstDinner'
+  | 'heater'
+  | 'seasonChampion'
+  | 'theRegular'
+  | 'bigAppetite'
+  | 'roadGambler'
+  | 'firstKnockout'
+  | 'suddenDeath'
+  | 'silverMirror'
+  | 'goldMirror'
+  | 'platinumMirror'
+  | 'diamondMirror'
+  | 'fireMirror';
+export type BadgeSummary = {
+  code: BadgeCode;
+  name: string;
+  description: string;
+};
+export type BadgeEarnedEvent = {
+  type: 'badge.earned';
+  badge: BadgeSummary;
+};
 export type FriendshipUpdatedEvent = {
   type: 'friendship.updated';
-  userId: string;
 };
 export type LeagueUpdatedEvent = {
   type: 'league.updated';
@@ -57,6 +81,7 @@ export type PresenceChangedEvent = {
   lastSeenAt: string;
 };
 export type RealtimeEvent =
+  | BadgeEarnedEvent
   | FriendshipUpdatedEvent
   | LeagueUpdatedEvent
   | MembershipUpdatedEvent

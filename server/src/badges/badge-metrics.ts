@@ -1,0 +1,84 @@
+import type { EntityManager } from 'typeorm';
+import type { BadgeMetrics } from './badge-definitions.js';
+
+type MetricsRow = { userId: string } & Partial<BadgeMetrics>;
+
+export const EMPTY_METRICS: BadgeMetrics = {
+  hourCount: 0,
+  sessionCount: 0,
+  dinnerCount: 0,
+  leagueCount: 0,
+  bestNetInBuyIns: 0,
+  longestWinStreak: 0,
+  seasonWinCount: 0,
+  matchWinCount: 0,
+  overtimeWinCount: 0,
+  handsTrained: 0,
+};
+
+// Each query takes an array of user ids and returns a `MetricsRow` per user who has data.
+
+// A season with an open session is provisional and has no champion yet.
+const STANDINGS_SQL = `
+  SELECT membership."userId",
+    (coalesce(sum(standing."hoursTenths"), 0) / 10)::integer AS "hourCount",
+    sum(standing."sessionCount")::integer AS "sessionCount",
+    sum(standing."dinnerCount")::integer AS "dinnerCount",
+    count(DISTINCT standing."leagueId")::integer AS "leagueCount",
+    count(*) FILTER (
+      WHERE season.status = 'archived'
+        AND NOT EXISTS (
+          SELECT FROM standing rival
+          WHERE rival."seasonId" = season.id AND rival.net > standing.net)
+        AND NOT EXISTS (
+          SELECT FROM session
+          WHERE session."leagueId" = season."leagueId"
+            AND session.status = 'open' AND session."seasonId" = season.id)
+    )::integer AS "seasonWinCount"
+  FROM membership
+  JOIN standing ON standing."membershipId" = membership.id
+  LEFT JOIN season ON season.id = standing."seasonId"
+  WHERE membership."userId" = ANY($1)
+  GROUP BY membership."userId"`;
+
+// Consecutive wins share the number of earlier nights without a win, which identifies their streak.
+const RESULTS_SQL = `
+  WITH night AS (
+    SELECT membership."userId", result.net,
+      result.net / session."buyIn" AS "netInBuyIns",
+      count(*) FILTER (WHERE result.net <= 0) OVER (
+        PARTITION BY membership."userId" ORDER BY session."startedAt", session.id
+      ) AS "streakIndex"
+    FROM membership
+    JOIN result ON result."membershipId" = membership.id
+    JOIN session ON session.id = result."sessionId"
+    WHERE membership."userId" = ANY($1)
+  ), streak AS (
+    SELECT "userId", count(*) AS "winCount", max("netInBuyIns") AS "netInBuyIns"
+    FROM night
+    WHERE net > 0
+    GROUP BY "userId", "streakIndex"
+  )
+  SELECT "userId",
+    max("winCount")::integer AS "longestWinStreak",
+    max("netInBuyIns")::double precision AS "bestNetInBuyIns"
+  FROM streak
+  GROUP BY "userId"`;
+
+/** Omits a user who has played nothing. */
+export async function findBadgeMetrics(
+  manager: EntityManager,
+  userIds: string[],
+): Promise<Map<string, BadgeMetrics>> {
+  const metricsByUserId = new Map<string, BadgeMetrics>();
+  for (const sql of [STANDINGS_SQL, RESULTS_SQL]) {
+    const rows = await manager.query<MetricsRow[]>(sql, [userIds]);
+    for (const { userId, ...metrics } of rows) {
+      metricsByUserId.set(userId, {
+        ...(metricsByUserId.get(userId) ?? EMPTY_METRICS),
+        ...metrics,
+      });
+    }
+  }
+  return metricsByUserId;
+}

@@ -1,0 +1,120 @@
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { Clock } from '../clock/clock.js';
+import { getUserChannel } from '../events/channels.js';
+import { EventPublisher } from '../events/event-publisher.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import {
+  BADGE_CODES,
+  BADGE_DEFINITIONS,
+  type BadgeCode,
+  listDueBadgeCodes,
+} from './badge-definitions.js';
+import { EMPTY_METRICS, findBadgeMetrics } from './badge-metrics.js';
+import { Badge } from './badge.entity.js';
+import { type PlayerBadge, toBadgeSummary } from './badge.schemas.js';
+
+type BadgeKey = Pick<Badge, 'userId' | 'code'>;
+
+interface AwardOptions {
+  /** Skips the celebration, the notification and the feed post. */
+  isSilent?: boolean;
+}
+
+@Injectable()
+export class BadgesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly eventPublisher: EventPublisher,
+    private readonly notificationsService: NotificationsService,
+  ) {}
+
+  /** Idempotent. It reads standings, so call it after they are recomputed. */
+  async awardDueBadges(
+    manager: EntityManager,
+    userIds: string[],
+    { isSilent = false }: AwardOptions = {},
+  ): Promise<void> {
+    const metricsByUserId = await findBadgeMetrics(manager, userIds);
+    // Sorted, so that concurrent awards lock their keys in the same order.
+    const dueBadges = userIds
+      .toSorted()
+      .flatMap(userId =>
+        listDueBadgeCodes(metricsByUserId.get(userId) ?? EMPTY_METRICS).map(
+          code => ({ userId, code }),
+        ),
+      );
+    const newBadges = await this.insertMissingBadges(manager, dueBadges);
+    if (isSilent) {
+      return;
+    }
+
+    for (const code of new Set(newBadges.map(badge => badge.code))) {
+      const earnerIds = newBadges
+        .filter(badge => badge.code === code)
+        .map(badge => badge.userId);
+      await this.announceBadge(manager, earnerIds, code);
+    }
+  }
+
+  /** Lists every badge, earned or not. The caller removes those that its viewer may not see. */
+  async listBadges(
+    manager: EntityManager,
+    userId: string,
+  ): Promise<PlayerBadge[]> {
+    const earnedBadges = await manager.findBy(Badge, { userId });
+    const metricsByUserId = await findBadgeMetrics(manager, [userId]);
+    const metrics = metricsByUserId.get(userId) ?? EMPTY_METRICS;
+
+    return BADGE_CODES.map(code => {
+      const { metric, target } = BADGE_DEFINITIONS[code];
+      const earnedBadge = earnedBadges.find(badge => badge.code === code);
+      return {
+        ...toBadgeSummary(code),
+        earnedAt: earnedBadge?.earnedAt.toISOString() ?? null,
+        progress: earnedBadge ? target : Math.min(metrics[metric], target),
+        target,
+      };
+    });
+  }
+
+  /** Returns only the inserted rows, so one of two concurrent awards announces a badge. */
+  private async insertMissingBadges(
+    manager: EntityManager,
+    badges: BadgeKey[],
+  ): Promise<BadgeKey[]> {
+    if (badges.length === 0) {
+      return [];
+    }
+    // Arrays keep a rollover of thousands of leagues under the limit of 65,535 parameters.
+    return manager.query<BadgeKey[]>(
+      `INSERT INTO badge ("userId", code, "earnedAt")
+       SELECT unnest($1::uuid[]), unnest($2::text[]), $3
+       ON CONFLICT DO NOTHING
+       RETURNING "userId", code`,
+      [
+        badges.map(badge => badge.userId),
+        badges.map(badge => badge.code),
+        this.clock.now(),
+      ],
+    );
+  }
+
+  private async announceBadge(
+    manager: EntityManager,
+    userIds: string[],
+    code: BadgeCode,
+  ): Promise<void> {
+    const badge = toBadgeSummary(code);
+    await this.notificationsService.notify(manager, userIds, {
+      kind: 'badgeEarned',
+      title: 'Badge earned',
+      body: `${badge.name}: ${badge.description}.`,
+      link: `homefelt://badges?badgeCode=${code}`,
+    });
+    await this.eventPublisher.publish(manager, userIds.map(getUserChannel), {
+      type: 'badge.earned',
+      badge,
+    });
+  }
+}

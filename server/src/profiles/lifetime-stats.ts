@@ -1,0 +1,22 @@
+import { sumByMonth } from './monthly-values.js';
+import type { PlayerResult } from './player-results.js';
+import type { LifetimeStats } from './profile.schemas.js';
+
+const TENTHS_PER_HOUR = 10;
+
+export function calculateLifetimeStats(results: PlayerResult[]): LifetimeStats {
+  const hoursTenths = results.reduce(
+    (sum, result) => sum + result.hoursTenths,
+    0,
+  );
+  return {
+    sessionCount: results.length,
+    winCount: results.filter(result => result.net > 0).length,
+    lossCount: results.filter(result => result.net < 0).length,
+    dinnerCount: results.filter(result => result.isDinner).length,
+    hours: hoursTenths / TENTHS_PER_HOUR,
+    monthlyHours: sumByMonth(results, 'hoursTenths').map(
+      ({ month, value }) => ({ month, value: value / TENTHS_PER_HOUR }),
+    ),
+  };
+}

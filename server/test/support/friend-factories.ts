@@ -1,0 +1,25 @@
+import type { TestUser } from './user-factories.js';
+
+export async function createTestFriendRequest(
+  requester: TestUser,
+  recipient: TestUser,
+): Promise<void> {
+  await requester.api.post(`/users/${recipient.id}/friend-request`).expect(204);
+}
+
+export async function createTestFriendship(
+  requester: TestUser,
+  recipient: TestUser,
+): Promise<void> {
+  await createTestFriendRequest(requester, recipient);
+  await recipient.api
+    .post(`/users/${requester.id}/friend-request/accept`)
+    .expect(204);
+}
+
+export async function createTestBlock(
+  blocker: TestUser,
+  blockedUser: TestUser,
+): Promise<void> {
+  await blocker.api.put(`/blocks/${blockedUser.id}`).expect(204);
+}
