@@ -5,12 +5,14 @@ import {
   Entity,
   Index,
   ManyToOne,
+  OneToMany,
   PrimaryColumn,
   type Relation,
 } from 'typeorm';
 import { bigintTransformer } from '../database/bigint.transformer.js';
 import { Membership } from '../memberships/membership.entity.js';
 import { Session } from '../sessions/session.entity.js';
+import { EntryChange } from './entry-change.entity.js';
 
 @Entity()
 @Index('entry_session_revision_key', ['sessionId', 'revision'], {
@@ -74,9 +76,12 @@ export class Entry {
   /** The session revision that last wrote the entry. */
   @Column('integer')
   revision: number;
+
+  @OneToMany(() => EntryChange, change => change.entry)
+  changes: Relation<EntryChange[]>;
 }
 
 export type EntryRow = Omit<
   Entry,
-  'session' | 'membership' | 'authorMembership'
+  'session' | 'membership' | 'authorMembership' | 'changes'
 >;

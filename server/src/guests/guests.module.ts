@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { LeagueAccessModule } from '../leagues/league-access.module.js';
+import { MembershipsModule } from '../memberships/memberships.module.js';
+import { StandingsModule } from '../standings/standings.module.js';
+import { GuestLinkService } from './guest-link.service.js';
+import { GuestsController } from './guests.controller.js';
+import { GuestsService } from './guests.service.js';
 
-@Module({})
+@Module({
+  imports: [LeagueAccessModule, MembershipsModule, StandingsModule],
+  controllers: [GuestsController],
+  providers: [GuestLinkService, GuestsService],
+})
 export class GuestsModule {}

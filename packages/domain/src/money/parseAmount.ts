@@ -50,12 +50,12 @@ export function parseAmount(text: string, currency: Currency): ParsedAmount {
   const { code, exponent } = currency;
   const numberText = removeCurrencyAffix(text.trim().toUpperCase(), currency);
   if (!/\d/.test(numberText)) {
-    return rejectAmount('Enter an amount');
+    return rejectAmount('Enter an amount.');
   }
   if (hasAmbiguousSeparator(numberText, exponent)) {
     const digits = numberText.replace(/\D/g, '');
     return rejectAmount(
-      `${numberText} can be read two ways. For thousands, type ${digits}`,
+      `${numberText} can be read two ways. For thousands, type ${digits}.`,
     );
   }
 
@@ -63,15 +63,15 @@ export function parseAmount(text: string, currency: Currency): ParsedAmount {
     Boolean,
   );
   if (!match) {
-    return rejectAmount('Enter a number, like 20');
+    return rejectAmount('Enter a number, like 20.');
   }
 
   const [, integerPart, fractionDigits = ''] = match;
   if (/[1-9]/.test(fractionDigits.slice(exponent))) {
     return rejectAmount(
       exponent === 0
-        ? `${code} amounts have no decimals`
-        : `Use at most ${exponent} decimals`,
+        ? `${code} amounts have no decimals.`
+        : `Use at most ${exponent} decimals.`,
     );
   }
 
@@ -80,7 +80,7 @@ export function parseAmount(text: string, currency: Currency): ParsedAmount {
       fractionDigits.padEnd(exponent, '0').slice(0, exponent),
   );
   if (!Number.isSafeInteger(amount)) {
-    return rejectAmount('That amount is too large');
+    return rejectAmount('That amount is too large.');
   }
   return { isValid: true, amount };
 }

@@ -29,18 +29,18 @@ describe('parseAmount', () => {
   });
 
   it.each([
-    ['', 'Enter an amount', USD],
-    ['.', 'Enter an amount', USD],
-    ['-5', 'Enter a number, like 20', USD],
-    ['20k', 'Enter a number, like 20', USD],
-    ['1e3', 'Enter a number, like 20', USD],
-    ['€20', 'Enter a number, like 20', USD],
-    ['1,2,3', 'Enter a number, like 20', USD],
-    ['0.125', 'Use at most 2 decimals', USD],
-    ['20.5', 'JPY amounts have no decimals', JPY],
-    ['1.240', '1.240 can be read two ways. For thousands, type 1240', EUR],
-    ['1,240', '1,240 can be read two ways. For thousands, type 1240', KWD],
-    ['99999999999999999', 'That amount is too large', USD],
+    ['', 'Enter an amount.', USD],
+    ['.', 'Enter an amount.', USD],
+    ['-5', 'Enter a number, like 20.', USD],
+    ['20k', 'Enter a number, like 20.', USD],
+    ['1e3', 'Enter a number, like 20.', USD],
+    ['€20', 'Enter a number, like 20.', USD],
+    ['1,2,3', 'Enter a number, like 20.', USD],
+    ['0.125', 'Use at most 2 decimals.', USD],
+    ['20.5', 'JPY amounts have no decimals.', JPY],
+    ['1.240', '1.240 can be read two ways. For thousands, type 1240.', EUR],
+    ['1,240', '1,240 can be read two ways. For thousands, type 1240.', KWD],
+    ['99999999999999999', 'That amount is too large.', USD],
   ])('rejects "%s" with "%s"', (text, message, currency) => {
     expect(parseAmount(text, currency)).toEqual({ isValid: false, message });
   });

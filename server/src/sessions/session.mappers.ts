@@ -1,0 +1,97 @@
+import { toCurrency } from '../leagues/currency.schemas.js';
+import type { League } from '../leagues/league.entity.js';
+import {
+  type LeaguePlayer,
+  toLeaguePlayer,
+} from '../memberships/league-player.schemas.js';
+import type { Membership } from '../memberships/membership.entity.js';
+import type { Result } from './result.entity.js';
+import type { SessionAccess } from './session-access.service.js';
+import type { Session } from './session.entity.js';
+import type {
+  SessionDetail,
+  SessionFields,
+  SessionRecap,
+  SessionResult,
+  SessionSummary,
+} from './session.schemas.js';
+
+/** Null if any `buyInTotal` is unknown. */
+function sumBuyIns(results: Pick<Result, 'buyInTotal'>[]): number | null {
+  let sum = 0;
+  for (const { buyInTotal } of results) {
+    if (buyInTotal === null) {
+      return null;
+    }
+    sum += buyInTotal;
+  }
+  return sum;
+}
+
+function toSessionFields(session: Session, league: League): SessionFields {
+  return {
+    id: session.id,
+    currency: toCurrency(league),
+    localDate: session.localDate,
+    startedAt: session.startedAt.toISOString(),
+    endedAt: session.endedAt?.toISOString() ?? null,
+    isImported: session.isImported,
+    imbalance: session.imbalance,
+  };
+}
+
+export function toSessionDetail(access: SessionAccess): SessionDetail {
+  const { session, league, viewerMembershipId, isCommissioner } = access;
+  return {
+    ...toSessionFields(session, league),
+    leagueId: league.id,
+    leagueName: league.name,
+    buyIn: session.buyIn,
+    viewerMembershipId,
+    isCommissioner,
+  };
+}
+
+/** Requires `result.membership.user` to be loaded. */
+export function toSessionResult(result: Result): SessionResult {
+  return {
+    ...toLeaguePlayer(result.membership),
+    net: result.net,
+    buyInTotal: result.buyInTotal,
+    cashOut: result.cashOut,
+    hours: result.hoursTenths === null ? null : result.hoursTenths / 10,
+    isDinner: result.isDinner,
+  };
+}
+
+export function toSessionRecap(
+  access: SessionAccess,
+  results: SessionResult[],
+): SessionRecap {
+  return {
+    ...toSessionDetail(access),
+    buyInTotal: sumBuyIns(results),
+    results,
+  };
+}
+
+/** `players` must include the winners in `results`, and `viewer.league` must be loaded. */
+export function toSessionSummary(
+  session: Session,
+  results: Result[],
+  players: LeaguePlayer[],
+  viewer: Membership,
+): SessionSummary {
+  const resultsByMembershipId = new Map(
+    results.map(result => [result.membershipId, result]),
+  );
+  return {
+    ...toSessionFields(session, viewer.league),
+    playerCount: results.length,
+    buyInTotal: sumBuyIns(results),
+    winners: players.filter(
+      player => resultsByMembershipId.get(player.membershipId)?.isDinner,
+    ),
+    viewerNet: resultsByMembershipId.get(viewer.id)?.net ?? null,
+  };
+}

@@ -1,0 +1,143 @@
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager, In } from 'typeorm';
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  timeCursorSchema,
+} from '../common/paging.js';
+import { LeagueAccessService } from '../leagues/league-access.service.js';
+import {
+  comparePlayerNames,
+  type LeaguePlayer,
+  toLeaguePlayer,
+} from '../memberships/league-player.schemas.js';
+import { Membership } from '../memberships/membership.entity.js';
+import { Result } from './result.entity.js';
+import { SessionAccessService } from './session-access.service.js';
+import { Session } from './session.entity.js';
+import { SessionStillOpenException } from './session.exceptions.js';
+import {
+  toSessionDetail,
+  toSessionRecap,
+  toSessionResult,
+  toSessionSummary,
+} from './session.mappers.js';
+import type {
+  SessionDetail,
+  SessionListQuery,
+  SessionRecap,
+  SessionResult,
+  SessionSummary,
+} from './session.schemas.js';
+
+/** Reads sessions and their results. */
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly leagueAccess: LeagueAccessService,
+    private readonly sessionAccess: SessionAccessService,
+  ) {}
+
+  async getSession(userId: string, sessionId: string): Promise<SessionDetail> {
+    const { manager } = this.dataSource;
+    return toSessionDetail(
+      await this.sessionAccess.getSession(manager, userId, sessionId),
+    );
+  }
+
+  async getSessionRecap(
+    userId: string,
+    sessionId: string,
+  ): Promise<SessionRecap> {
+    const { manager } = this.dataSource;
+    const access = await this.sessionAccess.getSession(
+      manager,
+      userId,
+      sessionId,
+    );
+    if (access.session.status === 'open') {
+      throw new SessionStillOpenException();
+    }
+    return toSessionRecap(access, await this.listResults(manager, sessionId));
+  }
+
+  async listResults(
+    manager: EntityManager,
+    sessionId: string,
+  ): Promise<SessionResult[]> {
+    const results = await manager.find(Result, {
+      where: { sessionId },
+      relations: { membership: { user: true } },
+    });
+    return results
+      .map(toSessionResult)
+      .sort(
+        (first, second) =>
+          second.net - first.net || comparePlayerNames(first, second),
+      );
+  }
+
+  /** Lists locked sessions, newest first. */
+  async listSessions(
+    userId: string,
+    leagueId: string,
+    query: SessionListQuery,
+  ): Promise<Page<SessionSummary>> {
+    const { manager } = this.dataSource;
+    const viewer = await this.leagueAccess.assertActiveMember(
+      manager,
+      userId,
+      leagueId,
+    );
+    const page = await this.findSessionPage(leagueId, query);
+    const results = await manager.findBy(Result, {
+      sessionId: In(page.items.map(session => session.id)),
+    });
+    const winners = await this.findWinners(results);
+
+    const items = page.items.map(session => {
+      const ownResults = results.filter(
+        result => result.sessionId === session.id,
+      );
+      return toSessionSummary(session, ownResults, winners, viewer);
+    });
+    return { items, nextCursor: page.nextCursor };
+  }
+
+  private async findSessionPage(
+    leagueId: string,
+    { seasonId, cursor, limit }: SessionListQuery,
+  ): Promise<Page<Session>> {
+    const query = this.dataSource
+      .createQueryBuilder(Session, 'session')
+      .where({ leagueId, status: 'locked' })
+      .orderBy({ 'session.startedAt': 'DESC', 'session.id': 'DESC' })
+      .limit(limit + 1);
+    if (seasonId) {
+      query.andWhere({ seasonId });
+    }
+    if (cursor) {
+      query.andWhere(
+        '(session.startedAt, session.id) < (:time, :id)',
+        decodeCursor(cursor, timeCursorSchema),
+      );
+    }
+    return createPage(await query.getMany(), limit, session => ({
+      time: session.startedAt,
+      id: session.id,
+    }));
+  }
+
+  private async findWinners(results: Result[]): Promise<LeaguePlayer[]> {
+    const winnerIds = results
+      .filter(result => result.isDinner)
+      .map(result => result.membershipId);
+    const memberships = await this.dataSource.manager.find(Membership, {
+      where: { id: In([...new Set(winnerIds)]) },
+      relations: { user: true },
+    });
+    return memberships.map(toLeaguePlayer).sort(comparePlayerNames);
+  }
+}
