@@ -7,6 +7,7 @@ import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { getLocalDate } from '../leagues/league-time.js';
 import type { League } from '../leagues/league.entity.js';
 import { lockLeague } from '../leagues/lock-league.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import { SeasonsService } from '../seasons/seasons.service.js';
 import type { SessionAccess } from './session-access.service.js';
 import { SessionEventsService } from './session-events.service.js';
@@ -27,6 +28,7 @@ export class SessionStartService {
     private readonly seasonsService: SeasonsService,
     private readonly entryWriter: EntryWriter,
     private readonly sessionEvents: SessionEventsService,
+    private readonly notificationsService: NotificationsService,
   ) {}
 
   startSession(
@@ -57,6 +59,7 @@ export class SessionStartService {
         session,
         'session.started',
       );
+      await this.notifyMembers(manager, access);
       return toSessionDetail(access);
     });
   }
@@ -101,5 +104,25 @@ export class SessionStartService {
         amount: access.session.buyIn,
       });
     }
+  }
+
+  private async notifyMembers(
+    manager: EntityManager,
+    { session, league }: SessionAccess,
+  ): Promise<void> {
+    const userIds = await this.leagueAccess.listActiveUserIds(
+      manager,
+      league.id,
+    );
+    await this.notificationsService.notify(
+      manager,
+      userIds.filter(userId => userId !== league.commissionerId),
+      {
+        kind: 'sessionStarted',
+        title: 'Game on',
+        body: `${league.name} has started a session.`,
+        link: `homefelt://sessions/${session.id}`,
+      },
+    );
   }
 }

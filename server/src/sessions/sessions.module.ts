@@ -3,6 +3,7 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { EntriesModule } from '../entries/entries.module.js';
 import { FishModule } from '../fish/fish.module.js';
 import { LeagueAccessModule } from '../leagues/league-access.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { SeasonsModule } from '../seasons/seasons.module.js';
 import { StandingsModule } from '../standings/standings.module.js';
 import { Result } from './result.entity.js';
@@ -20,6 +21,7 @@ import { SessionsService } from './sessions.service.js';
     EntriesModule,
     FishModule,
     LeagueAccessModule,
+    NotificationsModule,
     SeasonsModule,
     SessionAccessModule,
     StandingsModule,
