@@ -80,13 +80,54 @@ export type PresenceChangedEvent = {
   isOnline: boolean;
   lastSeenAt: string;
 };
+export type Entry = {
+  id: string;
+  sessionId: string;
+  membershipId: string;
+  type: 'buyin' | 'rebuy' | 'cashout';
+  amount: number;
+  authorMembershipId: string;
+  createdAt: string;
+  wasQueuedOffline: boolean;
+  deleted: boolean;
+  createdRevision: number;
+  revision: number;
+};
+export type EntryCreatedEvent = {
+  type: 'entry.created';
+  entry: Entry;
+};
+export type EntryUpdatedEvent = {
+  type: 'entry.updated';
+  entry: Entry;
+};
+export type SessionStartedEvent = {
+  type: 'session.started';
+  leagueId: string;
+  sessionId: string;
+};
+export type SessionLockedEvent = {
+  type: 'session.locked';
+  leagueId: string;
+  sessionId: string;
+};
+export type SessionDiscardedEvent = {
+  type: 'session.discarded';
+  leagueId: string;
+  sessionId: string;
+};
 export type RealtimeEvent =
   | BadgeEarnedEvent
   | FriendshipUpdatedEvent
   | LeagueUpdatedEvent
   | MembershipUpdatedEvent
   | NotificationCreatedEvent
-  | PresenceChangedEvent;
+  | PresenceChangedEvent
+  | EntryCreatedEvent
+  | EntryUpdatedEvent
+  | SessionStartedEvent
+  | SessionLockedEvent
+  | SessionDiscardedEvent;
 export type ServerFrame =
   | {
       type: 'authenticated';
