@@ -48,11 +48,11 @@ export const test = baseTest.extend<
 
   server: async ({ workerServer }, provide, testInfo) => {
     await provide(workerServer.server);
-    await workerServer.server.resetClock();
     const output = workerServer.readOutput();
     if (testInfo.status !== 'passed') {
       await writeFile(testInfo.outputPath('server.log'), output);
     }
+    await workerServer.server.resetClock();
   },
 
   createPhone: async ({ browser, server }, provide, testInfo) => {

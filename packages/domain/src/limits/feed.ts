@@ -1,1 +1,1 @@
-export {};
+export const MAX_BAD_BEAT_LENGTH = 500;

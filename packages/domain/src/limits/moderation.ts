@@ -1,1 +1,4 @@
-export {};
+export const MIN_VERIFICATION_NOTE_LENGTH = 10;
+export const MAX_VERIFICATION_NOTE_LENGTH = 300;
+export const MAX_REJECTION_REASON_LENGTH = 200;
+export const MAX_REPORT_NOTE_LENGTH = 300;
