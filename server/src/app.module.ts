@@ -26,6 +26,7 @@ import { FeedModule } from './feed/feed.module.js';
 import { FishModule } from './fish/fish.module.js';
 import { FriendsModule } from './friends/friends.module.js';
 import { GuestsModule } from './guests/guests.module.js';
+import { Head2HeadModule } from './head2head/head2head.module.js';
 import { HealthModule } from './health/health.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
@@ -61,6 +62,7 @@ import { VerificationModule } from './verification/verification.module.js';
     FishModule,
     FriendsModule,
     GuestsModule,
+    Head2HeadModule,
     HealthModule,
     ImportsModule,
     JobsModule,

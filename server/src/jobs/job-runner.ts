@@ -10,6 +10,7 @@ import { Clock } from '../clock/clock.js';
 import { describeError } from '../common/describe-error.js';
 import { AppConfig } from '../config/app-config.js';
 import { acquireAdvisoryLock } from '../database/advisory-lock.js';
+import { BackgroundTask } from './background-task.js';
 
 /** Must be idempotent, and do all work that is due at `now`. */
 type Job = (now: Date) => Promise<unknown>;
@@ -21,7 +22,9 @@ export class JobRunner
 {
   private readonly logger = new Logger(JobRunner.name);
   private readonly jobsByName = new Map<string, Job>();
-  private scheduledRun: Promise<void> | null = null;
+  private readonly scheduledTask = new BackgroundTask(this.logger, () =>
+    this.runJobs(),
+  );
 
   constructor(
     private readonly dataSource: DataSource,
@@ -36,7 +39,7 @@ export class JobRunner
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    await this.scheduledRun;
+    await this.scheduledTask.stop();
   }
 
   /** Call from `onModuleInit`. */
@@ -62,14 +65,7 @@ export class JobRunner
 
   @Cron(CronExpression.EVERY_MINUTE)
   startScheduledRun(): void {
-    if (this.scheduledRun) {
-      return;
-    }
-    this.scheduledRun = this.runJobs()
-      .catch(() => this.logger.warn('Failed jobs are retried in the next run'))
-      .finally(() => {
-        this.scheduledRun = null;
-      });
+    this.scheduledTask.start();
   }
 
   private async runWithAdvisoryLock(name: string, job: Job): Promise<void> {

@@ -2,6 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import {
   DataSource,
   type EntityManager,
+  In,
   LessThan,
   MoreThanOrEqual,
 } from 'typeorm';
@@ -9,6 +10,9 @@ import { Clock } from '../clock/clock.js';
 import { addMilliseconds } from '../clock/durations.js';
 import { AppConfig } from '../config/app-config.js';
 import { acquireAdvisoryLock } from '../database/advisory-lock.js';
+import { getUserChannel } from '../events/channels.js';
+import { EventPublisher } from '../events/event-publisher.js';
+import { FriendsService } from '../friends/friends.service.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { OpenSocket } from './open-socket.entity.js';
 import { Presence } from './presence.entity.js';
@@ -21,6 +25,8 @@ export class PresenceService implements OnModuleInit {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly config: AppConfig,
+    private readonly eventPublisher: EventPublisher,
+    private readonly friendsService: FriendsService,
     private readonly jobRunner: JobRunner,
   ) {}
 
@@ -45,10 +51,14 @@ export class PresenceService implements OnModuleInit {
         userId,
         lastHeartbeatAt: now,
       });
-      await manager.upsert(
-        Presence,
+      const wasOnline = await manager.existsBy(Presence, {
+        userId,
+        isOnline: true,
+      });
+      await this.savePresence(
+        manager,
         { userId, isOnline: true, lastSeenAt: now },
-        ['userId'],
+        wasOnline,
       );
       return true;
     });
@@ -78,11 +88,53 @@ export class PresenceService implements OnModuleInit {
         return;
       }
 
-      await manager.update(Presence, userId, {
-        isOnline: (await this.countLiveSockets(manager, userId)) > 0,
-        lastSeenAt:
-          lastSeenAt > presence.lastSeenAt ? lastSeenAt : presence.lastSeenAt,
-      });
+      const socketCount = await this.countLiveSockets(manager, userId);
+      const latestSeenAt =
+        lastSeenAt > presence.lastSeenAt ? lastSeenAt : presence.lastSeenAt;
+      await this.savePresence(
+        manager,
+        { userId, isOnline: socketCount > 0, lastSeenAt: latestSeenAt },
+        presence.isOnline,
+      );
+    });
+  }
+
+  /** Each user's latest heartbeat, connection or disconnection. A user who never connected has none. */
+  async findLastSeenTimes(
+    manager: EntityManager,
+    userIds: string[],
+  ): Promise<Map<string, Date>> {
+    const rows = await manager
+      .createQueryBuilder(Presence, 'presence')
+      .leftJoin(OpenSocket, 'socket', 'socket.userId = presence.userId')
+      .select('presence.userId', 'userId')
+      .addSelect(
+        'GREATEST(presence.lastSeenAt, max(socket.lastHeartbeatAt))',
+        'lastSeenAt',
+      )
+      .where({ userId: In(userIds) })
+      .groupBy('presence.userId')
+      .getRawMany<{ userId: string; lastSeenAt: Date }>();
+    return new Map(rows.map(row => [row.userId, row.lastSeenAt]));
+  }
+
+  private async savePresence(
+    manager: EntityManager,
+    presence: Omit<Presence, 'user'>,
+    wasOnline: boolean,
+  ): Promise<void> {
+    await manager.upsert(Presence, presence, ['userId']);
+    if (presence.isOnline === wasOnline) {
+      return;
+    }
+    const friendIds = await this.friendsService.listFriendIds(
+      manager,
+      presence.userId,
+    );
+    await this.eventPublisher.publish(manager, friendIds.map(getUserChannel), {
+      type: 'presence.changed',
+      ...presence,
+      lastSeenAt: presence.lastSeenAt.toISOString(),
     });
   }
 

@@ -51,6 +51,25 @@ export type BadgeEarnedEvent = {
   type: 'badge.earned';
   badge: BadgeSummary;
 };
+export type PlayerSummary = {
+  id: string;
+  displayName: string;
+  verified: boolean;
+};
+export type Challenge = {
+  id: string;
+  status: 'pending' | 'accepted' | 'declined' | 'cancelled' | 'expired';
+  challenger: PlayerSummary;
+  opponent: PlayerSummary;
+  expiresAt: string;
+  /** Set once the challenge is accepted. */
+  matchId: string | null;
+  serverTime: string;
+};
+export type ChallengeUpdatedEvent = {
+  type: 'challenge.updated';
+  challenge: Challenge;
+};
 export type FriendshipUpdatedEvent = {
   type: 'friendship.updated';
 };
@@ -62,6 +81,73 @@ export type MembershipUpdatedEvent = {
   leagueId: string;
   membershipId: string;
   status: 'pending' | 'active' | 'removed';
+};
+export type HandView = {
+  seatIndex: number;
+  buttonSeatIndex: number;
+  smallBlind: number;
+  bigBlind: number;
+  street: 'preflop' | 'flop' | 'turn' | 'river';
+  holeCards: number[];
+  opponentHoleCards: number[] | null;
+  boardCards: number[];
+  startingStacks: number[];
+  stacks: number[];
+  bets: number[];
+  pot: number;
+  actingSeatIndex: number | null;
+  legalActions: {
+    seatIndex: number;
+    callAmount: number;
+    minRaiseTo: number | null;
+    maxRaiseTo: number | null;
+  } | null;
+  actions: {
+    seatIndex: number;
+    street: 'preflop' | 'flop' | 'turn' | 'river';
+    type: 'fold' | 'check' | 'call' | 'bet' | 'raise';
+    amount: number;
+    isAllIn: boolean;
+  }[];
+  result: {
+    winnerSeatIndex: number | null;
+    pot: number;
+    isShowdown: boolean;
+    runOutCardCount: number;
+  } | null;
+};
+export type SeatView = {
+  clock: {
+    startedAtMs: number;
+    pausedAtMs: number | null;
+  };
+  handNumber: number;
+  isOvertimeHand: boolean;
+  hand: HandView;
+  result: {
+    winnerSeatIndex: number;
+    reason: 'bust' | 'overtime' | 'forfeit';
+  } | null;
+};
+export type MatchOutcome = {
+  winnerSeatIndex: number | null;
+  reason: 'bust' | 'overtime' | 'forfeit' | 'left' | 'void';
+};
+export type LiveMatch = {
+  id: string;
+  kind: 'challenge' | 'mirror';
+  revision: number;
+  serverTime: string;
+  opponent: PlayerSummary;
+  view: SeatView;
+  turnDeadlineAt: string | null;
+  /** Set while the opponent is disconnected. */
+  opponentForfeitsAt: string | null;
+  outcome: MatchOutcome | null;
+};
+export type MatchActionEvent = {
+  type: 'match.action';
+  match: LiveMatch;
 };
 export type PushPayload = {
   id: string;
@@ -118,9 +204,11 @@ export type SessionDiscardedEvent = {
 };
 export type RealtimeEvent =
   | BadgeEarnedEvent
+  | ChallengeUpdatedEvent
   | FriendshipUpdatedEvent
   | LeagueUpdatedEvent
   | MembershipUpdatedEvent
+  | MatchActionEvent
   | NotificationCreatedEvent
   | PresenceChangedEvent
   | EntryCreatedEvent
