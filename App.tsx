@@ -1,23 +1,22 @@
 import './global.css';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Provider } from 'react-redux';
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import ErrorBoundary from './src/components/Feedback/ErrorBoundary';
+import DeviceProviders from './src/components/Layout/DeviceProviders';
+import RootNavigator from './src/navigation/RootNavigator';
 import type { DeviceServices } from './src/services/deviceServices';
-import { ServicesContext } from './src/services/ServicesContext';
-import { createStore } from './src/store/createStore';
 
 interface AppProps {
   services: DeviceServices;
 }
 
-export default function App({ services }: AppProps): ReactElement {
-  const [store] = useState(() => createStore({ services, credentials: null }));
-
+export default function App({ services }: AppProps): ReactNode {
   return (
-    <ServicesContext value={services}>
-      <Provider store={store}>
-        <View className="flex-1 bg-background" />
-      </Provider>
-    </ServicesContext>
+    <DeviceProviders services={services}>
+      <StatusBar barStyle="light-content" />
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
+    </DeviceProviders>
   );
 }

@@ -7,9 +7,12 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@reduxjs',
   'immer',
   'lucide-react-native',
+  'nanoid',
   'react-error-boundary',
+  'react-freeze',
   'react-native',
   'react-redux',
+  'standard-navigation',
   'uuid',
 ];
 

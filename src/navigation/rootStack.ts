@@ -42,3 +42,6 @@ declare global {
     interface RootParamList extends RootStackParamList {}
   }
 }
+
+/** Each screen draws its own header. */
+export const STACK_SCREEN_OPTIONS = { headerShown: false };

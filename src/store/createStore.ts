@@ -8,7 +8,9 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { retainOfflineResponses } from '../offline/retainOfflineResponses';
 import { serverApi } from './api/serverApi';
+import { addAccountListeners } from './listeners/accountListeners';
 import { addChatListeners } from './listeners/chatListeners';
 import { addCommunityListeners } from './listeners/communityListeners';
 import { addLeagueListeners } from './listeners/leagueListeners';
@@ -17,9 +19,10 @@ import { addPlayerListeners } from './listeners/playerListeners';
 import { addPlayListeners } from './listeners/playListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { connectionSlice } from './slices/connectionSlice';
+import { writeQueueSlice } from './slices/writeQueueSlice';
 import type { StoreDependencies } from './storeDependencies';
 
-const rootReducer = combineSlices(serverApi, connectionSlice);
+const rootReducer = combineSlices(serverApi, connectionSlice, writeQueueSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<
@@ -52,6 +55,7 @@ export function createStore(dependencies: StoreDependencies): AppStore {
       extra: dependencies,
       onError: error => dependencies.services.crashReporter.recordError(error),
     });
+  addAccountListeners(startListening);
   addChatListeners(startListening);
   addCommunityListeners(startListening);
   addLeagueListeners(startListening);
@@ -69,7 +73,7 @@ export function createStore(dependencies: StoreDependencies): AppStore {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(listenerMiddleware)
+        .prepend(listenerMiddleware, retainOfflineResponses)
         .concat(serverApi.middleware),
   });
 }

@@ -23,7 +23,6 @@ export const connectionSlice = createSlice({
     reachabilityChanged(state, action: PayloadAction<boolean>) {
       state.isServerReachable = action.payload;
     },
-    /** The socket is authenticated and every channel is subscribed again. */
     socketConnected(state) {
       state.isSocketConnected = true;
       state.isServerReachable = true;

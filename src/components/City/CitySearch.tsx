@@ -1,0 +1,76 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchCitiesQuery } from '../../store/api/accountEndpoints';
+import type { City } from '../../store/api/generated/cities';
+import EmptyView from '../Feedback/EmptyView';
+import QueryView from '../Feedback/QueryView';
+import SearchField from '../Input/SearchField';
+import ListGroup from '../Layout/ListGroup';
+import ListRow from '../Layout/ListRow';
+
+interface CitySearchProps {
+  onSelect(city: City): void;
+}
+
+export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim());
+  const citiesQuery = useSearchCitiesQuery(query ? { query } : skipToken);
+
+  const renderCities = (cities: City[]): ReactNode =>
+    cities.length === 0 ? (
+      <EmptyView
+        isCompact
+        icon={SearchX}
+        title="No city found"
+        message="Check the spelling, or pick the nearest larger town."
+      />
+    ) : (
+      <ListGroup>
+        {cities.map(city => (
+          <ListRow
+            key={city.id}
+            icon={MapPin}
+            title={city.name}
+            subtitle={[city.region, city.country].filter(Boolean).join(', ')}
+            hasChevron={false}
+            onPress={() => onSelect(city)}
+          />
+        ))}
+      </ListGroup>
+    );
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label="Search cities"
+        autoCapitalize="words"
+        value={text}
+        onChangeText={setText}
+      />
+      <View className="min-h-[296px]">
+        {query ? (
+          <QueryView
+            isInline
+            query={citiesQuery}
+            errorTitle="Couldn’t search cities"
+          >
+            {renderCities}
+          </QueryView>
+        ) : (
+          <EmptyView
+            isCompact
+            icon={MapPin}
+            title="Type a city’s name"
+            message="Homefelt only ever keeps the city, never an address."
+          />
+        )}
+      </View>
+    </>
+  );
+}

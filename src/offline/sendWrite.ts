@@ -1,0 +1,45 @@
+import {
+  generatedApi as entriesApi,
+  type CreateEntryApiArg,
+  type DeleteEntryApiArg,
+  type EditEntryApiArg,
+} from '../store/api/generated/entries';
+import {
+  generatedApi as guestsApi,
+  type CreateGuestApiArg,
+} from '../store/api/generated/guests';
+import type { AppDispatch } from '../store/createStore';
+import type { QueuedWrite } from '../store/slices/writeQueueSlice';
+
+/** A request that the server applies once, however often it arrives. */
+export type Write =
+  | { kind: 'createEntry'; args: CreateEntryApiArg }
+  | { kind: 'editEntry'; args: EditEntryApiArg }
+  | { kind: 'deleteEntry'; args: DeleteEntryApiArg }
+  | { kind: 'createGuest'; args: CreateGuestApiArg };
+
+export function sendWrite(
+  write: QueuedWrite,
+  dispatch: AppDispatch,
+): Promise<{ error?: unknown }> {
+  switch (write.kind) {
+    case 'createEntry': {
+      const createEntryRequest = {
+        ...write.args.createEntryRequest,
+        wasQueuedOffline: write.wasOffline,
+      };
+      return dispatch(
+        entriesApi.endpoints.createEntry.initiate({
+          ...write.args,
+          createEntryRequest,
+        }),
+      );
+    }
+    case 'editEntry':
+      return dispatch(entriesApi.endpoints.editEntry.initiate(write.args));
+    case 'deleteEntry':
+      return dispatch(entriesApi.endpoints.deleteEntry.initiate(write.args));
+    case 'createGuest':
+      return dispatch(guestsApi.endpoints.createGuest.initiate(write.args));
+  }
+}

@@ -1,0 +1,57 @@
+import { accountEndpoints } from '../store/api/accountEndpoints';
+import type { ServerFrame } from '../store/api/generated/realtime';
+import { serverApi } from '../store/api/serverApi';
+import type { AppDispatch } from '../store/createStore';
+import {
+  serverTimeOffsetMeasured,
+  socketConnected,
+  socketDisconnected,
+} from '../store/slices/connectionSlice';
+import {
+  channelRefused,
+  channelSubscribed,
+  eventReceived,
+} from './realtimeActions';
+import type { RealtimeHandlers } from './RealtimeClient';
+
+/** Translates what happens on the socket into store actions. */
+export function createRealtimeHandlers(
+  dispatch: AppDispatch,
+): RealtimeHandlers {
+  function measureTimeOffset(serverTime: string): void {
+    dispatch(serverTimeOffsetMeasured(Date.parse(serverTime) - Date.now()));
+  }
+
+  function handleFrame(frame: ServerFrame): void {
+    switch (frame.type) {
+      case 'authenticated':
+        measureTimeOffset(frame.serverTime);
+        dispatch(socketConnected());
+        // Refetches every query on screen.
+        dispatch(serverApi.internalActions.onOnline());
+        break;
+      case 'heartbeat':
+        measureTimeOffset(frame.serverTime);
+        break;
+      case 'subscribed':
+        dispatch(channelSubscribed(frame.channel));
+        break;
+      case 'refused':
+        dispatch(channelRefused(frame.channel));
+        break;
+      case 'event':
+        dispatch(eventReceived(frame.event));
+        break;
+    }
+  }
+
+  function handleDisconnect(): void {
+    dispatch(socketDisconnected());
+    // The outcome tells a lost connection from a revoked token.
+    dispatch(
+      accountEndpoints.util.prefetch('getAccount', undefined, { force: true }),
+    );
+  }
+
+  return { onFrame: handleFrame, onDisconnect: handleDisconnect };
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import LinkButton from '../../components/Button/LinkButton';
+import QueryView, {
+  type QueryResult,
+} from '../../components/Feedback/QueryView';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import TabHeader from '../../components/Layout/TabHeader';
+import { useAuth } from '../../hooks/useAuth';
+
+interface AccountLoadingScreenProps {
+  query: QueryResult<unknown>;
+}
+
+/** Shown after sign-in until the account, which picks the first screen, has loaded. */
+export default function AccountLoadingScreen({
+  query,
+}: AccountLoadingScreenProps): ReactNode {
+  const { signOut } = useAuth();
+  const signOutButton = Boolean(query.error) && (
+    <LinkButton label="Sign out" onPress={signOut} />
+  );
+
+  return (
+    <ScreenLayout
+      header={<TabHeader title="Homefelt" right={signOutButton} />}
+      hasOfflineBanner={false}
+    >
+      <QueryView
+        query={query}
+        errorTitle="Couldn’t load your account"
+        skeleton={
+          <>
+            <SkeletonBlock height={70} />
+            <SkeletonBlock height={170} />
+          </>
+        }
+      >
+        {() => null}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

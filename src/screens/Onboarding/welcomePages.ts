@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Drumstick from 'lucide-react-native/icons/drumstick';
+import Fish from 'lucide-react-native/icons/fish';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Swords from 'lucide-react-native/icons/swords';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ColorName } from '../../theme/colors';
+
+export interface WelcomePageContent {
+  icon: LucideIcon;
+  color: ColorName;
+  title: string;
+  message: string;
+  features: { icon: LucideIcon; label: string }[];
+}
+
+export const WELCOME_PAGES: WelcomePageContent[] = [
+  {
+    icon: NotebookPen,
+    color: 'profit',
+    title: 'The books keep themselves',
+    message:
+      'Log buy-ins, rebuys and cash-outs in a tap. The whole table sees them at once.',
+    features: [
+      { icon: Zap, label: 'Live' },
+      { icon: CloudOff, label: 'Works without signal' },
+    ],
+  },
+  {
+    icon: Trophy,
+    color: 'highlight',
+    title: 'A hundred days to the crown',
+    message:
+      'Every night feeds your league’s standings, and every season is remembered.',
+    features: [
+      { icon: Drumstick, label: 'Dinners' },
+      { icon: Fish, label: 'Fish of the Month' },
+    ],
+  },
+  {
+    icon: Swords,
+    color: 'info',
+    title: 'Sharpen up between games',
+    message:
+      'Five-minute heads-up against friends, bots, and mirrors that play like your friends.',
+    features: [
+      { icon: ScanFace, label: 'Mirror Match' },
+      { icon: SlidersHorizontal, label: 'Build-a-Bot' },
+    ],
+  },
+];

@@ -1,0 +1,3 @@
+export function getPhoneTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
