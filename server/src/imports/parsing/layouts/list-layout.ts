@@ -1,0 +1,111 @@
+import type { ImportColumnRole } from '@homefelt/domain';
+import { groupBy } from '../../group-by.js';
+import { describeDate } from '../cells/date-format.js';
+import type { ParsedSession } from '../history.types.js';
+import { getCell, type Row } from '../table/read-rows.js';
+import { listColumnCells, type Table } from '../table/read-table.js';
+import type { WarningLog } from '../warning-log.js';
+import {
+  dropUnnamedRows,
+  listDataRows,
+  type Layout,
+  type ReadContext,
+} from './layout.js';
+import { findListColumns, readListRow, type ListColumns } from './list-row.js';
+import { splitGames } from './split-games.js';
+
+interface DatedRow extends Row {
+  localDate: string;
+}
+
+/** Merged cells are saved with a value in their first row only. */
+function fillMergedCells(rows: Row[], columns: ListColumns): Row[] {
+  const filledRows: Row[] = [];
+  for (const row of rows) {
+    const previousRow = filledRows.at(-1);
+    const cells = [...row.cells];
+    if (previousRow?.rowNumber === row.rowNumber - 1) {
+      const previousDate = getCell(previousRow, columns.date);
+      cells[columns.date] ||= previousDate;
+      if (columns.game >= 0 && cells[columns.date] === previousDate) {
+        cells[columns.game] ||= getCell(previousRow, columns.game);
+      }
+    }
+    filledRows.push({ rowNumber: row.rowNumber, cells });
+  }
+  return filledRows;
+}
+
+function logRepeatedPlayers(session: ParsedSession, warningLog: WarningLog): void {
+  const playerKeys = new Set<string>();
+  for (const { rowNumber, playerKey, playerName } of session.results) {
+    if (playerKeys.has(playerKey)) {
+      warningLog.addRemark(
+        rowNumber,
+        `${playerName} has another row that night, so they are added up. To keep two games apart, add a Game column.`,
+      );
+    }
+    playerKeys.add(playerKey);
+  }
+}
+
+/** `rows` share one date and one value in the game column. */
+function readGames(
+  rows: DatedRow[],
+  columns: ListColumns,
+  context: ReadContext,
+): ParsedSession[] {
+  const { localDate } = rows[0];
+  const allResults = rows.flatMap(row => readListRow(row, columns, context) ?? []);
+  const sessions = splitGames(allResults).map(results => ({
+    rowNumber: results[0].rowNumber,
+    localDate,
+    startedAt: null,
+    results,
+  }));
+
+  for (const { rowNumber } of sessions.slice(1)) {
+    context.warningLog.addRemark(
+      rowNumber,
+      `Players repeat from here, so this is read as another game on ${describeDate(localDate)}.`,
+    );
+  }
+  for (const session of sessions) {
+    logRepeatedPlayers(session, context.warningLog);
+  }
+  return sessions;
+}
+
+/** A row per player per session. */
+export function createListLayout(
+  table: Table,
+  roles: readonly ImportColumnRole[],
+): Layout {
+  const columns = findListColumns(roles);
+
+  function readSessions(context: ReadContext): ParsedSession[] {
+    const { cellReader, warningLog } = context;
+    const dataRows = listDataRows(table, [columns.date, columns.player], warningLog);
+    const filledRows = fillMergedCells(dataRows, columns);
+    const datedRows = dropUnnamedRows(filledRows, columns.player, warningLog).flatMap(row => {
+      const localDate = warningLog.tryRead(() => cellReader.readDate(row, columns.date));
+      return localDate === null ? [] : [{ ...row, localDate }];
+    });
+
+    const rowsByGame = groupBy(
+      datedRows,
+      row => `${row.localDate} ${getCell(row, columns.game).toLowerCase()}`,
+    );
+    return [...rowsByGame.values()].flatMap(
+      rows => warningLog.tryRead(() => readGames(rows, columns, context)) ?? [],
+    );
+  }
+
+  return {
+    dateCells: listColumnCells(table, columns.date),
+    amountCells: [columns.net, ...columns.buyIns, ...columns.cashOuts].flatMap(
+      index => listColumnCells(table, index),
+    ),
+    readSessions,
+  };
+}

@@ -1,0 +1,115 @@
+import { normalizeDisplayName, type ImportColumnRole } from '@homefelt/domain';
+import { isBlankAmount } from '../cells/amount-cell.js';
+import { parseNameCell } from '../cells/name-cell.js';
+import type { ParsedResult, ResultFigures } from '../history.types.js';
+import { getCell, type Row } from '../table/read-rows.js';
+import { quoteCell, UnreadableCellError } from '../warning-log.js';
+import { listColumnIndexes, type ReadContext } from './layout.js';
+
+/** Column indexes. A single index is -1 when the file lacks that column. */
+export interface ListColumns {
+  date: number;
+  game: number;
+  player: number;
+  net: number;
+  buyIns: number[];
+  rebuyCount: number;
+  cashOuts: number[];
+  hours: number;
+  currency: number;
+}
+
+type ResultAmounts = Omit<ResultFigures, 'hoursTenths'>;
+
+export function findListColumns(roles: readonly ImportColumnRole[]): ListColumns {
+  return {
+    date: roles.indexOf('date'),
+    game: roles.indexOf('game'),
+    player: roles.indexOf('player'),
+    net: roles.indexOf('net'),
+    buyIns: listColumnIndexes(roles, 'buyIn'),
+    rebuyCount: roles.indexOf('rebuyCount'),
+    cashOuts: listColumnIndexes(roles, 'cashOut'),
+    hours: roles.indexOf('hours'),
+    currency: roles.indexOf('currency'),
+  };
+}
+
+function readRebuyCount(row: Row, columnIndex: number): number {
+  const cellText = getCell(row, columnIndex);
+  if (isBlankAmount(cellText)) {
+    return 0;
+  }
+  if (!/^\d{1,2}$/.test(cellText)) {
+    throw new UnreadableCellError(
+      row.rowNumber,
+      `${quoteCell(cellText)} is not a number of rebuys, so its session is left out.`,
+    );
+  }
+  return Number(cellText);
+}
+
+/** Returns null for a row without amounts, which is an absence. */
+function readAmounts(
+  row: Row,
+  columns: ListColumns,
+  { cellReader, warningLog }: ReadContext,
+): ResultAmounts | null {
+  const net = cellReader.readAmount(row, columns.net);
+  const cashOut = cellReader.sumAmounts(row, columns.cashOuts);
+  const buyIn = cellReader.sumAmounts(row, columns.buyIns);
+  const buyInCount = 1 + readRebuyCount(row, columns.rebuyCount);
+  // Some sheets write a buy-in as a negative amount.
+  const buyInTotal = buyIn === null ? null : Math.abs(buyIn) * buyInCount;
+
+  if (cashOut !== null && cashOut < 0) {
+    throw new UnreadableCellError(
+      row.rowNumber,
+      'The cash-out is below zero, so its session is left out.',
+    );
+  }
+  if (net !== null) {
+    if (buyInTotal === null || cashOut === null || cashOut - buyInTotal === net) {
+      return { net, buyInTotal, cashOut };
+    }
+    warningLog.addRemark(
+      row.rowNumber,
+      `The net is ${cellReader.formatAmount(net)}, but cash-out minus buy-in is ${cellReader.formatAmount(cashOut - buyInTotal)}. Only the net is kept.`,
+    );
+    return { net, buyInTotal: null, cashOut: null };
+  }
+  if (buyInTotal === null) {
+    if (cashOut === null) {
+      return null;
+    }
+    throw new UnreadableCellError(
+      row.rowNumber,
+      'This row has no buy-in and no net, so its session is left out.',
+    );
+  }
+  if (cashOut === null) {
+    warningLog.addRemark(row.rowNumber, 'The cash-out is empty and is read as zero.');
+    return { net: 0 - buyInTotal, buyInTotal, cashOut: 0 };
+  }
+  return { net: cashOut - buyInTotal, buyInTotal, cashOut };
+}
+
+export function readListRow(
+  row: Row,
+  columns: ListColumns,
+  context: ReadContext,
+): ParsedResult | null {
+  context.cellReader.assertLeagueCurrency(row, columns.currency);
+  const amounts = readAmounts(row, columns, context);
+  if (amounts === null) {
+    return null;
+  }
+  const playerName = parseNameCell(getCell(row, columns.player));
+  return {
+    rowNumber: row.rowNumber,
+    playerKey: normalizeDisplayName(playerName),
+    playerName,
+    hoursTenths: context.cellReader.readHoursTenths(row, columns.hours),
+    ...amounts,
+  };
+}
