@@ -29,7 +29,6 @@ function buildBundle(platform) {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
-      `--sourcemap-sources-root=${process.cwd()}`,
     ],
     { stdio: 'inherit' },
   );
@@ -48,7 +47,9 @@ function buildBundle(platform) {
 
   const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   return {
-    modulePaths: sourceMap.sources.map(source => source.replaceAll('\\', '/')),
+    modulePaths: sourceMap.sources.map(source =>
+      path.relative('.', source).replaceAll(path.sep, '/'),
+    ),
     code: readFileSync(bundlePath, 'utf8'),
     bytecodeByteCount: statSync(bytecodePath).size,
   };

@@ -1,4 +1,24 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { LeagueAccessModule } from '../leagues/league-access.module.js';
+import { MembershipsModule } from '../memberships/memberships.module.js';
+import { SeasonsModule } from '../seasons/seasons.module.js';
+import { StandingsModule } from '../standings/standings.module.js';
+import { HistoryImport } from './history-import.entity.js';
+import { ImportStorageService } from './import-storage.service.js';
+import { ImportedSession } from './imported-session.entity.js';
+import { ImportsController } from './imports.controller.js';
+import { ImportsService } from './imports.service.js';
 
-@Module({})
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([HistoryImport, ImportedSession]),
+    LeagueAccessModule,
+    MembershipsModule,
+    SeasonsModule,
+    StandingsModule,
+  ],
+  controllers: [ImportsController],
+  providers: [ImportsService, ImportStorageService],
+})
 export class ImportsModule {}

@@ -14,7 +14,11 @@ export interface ImportAnswers {
 export type ImportQuestion =
   | { kind: 'dateOrder'; cellText: string; readings: Record<DateOrder, string> }
   | { kind: 'year'; cellText: string }
-  | { kind: 'amountUnit'; cellText: string; readings: Record<AmountUnit, string> };
+  | {
+      kind: 'amountUnit';
+      cellText: string;
+      readings: Record<AmountUnit, string>;
+    };
 
 /** Amounts are in minor units. Null means that the file does not say. */
 export interface ResultFigures {

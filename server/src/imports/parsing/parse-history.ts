@@ -68,7 +68,10 @@ function detectFormats(
   layout: Layout,
   options: ParseOptions,
 ): { formats: CellFormats; questions: ImportQuestion[] } {
-  const { format: date, questions } = detectDateFormat(layout.dateCells, options);
+  const { format: date, questions } = detectDateFormat(
+    layout.dateCells,
+    options,
+  );
   const amount = {
     currency: options.currency,
     decimalSeparator: detectDecimalSeparator(layout.amountCells),
@@ -76,7 +79,8 @@ function detectFormats(
   };
 
   const unitQuestion =
-    isPokerNowLedger(table) && findAmountUnitQuestion(layout.amountCells, amount);
+    isPokerNowLedger(table) &&
+    findAmountUnitQuestion(layout.amountCells, amount);
   if (unitQuestion) {
     questions.push(unitQuestion);
     amount.isInCents = options.amountUnit === 'cents';
@@ -101,7 +105,10 @@ function dropFutureSessions(
 }
 
 /** Reads delimited text as sessions. It knows nothing of a league's members or stored sessions. */
-export function parseHistory(text: string, options: ParseOptions): ParsedHistory {
+export function parseHistory(
+  text: string,
+  options: ParseOptions,
+): ParsedHistory {
   const warningLog = new WarningLog();
   const table = readTable(text);
   const columns = isPokerNowLedger(table)

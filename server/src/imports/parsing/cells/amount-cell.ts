@@ -38,14 +38,20 @@ const SINGLE_GROUP_PATTERN = /^[^\d.,]*[1-9]\d{0,2}([.,])\d{3}[^\d.,]*$/;
 const DECIMALS_PATTERN = /([.,])(?:\d{1,2}|\d{4,})[^\d.,]*$/;
 
 function splitSign(cellText: string): { sign: number; magnitude: string } {
-  const text = cellText.normalize('NFKC').replace(/[−–—]/g, '-').replace(/^'/, '');
+  const text = cellText
+    .normalize('NFKC')
+    .replace(/[−–—]/g, '-')
+    .replace(/^'/, '');
   for (const pattern of NEGATIVE_PATTERNS) {
     const match = pattern.exec(text);
     if (match) {
       return { sign: -1, magnitude: match[1].trim() + match[2].trim() };
     }
   }
-  return { sign: 1, magnitude: text.replace(/^(\D*)\+/, '$1').replace(/ +/g, ' ') };
+  return {
+    sign: 1,
+    magnitude: text.replace(/^(\D*)\+/, '$1').replace(/ +/g, ' '),
+  };
 }
 
 export function isBlankAmount(cellText: string): boolean {
@@ -64,7 +70,9 @@ export function isNegativeAmount(cellText: string): boolean {
 }
 
 /** Finds how the file's other amounts say that a cell such as "1.500" is read. */
-export function detectDecimalSeparator(cells: string[]): DecimalSeparator | null {
+export function detectDecimalSeparator(
+  cells: string[],
+): DecimalSeparator | null {
   const amounts = [...new Set(cells)].filter(isAmountLike);
   const hasFixedDecimals = amounts.every(amount => /[.,]/.test(amount));
   const separators = new Set<DecimalSeparator>();
@@ -112,7 +120,10 @@ export function parseAmountCell(
   format: AmountFormat,
 ): ParsedAmountCell {
   const { currency, isInCents } = format;
-  const notAnAmount = { isValid: false, reason: `is not an amount in ${currency.code}` } as const;
+  const notAnAmount = {
+    isValid: false,
+    reason: `is not an amount in ${currency.code}`,
+  } as const;
   if (cellText.length > MAX_CELL_LENGTH) {
     return notAnAmount;
   }
@@ -122,7 +133,10 @@ export function parseAmountCell(
   if (numberText === null) {
     return { isValid: false, reason: 'could mean thousands or decimals' };
   }
-  const parsed = parseAmount(numberText, { ...currency, exponent: PARSE_EXPONENT });
+  const parsed = parseAmount(numberText, {
+    ...currency,
+    exponent: PARSE_EXPONENT,
+  });
   if (!parsed.isValid) {
     return notAnAmount;
   }

@@ -77,7 +77,9 @@ export class CellReader {
 
   assertLeagueCurrency(row: Row, columnIndex: number): void {
     const cellText = getCell(row, columnIndex);
-    const code = /\b[A-Z]{3}\b/.exec(cellText.normalize('NFKC').toUpperCase())?.[0];
+    const code = /\b[A-Z]{3}\b/.exec(
+      cellText.normalize('NFKC').toUpperCase(),
+    )?.[0];
     const leagueCode = this.formats.amount.currency.code;
     if (code !== undefined && code !== leagueCode) {
       throw new UnreadableCellError(
@@ -105,7 +107,8 @@ export class CellReader {
   /** Returns "YYYY-MM-DD" in the league's time zone. */
   readDate(row: Row, columnIndex: number): string {
     const cellText = getCell(row, columnIndex);
-    const localDate = this.datesByText.get(cellText) ?? this.parseLocalDate(cellText);
+    const localDate =
+      this.datesByText.get(cellText) ?? this.parseLocalDate(cellText);
     if (localDate === null) {
       throw new UnreadableCellError(
         row.rowNumber,
@@ -125,9 +128,12 @@ export class CellReader {
     if (!date || !cell.time) {
       return null;
     }
-    const instant = DateTime.fromISO(`${date}T${cell.time}${cell.offset ?? 'Z'}`, {
-      zone: this.formats.timeZone,
-    });
+    const instant = DateTime.fromISO(
+      `${date}T${cell.time}${cell.offset ?? 'Z'}`,
+      {
+        zone: this.formats.timeZone,
+      },
+    );
     return instant.isValid ? instant : null;
   }
 

@@ -42,7 +42,8 @@ const MONTHS_BY_NAME = new Map(
     Info.months('short', { locale }),
   ]).flatMap(names =>
     names.map(
-      (name, index) => [name.toLowerCase().replace('.', ''), index + 1] as const,
+      (name, index) =>
+        [name.toLowerCase().replace('.', ''), index + 1] as const,
     ),
   ),
 );
@@ -54,7 +55,11 @@ function parseYear(yearText: string | undefined): number | null {
   return Number(yearText) + (yearText.length === 2 ? TWO_DIGIT_YEAR_BASE : 0);
 }
 
-function createDatePart(year: number | null, month: number, day: number): DatePart {
+function createDatePart(
+  year: number | null,
+  month: number,
+  day: number,
+): DatePart {
   return { year, firstNumber: month, secondNumber: day, order: 'monthFirst' };
 }
 
@@ -82,7 +87,8 @@ function parseDatePart(text: string): DatePart | null {
   }
 
   const named = (
-    DAY_AND_MONTH_NAME_PATTERN.exec(text) ?? MONTH_NAME_AND_DAY_PATTERN.exec(text)
+    DAY_AND_MONTH_NAME_PATTERN.exec(text) ??
+    MONTH_NAME_AND_DAY_PATTERN.exec(text)
   )?.groups;
   const month = named && MONTHS_BY_NAME.get(named.month);
   return month
@@ -97,7 +103,9 @@ function parseTimePart(text: string): Pick<DateCell, 'time' | 'offset'> {
   }
   const [, hourText, minute, second = '00', meridiem, offset] = match;
   const afternoonHours = meridiem === 'pm' ? 12 : 0;
-  const hour = meridiem ? (Number(hourText) % 12) + afternoonHours : Number(hourText);
+  const hour = meridiem
+    ? (Number(hourText) % 12) + afternoonHours
+    : Number(hourText);
   return {
     time: `${String(hour).padStart(2, '0')}:${minute}:${second}`,
     offset: offset ? offset.replace(/z|utc/, 'Z') : null,

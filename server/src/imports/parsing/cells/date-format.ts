@@ -24,7 +24,10 @@ function describeDay(month: number, day: number): string {
 }
 
 /** Returns the only order in which `cell` can be a date, or null. */
-function findRequiredOrder({ firstNumber, secondNumber }: DateCell): DateOrder | null {
+function findRequiredOrder({
+  firstNumber,
+  secondNumber,
+}: DateCell): DateOrder | null {
   if (isMonth(firstNumber) === isMonth(secondNumber)) {
     return null;
   }
@@ -49,7 +52,9 @@ export function detectDateFormat(
   const questions: ImportQuestion[] = [];
   const ambiguousCell = unorderedCells.find(
     ({ firstNumber, secondNumber }) =>
-      isMonth(firstNumber) && isMonth(secondNumber) && firstNumber !== secondNumber,
+      isMonth(firstNumber) &&
+      isMonth(secondNumber) &&
+      firstNumber !== secondNumber,
   );
   if (ambiguousCell && !provenOrder) {
     const { cellText, firstNumber, secondNumber } = ambiguousCell;

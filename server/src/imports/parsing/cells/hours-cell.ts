@@ -2,7 +2,7 @@ const MINUTES_PER_TENTH = 6;
 
 /** Each captures hours, then minutes: "4.5" and "4,5 h", "4:30", "4h 30m", "90 min". */
 const DURATION_PATTERNS = [
-  /^(\d{1,4}(?:\.\d+)?) ?(?:h|hrs?|hours?)?()$/,
+  /^(\d{1,3}(?:\.\d+)?) ?(?:h|hrs?|hours?)?()$/,
   /^(\d{1,3}):([0-5]\d)(?::\d\d)?$/,
   /^(\d{1,3}) ?h ?([0-5]?\d) ?(?:m|mins?)?$/,
   /^()(\d{1,4}) ?(?:m|mins?|minutes)$/,

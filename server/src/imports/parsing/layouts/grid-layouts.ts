@@ -63,7 +63,10 @@ export function createDateGridLayout(
   const playerIndex = roles.indexOf('player');
   const netIndexes = listColumnIndexes(roles, 'dateNet');
 
-  function readSessions({ cellReader, warningLog }: ReadContext): ParsedSession[] {
+  function readSessions({
+    cellReader,
+    warningLog,
+  }: ReadContext): ParsedSession[] {
     const dataRows = listDataRows(table, [0, playerIndex], warningLog);
     const rows = dropUnnamedRows(dataRows, playerIndex, warningLog);
 
@@ -93,14 +96,22 @@ export function createPlayerGridLayout(
 ): Layout {
   const dateIndex = roles.indexOf('date');
   const currencyIndex = roles.indexOf('currency');
-  const categoryIndex = table.header.cells.map(normalizeLabel).indexOf('category');
+  const categoryIndex = table.header.cells
+    .map(normalizeLabel)
+    .indexOf('category');
   const netIndexes = listColumnIndexes(roles, 'playerNet');
   const labelIndexes = [dateIndex, ...listColumnIndexes(roles, 'ignored')];
 
-  function readSessions({ cellReader, warningLog }: ReadContext): ParsedSession[] {
+  function readSessions({
+    cellReader,
+    warningLog,
+  }: ReadContext): ParsedSession[] {
     function readRow(row: Row): ParsedSession | null {
       if (normalizeLabel(getCell(row, categoryIndex)) === PAYMENT_CATEGORY) {
-        warningLog.addRemark(row.rowNumber, 'This row is a payment, so it is skipped.');
+        warningLog.addRemark(
+          row.rowNumber,
+          'This row is a payment, so it is skipped.',
+        );
         return null;
       }
       cellReader.assertLeagueCurrency(row, currencyIndex);

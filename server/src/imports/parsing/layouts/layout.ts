@@ -38,7 +38,10 @@ export function listDataRows(
       isSummaryLabel(getCell(row, columnIndex)),
     );
     if (isSummary) {
-      warningLog.addRemark(row.rowNumber, 'This row is a total, so it is skipped.');
+      warningLog.addRemark(
+        row.rowNumber,
+        'This row is a total, so it is skipped.',
+      );
     }
     return !isSummary && !isRepeatedHeader(table, row);
   });
@@ -52,7 +55,10 @@ export function dropUnnamedRows(
   return rows.filter(row => {
     const hasName = parseNameCell(getCell(row, nameColumnIndex)) !== '';
     if (!hasName) {
-      warningLog.addRemark(row.rowNumber, 'This row names no player, so it is skipped.');
+      warningLog.addRemark(
+        row.rowNumber,
+        'This row names no player, so it is skipped.',
+      );
     }
     return hasName;
   });

@@ -36,7 +36,10 @@ function fillMergedCells(rows: Row[], columns: ListColumns): Row[] {
   return filledRows;
 }
 
-function logRepeatedPlayers(session: ParsedSession, warningLog: WarningLog): void {
+function logRepeatedPlayers(
+  session: ParsedSession,
+  warningLog: WarningLog,
+): void {
   const playerKeys = new Set<string>();
   for (const { rowNumber, playerKey, playerName } of session.results) {
     if (playerKeys.has(playerKey)) {
@@ -56,7 +59,9 @@ function readGames(
   context: ReadContext,
 ): ParsedSession[] {
   const { localDate } = rows[0];
-  const allResults = rows.flatMap(row => readListRow(row, columns, context) ?? []);
+  const allResults = rows.flatMap(
+    row => readListRow(row, columns, context) ?? [],
+  );
   const sessions = splitGames(allResults).map(results => ({
     rowNumber: results[0].rowNumber,
     localDate,
@@ -85,10 +90,20 @@ export function createListLayout(
 
   function readSessions(context: ReadContext): ParsedSession[] {
     const { cellReader, warningLog } = context;
-    const dataRows = listDataRows(table, [columns.date, columns.player], warningLog);
+    const dataRows = listDataRows(
+      table,
+      [columns.date, columns.player],
+      warningLog,
+    );
     const filledRows = fillMergedCells(dataRows, columns);
-    const datedRows = dropUnnamedRows(filledRows, columns.player, warningLog).flatMap(row => {
-      const localDate = warningLog.tryRead(() => cellReader.readDate(row, columns.date));
+    const datedRows = dropUnnamedRows(
+      filledRows,
+      columns.player,
+      warningLog,
+    ).flatMap(row => {
+      const localDate = warningLog.tryRead(() =>
+        cellReader.readDate(row, columns.date),
+      );
       return localDate === null ? [] : [{ ...row, localDate }];
     });
 

@@ -21,7 +21,9 @@ export interface ListColumns {
 
 type ResultAmounts = Omit<ResultFigures, 'hoursTenths'>;
 
-export function findListColumns(roles: readonly ImportColumnRole[]): ListColumns {
+export function findListColumns(
+  roles: readonly ImportColumnRole[],
+): ListColumns {
   return {
     date: roles.indexOf('date'),
     game: roles.indexOf('game'),
@@ -69,7 +71,11 @@ function readAmounts(
     );
   }
   if (net !== null) {
-    if (buyInTotal === null || cashOut === null || cashOut - buyInTotal === net) {
+    if (
+      buyInTotal === null ||
+      cashOut === null ||
+      cashOut - buyInTotal === net
+    ) {
       return { net, buyInTotal, cashOut };
     }
     warningLog.addRemark(
@@ -88,7 +94,10 @@ function readAmounts(
     );
   }
   if (cashOut === null) {
-    warningLog.addRemark(row.rowNumber, 'The cash-out is empty and is read as zero.');
+    warningLog.addRemark(
+      row.rowNumber,
+      'The cash-out is empty and is read as zero.',
+    );
     return { net: 0 - buyInTotal, buyInTotal, cashOut: 0 };
   }
   return { net: cashOut - buyInTotal, buyInTotal, cashOut };

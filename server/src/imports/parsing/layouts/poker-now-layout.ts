@@ -38,6 +38,7 @@ interface SeatedPeriod {
 }
 
 const MAX_EXPECTED_SPAN_HOURS = 24;
+const MAX_PERIOD_HOURS_TENTHS = 9_999;
 
 export function isPokerNowLedger(table: Table): boolean {
   return (
@@ -84,13 +85,22 @@ function splitLedgers(table: Table): Table[] {
   return ledgers.filter(ledger => ledger.rows.length > 0);
 }
 
+/** Returns null for an end time that cannot be right. */
+function calculatePeriodTenths(start: DateTime, end: DateTime): number | null {
+  const hoursTenths = calculateHoursTenths(start.toJSDate(), end.toJSDate());
+  return end >= start && hoursTenths <= MAX_PERIOD_HOURS_TENTHS
+    ? hoursTenths
+    : null;
+}
+
 function readPeriod(
   { row, start }: SeatedPeriod,
   columns: LedgerColumns,
   { cellReader, warningLog }: ReadContext,
 ): ParsedResult {
   const buyInTotal = cellReader.readAmount(row, columns.buyIn);
-  const cashOut = cellReader.sumAmounts(row, [columns.buyOut, columns.stack]) ?? 0;
+  const cashOut =
+    cellReader.sumAmounts(row, [columns.buyOut, columns.stack]) ?? 0;
   if (buyInTotal === null || buyInTotal < 0 || cashOut < 0) {
     throw new UnreadableCellError(
       row.rowNumber,
@@ -110,7 +120,6 @@ function readPeriod(
   const playerName = parseNameCell(getCell(row, columns.nickname));
   const playerId = parseNameCell(getCell(row, columns.playerId));
   const end = cellReader.parseInstant(getCell(row, columns.endTime));
-  const hasDuration = start !== null && end !== null && end >= start;
   return {
     rowNumber: row.rowNumber,
     playerKey: playerId || normalizeDisplayName(playerName),
@@ -118,9 +127,7 @@ function readPeriod(
     net,
     buyInTotal,
     cashOut,
-    hoursTenths: hasDuration
-      ? calculateHoursTenths(start.toJSDate(), end.toJSDate())
-      : null,
+    hoursTenths: start && end && calculatePeriodTenths(start, end),
   };
 }
 
@@ -180,7 +187,9 @@ export function createPokerNowLayout(table: Table): Layout {
     readSessions: context =>
       splitLedgers(table).flatMap(
         ledger =>
-          context.warningLog.tryRead(() => readLedger(ledger, columns, context)) ?? [],
+          context.warningLog.tryRead(() =>
+            readLedger(ledger, columns, context),
+          ) ?? [],
       ),
   };
 }

@@ -23,7 +23,9 @@ export function splitGames(results: ParsedResult[]): ParsedResult[][] {
   const playerKeys = new Set<string>();
 
   for (const block of splitAtZeroBalance(results)) {
-    const repeatsPlayer = block.some(result => playerKeys.has(result.playerKey));
+    const repeatsPlayer = block.some(result =>
+      playerKeys.has(result.playerKey),
+    );
     if (games.length === 0 || repeatsPlayer) {
       games.push([]);
       playerKeys.clear();

@@ -6,15 +6,33 @@ const SUMMARY_LABELS =
 /** Space-separated headers in the form that `normalizeLabel` returns. */
 const HEADERS_BY_ROLE: [ImportColumnRole, string][] = [
   ['date', 'date gamedate sessiondate dateplayed playedon datum fecha'],
-  ['player', 'player playername name nickname member who spieler jugador nombre joueur nom'],
-  ['net', 'net netprofit netresult netwinnings profit profitloss pl pnl winloss wonlost gainloss result +- ergebnis gewinn'],
-  ['buyIn', 'buyin buyins totalbuyin totalbuyins buyintotal buyinamount boughtin in totalin moneyin invested rebuyamount addon addons einsatz'],
+  [
+    'player',
+    'player playername name nickname member who spieler jugador nombre joueur nom',
+  ],
+  [
+    'net',
+    'net netprofit netresult netwinnings profit profitloss pl pnl winloss wonlost gainloss result +- ergebnis gewinn',
+  ],
+  [
+    'buyIn',
+    'buyin buyins totalbuyin totalbuyins buyintotal buyinamount boughtin in totalin moneyin invested rebuyamount addon addons einsatz',
+  ],
   ['rebuyCount', 'rebuy rebuys rebuycount'],
-  ['cashOut', 'cashout cashouts cashedout totalcashout cashoutamount buyout out totalout moneyout payout prize finalstack auszahlung'],
+  [
+    'cashOut',
+    'cashout cashouts cashedout totalcashout cashoutamount buyout out totalout moneyout payout prize finalstack auszahlung',
+  ],
   ['hours', 'hours hoursplayed hrs duration stunden'],
-  ['game', 'game gameid gameno gamenumber session sessionid sessionnumber table spiel'],
+  [
+    'game',
+    'game gameid gameno gamenumber session sessionid sessionnumber table spiel',
+  ],
   ['currency', 'currency währung'],
-  ['ignored', `${SUMMARY_LABELS} games gamesplayed sessions rank wins year month week cost pot rake stakes category description location host note notes comment comments`],
+  [
+    'ignored',
+    `${SUMMARY_LABELS} games gamesplayed sessions rank wins year month week cost pot rake stakes category description location host note notes comment comments`,
+  ],
 ];
 
 const ROLES_BY_HEADER = new Map(

@@ -1,0 +1,120 @@
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { Clock } from '../clock/clock.js';
+import { LeagueEventsService } from '../leagues/league-events.service.js';
+import type { League } from '../leagues/league.entity.js';
+import { Membership } from '../memberships/membership.entity.js';
+import { MembershipsService } from '../memberships/memberships.service.js';
+import { SeasonsService } from '../seasons/seasons.service.js';
+import { Session } from '../sessions/session.entity.js';
+import { StandingsService } from '../standings/standings.service.js';
+import { HistoryImport } from './history-import.entity.js';
+import { insertSessions } from './insert-sessions.js';
+import type { ImportChanges } from './planning/plan-import.js';
+
+/** Writes and deletes imports for a caller that has checked access and holds `lockLeague`. */
+@Injectable()
+export class ImportStorageService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly memberships: MembershipsService,
+    private readonly seasons: SeasonsService,
+    private readonly standings: StandingsService,
+    private readonly leagueEvents: LeagueEventsService,
+  ) {}
+
+  async saveImport(
+    manager: EntityManager,
+    league: League,
+    { id, fileName }: Pick<HistoryImport, 'id' | 'fileName'>,
+    { newSessions, players }: ImportChanges,
+  ): Promise<HistoryImport> {
+    const now = this.clock.now();
+    const leagueId = league.id;
+    const results = newSessions.flatMap(session => session.results);
+    const participantNames = new Set(results.map(result => result.playerName));
+
+    const membershipIdsByName = new Map<string, string>();
+    const guestMembershipIds: string[] = [];
+    for (const { name, leaguePlayer } of players) {
+      if (leaguePlayer) {
+        membershipIdsByName.set(name, leaguePlayer.membershipId);
+      } else if (participantNames.has(name)) {
+        const guest = await this.memberships.findOrCreateGuest(
+          manager,
+          leagueId,
+          name,
+        );
+        membershipIdsByName.set(name, guest.id);
+        guestMembershipIds.push(guest.id);
+      }
+    }
+
+    const historyImport = manager.create(HistoryImport, {
+      id,
+      leagueId,
+      number: (await manager.countBy(HistoryImport, { leagueId })) + 1,
+      fileName,
+      sessionCount: newSessions.length,
+      resultCount: results.length,
+      guestMembershipIds,
+      createdAt: now,
+    });
+    await manager.insert(HistoryImport, historyImport);
+    await insertSessions(manager, newSessions, {
+      league,
+      currentSeason: await this.seasons.getCurrentSeason(
+        manager,
+        leagueId,
+        now,
+      ),
+      historyImport,
+      membershipIdsByName,
+    });
+
+    await this.standings.recomputeLeague(manager, leagueId);
+    await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
+    return historyImport;
+  }
+
+  async deleteImport(
+    manager: EntityManager,
+    { id, leagueId, guestMembershipIds }: HistoryImport,
+  ): Promise<void> {
+    await manager
+      .createQueryBuilder()
+      .delete()
+      .from(Session)
+      .where(
+        'id IN (SELECT "sessionId" FROM imported_session WHERE "historyImportId" = :id)',
+        { id },
+      )
+      .execute();
+    await manager.delete(HistoryImport, { id });
+
+    await this.standings.recomputeLeague(manager, leagueId);
+    await this.deleteUnusedGuests(manager, guestMembershipIds);
+    await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
+  }
+
+  /** A guest who has played since the import stays. */
+  private async deleteUnusedGuests(
+    manager: EntityManager,
+    membershipIds: string[],
+  ): Promise<void> {
+    const unusedGuests = await manager
+      .createQueryBuilder(Membership, 'guest')
+      .where('guest.id = ANY(:membershipIds)', { membershipIds })
+      .andWhere(
+        'NOT EXISTS (SELECT FROM entry WHERE "membershipId" = guest.id)',
+      )
+      .andWhere(
+        'NOT EXISTS (SELECT FROM result WHERE "membershipId" = guest.id)',
+      )
+      .getMany();
+    await this.memberships.deleteGuests(
+      manager,
+      unusedGuests.map(guest => guest.id),
+    );
+  }
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { markDinners } from '@homefelt/domain';
+import type { EntityManager } from 'typeorm';
+import { HOUR_MS } from '../clock/durations.js';
+import { getStartOfDate } from '../leagues/league-time.js';
+import type { League } from '../leagues/league.entity.js';
+import type { Season } from '../seasons/season.entity.js';
+import type { HistoryImport } from './history-import.entity.js';
+import type { PlannedSession } from './planning/plan-sessions.js';
+
+export interface ImportDestination {
+  league: League;
+  currentSeason: Season;
+  historyImport: HistoryImport;
+  membershipIdsByName: Map<string, string>;
+}
+
+const NOON_OFFSET_MS = 12 * HOUR_MS;
+
+/**
+ * A session without a time starts at about noon, which is the same date in most players' zones.
+ * Subtracting `laterSessionCount` milliseconds keeps the games of one date in the file's order.
+ */
+function estimateStartTime(
+  localDate: string,
+  laterSessionCount: number,
+  { league, historyImport }: ImportDestination,
+): Date {
+  const midnightMs = getStartOfDate(localDate, league.timeZone).getTime();
+  const latestMs = Math.min(
+    midnightMs + NOON_OFFSET_MS,
+    historyImport.createdAt.getTime(),
+  );
+  return new Date(Math.max(midnightMs, latestMs - laterSessionCount));
+}
+
+/** Sends each table's rows as one JSON value, because a statement takes at most 65,535 parameters. */
+export async function insertSessions(
+  manager: EntityManager,
+  plannedSessions: PlannedSession[],
+  destination: ImportDestination,
+): Promise<void> {
+  const { league, currentSeason, historyImport, membershipIdsByName } =
+    destination;
+  const sessionRows = plannedSessions.map((session, index) => ({
+    id: randomUUID(),
+    seasonId:
+      session.localDate >= currentSeason.startDate ? currentSeason.id : null,
+    localDate: session.localDate,
+    startedAt:
+      session.startedAt ??
+      estimateStartTime(
+        session.localDate,
+        plannedSessions.length - 1 - index,
+        destination,
+      ),
+    imbalance: session.imbalance,
+  }));
+  const importedSessionRows = plannedSessions.map((session, index) => ({
+    sessionId: sessionRows[index].id,
+    historyImportId: historyImport.id,
+    fileFingerprint: session.fileFingerprint,
+  }));
+  const resultRows = plannedSessions.flatMap((session, index) =>
+    markDinners(session.results).map(result => ({
+      sessionId: sessionRows[index].id,
+      membershipId: membershipIdsByName.get(result.playerName),
+      net: result.net,
+      buyInTotal: result.buyInTotal,
+      cashOut: result.cashOut,
+      hoursTenths: result.hoursTenths,
+      isDinner: result.isDinner,
+    })),
+  );
+
+  await manager.query(
+    `INSERT INTO session (id, "seasonId", "localDate", "startedAt", imbalance,
+                          "leagueId", "buyIn", status, "isImported")
+     SELECT id, "seasonId", "localDate", "startedAt", imbalance, $2, $3, 'locked', true
+     FROM json_populate_recordset(NULL::session, $1)`,
+    [JSON.stringify(sessionRows), league.id, league.buyIn],
+  );
+  await manager.query(
+    'INSERT INTO imported_session SELECT * FROM json_populate_recordset(NULL::imported_session, $1)',
+    [JSON.stringify(importedSessionRows)],
+  );
+  await manager.query(
+    'INSERT INTO result SELECT * FROM json_populate_recordset(NULL::result, $1)',
+    [JSON.stringify(resultRows)],
+  );
+}
