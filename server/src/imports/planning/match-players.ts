@@ -60,6 +60,15 @@ function listFilePlayers(
   });
 }
 
+/** "Mike B" and "Mike B." are one name. The spelling as written comes first. */
+function listSpellings(name: string): string[] {
+  const spelling = normalizeDisplayName(name);
+  return [
+    spelling,
+    spelling.endsWith('.') ? spelling.slice(0, -1) : `${spelling}.`,
+  ];
+}
+
 /** Proposes a league player of the same name, then an earlier file player, then a new guest. */
 function proposeNames(
   filePlayers: FilePlayer[],
@@ -69,13 +78,12 @@ function proposeNames(
   const proposalsByKey = new Map<string, string>();
 
   for (const { playerKey, names, guestName } of filePlayers) {
-    const leaguePlayer = names
-      .map(name =>
-        candidatesByName.get(normalizeDisplayName(truncateName(name))),
-      )
+    const spellings = names.flatMap(listSpellings);
+    const leaguePlayer = spellings
+      .map(spelling => candidatesByName.get(truncateName(spelling)))
       .find(Boolean);
-    const earlierProposal = names
-      .map(name => proposalsByFileName.get(normalizeDisplayName(name)))
+    const earlierProposal = spellings
+      .map(spelling => proposalsByFileName.get(spelling))
       .find(Boolean);
     const proposal = leaguePlayer?.displayName ?? earlierProposal ?? guestName;
 

@@ -1,7 +1,12 @@
 import { normalizeDisplayName, type ImportColumnRole } from '@homefelt/domain';
+import { groupBy } from '../../group-by.js';
 import type { CellReader } from '../cells/cell-reader.js';
 import { parseNameCell } from '../cells/name-cell.js';
-import type { ParsedResult, ParsedSession } from '../history.types.js';
+import {
+  sumNets,
+  type ParsedResult,
+  type ParsedSession,
+} from '../history.types.js';
 import { normalizeLabel } from '../table/labels.js';
 import { getCell, type Row } from '../table/read-rows.js';
 import { listColumnCells, type Table } from '../table/read-table.js';
@@ -15,6 +20,8 @@ import {
 
 /** Splitwise lists a settled debt like a game, in this category. */
 const PAYMENT_CATEGORY = 'payment';
+/** With two players, a real game often equals the sum of the earlier ones. */
+const MIN_TOTAL_ROW_PLAYER_COUNT = 3;
 
 /** Returns no result for a blank cell, which is an absence. */
 function readNetCell(
@@ -89,6 +96,38 @@ export function createDateGridLayout(
   };
 }
 
+function dropUnlabelledTotal(
+  sessions: ParsedSession[],
+  warningLog: WarningLog,
+): ParsedSession[] {
+  const lastSession = sessions.at(-1);
+  const earlierSessions = sessions.slice(0, -1);
+  if (
+    !lastSession ||
+    earlierSessions.length < 2 ||
+    lastSession.results.length < MIN_TOTAL_ROW_PLAYER_COUNT
+  ) {
+    return sessions;
+  }
+
+  const earlierResultsByKey = groupBy(
+    earlierSessions.flatMap(session => session.results),
+    result => result.playerKey,
+  );
+  const isTotal = lastSession.results.every(
+    ({ playerKey, net }) =>
+      net === sumNets(earlierResultsByKey.get(playerKey) ?? []),
+  );
+  if (!isTotal) {
+    return sessions;
+  }
+  warningLog.addRemark(
+    lastSession.rowNumber,
+    'This row is the sum of the rows above, so it is skipped.',
+  );
+  return earlierSessions;
+}
+
 /** A row per session and a column per player. */
 export function createPlayerGridLayout(
   table: Table,
@@ -121,9 +160,10 @@ export function createPlayerGridLayout(
       return createSession(cellReader, row, dateIndex, results);
     }
 
-    return listDataRows(table, labelIndexes, warningLog).flatMap(
+    const sessions = listDataRows(table, labelIndexes, warningLog).flatMap(
       row => warningLog.tryRead(() => readRow(row)) ?? [],
     );
+    return dropUnlabelledTotal(sessions, warningLog);
   }
 
   return {

@@ -47,12 +47,16 @@ export function listDataRows(
   });
 }
 
+/** Also drops rows of one cell, such as a footnote, which cannot hold a result. */
 export function dropUnnamedRows(
   rows: Row[],
   nameColumnIndex: number,
   warningLog: WarningLog,
 ): Row[] {
   return rows.filter(row => {
+    if (row.cells.filter(Boolean).length === 1) {
+      return false;
+    }
     const hasName = parseNameCell(getCell(row, nameColumnIndex)) !== '';
     if (!hasName) {
       warningLog.addRemark(

@@ -32,7 +32,8 @@ const DELIMITER_SAMPLE_ROW_COUNT = 50;
 const MAX_ROW_COUNT = 3 * MAX_IMPORT_RESULT_COUNT;
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
-const OTHER_FORMAT_PATTERN = /^\s*(%PDF|<[!?a-z]|\{|\[\s*[{[])|\0[^]*\0[^]*\0/i;
+const OTHER_FORMAT_PATTERN =
+  /^\s*(%PDF|<(!doctype|\?xml|html)|\{|\[\s*[{[])|\0[^]*\0[^]*\0/i;
 const FORMAT_SAMPLE_LENGTH = 256;
 
 function assertDelimitedText(text: string): void {
