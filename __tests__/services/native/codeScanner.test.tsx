@@ -4,6 +4,7 @@ import { Camera, useCodeScanner } from 'react-native-vision-camera';
 import CodeCamera from '../../../src/services/native/CodeCamera';
 import { createCodeScanner } from '../../../src/services/native/codeScanner';
 
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: {
     getAvailableCameraDevices: jest.fn(() => []),

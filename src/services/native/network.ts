@@ -13,7 +13,7 @@ export function createNetwork(configuredOrigin: string | undefined): Network {
   }
   return {
     serverOrigin,
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: axios.getAdapter(axios.defaults.adapter),
     openSocket: openWebSocket,
   };
 }

@@ -23,12 +23,14 @@ export interface CellFormats {
 }
 
 const MIDNIGHT = '00:00:00';
+const MAX_SAME_YEAR_MONTH_GAP = 6;
 
 /** Reads the cells of one file. Throws `UnreadableCellError` where a value would be a guess. */
 export class CellReader {
   // A long history repeats the same few amounts and dates.
   private readonly amountsByText = new Map<string, ParsedAmountCell>();
   private readonly datesByText = new Map<string, string>();
+  private previousYearlessMonth: number | null = null;
 
   constructor(
     private readonly formats: CellFormats,
@@ -117,7 +119,10 @@ export class CellReader {
           : `${quoteCell(cellText)} is not a date, so its results are left out.`,
       );
     }
-    this.datesByText.set(cellText, localDate);
+    if (!this.datesByText.has(cellText)) {
+      this.datesByText.set(cellText, localDate);
+      this.logYearChange(row, cellText, localDate);
+    }
     return localDate;
   }
 
@@ -135,6 +140,22 @@ export class CellReader {
       },
     );
     return instant.isValid ? instant : null;
+  }
+
+  /** The answered year applies to every date without one, which is wrong across New Year. */
+  private logYearChange(row: Row, cellText: string, localDate: string): void {
+    if (parseDateCell(cellText)?.year !== null) {
+      return;
+    }
+    const { year, month } = DateTime.fromISO(localDate);
+    const monthGap = Math.abs(month - (this.previousYearlessMonth ?? month));
+    if (monthGap > MAX_SAME_YEAR_MONTH_GAP) {
+      this.warningLog.addRemark(
+        row.rowNumber,
+        `${quoteCell(cellText)} is read as ${year}, like the date before it. If the year changed, add years to the dates.`,
+      );
+    }
+    this.previousYearlessMonth = month;
   }
 
   private parseLocalDate(cellText: string): string | null {
