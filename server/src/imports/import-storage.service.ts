@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { BadgesService } from '../badges/badges.service.js';
 import { Clock } from '../clock/clock.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
 import type { League } from '../leagues/league.entity.js';
@@ -20,6 +21,7 @@ export class ImportStorageService {
     private readonly memberships: MembershipsService,
     private readonly seasons: SeasonsService,
     private readonly standings: StandingsService,
+    private readonly badges: BadgesService,
     private readonly leagueEvents: LeagueEventsService,
   ) {}
 
@@ -72,7 +74,11 @@ export class ImportStorageService {
       membershipIdsByName,
     });
 
+    const userIds = players.flatMap(
+      player => player.leaguePlayer?.userId ?? [],
+    );
     await this.standings.recomputeLeague(manager, leagueId);
+    await this.badges.awardDueBadges(manager, userIds, { isSilent: true });
     await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
     return historyImport;
   }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { BadgesModule } from '../badges/badges.module.js';
 import { LeagueAccessModule } from '../leagues/league-access.module.js';
 import { MembershipsModule } from '../memberships/memberships.module.js';
 import { SeasonsModule } from '../seasons/seasons.module.js';
@@ -13,6 +14,7 @@ import { ImportsService } from './imports.service.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([HistoryImport, ImportedSession]),
+    BadgesModule,
     LeagueAccessModule,
     MembershipsModule,
     SeasonsModule,
