@@ -1,6 +1,6 @@
 import {
   IMPORT_COLUMN_ROLES,
-  MAX_GUEST_NAME_LENGTH,
+  MAX_DISPLAY_NAME_LENGTH,
   MAX_IMPORT_FILE_NAME_LENGTH,
   MAX_IMPORT_PLAYER_COUNT,
   MIN_IMPORT_YEAR,
@@ -21,7 +21,7 @@ export const importColumnRoleSchema = z
   .enum(IMPORT_COLUMN_ROLES)
   .meta({ id: 'ImportColumnRole' });
 
-const guestNameSchema = createTextSchema(1, MAX_GUEST_NAME_LENGTH).refine(
+const guestNameSchema = createTextSchema(1, MAX_DISPLAY_NAME_LENGTH).refine(
   guestName => guestName === parseNameCell(guestName),
   'Use only visible characters.',
 );

@@ -1,8 +1,11 @@
-import { MAX_GUEST_NAME_LENGTH, normalizeDisplayName } from '@homefelt/domain';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  normalizeDisplayName,
+} from '@homefelt/domain';
 
 export function truncateName(
   name: string,
-  maxLength = MAX_GUEST_NAME_LENGTH,
+  maxLength = MAX_DISPLAY_NAME_LENGTH,
 ): string {
   return [...name].slice(0, maxLength).join('').trim();
 }
@@ -24,7 +27,7 @@ export class NameAllocator {
     ) {
       const suffix = ` ${number}`;
       name =
-        truncateName(preferredName, MAX_GUEST_NAME_LENGTH - suffix.length) +
+        truncateName(preferredName, MAX_DISPLAY_NAME_LENGTH - suffix.length) +
         suffix;
     }
     this.takenNames.add(normalizeDisplayName(name));
