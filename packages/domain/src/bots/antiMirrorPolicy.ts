@@ -1,5 +1,5 @@
-import type { PlayerAction, RandomSource } from '../holdem/index.ts';
-import { calculatePotOdds, chooseRaiseTo } from './betting.ts';
+import type { HandView, PlayerAction, RandomSource } from '../holdem/index.ts';
+import { calculatePotOdds, chooseRaiseTo, isBetOrRaise } from './betting.ts';
 import type { BotView } from './botView.ts';
 import { chooseBotAction, EQUITY_SAMPLE_COUNT } from './dialPolicy.ts';
 import { estimateEquity } from './equity.ts';
@@ -16,7 +16,6 @@ import { STRONGEST_BOT_STYLE } from './styles.ts';
 
 // One size for each pot-odds bucket, cheapest first.
 const STEAL_POT_FRACTIONS = [0.45, 0.7, 1.15];
-const OVER_BLUFFER_BLUFF_RATE = 1;
 
 export interface AntiMirrorChoice {
   action: PlayerAction;
@@ -24,11 +23,21 @@ export interface AntiMirrorChoice {
   attackedHabit: Habit | null;
 }
 
+function hasOpponentRaised({ actions, street }: HandView): boolean {
+  return actions.some(
+    action => action.street === street && isBetOrRaise(action),
+  );
+}
+
 /** Raises into a situation in which the user folds too often. */
 function attackFolding(
   profile: MirrorProfileData,
   { hand }: BotView,
 ): AntiMirrorChoice | null {
+  // A key's fold rate mostly comes from hands that had not bet on the street.
+  if (hasOpponentRaised(hand)) {
+    return null;
+  }
   for (const potFraction of STEAL_POT_FRACTIONS) {
     const raiseTo = chooseRaiseTo(hand, potFraction);
     if (raiseTo === null) {
@@ -55,7 +64,9 @@ function attackBluffing(
   if (view.hand.street === 'preflop' || !isExploitable(habit)) {
     return null;
   }
-  const range = estimateOpponentRange(view, random, OVER_BLUFFER_BLUFF_RATE);
+  // A user who bets every weak hand has a bluff share of one half.
+  const weakHandBetRate = Math.min(1, 2 * habit.rate);
+  const range = estimateOpponentRange(view, random, weakHandBetRate);
   const equity = estimateEquity(view.hand, range, EQUITY_SAMPLE_COUNT, random);
   return equity >= calculatePotOdds(view.hand)
     ? { action: { type: 'call' }, attackedHabit: habit }

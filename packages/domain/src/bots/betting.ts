@@ -2,6 +2,7 @@ import {
   calculateRaiseTo,
   getCheckOrCall,
   getCheckOrFold,
+  type ActionRecord,
   type HandView,
   type LegalActions,
   type PlayerAction,
@@ -14,6 +15,10 @@ export type ActionKind = (typeof ACTION_KINDS)[number];
 
 // A raise of this share of the effective stack leaves too little to fold.
 const COMMITMENT_SHARE = 0.6;
+
+export function isBetOrRaise({ type }: ActionRecord): boolean {
+  return type === 'bet' || type === 'raise';
+}
 
 export function requireLegalActions(hand: HandView): LegalActions {
   if (hand.legalActions === null) {

@@ -1,5 +1,4 @@
 import {
-  BOARD_CARD_COUNTS,
   DECK_SIZE,
   drawIndex,
   evaluateCards,
@@ -7,6 +6,8 @@ import {
   type RandomSource,
 } from '../holdem/index.ts';
 import type { HandRange } from './holeCards.ts';
+
+const SHOWDOWN_CARD_COUNT = 7;
 
 export interface KnownCards {
   holeCards: readonly Card[];
@@ -23,23 +24,22 @@ export function estimateEquity(
   sampleCount: number,
   random: RandomSource,
 ): number {
+  const knownCards = [...holeCards, ...boardCards];
   let potsWon = 0;
   for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex += 1) {
     const opponentCards =
       opponentRange[drawIndex(opponentRange.length, random)];
-    const board = boardCards.slice();
-    while (board.length < BOARD_CARD_COUNTS.river) {
+    const cards = knownCards.slice();
+    while (cards.length < SHOWDOWN_CARD_COUNT) {
       const card = drawIndex(DECK_SIZE, random);
-      const isDealt =
-        board.includes(card) ||
-        holeCards.includes(card) ||
-        opponentCards.includes(card);
-      if (!isDealt) {
-        board.push(card);
+      if (!cards.includes(card) && !opponentCards.includes(card)) {
+        cards.push(card);
       }
     }
-    const score = evaluateCards(board.concat(holeCards));
-    const opponentScore = evaluateCards(board.concat(opponentCards));
+    const score = evaluateCards(cards);
+    cards[0] = opponentCards[0];
+    cards[1] = opponentCards[1];
+    const opponentScore = evaluateCards(cards);
     if (score >= opponentScore) {
       potsWon += score === opponentScore ? 0.5 : 1;
     }

@@ -1,16 +1,32 @@
-import { evaluateCards, type Card } from '../holdem/index.ts';
+import { createDeck, evaluateCards, type Card } from '../holdem/index.ts';
 import type { KnownCards } from './equity.ts';
-import { formatStartingHand, listPossibleHoleCards } from './holeCards.ts';
+import {
+  formatStartingHand,
+  listPossibleHoleCards,
+  type HandRange,
+} from './holeCards.ts';
 import { PREFLOP_EQUITIES } from './preflopEquities.generated.ts';
 
-/** Orders hole cards on one board: by equity preflop, then by the made hand. */
-export function scoreHoleCards(
-  holeCards: readonly Card[],
+// Indexed by both cards: a decision looks up more than a thousand hands.
+const PREFLOP_EQUITY_BY_CARDS = createDeck().map((first, _, deck) =>
+  deck.map(second => PREFLOP_EQUITIES[formatStartingHand([first, second])]),
+);
+
+/** Comparable scores: the equity preflop, and the made hand on later streets. */
+export function scoreRange(
+  range: HandRange,
   boardCards: readonly Card[],
-): number {
-  return boardCards.length === 0
-    ? PREFLOP_EQUITIES[formatStartingHand(holeCards)]
-    : evaluateCards(boardCards.concat(holeCards));
+): number[] {
+  if (boardCards.length === 0) {
+    return range.map(cards => PREFLOP_EQUITY_BY_CARDS[cards[0]][cards[1]]);
+  }
+  // Reusing one array avoids an allocation for each hand.
+  const cards = [...range[0], ...boardCards];
+  return range.map(holeCards => {
+    cards[0] = holeCards[0];
+    cards[1] = holeCards[1];
+    return evaluateCards(cards);
+  });
 }
 
 /** The share of possible hands that the hole cards beat; a tie counts half. */
@@ -18,14 +34,12 @@ export function calculateHandStrength({
   holeCards,
   boardCards,
 }: KnownCards): number {
-  const score = scoreHoleCards(holeCards, boardCards);
-  const otherHands = listPossibleHoleCards([...holeCards, ...boardCards]);
-  let beatenCount = 0;
-  for (const otherCards of otherHands) {
-    const otherScore = scoreHoleCards(otherCards, boardCards);
-    if (score >= otherScore) {
-      beatenCount += score === otherScore ? 0.5 : 1;
-    }
-  }
-  return beatenCount / otherHands.length;
+  const [score] = scoreRange([holeCards], boardCards);
+  const otherScores = scoreRange(
+    listPossibleHoleCards([...holeCards, ...boardCards]),
+    boardCards,
+  );
+  const beatenCount = otherScores.filter(other => other < score).length;
+  const tiedCount = otherScores.filter(other => other === score).length;
+  return (beatenCount + tiedCount / 2) / otherScores.length;
 }

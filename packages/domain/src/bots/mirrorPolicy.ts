@@ -9,11 +9,12 @@ import type { BotView } from './botView.ts';
 import { getStrengthDecile } from './decision.ts';
 import { chooseBotAction } from './dialPolicy.ts';
 import { calculateHandStrength } from './handStrength.ts';
-import type { MirrorProfileData } from './mirrorProfile.ts';
+import type { MirrorProfileData, SituationStats } from './mirrorProfile.ts';
 import { formatSituationKey, getSituation } from './situation.ts';
 import { DEFAULT_DIALS } from './styles.ts';
 
 const MIN_DECILE_SAMPLE_COUNT = 3;
+const PRIOR_SAMPLE_COUNT = 2;
 
 // The top decile spans A-9 suited to aces preflop. The owner's folds there are
 // attributed to its weaker hands.
@@ -32,6 +33,23 @@ function getActionAtQuantile(
   return actionIndex < counts.fold + counts.call ? 'call' : 'raise';
 }
 
+/** Ranks a hand among those that the owner held in the situation. */
+function calculateQuantile(
+  { countsByDecile }: SituationStats,
+  strength: number,
+): number {
+  const decile = getStrengthDecile(strength);
+  const weakerCount =
+    countActions(sumActionCounts(countsByDecile.slice(0, decile))) +
+    countActions(countsByDecile[decile]) / 2;
+  const totalCount = countActions(sumActionCounts(countsByDecile));
+  // With few observations, the quantile tends to the hand's own strength.
+  return (
+    (weakerCount + PRIOR_SAMPLE_COUNT * strength) /
+    (totalCount + PRIOR_SAMPLE_COUNT)
+  );
+}
+
 /** Plays as the profile's owner did with hands of the same strength. */
 export function chooseMirrorAction(
   profile: MirrorProfileData,
@@ -48,7 +66,10 @@ export function chooseMirrorAction(
   const kind =
     countActions(decileCounts) >= MIN_DECILE_SAMPLE_COUNT
       ? getActionAtQuantile(decileCounts, random())
-      : getActionAtQuantile(situationCounts, strength);
+      : getActionAtQuantile(
+          situationCounts,
+          calculateQuantile(stats, strength),
+        );
 
   const isPremiumFold = kind === 'fold' && strength >= NEVER_FOLD_STRENGTH;
   const meanPotFraction =

@@ -5,8 +5,9 @@ import {
   type HandView,
   type RandomSource,
 } from '../holdem/index.ts';
+import { isBetOrRaise } from './betting.ts';
 import type { BotView } from './botView.ts';
-import { scoreHoleCards } from './handStrength.ts';
+import { scoreRange } from './handStrength.ts';
 import { listPossibleHoleCards, type HandRange } from './holeCards.ts';
 
 // An unknown opponent counts as this many actions at the prior rates.
@@ -27,10 +28,6 @@ interface OpponentRates {
   raiseRate: number;
   /** Folds, as a share of the actions that faced a bet. */
   foldRate: number;
-}
-
-function isBetOrRaise({ type }: ActionRecord): boolean {
-  return type === 'bet' || type === 'raise';
 }
 
 function estimateRate(count: number, total: number, priorRate: number): number {
@@ -77,7 +74,7 @@ function narrowRange(
   { strongShare, weakHandRate }: { strongShare: number; weakHandRate: number },
   random: RandomSource,
 ): HandRange {
-  const scores = range.map(cards => scoreHoleCards(cards, boardCards));
+  const scores = scoreRange(range, boardCards);
   const cutoffIndex = Math.floor((range.length - 1) * (1 - strongShare));
   const cutoffScore = new Float64Array(scores).sort()[cutoffIndex];
   return range.filter(

@@ -1,4 +1,11 @@
-import { RANK_COUNT, type Card } from './cards.ts';
+import {
+  createDeck,
+  getRankIndex,
+  getSuit,
+  RANK_COUNT,
+  type Card,
+  type Suit,
+} from './cards.ts';
 
 /** A set of ranks: bit 0 is a two and bit 12 is an ace. */
 type RankMask = number;
@@ -22,6 +29,7 @@ export const HAND_CATEGORIES = [
 ] as const;
 export type HandCategory = (typeof HAND_CATEGORIES)[number];
 
+const SECOND_SUIT_SHIFT = RANK_COUNT;
 const PRIMARY_SHIFT = RANK_COUNT;
 const CATEGORY_SHIFT = 2 * RANK_COUNT;
 const ALL_RANKS: RankMask = (1 << RANK_COUNT) - 1;
@@ -40,11 +48,24 @@ const [
   STRAIGHT_FLUSH,
 ] = HAND_CATEGORIES.map((_, index) => index << CATEGORY_SHIFT);
 
+const BLACK_BIT_BY_CARD = createCardBits(['clubs', 'spades']);
+const RED_BIT_BY_CARD = createCardBits(['diamonds', 'hearts']);
+
 const RANK_COUNT_BY_MASK = new Uint8Array(ALL_RANKS + 1);
 const STRAIGHT_TOP_BY_MASK = new Uint16Array(ALL_RANKS + 1);
 for (let ranks = 1; ranks <= ALL_RANKS; ranks += 1) {
   RANK_COUNT_BY_MASK[ranks] = RANK_COUNT_BY_MASK[ranks >> 1] + (ranks & 1);
   STRAIGHT_TOP_BY_MASK[ranks] = findStraightTop(ranks);
+}
+
+/** Each card's bit in a word that packs the rank masks of two suits, or 0. */
+function createCardBits(suits: Suit[]): number[] {
+  return createDeck().map(card => {
+    const suitIndex = suits.indexOf(getSuit(card));
+    return suitIndex < 0
+      ? 0
+      : 1 << (suitIndex * SECOND_SUIT_SHIFT + getRankIndex(card));
+  });
 }
 
 /** The top rank of the best straight in `ranks`, or 0. */
@@ -109,28 +130,18 @@ function scoreRanks(
 
 /** Scores the best poker hand among at most seven distinct cards. */
 export function evaluateCards(cards: readonly Card[]): HandScore {
-  let clubs = 0;
-  let diamonds = 0;
-  let hearts = 0;
-  let spades = 0;
+  let blackCards = 0;
+  let redCards = 0;
   // Hermes has no JIT, so this loop uses no iterator and calls no function.
   for (let index = cards.length - 1; index >= 0; index -= 1) {
     const card = cards[index];
-    const rank = 1 << (card >> 2);
-    switch (card & 3) {
-      case 0:
-        clubs |= rank;
-        break;
-      case 1:
-        diamonds |= rank;
-        break;
-      case 2:
-        hearts |= rank;
-        break;
-      default:
-        spades |= rank;
-    }
+    blackCards |= BLACK_BIT_BY_CARD[card];
+    redCards |= RED_BIT_BY_CARD[card];
   }
+  const clubs = blackCards & ALL_RANKS;
+  const spades = blackCards >> SECOND_SUIT_SHIFT;
+  const diamonds = redCards & ALL_RANKS;
+  const hearts = redCards >> SECOND_SUIT_SHIFT;
 
   // Seven cards with a flush cannot also hold a full house or four of a kind.
   const flushRanks =
