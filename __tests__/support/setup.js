@@ -11,3 +11,12 @@ jest.mock(
 );
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
+
+// The test renderer has no native views, so every sheet's scroll view lacks a handle.
+const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== MISSING_HANDLE_WARNING) {
+    printWarning(message, ...details);
+  }
+};
