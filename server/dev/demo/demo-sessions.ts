@@ -52,9 +52,9 @@ interface Schedule {
 }
 
 const SCHEDULES: Schedule[] = [
-  { league: THURSDAY_GAME, weekday: 4, intervalWeeks: 1, seed: 1 },
-  { league: SUNDAY_SHARKS, weekday: 7, intervalWeeks: 2, seed: 2 },
-  { league: OFFICE_GAME, weekday: 2, intervalWeeks: 1, seed: 3 },
+  { league: THURSDAY_GAME, weekday: 4, intervalWeeks: 1, seed: 1466 },
+  { league: SUNDAY_SHARKS, weekday: 7, intervalWeeks: 2, seed: 588 },
+  { league: OFFICE_GAME, weekday: 2, intervalWeeks: 1, seed: 2 },
 ];
 
 function drawAttendees(

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { BadgesService } from '../badges/badges.service.js';
 import { Entry } from '../entries/entry.entity.js';
 import { PlayerNotFoundException } from '../entries/entry.exceptions.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
@@ -31,6 +32,7 @@ export class GuestLinkService {
     private readonly leagueEvents: LeagueEventsService,
     private readonly membershipsService: MembershipsService,
     private readonly standingsService: StandingsService,
+    private readonly badgesService: BadgesService,
   ) {}
 
   /** Moves the guest's entries and results to the member, and deletes the guest. */
@@ -59,6 +61,7 @@ export class GuestLinkService {
       await manager.update(Result, { membershipId: guestId }, { membershipId });
       await this.standingsService.recomputeLeague(manager, leagueId);
       await this.membershipsService.deleteGuests(manager, [guestId]);
+      await this.badgesService.awardDueBadges(manager, [member.userId]);
       await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
     });
   }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BadgesModule } from '../badges/badges.module.js';
 import { LeagueAccessModule } from '../leagues/league-access.module.js';
 import { MembershipsModule } from '../memberships/memberships.module.js';
 import { StandingsModule } from '../standings/standings.module.js';
@@ -7,7 +8,12 @@ import { GuestsController } from './guests.controller.js';
 import { GuestsService } from './guests.service.js';
 
 @Module({
-  imports: [LeagueAccessModule, MembershipsModule, StandingsModule],
+  imports: [
+    BadgesModule,
+    LeagueAccessModule,
+    MembershipsModule,
+    StandingsModule,
+  ],
   controllers: [GuestsController],
   providers: [GuestLinkService, GuestsService],
 })

@@ -5,11 +5,14 @@ import {
 } from '@homefelt/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { BadgesService } from '../badges/badges.service.js';
 import { Clock } from '../clock/clock.js';
 import { Entry } from '../entries/entry.entity.js';
+import { FeedPostsService } from '../feed/feed-posts.service.js';
 import { FishService } from '../fish/fish.service.js';
 import { toCurrency } from '../leagues/currency.schemas.js';
 import { StandingsService } from '../standings/standings.service.js';
+import { listSessionResults } from './list-session-results.js';
 import { Result } from './result.entity.js';
 import { SessionAccessService } from './session-access.service.js';
 import {
@@ -26,8 +29,8 @@ import {
 import type {
   EndSessionRequest,
   EndSessionResponse,
+  SessionResult,
 } from './session.schemas.js';
-import { SessionsService } from './sessions.service.js';
 
 @Injectable()
 export class SessionEndService {
@@ -36,9 +39,10 @@ export class SessionEndService {
     private readonly clock: Clock,
     private readonly sessionAccess: SessionAccessService,
     private readonly sessionEvents: SessionEventsService,
-    private readonly sessionsService: SessionsService,
     private readonly standingsService: StandingsService,
     private readonly fishService: FishService,
+    private readonly feedPostsService: FeedPostsService,
+    private readonly badgesService: BadgesService,
   ) {}
 
   endSession(
@@ -56,7 +60,8 @@ export class SessionEndService {
       assertCommissioner(access);
       const { session, league } = access;
       if (session.status === 'locked') {
-        return this.getLockedResponse(manager, sessionId);
+        const results = await listSessionResults(manager, sessionId);
+        return { status: 'locked', results };
       }
 
       const entries = await manager.findBy(Entry, {
@@ -76,8 +81,9 @@ export class SessionEndService {
       }
       const endedAt = this.resolveEndTime(session, request);
       await this.saveResults(manager, session, entries, endedAt);
-      await this.propagateResults(manager, session);
-      return this.getLockedResponse(manager, sessionId);
+      const results = await listSessionResults(manager, sessionId);
+      await this.propagateResults(manager, session, results);
+      return { status: 'locked', results };
     });
   }
 
@@ -120,9 +126,11 @@ export class SessionEndService {
     );
   }
 
+  /** Updates everything that is derived from results. */
   private async propagateResults(
     manager: EntityManager,
     session: Session,
+    results: SessionResult[],
   ): Promise<void> {
     const { id: sessionId, leagueId, seasonId, localDate } = session;
     if (seasonId === null) {
@@ -130,18 +138,15 @@ export class SessionEndService {
     }
     await this.standingsService.recomputeSeason(manager, leagueId, seasonId);
     await this.fishService.recomputeMonth(manager, leagueId, localDate);
+    await this.feedPostsService.createBigWinPosts(manager, sessionId);
+    await this.badgesService.awardDueBadges(
+      manager,
+      results.flatMap(result => result.userId ?? []),
+    );
     await this.sessionEvents.publishStatusChange(
       manager,
       session,
       'session.locked',
     );
-  }
-
-  private async getLockedResponse(
-    manager: EntityManager,
-    sessionId: string,
-  ): Promise<EndSessionResponse> {
-    const results = await this.sessionsService.listResults(manager, sessionId);
-    return { status: 'locked', results };
   }
 }

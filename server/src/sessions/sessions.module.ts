@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { BadgesModule } from '../badges/badges.module.js';
 import { EntriesModule } from '../entries/entries.module.js';
+import { FeedModule } from '../feed/feed.module.js';
 import { FishModule } from '../fish/fish.module.js';
 import { LeagueAccessModule } from '../leagues/league-access.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
@@ -18,7 +20,9 @@ import { SessionsService } from './sessions.service.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([Session, Result]),
+    BadgesModule,
     EntriesModule,
+    FeedModule,
     FishModule,
     LeagueAccessModule,
     NotificationsModule,

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, In } from 'typeorm';
+import { DataSource, In } from 'typeorm';
 import {
   createPage,
   decodeCursor,
@@ -13,6 +13,7 @@ import {
   toLeaguePlayer,
 } from '../memberships/league-player.schemas.js';
 import { Membership } from '../memberships/membership.entity.js';
+import { listSessionResults } from './list-session-results.js';
 import { Result } from './result.entity.js';
 import { SessionAccessService } from './session-access.service.js';
 import { Session } from './session.entity.js';
@@ -20,14 +21,12 @@ import { SessionStillOpenException } from './session.exceptions.js';
 import {
   toSessionDetail,
   toSessionRecap,
-  toSessionResult,
   toSessionSummary,
 } from './session.mappers.js';
 import type {
   SessionDetail,
   SessionListQuery,
   SessionRecap,
-  SessionResult,
   SessionSummary,
 } from './session.schemas.js';
 
@@ -60,23 +59,7 @@ export class SessionsService {
     if (access.session.status === 'open') {
       throw new SessionStillOpenException();
     }
-    return toSessionRecap(access, await this.listResults(manager, sessionId));
-  }
-
-  async listResults(
-    manager: EntityManager,
-    sessionId: string,
-  ): Promise<SessionResult[]> {
-    const results = await manager.find(Result, {
-      where: { sessionId },
-      relations: { membership: { user: true } },
-    });
-    return results
-      .map(toSessionResult)
-      .sort(
-        (first, second) =>
-          second.net - first.net || comparePlayerNames(first, second),
-      );
+    return toSessionRecap(access, await listSessionResults(manager, sessionId));
   }
 
   /** Lists locked sessions, newest first. */
