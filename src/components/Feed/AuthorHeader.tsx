@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useServerTime } from '../../hooks/useServerTime';
+import type { PlayerSummary } from '../../store/api/generated/feed';
+import type { ThemeColor } from '../../theme/themeColor';
+import { formatAge, MINUTE_MS } from '../../utils/formatTime';
+import IconTile from '../Layout/IconTile';
+import PlayerAvatar from '../Player/PlayerAvatar';
+import PlayerName from '../Player/PlayerName';
+import AppText from '../Text/AppText';
+import Pill from '../Text/Pill';
+
+/** Below this width, at the user's text size, a pill leaves no room for the name. */
+const MIN_WIDTH_FOR_PILL = 350;
+
+export interface AuthorHeaderTag {
+  label: string;
+  icon: LucideIcon;
+  color: ThemeColor;
+}
+
+interface AuthorHeaderProps {
+  author: PlayerSummary;
+  /** Shown before the age of `timestamp`. */
+  detail?: string | null;
+  timestamp: string;
+  tag?: AuthorHeaderTag;
+  className?: string;
+}
+
+/** The top of a card about one player. A press opens their profile. */
+export default function AuthorHeader({
+  author,
+  detail,
+  timestamp,
+  tag,
+  className,
+}: AuthorHeaderProps): ReactNode {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const age = formatAge(timestamp, useServerTime(MINUTE_MS));
+  const hasRoomForPill = width / fontScale >= MIN_WIDTH_FOR_PILL;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[author.displayName, tag?.label, detail, age]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityHint="Opens their profile"
+      onPress={() =>
+        navigation.navigate('PlayerProfile', { userId: author.id })
+      }
+      className={clsx(
+        'min-h-11 flex-row items-center gap-2.5 active:opacity-60',
+        className,
+      )}
+    >
+      <PlayerAvatar id={author.id} name={author.displayName} size={38} />
+      <View className="flex-1">
+        <View className="flex-row items-center justify-between gap-2">
+          <PlayerName name={author.displayName} isVerified={author.verified} />
+          {tag && hasRoomForPill && <Pill {...tag} />}
+        </View>
+        <View className="flex-row gap-1">
+          {Boolean(detail) && (
+            <AppText variant="caption" numberOfLines={1} className="shrink">
+              {detail}
+            </AppText>
+          )}
+          <AppText variant="caption" className="shrink-0">
+            {detail ? `· ${age}` : age}
+          </AppText>
+        </View>
+      </View>
+      {tag && !hasRoomForPill && (
+        <IconTile icon={tag.icon} color={tag.color} size={28} />
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,32 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import LinkButton from '../Button/LinkButton';
+import Card from '../Layout/Card';
+import ListRow from '../Layout/ListRow';
+import { useNotificationPermission } from './useNotificationPermission';
+
+/** Renders nothing while notifications are allowed. */
+export default function NotificationBanner(): ReactNode {
+  const { status, enableNotifications } = useNotificationPermission();
+  if (status === null || status === 'granted') {
+    return null;
+  }
+
+  return (
+    <Card accentColor="highlight" isPadded={false} className="py-1">
+      <ListRow
+        icon={BellOff}
+        iconColor="highlight"
+        title="Notifications are off"
+        subtitle="Know when a game starts."
+        actions={
+          <LinkButton
+            label="Turn on"
+            accessibilityLabel="Turn on notifications"
+            onPress={enableNotifications}
+          />
+        }
+      />
+    </Card>
+  );
+}

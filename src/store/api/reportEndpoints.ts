@@ -1,0 +1,37 @@
+import {
+  CURSOR_PAGING,
+  toQueryResult,
+  UNCACHED,
+  type PageCursor,
+} from './cursorPaging';
+import { generatedApi, type OpenReportPage } from './generated/reports';
+
+export const {
+  useCreateReportMutation,
+  useDismissReportMutation,
+  useOpenReportPagesInfiniteQuery,
+  useUpholdReportMutation,
+} = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      dismissReport: { invalidatesTags: ['Reports'] },
+      upholdReport: { invalidatesTags: ['Reports'] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      openReportPages: build.infiniteQuery<OpenReportPage, void, PageCursor>({
+        infiniteQueryOptions: CURSOR_PAGING,
+        queryFn: ({ pageParam }, { dispatch }) =>
+          toQueryResult(
+            dispatch(
+              generatedApi.endpoints.listOpenReports.initiate(
+                { cursor: pageParam },
+                UNCACHED,
+              ),
+            ),
+          ),
+        providesTags: ['Reports'],
+      }),
+    }),
+  });

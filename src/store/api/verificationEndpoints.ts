@@ -1,0 +1,47 @@
+import {
+  CURSOR_PAGING,
+  toQueryResult,
+  UNCACHED,
+  type PageCursor,
+} from './cursorPaging';
+import {
+  generatedApi,
+  type PendingVerificationPage,
+} from './generated/verification';
+
+export const {
+  useApproveVerificationMutation,
+  useGetVerificationStateQuery,
+  usePendingVerificationPagesInfiniteQuery,
+  useRejectVerificationMutation,
+  useRequestVerificationMutation,
+} = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getVerificationState: { providesTags: ['Verification'] },
+      requestVerification: { invalidatesTags: ['Verification'] },
+      approveVerification: { invalidatesTags: ['Verification'] },
+      rejectVerification: { invalidatesTags: ['Verification'] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      pendingVerificationPages: build.infiniteQuery<
+        PendingVerificationPage,
+        void,
+        PageCursor
+      >({
+        infiniteQueryOptions: CURSOR_PAGING,
+        queryFn: ({ pageParam }, { dispatch }) =>
+          toQueryResult(
+            dispatch(
+              generatedApi.endpoints.listPendingVerifications.initiate(
+                { cursor: pageParam },
+                UNCACHED,
+              ),
+            ),
+          ),
+        providesTags: ['Verification'],
+      }),
+    }),
+  });
