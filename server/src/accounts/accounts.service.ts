@@ -3,6 +3,7 @@ import { DataSource } from 'typeorm';
 import { getUserChannel } from '../events/channels.js';
 import { EventPublisher } from '../events/event-publisher.js';
 import { FriendsService } from '../friends/friends.service.js';
+import { MatchesService } from '../matches/matches.service.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
 import { User } from '../users/user.entity.js';
 
@@ -12,6 +13,7 @@ export class AccountsService {
     private readonly dataSource: DataSource,
     private readonly eventPublisher: EventPublisher,
     private readonly friendsService: FriendsService,
+    private readonly matchesService: MatchesService,
     private readonly membershipsService: MembershipsService,
   ) {}
 
@@ -21,6 +23,7 @@ export class AccountsService {
         manager,
         userId,
       );
+      await this.matchesService.leaveCurrentMatch(manager, userId);
 
       // Results belong to memberships, which remain. The user's other rows cascade.
       await this.membershipsService.detachUser(manager, userId);

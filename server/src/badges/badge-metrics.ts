@@ -65,13 +65,22 @@ const RESULTS_SQL = `
   FROM streak
   GROUP BY "userId"`;
 
+// A mirror's win carries its owner's id, but the owner did not play it.
+const MATCHES_SQL = `
+  SELECT "winnerId" AS "userId",
+    count(*)::integer AS "matchWinCount",
+    count(*) FILTER (WHERE "endReason" = 'overtime')::integer AS "overtimeWinCount"
+  FROM match
+  WHERE "winnerId" = ANY($1) AND (kind <> 'mirror' OR "winnerId" = "player1Id")
+  GROUP BY "winnerId"`;
+
 /** Omits a user who has played nothing. */
 export async function findBadgeMetrics(
   manager: EntityManager,
   userIds: string[],
 ): Promise<Map<string, BadgeMetrics>> {
   const metricsByUserId = new Map<string, BadgeMetrics>();
-  for (const sql of [STANDINGS_SQL, RESULTS_SQL]) {
+  for (const sql of [STANDINGS_SQL, RESULTS_SQL, MATCHES_SQL]) {
     const rows = await manager.query<MetricsRow[]>(sql, [userIds]);
     for (const { userId, ...metrics } of rows) {
       metricsByUserId.set(userId, {

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { type EntityManager, In, Not } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { getUserChannel } from '../events/channels.js';
 import { EventPublisher } from '../events/event-publisher.js';
+import { FeedPostsService } from '../feed/feed-posts.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import {
   BADGE_CODES,
@@ -21,11 +22,24 @@ interface AwardOptions {
   isSilent?: boolean;
 }
 
+async function listDueBadges(
+  manager: EntityManager,
+  userIds: string[],
+): Promise<BadgeKey[]> {
+  const metricsByUserId = await findBadgeMetrics(manager, userIds);
+  // Sorted, so that concurrent awards lock their keys in the same order.
+  return userIds.toSorted().flatMap(userId => {
+    const metrics = metricsByUserId.get(userId) ?? EMPTY_METRICS;
+    return listDueBadgeCodes(metrics).map(code => ({ userId, code }));
+  });
+}
+
 @Injectable()
 export class BadgesService {
   constructor(
     private readonly clock: Clock,
     private readonly eventPublisher: EventPublisher,
+    private readonly feedPostsService: FeedPostsService,
     private readonly notificationsService: NotificationsService,
   ) {}
 
@@ -35,15 +49,7 @@ export class BadgesService {
     userIds: string[],
     { isSilent = false }: AwardOptions = {},
   ): Promise<void> {
-    const metricsByUserId = await findBadgeMetrics(manager, userIds);
-    // Sorted, so that concurrent awards lock their keys in the same order.
-    const dueBadges = userIds
-      .toSorted()
-      .flatMap(userId =>
-        listDueBadgeCodes(metricsByUserId.get(userId) ?? EMPTY_METRICS).map(
-          code => ({ userId, code }),
-        ),
-      );
+    const dueBadges = await listDueBadges(manager, userIds);
     const newBadges = await this.insertMissingBadges(manager, dueBadges);
     if (isSilent) {
       return;
@@ -54,6 +60,20 @@ export class BadgesService {
         .filter(badge => badge.code === code)
         .map(badge => badge.userId);
       await this.announceBadge(manager, earnerIds, code);
+    }
+  }
+
+  /** Takes back the badges that rested on results which have been deleted. */
+  async revokeUnearnedBadges(
+    manager: EntityManager,
+    userIds: string[],
+  ): Promise<void> {
+    const dueBadges = await listDueBadges(manager, userIds);
+    for (const userId of userIds) {
+      const dueCodes = dueBadges
+        .filter(badge => badge.userId === userId)
+        .map(badge => badge.code);
+      await manager.delete(Badge, { userId, code: Not(In(dueCodes)) });
     }
   }
 
@@ -106,6 +126,7 @@ export class BadgesService {
     code: BadgeCode,
   ): Promise<void> {
     const badge = toBadgeSummary(code);
+    await this.feedPostsService.createAchievementPosts(manager, userIds, code);
     await this.notificationsService.notify(manager, userIds, {
       kind: 'badgeEarned',
       title: 'Badge earned',

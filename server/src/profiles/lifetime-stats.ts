@@ -9,10 +9,12 @@ export function calculateLifetimeStats(results: PlayerResult[]): LifetimeStats {
     (sum, result) => sum + result.hoursTenths,
     0,
   );
+  const winCount = results.filter(result => result.net > 0).length;
   return {
     sessionCount: results.length,
-    winCount: results.filter(result => result.net > 0).length,
+    winCount,
     lossCount: results.filter(result => result.net < 0).length,
+    winRate: results.length === 0 ? 0 : winCount / results.length,
     dinnerCount: results.filter(result => result.isDinner).length,
     hours: hoursTenths / TENTHS_PER_HOUR,
     monthlyHours: sumByMonth(results, 'hoursTenths').map(

@@ -50,6 +50,7 @@ const lifetimeStatsSchema = z
     sessionCount: z.int32(),
     winCount: z.int32(),
     lossCount: z.int32(),
+    winRate: z.number().describe('From 0 to 1.'),
     dinnerCount: z.int32(),
     hours: z.number(),
     monthlyHours: z.array(monthlyValueSchema),

@@ -9,6 +9,7 @@ import CountBadge from '../Text/CountBadge';
 const VARIANT_CLASSES = {
   outlined: 'rounded-field border border-outline bg-background/60',
   primary: 'rounded-full bg-brand',
+  secondary: 'rounded-full border border-outlineStrong bg-brand/10',
   plain: 'rounded-field',
 } as const;
 

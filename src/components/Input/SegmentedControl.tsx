@@ -13,7 +13,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Segment<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   isDisabled?: boolean;
   className?: string;
 }

@@ -1,8 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { View } from 'react-native';
+import { getAdjustableProps } from '../../utils/getAdjustableProps';
 
 interface PageDotsProps {
   pageCount: number;
@@ -18,21 +17,10 @@ export default function PageDots({
   onChange,
   className,
 }: PageDotsProps): ReactNode {
-  const handleAccessibilityAction = (event: AccessibilityActionEvent): void => {
-    const nextIndex =
-      pageIndex + (event.nativeEvent.actionName === 'increment' ? 1 : -1);
-    if (nextIndex >= 0 && nextIndex < pageCount) {
-      onChange(nextIndex);
-    }
-  };
-
   return (
     <View
-      accessible
-      accessibilityRole="adjustable"
+      {...getAdjustableProps(pageIndex, pageCount, onChange)}
       aria-label={`Page ${pageIndex + 1} of ${pageCount}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
       className={clsx('flex-row justify-center gap-1.5', className)}
     >
       {Array.from({ length: pageCount }, (_, index) => (

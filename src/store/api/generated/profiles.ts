@@ -35,6 +35,8 @@ export type LifetimeStats = {
   sessionCount: number;
   winCount: number;
   lossCount: number;
+  /** From 0 to 1. */
+  winRate: number;
   dinnerCount: number;
   hours: number;
   monthlyHours: MonthlyValue[];

@@ -1,0 +1,73 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut, ZoomIn } from 'react-native-reanimated';
+import { useRealtimeEvent } from '../../realtime/useRealtimeEvent';
+import { useServices } from '../../services/ServicesContext';
+import type { BadgeSummary } from '../../store/api/generated/realtime';
+import { artworkShadows } from '../../theme/artwork';
+import { radii } from '../../theme/metrics';
+import Card from '../Layout/Card';
+import Pill from '../Text/Pill';
+import BadgeBurst from './BadgeBurst';
+import BadgeCaption from './BadgeCaption';
+import { useIsAtTable } from './useIsAtTable';
+
+export const CELEBRATION_DURATION_MS = 3500;
+
+/** Shows each badge as the user earns it, over any screen, without blocking that screen. */
+export default function BadgeCelebration(): ReactNode {
+  const { haptics } = useServices();
+  const [queuedBadges, setQueuedBadges] = useState<BadgeSummary[]>([]);
+  // A match is decided before its showdown has played out, so a badge would reveal the result.
+  const badge = useIsAtTable() ? undefined : queuedBadges.at(0);
+
+  useRealtimeEvent('badge.earned', event =>
+    setQueuedBadges(badges => [...badges, event.badge]),
+  );
+
+  useEffect(() => {
+    if (!badge) {
+      return;
+    }
+    haptics.trigger('success');
+    AccessibilityInfo.announceForAccessibility(`Badge earned: ${badge.name}`);
+    const timer = setTimeout(
+      () => setQueuedBadges(badges => badges.slice(1)),
+      CELEBRATION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [badge, haptics]);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {badge && (
+        <Animated.View
+          key={badge.code}
+          entering={ZoomIn}
+          exiting={FadeOut}
+          style={styles.card}
+        >
+          <Card
+            variant="hero"
+            accessibilityHint="Dismisses the celebration"
+            className="w-[280px] items-center gap-2 py-6"
+            onPress={() => setQueuedBadges(queuedBadges.slice(1))}
+          >
+            <Pill label="Badge earned" color="highlight" />
+            <BadgeBurst code={badge.code} />
+            <BadgeCaption badge={badge} />
+          </Card>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: { borderRadius: radii.card, boxShadow: artworkShadows.rail },
+});

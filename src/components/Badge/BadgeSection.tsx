@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type {
+  BadgeCode,
+  PlayerBadge,
+} from '../../store/api/generated/profiles';
+import LinkButton from '../Button/LinkButton';
+import QueryView, { type QueryResult } from '../Feedback/QueryView';
+import SkeletonBlock from '../Feedback/SkeletonBlock';
+import SectionHeading from '../Text/SectionHeading';
+import BadgeSheet from './BadgeSheet';
+import BadgeTile from './BadgeTile';
+import { sortBadges } from './sortBadges';
+
+const TILE_COUNT = 4;
+
+interface BadgeSectionProps {
+  userId: string;
+  query: QueryResult<PlayerBadge[]>;
+}
+
+export default function BadgeSection({
+  userId,
+  query,
+}: BadgeSectionProps): ReactNode {
+  const navigation = useNavigation();
+  const [selectedCode, setSelectedCode] = useState<BadgeCode | null>(null);
+
+  return (
+    <>
+      <SectionHeading
+        title="Badges"
+        right={
+          <LinkButton
+            label="See all"
+            accessibilityLabel="See all badges"
+            onPress={() => navigation.navigate('Badges', { userId })}
+          />
+        }
+      />
+      <QueryView
+        isInline
+        query={query}
+        errorTitle="Couldn’t load badges"
+        skeleton={<SkeletonBlock height={74} />}
+      >
+        {badges => (
+          <View className="-mx-2 flex-row">
+            {sortBadges(badges)
+              .slice(0, TILE_COUNT)
+              .map(badge => (
+                <BadgeTile
+                  key={badge.code}
+                  badge={badge}
+                  className="flex-1"
+                  onPress={() => setSelectedCode(badge.code)}
+                />
+              ))}
+          </View>
+        )}
+      </QueryView>
+      <BadgeSheet
+        badge={query.data?.find(badge => badge.code === selectedCode)}
+        onClose={() => setSelectedCode(null)}
+      />
+    </>
+  );
+}

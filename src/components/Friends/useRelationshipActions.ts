@@ -1,0 +1,118 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { getErrorMessage } from '../../store/api/apiError';
+import { useUnblockPlayerMutation } from '../../store/api/blockEndpoints';
+import {
+  useAcceptFriendRequestMutation,
+  useDeleteFriendRequestMutation,
+  useSendFriendRequestMutation,
+} from '../../store/api/friendEndpoints';
+import type {
+  RelatedPlayer,
+  Relationship,
+} from '../../store/api/generated/friends';
+import { showErrorToast } from '../../utils/toasts';
+
+interface ActionDefinition {
+  label: string;
+  /** Replaces `label` in a list row. Null leaves only the icon. */
+  shortLabel: string | null;
+  icon: LucideIcon;
+  variant: 'primary' | 'secondary';
+  mutation: 'sendRequest' | 'acceptRequest' | 'deleteRequest' | 'unblockPlayer';
+}
+
+export interface RelationshipAction extends ActionDefinition {
+  isDisabled: boolean;
+  isSubmitting: boolean;
+  onPress(): void;
+}
+
+const ACTIONS_BY_RELATIONSHIP: Record<Relationship, ActionDefinition[]> = {
+  self: [],
+  friend: [],
+  none: [
+    {
+      label: 'Add friend',
+      shortLabel: 'Add',
+      icon: UserPlus,
+      variant: 'primary',
+      mutation: 'sendRequest',
+    },
+  ],
+  requestSent: [
+    {
+      label: 'Cancel request',
+      shortLabel: 'Cancel',
+      icon: X,
+      variant: 'secondary',
+      mutation: 'deleteRequest',
+    },
+  ],
+  requestReceived: [
+    {
+      label: 'Decline',
+      shortLabel: null,
+      icon: X,
+      variant: 'secondary',
+      mutation: 'deleteRequest',
+    },
+    {
+      label: 'Accept',
+      shortLabel: null,
+      icon: Check,
+      variant: 'primary',
+      mutation: 'acceptRequest',
+    },
+  ],
+  blocked: [
+    {
+      label: 'Unblock',
+      shortLabel: 'Unblock',
+      icon: Undo2,
+      variant: 'secondary',
+      mutation: 'unblockPlayer',
+    },
+  ],
+};
+
+/** The one-tap actions that the viewer's relationship to `player` allows. */
+export function useRelationshipActions(
+  player: RelatedPlayer,
+): RelationshipAction[] {
+  const isOffline = useIsOffline();
+  const [sendRequest] = useSendFriendRequestMutation();
+  const [acceptRequest] = useAcceptFriendRequestMutation();
+  const [deleteRequest] = useDeleteFriendRequestMutation();
+  const [unblockPlayer] = useUnblockPlayerMutation();
+  const [pendingAction, setPendingAction] = useState<ActionDefinition | null>(
+    null,
+  );
+  const mutations = {
+    sendRequest,
+    acceptRequest,
+    deleteRequest,
+    unblockPlayer,
+  };
+
+  const handlePress = async (action: ActionDefinition): Promise<void> => {
+    setPendingAction(action);
+    const { error } = await mutations[action.mutation]({ userId: player.id });
+    setPendingAction(null);
+    if (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  };
+
+  return ACTIONS_BY_RELATIONSHIP[player.relationship].map(action => ({
+    ...action,
+    isDisabled: isOffline || pendingAction !== null,
+    isSubmitting: action === pendingAction,
+    onPress: () => handlePress(action),
+  }));
+}

@@ -1,0 +1,90 @@
+import { cleanDisplayName } from '@homefelt/domain';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import ProfileFields from '../../components/Auth/ProfileFields';
+import { useProfileForm } from '../../components/Auth/useProfileForm';
+import ActionButton from '../../components/Button/ActionButton';
+import ConnectionHint from '../../components/Feedback/ConnectionHint';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import PlayerAvatar from '../../components/Player/PlayerAvatar';
+import ConfirmSheet from '../../components/Sheet/ConfirmSheet';
+import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenProps } from '../../navigation/rootStack';
+import { useEditProfileMutation } from '../../store/api/accountEndpoints';
+import { getErrorMessage, hasErrorStatus } from '../../store/api/apiError';
+import { showErrorToast } from '../../utils/toasts';
+
+export default function ProfileEditorScreen({
+  navigation,
+}: ScreenProps<'ProfileEditor'>): ReactNode {
+  const { id, profile } = useAccount();
+  const isOffline = useIsOffline();
+  const [editProfile] = useEditProfileMutation();
+  const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const form = useProfileForm({
+    displayName: profile.displayName,
+    city: profile.city,
+  });
+  const typedName = useWatch({ control: form.control, name: 'displayName' });
+
+  const { isDirty, isSubmitting } = form.formState;
+  const losesCheck =
+    profile.verified && cleanDisplayName(typedName) !== profile.displayName;
+
+  const handleSave = form.handleSubmit(async ({ displayName, city }) => {
+    setIsWarningOpen(false);
+    const { error } = await editProfile({
+      editProfileRequest: { displayName, cityId: city.id },
+    });
+    if (!error) {
+      navigation.goBack();
+    } else if (hasErrorStatus(error, 409)) {
+      form.setError('displayName', { message: getErrorMessage(error) });
+    } else {
+      showErrorToast(getErrorMessage(error));
+    }
+  });
+
+  const handleWarn = form.handleSubmit(() => {
+    Keyboard.dismiss();
+    setIsWarningOpen(true);
+  });
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title="Name and city" />}
+      footer={
+        <>
+          <ConnectionHint action="Saving" />
+          <ActionButton
+            label="Save"
+            isDisabled={!isDirty || isOffline}
+            isSubmitting={isSubmitting}
+            onPress={losesCheck ? handleWarn : handleSave}
+          />
+        </>
+      }
+    >
+      <ScreenScrollView gap={16}>
+        <View className="items-center pt-2">
+          <PlayerAvatar id={id} name={typedName} size={88} ringColor="brand" />
+        </View>
+        <ProfileFields form={form} />
+      </ScreenScrollView>
+      <ConfirmSheet
+        isOpen={isWarningOpen}
+        title="Give up your gold check?"
+        message={`It confirms that you are ${profile.displayName}. A new name removes it until you’re verified again.`}
+        confirmLabel="Change name"
+        onConfirm={handleSave}
+        onClose={() => setIsWarningOpen(false)}
+      />
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,89 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import ConnectionHint from '../../components/Feedback/ConnectionHint';
+import Notice from '../../components/Feedback/Notice';
+import OptionRow from '../../components/Input/OptionRow';
+import ListGroup from '../../components/Layout/ListGroup';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import { VISIBILITY_OPTIONS } from '../../components/Profile/visibilityOptions';
+import AppText from '../../components/Text/AppText';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useIsSlow } from '../../hooks/useIsSlow';
+import { useEditProfileMutation } from '../../store/api/accountEndpoints';
+import { getErrorMessage } from '../../store/api/apiError';
+import type { StatVisibility } from '../../store/api/generated/account';
+import { colors } from '../../theme/colors';
+import { showErrorToast } from '../../utils/toasts';
+
+export default function StatVisibilityScreen(): ReactNode {
+  const { profile } = useAccount();
+  const isOffline = useIsOffline();
+  const [editProfile, { isLoading }] = useEditProfileMutation();
+  const isSlow = useIsSlow(isLoading);
+
+  // Not optimistic: the tick must never claim more privacy than the server enforces.
+  const handleSelect = async (
+    statVisibility: StatVisibility,
+  ): Promise<void> => {
+    const { error } = await editProfile({
+      editProfileRequest: { statVisibility },
+    });
+    if (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  };
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title="Who sees your money"
+          right={
+            isSlow && (
+              <ActivityIndicator aria-label="Saving" color={colors.brandText} />
+            )
+          }
+        />
+      }
+    >
+      <ScreenScrollView>
+        <AppText color="foregroundMuted">
+          This covers your profit, your graphs, your big wins and The Haul
+          badge.
+        </AppText>
+        <ListGroup role="radiogroup">
+          {Object.values(VISIBILITY_OPTIONS).map(
+            ({ value, label, description, icon }) => (
+              <OptionRow
+                key={value}
+                icon={icon}
+                title={label}
+                subtitle={description}
+                isSelected={value === profile.statVisibility}
+                isDisabled={isOffline || isLoading}
+                onPress={() => handleSelect(value)}
+              />
+            ),
+          )}
+        </ListGroup>
+        <ConnectionHint action="Changing this" />
+        <Notice
+          icon={Trophy}
+          color="highlight"
+          title="Your leagues keep their books"
+          message="Members always see a league’s money in its standings, sessions and feed cards, because they were at the table."
+        />
+        <Notice
+          icon={Clock}
+          title="Other stats stay visible"
+          message="Any player can see your hours, dinners and win rate."
+        />
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
+}

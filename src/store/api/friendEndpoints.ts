@@ -1,0 +1,62 @@
+import {
+  CURSOR_PAGING,
+  toQueryResult,
+  UNCACHED,
+  type PageCursor,
+} from './cursorPaging';
+import { generatedApi, type RelatedPlayerPage } from './generated/friends';
+
+/** Everything that lists friends, or shows more to a friend. */
+export const FRIENDSHIP_TAGS = [
+  'Badges',
+  'Feed',
+  'Friends',
+  'Head2Head',
+  'Mirror',
+  'Profile',
+] as const;
+
+const { listFriendRequests, listFriends } = generatedApi.endpoints;
+
+export const {
+  useAcceptFriendRequestMutation,
+  useDeleteFriendRequestMutation,
+  useFriendPagesInfiniteQuery,
+  useFriendRequestPagesInfiniteQuery,
+  useListFriendSuggestionsQuery,
+  useRemoveFriendMutation,
+  useSearchPlayersQuery,
+  useSendFriendRequestMutation,
+} = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      listFriendSuggestions: { providesTags: ['Friends'] },
+      searchPlayers: { providesTags: ['Friends'] },
+      sendFriendRequest: { invalidatesTags: FRIENDSHIP_TAGS },
+      acceptFriendRequest: { invalidatesTags: FRIENDSHIP_TAGS },
+      deleteFriendRequest: { invalidatesTags: FRIENDSHIP_TAGS },
+      removeFriend: { invalidatesTags: FRIENDSHIP_TAGS },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      friendPages: build.infiniteQuery<RelatedPlayerPage, void, PageCursor>({
+        infiniteQueryOptions: CURSOR_PAGING,
+        queryFn: ({ pageParam: cursor }, { dispatch }) =>
+          toQueryResult(dispatch(listFriends.initiate({ cursor }, UNCACHED))),
+        providesTags: ['Friends'],
+      }),
+      friendRequestPages: build.infiniteQuery<
+        RelatedPlayerPage,
+        void,
+        PageCursor
+      >({
+        infiniteQueryOptions: CURSOR_PAGING,
+        queryFn: ({ pageParam: cursor }, { dispatch }) =>
+          toQueryResult(
+            dispatch(listFriendRequests.initiate({ cursor }, UNCACHED)),
+          ),
+        providesTags: ['Friends'],
+      }),
+    }),
+  });
