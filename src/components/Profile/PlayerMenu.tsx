@@ -8,6 +8,7 @@ import IconButton from '../Button/IconButton';
 import RemoveFriendSheet from '../Friends/RemoveFriendSheet';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
+import ReportSheet from '../Moderation/ReportSheet';
 import BlockPlayerSheet from '../Player/BlockPlayerSheet';
 import Sheet from '../Sheet/Sheet';
 
@@ -63,7 +64,12 @@ export default function PlayerMenu({
         isOpen={openSheet === 'remove'}
         onClose={handleClose}
       />
-
+      <ReportSheet
+        target={
+          openSheet === 'report' ? { kind: 'player', id: player.id } : null
+        }
+        onClose={handleClose}
+      />
       <BlockPlayerSheet
         player={openSheet === 'block' ? player : null}
         onClose={handleClose}

@@ -8,6 +8,7 @@ import QueryView from '../../components/Feedback/QueryView';
 import FriendsLink from '../../components/Friends/FriendsLink';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import NotificationBanner from '../../components/Notifications/NotificationBanner';
 import ProfileIdentity from '../../components/Profile/ProfileIdentity';
 import ProfileSkeleton from '../../components/Profile/ProfileSkeleton';
 import ProfileStats from '../../components/Profile/ProfileStats';
@@ -48,6 +49,7 @@ export default function ProfileScreen(): ReactNode {
       >
         {profile => (
           <ScreenScrollView onRefresh={refetchAll}>
+            <NotificationBanner />
             <ProfileStats profile={profile}>
               <FriendsLink />
             </ProfileStats>

@@ -18,16 +18,7 @@ export const FRIENDSHIP_TAGS = [
 
 const { listFriendRequests, listFriends } = generatedApi.endpoints;
 
-export const {
-  useAcceptFriendRequestMutation,
-  useDeleteFriendRequestMutation,
-  useFriendPagesInfiniteQuery,
-  useFriendRequestPagesInfiniteQuery,
-  useListFriendSuggestionsQuery,
-  useRemoveFriendMutation,
-  useSearchPlayersQuery,
-  useSendFriendRequestMutation,
-} = generatedApi
+export const friendEndpoints = generatedApi
   .enhanceEndpoints({
     endpoints: {
       listFriendSuggestions: { providesTags: ['Friends'] },
@@ -60,3 +51,14 @@ export const {
       }),
     }),
   });
+
+export const {
+  useAcceptFriendRequestMutation,
+  useDeleteFriendRequestMutation,
+  useFriendPagesInfiniteQuery,
+  useFriendRequestPagesInfiniteQuery,
+  useListFriendSuggestionsQuery,
+  useRemoveFriendMutation,
+  useSearchPlayersQuery,
+  useSendFriendRequestMutation,
+} = friendEndpoints;
