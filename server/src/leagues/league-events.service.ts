@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import type { Channel } from '../events/channels.js';
 import { EventPublisher } from '../events/event-publisher.js';
 
 @Injectable()
@@ -12,9 +11,11 @@ export class LeagueEventsService {
     manager: EntityManager,
     ...leagueIds: string[]
   ): Promise<void> {
-    const channels = leagueIds.map((id): Channel => `league:${id}`);
-    await this.eventPublisher.publish(manager, channels, {
-      type: 'league.updated',
-    });
+    for (const leagueId of leagueIds) {
+      await this.eventPublisher.publish(manager, `league:${leagueId}`, {
+        type: 'league.updated',
+        leagueId,
+      });
+    }
   }
 }

@@ -2,9 +2,8 @@ import { z } from 'zod';
 import { idSchema } from '../common/common.schemas.js';
 import { MEMBERSHIP_STATUSES } from '../memberships/membership.entity.js';
 
-/** The channel names the league, so that a job can announce many leagues in one broadcast. */
 const leagueUpdatedEventSchema = z
-  .object({ type: z.literal('league.updated') })
+  .object({ type: z.literal('league.updated'), leagueId: idSchema })
   .meta({ id: 'LeagueUpdatedEvent' });
 
 const membershipUpdatedEventSchema = z

@@ -10,6 +10,7 @@ import {
 } from '../common/paging.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { Session } from '../sessions/session.entity.js';
+import { selectChampions } from '../standings/rank-standings.js';
 import { StandingsQueryService } from '../standings/standings-query.service.js';
 import { Season } from './season.entity.js';
 import type {
@@ -94,7 +95,7 @@ export class SeasonArchiveService {
         endDate,
         sessionCount: counts?.lockedCount ?? 0,
         isProvisional: counts?.hasOpenSession ?? false,
-        champions: standings.filter(({ net }) => net === standings[0].net),
+        champions: selectChampions(standings),
         standings,
       };
     });

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { BadgesModule } from '../badges/badges.module.js';
 import { LeagueAccessModule } from '../leagues/league-access.module.js';
 import { StandingsModule } from '../standings/standings.module.js';
 import { SeasonArchiveService } from './season-archive.service.js';
@@ -10,6 +11,7 @@ import { SeasonsService } from './seasons.service.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([Season]),
+    BadgesModule,
     LeagueAccessModule,
     StandingsModule,
   ],

@@ -12,10 +12,13 @@ import {
   In,
   LessThanOrEqual,
 } from 'typeorm';
+import { BadgesService } from '../badges/badges.service.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
 import { getLocalDate, getStartOfDate } from '../leagues/league-time.js';
 import type { League } from '../leagues/league.entity.js';
+import { selectChampions } from '../standings/rank-standings.js';
+import { StandingsQueryService } from '../standings/standings-query.service.js';
 import { Season } from './season.entity.js';
 
 /** Keeps each transaction, and each turn of the event loop, short. */
@@ -49,8 +52,10 @@ function createFollowingSeasonRows(season: Season, now: Date): SeasonRow[] {
 export class SeasonsService implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly badges: BadgesService,
     private readonly jobRunner: JobRunner,
     private readonly leagueEvents: LeagueEventsService,
+    private readonly standingsQuery: StandingsQueryService,
   ) {}
 
   onModuleInit(): void {
@@ -127,10 +132,23 @@ export class SeasonsService implements OnModuleInit {
       Season,
       endedSeasons.flatMap(season => createFollowingSeasonRows(season, now)),
     );
+    await this.awardChampions(manager, seasonIds);
     await this.leagueEvents.publishLeagueUpdated(
       manager,
       ...endedSeasons.map(season => season.leagueId),
     );
     return endedSeasons.length;
+  }
+
+  private async awardChampions(
+    manager: EntityManager,
+    seasonIds: string[],
+  ): Promise<void> {
+    const standingsBySeasonId =
+      await this.standingsQuery.getStandingsBySeasonId(manager, seasonIds);
+    const userIds = Object.values(standingsBySeasonId)
+      .flatMap(selectChampions)
+      .flatMap(champion => champion.userId ?? []);
+    await this.badges.awardDueBadges(manager, [...new Set(userIds)]);
   }
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateLeagueRequest } from '../../src/leagues/league.schemas.js';
+import type {
+  CreateLeagueRequest,
+  LeagueDetails,
+} from '../../src/leagues/league.schemas.js';
 import type { TestServer } from './test-server.js';
 import { CITY_IDS, createTestUser, type TestUser } from './user-factories.js';
 
@@ -82,4 +85,12 @@ export async function removeTestMember(
   await league.commissioner.api
     .delete(`/memberships/${member.membershipId}`)
     .expect(204);
+}
+
+export async function getLeagueDetails(
+  league: TestLeague,
+  viewer: TestUser = league.commissioner,
+): Promise<LeagueDetails> {
+  const { body } = await viewer.api.get(`/leagues/${league.id}`).expect(200);
+  return body;
 }
