@@ -75,6 +75,7 @@ export type FriendshipUpdatedEvent = {
 };
 export type LeagueUpdatedEvent = {
   type: 'league.updated';
+  leagueId: string;
 };
 export type MembershipUpdatedEvent = {
   type: 'membership.updated';
