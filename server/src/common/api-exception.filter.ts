@@ -11,7 +11,7 @@ import { ApiException } from './api.exception.js';
 import { describeError } from './describe-error.js';
 
 const FRAMEWORK_ERROR_MESSAGES: Partial<Record<number, string>> = {
-  [HttpStatus.NOT_FOUND]: "We couldn't find that.",
+  [HttpStatus.NOT_FOUND]: 'We couldn’t find that.',
   [HttpStatus.PAYLOAD_TOO_LARGE]: 'That is too large to send.',
   [HttpStatus.TOO_MANY_REQUESTS]: 'Too many requests. Try again in a minute.',
 };

@@ -11,7 +11,7 @@ export const storableTextSchema = z
   .string()
   .refine(
     text => !text.includes('\0') && text.isWellFormed(),
-    "That text has characters that can't be saved.",
+    'That text has characters that can’t be saved.',
   );
 
 /** Text that a user typed. It is trimmed, and its length counts code points. */

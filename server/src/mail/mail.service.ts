@@ -38,7 +38,7 @@ export class MailService {
       throw new ApiException(
         HttpStatus.SERVICE_UNAVAILABLE,
         'MAIL_UNAVAILABLE',
-        "We couldn't send the email. Try again in a moment.",
+        'We couldn’t send the email. Try again in a moment.',
       );
     }
   }

@@ -35,7 +35,7 @@ const timeZoneSchema = z
   .string()
   .refine(
     timeZone => TIME_ZONE_NAME.test(timeZone) && IANAZone.isValidZone(timeZone),
-    "Your phone's time zone isn't one we know.",
+    'Your phone’s time zone isn’t one we know.',
   )
   .meta({ example: 'America/Chicago' });
 

@@ -3,26 +3,23 @@ import { describe, expect, it } from 'vitest';
 import { SignInState } from '../../src/auth/sign-in-state.entity.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/clock/durations.js';
 import { createApiClient } from '../support/api-client.js';
-import { getWrongCode, requestSignInCode } from '../support/sign-in.js';
+import {
+  getWrongCode,
+  requestSignInCode,
+  sendCodeRequest,
+  verifySignInCode,
+} from '../support/sign-in.js';
 import { startTestServer } from '../support/test-server.js';
 import { createTestUser, generateEmail } from '../support/user-factories.js';
 
 const server = await startTestServer();
 
-function verifyCode(email: string, code: string) {
-  return server.api.post('/auth/verify').send({ email, code });
-}
-
 describe('POST /auth/request', () => {
   it('answers alike for a known and an unknown email', async () => {
     const { email } = await createTestUser(server);
 
-    const knownResponse = await server.api
-      .post('/auth/request')
-      .send({ email });
-    const unknownResponse = await server.api
-      .post('/auth/request')
-      .send({ email: generateEmail() });
+    const knownResponse = await sendCodeRequest(server, email);
+    const unknownResponse = await sendCodeRequest(server, generateEmail());
 
     expect(knownResponse).toMatchObject({ status: 204, text: '' });
     expect(unknownResponse).toMatchObject({ status: 204, text: '' });
@@ -31,7 +28,7 @@ describe('POST /auth/request', () => {
   it.each(['', 'maya', 'maya@', 'a@homefelt.test, b@homefelt.test'])(
     'refuses the email "%s"',
     async email => {
-      const response = await server.api.post('/auth/request').send({ email });
+      const response = await sendCodeRequest(server, email);
 
       expect(response.body).toEqual({
         code: 'INVALID_REQUEST',
@@ -70,7 +67,7 @@ describe('POST /auth/verify', () => {
     const email = generateEmail();
     const code = await requestSignInCode(server, email);
 
-    const { body: credentials } = await verifyCode(email, code);
+    const { body: credentials } = await verifySignInCode(server, email, code);
 
     const { body: account } = await createApiClient(
       server.origin,
@@ -89,7 +86,7 @@ describe('POST /auth/verify', () => {
     const typedEmail = ` ${user.email.toUpperCase()} `;
     const code = await requestSignInCode(server, typedEmail);
 
-    const response = await verifyCode(typedEmail, code);
+    const response = await verifySignInCode(server, typedEmail, code);
 
     expect(response.body.userId).toBe(user.id);
   });
@@ -98,7 +95,7 @@ describe('POST /auth/verify', () => {
     const email = generateEmail();
     const code = await requestSignInCode(server, email);
 
-    const response = await verifyCode(email, getWrongCode(code));
+    const response = await verifySignInCode(server, email, getWrongCode(code));
 
     expect(response).toMatchObject({
       status: 401,
@@ -109,7 +106,7 @@ describe('POST /auth/verify', () => {
   it('refuses the code of another email', async () => {
     const code = await requestSignInCode(server, generateEmail());
 
-    const response = await verifyCode(generateEmail(), code);
+    const response = await verifySignInCode(server, generateEmail(), code);
 
     expect(response.status).toBe(401);
   });
@@ -119,8 +116,8 @@ describe('POST /auth/verify', () => {
     const code = await requestSignInCode(server, email);
 
     const responses = await Promise.all([
-      verifyCode(email, code),
-      verifyCode(email, code),
+      verifySignInCode(server, email, code),
+      verifySignInCode(server, email, code),
     ]);
 
     expect(responses.map(response => response.status).sort()).toEqual([
@@ -138,7 +135,7 @@ describe('POST /auth/verify', () => {
       const code = await requestSignInCode(server, email);
       server.clock.advanceBy(ageMs);
 
-      const response = await verifyCode(email, code);
+      const response = await verifySignInCode(server, email, code);
 
       expect(response.status).toBe(expectedStatus);
     },
@@ -150,7 +147,7 @@ describe('POST /auth/verify', () => {
     server.clock.advanceBy(30 * SECOND_MS);
     await requestSignInCode(server, email);
 
-    const response = await verifyCode(email, firstCode);
+    const response = await verifySignInCode(server, email, firstCode);
 
     expect(response.status).toBe(401);
   });
