@@ -1,1 +1,1 @@
-export {};
+export const MAX_MESSAGE_LENGTH = 1000;

@@ -70,6 +70,33 @@ export type ChallengeUpdatedEvent = {
   type: 'challenge.updated';
   challenge: Challenge;
 };
+export type Message = {
+  id: string;
+  leagueId: string;
+  /** Orders the messages of a league. */
+  sequence: number;
+  author: PlayerSummary;
+  /** Null in the reply to a create that is replayed after the deletion. */
+  text: string | null;
+  likedByUserIds: string[];
+  createdAt: string;
+};
+export type MessageCreatedEvent = {
+  type: 'message.created';
+  message: Message;
+};
+export type MessageLikedEvent = {
+  type: 'message.liked';
+  leagueId: string;
+  messageId: string;
+  userId: string;
+  isLiked: boolean;
+};
+export type MessageDeletedEvent = {
+  type: 'message.deleted';
+  leagueId: string;
+  messageId: string;
+};
 export type FriendshipUpdatedEvent = {
   type: 'friendship.updated';
 };
@@ -206,6 +233,9 @@ export type SessionDiscardedEvent = {
 export type RealtimeEvent =
   | BadgeEarnedEvent
   | ChallengeUpdatedEvent
+  | MessageCreatedEvent
+  | MessageLikedEvent
+  | MessageDeletedEvent
   | FriendshipUpdatedEvent
   | LeagueUpdatedEvent
   | MembershipUpdatedEvent
