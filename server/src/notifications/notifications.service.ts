@@ -3,10 +3,12 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { Notification, type NotificationKind } from './notification.entity.js';
-import { type Push, PushDispatcher } from './push-dispatcher.js';
+import { PushDispatcher } from './push-dispatcher.js';
 
 /** Shown on a lock screen: it must contain no amount, email, code or token. */
 export interface NotificationContent {
+  /** Only with one recipient. Lets a phone recognize a notification that it has already scheduled. */
+  id?: string;
   kind: NotificationKind;
   title: string;
   body: string;
@@ -28,28 +30,19 @@ export class NotificationsService {
     userIds: string[],
     content: NotificationContent,
   ): Promise<void> {
-    const pushes = await this.storeNotifications(manager, userIds, content);
-    this.pushDispatcher.sendAfterCommit(manager, pushes);
-  }
-
-  /** Adds to the in-app lists only. Returns the pushes that `notify` would send. */
-  async storeNotifications(
-    manager: EntityManager,
-    userIds: string[],
-    content: NotificationContent,
-  ): Promise<Push[]> {
     const createdAt = this.clock.now();
     const rows = userIds.map(userId => ({
       ...content,
-      id: randomUUID(),
+      id: content.id ?? randomUUID(),
       userId,
       createdAt,
     }));
     await manager.insert(Notification, rows);
 
-    return rows.map(({ id, userId, title, body, link }) => ({
+    const pushes = rows.map(({ id, userId, title, body, link }) => ({
       userId,
       payload: { id, title, body, link },
     }));
+    this.pushDispatcher.sendAfterCommit(manager, pushes);
   }
 }
