@@ -11,6 +11,7 @@ import {
   DEFAULT_BODY_LIMIT_BYTES,
   enableRouteBodyLimits,
 } from './common/body-limit.js';
+import { InvalidRequestException } from './common/invalid-request.exception.js';
 import { enableRequestLogging } from './common/request-logging.js';
 
 /** Builds the application for `src/main.ts`, `dev/main.ts` and the tests. The caller makes it listen. */
@@ -21,6 +22,11 @@ export async function createApp(
   const adapter = new FastifyAdapter({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     trustProxy: trustedProxies,
+    // The router refuses a malformed URL before Nest's exception filter applies.
+    frameworkErrors: (_error, _request, reply) => {
+      const exception = new InvalidRequestException();
+      adapter.reply(reply, exception.getResponse(), exception.getStatus());
+    },
   });
   enableRouteBodyLimits(adapter);
   enableRequestLogging(adapter);

@@ -10,5 +10,6 @@ export * from './limits/chat.ts';
 export * from './limits/feed.ts';
 export * from './limits/imports.ts';
 export * from './limits/leagues.ts';
+export * from './limits/matches.ts';
 export * from './limits/moderation.ts';
 export * from './limits/sessions.ts';

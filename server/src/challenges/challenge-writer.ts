@@ -1,7 +1,8 @@
+import { CHALLENGE_LIFETIME_MS } from '@homefelt/domain';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.js';
-import { addMilliseconds, MINUTE_MS } from '../clock/durations.js';
+import { addMilliseconds } from '../clock/durations.js';
 import { getUserChannel } from '../events/channels.js';
 import { EventPublisher } from '../events/event-publisher.js';
 import {
@@ -11,8 +12,6 @@ import {
 } from './challenge-queries.js';
 import { Challenge } from './challenge.entity.js';
 import { toChallengeResponse } from './challenge.schemas.js';
-
-const CHALLENGE_LIFETIME_MS = MINUTE_MS;
 
 type NewChallenge = Pick<
   Challenge,

@@ -17,11 +17,11 @@ import {
   type MirrorProfileData,
   type PlayerAction,
   type RandomSource,
+  TURN_TIMEOUT_MS,
 } from '@homefelt/domain';
 
 export const MIRROR_SEAT_INDEX = 1;
 
-const TURN_TIMEOUT_MS = 30_000;
 const MIRROR_DELAY_MS = 1000;
 
 export const OUTCOME_REASONS = [...MATCH_END_REASONS, 'left', 'void'] as const;

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createHand, parseCard, type PlayerAction } from '@homefelt/domain';
+import {
+  createHand,
+  parseCard,
+  type PlayerAction,
+  TURN_TIMEOUT_MS,
+} from '@homefelt/domain';
 import type { ChallengeResponse } from '../../src/challenges/challenge.schemas.js';
 import { selectHostedMatch } from '../../src/matches/hosted-match.js';
 import { MatchDeadlinesService } from '../../src/matches/match-deadlines.service.js';
@@ -96,7 +101,7 @@ export async function dealTestHand(
     tableState: {
       ...tableState,
       engineState: { ...tableState.engineState, hand },
-      stepEndsAtMs: server.clock.now().getTime() + 30_000,
+      stepEndsAtMs: server.clock.now().getTime() + TURN_TIMEOUT_MS,
     },
   });
 }
