@@ -15,12 +15,6 @@ module.exports = {
   apiImport: 'serverApi',
   prettierConfigFile: './.prettierrc.js',
   useUnknown: true,
-  endpointOverrides: [
-    // A POST only because of its size: it changes nothing.
-    { pattern: 'previewImport', type: 'query' },
-    // A GET that a tap triggers, and whose file must not be cached.
-    { pattern: 'exportResults', type: 'mutation' },
-  ],
   outputFiles: Object.fromEntries(
     tags.map(tag => [
       `./src/store/api/generated/${tag}.ts`,

@@ -7,11 +7,11 @@ import {
 import { WsAdapter } from '@nestjs/platform-ws';
 import type { AppDependencies } from './app-dependencies.module.js';
 import { AppModule } from './app.module.js';
+import { refuseMalformedUrl } from './common/api-exception.filter.js';
 import {
   DEFAULT_BODY_LIMIT_BYTES,
   enableRouteBodyLimits,
 } from './common/body-limit.js';
-import { InvalidRequestException } from './common/invalid-request.exception.js';
 import { enableRequestLogging } from './common/request-logging.js';
 
 /** Builds the application for `src/main.ts`, `dev/main.ts` and the tests. The caller makes it listen. */
@@ -22,11 +22,7 @@ export async function createApp(
   const adapter = new FastifyAdapter({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     trustProxy: trustedProxies,
-    // The router refuses a malformed URL before Nest's exception filter applies.
-    frameworkErrors: (_error, _request, reply) => {
-      const exception = new InvalidRequestException();
-      adapter.reply(reply, exception.getResponse(), exception.getStatus());
-    },
+    frameworkErrors: refuseMalformedUrl,
   });
   enableRouteBodyLimits(adapter);
   enableRequestLogging(adapter);

@@ -7,8 +7,10 @@ import {
   Logger,
 } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
+import type { FastifyReply } from 'fastify';
 import { ApiException } from './api.exception.js';
 import { describeError } from './describe-error.js';
+import { InvalidRequestException } from './invalid-request.exception.js';
 
 const FRAMEWORK_ERROR_MESSAGES: Partial<Record<number, string>> = {
   [HttpStatus.NOT_FOUND]: 'We couldn’t find that.',
@@ -53,4 +55,14 @@ export class ApiExceptionFilter implements ExceptionFilter {
       'Something went wrong on our side. Try again.',
     );
   }
+}
+
+/** Fastify's router calls this before any Nest filter applies. */
+export function refuseMalformedUrl(
+  _error: Error,
+  _request: unknown,
+  reply: FastifyReply,
+): void {
+  const exception = new InvalidRequestException();
+  reply.status(exception.getStatus()).send(exception.getResponse());
 }
