@@ -1,0 +1,66 @@
+import type { Currency } from '@homefelt/domain';
+import type { ReactNode } from 'react';
+import type { ImportPlayer } from '../../store/api/generated/imports';
+import { formatCount } from '../../utils/formatCount';
+import ListRow from '../Layout/ListRow';
+import PlayerAvatar from '../Player/PlayerAvatar';
+import PlayerName from '../Player/PlayerName';
+import AppText from '../Text/AppText';
+import NetText from '../Text/NetText';
+import { listAliases } from './importLabels';
+import { toMatchTarget } from './playerAssignments';
+
+interface ImportPlayerRowProps {
+  player: ImportPlayer;
+  currency: Currency;
+  onPress(): void;
+}
+
+function describeFileNames(player: ImportPlayer): string | null {
+  if (player.filePlayers.length > 1) {
+    return `Merged: ${player.filePlayers.map(({ names }) => names[0]).join(' + ')}`;
+  }
+  const aliases = listAliases(player);
+  return aliases.length > 0 ? `Also “${aliases.join('”, “')}”` : null;
+}
+
+export default function ImportPlayerRow({
+  player,
+  currency,
+  onPress,
+}: ImportPlayerRowProps): ReactNode {
+  const { avatarId, kindLabel } = toMatchTarget(player);
+  const fileNames = describeFileNames(player);
+
+  return (
+    <ListRow
+      left={<PlayerAvatar id={avatarId} name={player.name} />}
+      title={
+        <PlayerName
+          name={player.name}
+          isVerified={player.leaguePlayer?.verified}
+        />
+      }
+      subtitle={
+        <>
+          <AppText variant="caption">
+            <AppText
+              variant="caption"
+              color={player.leaguePlayer ? 'foregroundMuted' : 'info'}
+            >
+              {kindLabel}
+            </AppText>
+            {` · ${formatCount(player.sessionCount, 'night')}`}
+          </AppText>
+          {fileNames !== null && (
+            <AppText variant="caption" color="highlight" numberOfLines={2}>
+              {fileNames}
+            </AppText>
+          )}
+        </>
+      }
+      right={<NetText net={player.net} currency={currency} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { formatImbalance, formatNet, type Currency } from '@homefelt/domain';
+import type { ReactNode } from 'react';
+import type { ImportSession } from '../../store/api/generated/imports';
+import { formatCount } from '../../utils/formatCount';
+import { formatWithPattern } from '../../utils/formatTime';
+import ListRow from '../Layout/ListRow';
+import Pill from '../Text/Pill';
+
+interface ImportSessionRowProps {
+  session: ImportSession;
+  currency: Currency;
+}
+
+export default function ImportSessionRow({
+  session,
+  currency,
+}: ImportSessionRowProps): ReactNode {
+  const { localDate, playerCount, winnerName, winnerNet, imbalance } = session;
+  return (
+    <ListRow
+      title={formatWithPattern(localDate, 'EEE, MMM d, yyyy')}
+      subtitle={`${formatCount(playerCount, 'player')} · ${winnerName} ${formatNet(winnerNet, currency)}`}
+      right={
+        imbalance === 0 ? (
+          <Pill label="Balanced" color="profit" />
+        ) : (
+          <Pill
+            label={formatImbalance(imbalance, currency)}
+            color="highlight"
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ImportSummary } from '../../store/api/generated/imports';
+import { formatCount, formatInteger } from '../../utils/formatCount';
+import { formatWithPattern } from '../../utils/formatTime';
+import Card from '../Layout/Card';
+import AppText from '../Text/AppText';
+import Pill from '../Text/Pill';
+
+function formatDateRange({ firstDate, lastDate }: ImportSummary): string {
+  return [...new Set([firstDate, lastDate])]
+    .filter(date => date !== null)
+    .map(date => formatWithPattern(date, 'MMM d, yyyy'))
+    .join(' – ');
+}
+
+export default function ImportSummaryCard({
+  summary,
+}: {
+  summary: ImportSummary;
+}): ReactNode {
+  return (
+    <Card variant="hero">
+      <AppText variant="caption">{formatDateRange(summary)}</AppText>
+      <AppText variant="hero" isTabular numberOfLines={1} adjustsFontSizeToFit>
+        {formatCount(summary.newSessionCount, 'session')}
+      </AppText>
+      <View className="mt-2 flex-row flex-wrap gap-2">
+        <Pill
+          label={formatCount(summary.players.length, 'player')}
+          color="highlight"
+        />
+        <Pill
+          label={formatCount(summary.resultCount, 'result')}
+          color="highlight"
+        />
+        {summary.knownSessionCount > 0 && (
+          <Pill
+            label={`${formatInteger(summary.knownSessionCount)} more already in the league`}
+            color="info"
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

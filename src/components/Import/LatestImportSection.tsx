@@ -1,0 +1,55 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import { useState, type ReactNode } from 'react';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { HistoryImport } from '../../store/api/generated/imports';
+import { formatCount } from '../../utils/formatCount';
+import { formatDay } from '../../utils/formatTime';
+import ActionButton from '../Button/ActionButton';
+import ListGroup from '../Layout/ListGroup';
+import ListRow from '../Layout/ListRow';
+import SectionHeading from '../Text/SectionHeading';
+import { getSourceName } from './importLabels';
+import UndoImportSheet from './UndoImportSheet';
+
+interface LatestImportSectionProps {
+  leagueId: string;
+  latestImport: HistoryImport;
+}
+
+export default function LatestImportSection({
+  leagueId,
+  latestImport,
+}: LatestImportSectionProps): ReactNode {
+  const isOffline = useIsOffline();
+  // A refetch can change `latestImport` under the open sheet, which must keep its subject.
+  const [importToUndo, setImportToUndo] = useState<HistoryImport | null>(null);
+
+  return (
+    <>
+      <SectionHeading title="Latest import" />
+      <ListGroup>
+        <ListRow
+          icon={FileCheck}
+          iconColor="profit"
+          title={getSourceName(latestImport.fileName)}
+          subtitle={`${formatCount(latestImport.sessionCount, 'session')} · ${formatDay(latestImport.createdAt)}`}
+          actions={
+            <ActionButton
+              label="Undo"
+              accessibilityLabel="Undo import"
+              variant="secondary"
+              size="compact"
+              isDisabled={isOffline}
+              onPress={() => setImportToUndo(latestImport)}
+            />
+          }
+        />
+      </ListGroup>
+      <UndoImportSheet
+        leagueId={leagueId}
+        historyImport={importToUndo}
+        onClose={() => setImportToUndo(null)}
+      />
+    </>
+  );
+}

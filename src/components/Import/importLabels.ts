@@ -1,0 +1,44 @@
+import type {
+  ImportColumn,
+  ImportColumnRole,
+  ImportPlayer,
+} from '../../store/api/generated/imports';
+
+export const COLUMN_ROLES: Record<
+  ImportColumnRole,
+  { label: string; hint: string }
+> = {
+  date: { label: 'Date', hint: 'The night of the game' },
+  player: { label: 'Player', hint: 'A name in each row' },
+  net: { label: 'Net', hint: 'Won or lost that night' },
+  buyIn: { label: 'Buy-in', hint: 'Money in. Several columns add up' },
+  rebuyCount: { label: 'Rebuy count', hint: 'Each costs one more buy-in' },
+  cashOut: { label: 'Cash-out', hint: 'Money out. Several columns add up' },
+  hours: { label: 'Hours', hint: 'Time at the table' },
+  game: { label: 'Game', hint: 'Tells two games on one date apart' },
+  currency: { label: 'Currency', hint: 'Must match the league’s' },
+  playerNet: { label: 'A player’s nets', hint: 'The header is their name' },
+  dateNet: { label: 'A night’s nets', hint: 'The header is its date' },
+  ignored: { label: 'Not used', hint: 'Leave this column out' },
+};
+
+export function getSourceName(fileName: string | null): string {
+  return fileName ?? 'Pasted cells';
+}
+
+export function getColumnName(
+  column: ImportColumn,
+  columnIndex: number,
+): string {
+  return column.header || `Column ${columnIndex + 1}`;
+}
+
+/** The names that the file has for `player`, other than the one that is shown. */
+export function listAliases(player: ImportPlayer): string[] {
+  const names = new Set(
+    player.filePlayers.flatMap(filePlayer => filePlayer.names),
+  );
+  return [...names].filter(
+    name => name.toLowerCase() !== player.name.toLowerCase(),
+  );
+}

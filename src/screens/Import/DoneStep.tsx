@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import EmptyIllustration from '../../components/Artwork/EmptyIllustration';
+import ActionButton from '../../components/Button/ActionButton';
+import { getSourceName } from '../../components/Import/importLabels';
+import UndoImportSheet from '../../components/Import/UndoImportSheet';
+import ListGroup from '../../components/Layout/ListGroup';
+import ListRow from '../../components/Layout/ListRow';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import StatStrip from '../../components/Layout/StatStrip';
+import AppText from '../../components/Text/AppText';
+import type { ScreenProps } from '../../navigation/rootStack';
+import type { HistoryImport } from '../../store/api/generated/imports';
+import { colors } from '../../theme/colors';
+import { formatInteger } from '../../utils/formatCount';
+
+interface DoneStepProps {
+  leagueId: string;
+  historyImport: HistoryImport;
+  onRestart(): void;
+}
+
+export default function DoneStep({
+  leagueId,
+  historyImport,
+  onRestart,
+}: DoneStepProps): ReactNode {
+  const navigation =
+    useNavigation<ScreenProps<'ImportHistory'>['navigation']>();
+  const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
+  const { fileName, sessionCount, resultCount, guestCount } = historyImport;
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title="Import history"
+          subtitle={getSourceName(fileName)}
+        />
+      }
+      footer={
+        <ActionButton
+          label="See all-time standings"
+          onPress={() => navigation.replace('LeagueArchive', { leagueId })}
+        />
+      }
+    >
+      <ScreenScrollView>
+        <View className="mb-2 items-center gap-1">
+          <EmptyIllustration icon={Check} color={colors.profit} />
+          <AppText variant="title" role="heading" className="text-center">
+            It’s in the books
+          </AppText>
+          <AppText color="foregroundMuted" className="text-center">
+            Every night counts in the all-time standings. Nights from this
+            season count in the season too.
+          </AppText>
+        </View>
+        <StatStrip
+          stats={[
+            { label: 'Sessions', value: formatInteger(sessionCount) },
+            { label: 'Results', value: formatInteger(resultCount) },
+            { label: 'New guests', value: formatInteger(guestCount) },
+          ]}
+        />
+        <ListGroup>
+          <ListRow
+            icon={FilePlus}
+            title="Import another file"
+            onPress={onRestart}
+          />
+          <ListRow
+            icon={Undo2}
+            iconColor="loss"
+            title="Undo import"
+            onPress={() => setIsConfirmingUndo(true)}
+          />
+        </ListGroup>
+      </ScreenScrollView>
+      <UndoImportSheet
+        leagueId={leagueId}
+        historyImport={isConfirmingUndo ? historyImport : null}
+        onClose={() => setIsConfirmingUndo(false)}
+        onUndone={onRestart}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,43 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import type { ReactNode } from 'react';
+import EmptyView from '../../components/Feedback/EmptyView';
+import ImportWarningRow from '../../components/Import/ImportWarningRow';
+import PagedList from '../../components/Layout/PagedList';
+import type { ImportSummary } from '../../store/api/generated/imports';
+import { formatCount } from '../../utils/formatCount';
+
+interface NothingNewListProps {
+  summary: ImportSummary;
+  settings: ReactNode;
+}
+
+export default function NothingNewList({
+  summary,
+  settings,
+}: NothingNewListProps): ReactNode {
+  const header =
+    summary.knownSessionCount > 0 ? (
+      <EmptyView
+        icon={FileCheck}
+        title="Nothing new here"
+        message={`The league already has the ${formatCount(summary.knownSessionCount, 'session')} in this file.`}
+      />
+    ) : (
+      <EmptyView
+        icon={FileSearch}
+        title="No sessions found"
+        message="Check how the file is read below, or try another one."
+      />
+    );
+
+  return (
+    <PagedList
+      isGrouped
+      data={summary.warnings}
+      header={header}
+      footer={settings}
+      renderItem={({ item }) => <ImportWarningRow warning={item} />}
+    />
+  );
+}
