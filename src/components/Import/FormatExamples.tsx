@@ -36,6 +36,8 @@ const EXAMPLES = {
   },
 };
 
+type Format = keyof typeof EXAMPLES;
+
 const FORMAT_OPTIONS = [
   { value: 'list', label: 'Rows' },
   { value: 'grid', label: 'Grid' },
@@ -90,12 +92,12 @@ function ExampleRow({
 
 /** A miniature sheet for each layout that an import reads. */
 export default function FormatExamples(): ReactNode {
-  const [format, setFormat] = useState<keyof typeof EXAMPLES>('list');
+  const [format, setFormat] = useState<Format>('list');
   const { rows, caption } = EXAMPLES[format];
 
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<Format>
         label="Example"
         options={FORMAT_OPTIONS}
         value={format}

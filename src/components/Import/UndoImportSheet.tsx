@@ -48,7 +48,7 @@ export default function UndoImportSheet({
       confirmLabel={`Remove ${sessions}`}
       cancelLabel="Keep the import"
       isSubmitting={isLoading}
-      error={error && getErrorMessage(error)}
+      error={error ? getErrorMessage(error) : undefined}
       onConfirm={handleConfirm}
       onClose={handleClose}
     />

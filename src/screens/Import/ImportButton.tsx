@@ -42,7 +42,7 @@ export default function ImportButton({
       leagueId,
       createImportRequest: { id: importId, ...source, options },
     });
-    if (reply.error) {
+    if (reply.data === undefined) {
       showErrorToast(getErrorMessage(reply.error));
       return;
     }

@@ -100,7 +100,7 @@ export default function ReviewList({
           onPress={() => setSelectedTab('warnings')}
         />
       )}
-      <SegmentedControl
+      <SegmentedControl<Tab>
         label="Preview section"
         options={TABS.filter(({ value }) => totalCounts[value] > 0)}
         value={tab}

@@ -74,7 +74,10 @@ function detectFormats(
   );
   const amount = {
     currency: options.currency,
-    decimalSeparator: detectDecimalSeparator(layout.amountCells),
+    decimalSeparator: detectDecimalSeparator(
+      layout.amountCells,
+      options.currency,
+    ),
     isInCents: false,
   };
 

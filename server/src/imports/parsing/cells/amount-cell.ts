@@ -72,9 +72,13 @@ export function isNegativeAmount(cellText: string): boolean {
 /** Finds how the file's other amounts say that a cell such as "1.500" is read. */
 export function detectDecimalSeparator(
   cells: string[],
+  currency: Currency,
 ): DecimalSeparator | null {
   const amounts = [...new Set(cells)].filter(isAmountLike);
-  const hasFixedDecimals = amounts.every(amount => /[.,]/.test(amount));
+  // Only these write 1.5 as "1.500". Elsewhere, a final zero shows a group of thousands.
+  const mayPadDecimals =
+    currency.exponent >= GROUP_DIGIT_COUNT ||
+    amounts.every(amount => /[.,]/.test(amount));
   const separators = new Set<DecimalSeparator>();
 
   for (const amount of amounts) {
@@ -82,8 +86,7 @@ export function detectDecimalSeparator(
     const groupSeparator = SINGLE_GROUP_PATTERN.exec(amount)?.[1];
     if (decimalSeparator) {
       separators.add(decimalSeparator === '.' ? '.' : ',');
-    } else if (groupSeparator && !hasFixedDecimals && /0\D*$/.test(amount)) {
-      // Only a format with fixed decimals writes 1.5 as "1.500".
+    } else if (groupSeparator && !mayPadDecimals && /0\D*$/.test(amount)) {
       separators.add(groupSeparator === '.' ? ',' : '.');
     }
   }

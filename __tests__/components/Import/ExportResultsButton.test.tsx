@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import ExportResultsButton from '../../../src/components/Import/ExportResultsButton';
+import { FakeServer } from '../../support/FakeServer';
+import { pressButton } from '../../support/pressButton';
+import { renderScreen } from '../../support/renderScreen';
+
+const EXPORT_ROUTE = 'GET /leagues/league-1/export';
+const RESULTS_EXPORT = {
+  fileName: 'Büro-Runde.csv',
+  csv: 'Date,Player',
+  sessionCount: 1,
+};
+
+function ExportScreen() {
+  return <ExportResultsButton leagueId="league-1" />;
+}
+
+describe('ExportResultsButton', () => {
+  it('opens the share sheet with the file', async () => {
+    const server = new FakeServer().reply(EXPORT_ROUTE, RESULTS_EXPORT);
+    const { services } = await renderScreen(ExportScreen, { server });
+
+    await pressButton('Export results as CSV');
+
+    expect(services.shareSheet.shareFile).toHaveBeenCalledWith({
+      fileName: 'Büro-Runde.csv',
+      mimeType: 'text/csv',
+      text: 'Date,Player',
+    });
+  });
+
+  it('says when there is nothing to export', async () => {
+    const server = new FakeServer().reply(EXPORT_ROUTE, {
+      ...RESULTS_EXPORT,
+      sessionCount: 0,
+    });
+    await renderScreen(ExportScreen, { server });
+
+    await pressButton('Export results as CSV');
+
+    expect(
+      await screen.findByText('There are no results to export yet.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the server’s refusal', async () => {
+    const server = new FakeServer().refuse(
+      EXPORT_ROUTE,
+      404,
+      'No league found',
+    );
+    await renderScreen(ExportScreen, { server });
+
+    await pressButton('Export results as CSV');
+
+    expect(await screen.findByText('No league found')).toBeOnTheScreen();
+  });
+});

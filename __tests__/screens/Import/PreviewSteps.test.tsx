@@ -1,0 +1,224 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import type { ImportQuestion } from '../../../src/store/api/generated/imports';
+import {
+  createImportPlayer,
+  createImportPreview,
+  IMPORT_COLUMNS,
+  MAYA,
+} from '../../fixtures/imports';
+import type { FakeServer } from '../../support/FakeServer';
+import { pressButton } from '../../support/pressButton';
+import {
+  createImportServer,
+  PREVIEW_ROUTE,
+  renderWithPickedFile,
+} from './renderImportScreen';
+
+function renderPreview(preview = createImportPreview()) {
+  return renderWithPickedFile(
+    createImportServer().reply(PREVIEW_ROUTE, preview),
+  );
+}
+
+async function selectOption(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
+}
+
+function getLatestPreviewBody(server: FakeServer): unknown {
+  return server.getRequests(PREVIEW_ROUTE).at(-1)?.body;
+}
+
+describe('import questions', () => {
+  it.each<[string, ImportQuestion, object]>([
+    [
+      'July 6',
+      {
+        kind: 'dateOrder',
+        cellText: '6/7/2025',
+        readings: { monthFirst: 'June 7', dayFirst: 'July 6' },
+      },
+      { dateOrder: 'dayFirst' },
+    ],
+    [
+      '$20',
+      {
+        kind: 'amountUnit',
+        cellText: '2000',
+        readings: { cents: '$20', wholeUnits: '$2,000' },
+      },
+      { amountUnit: 'cents' },
+    ],
+    ['2026', { kind: 'year', cellText: 'Jun 14' }, { year: 2026 }],
+  ])('sends the answer %s', async (optionName, question, expectedOptions) => {
+    const { server } = await renderPreview({
+      columns: IMPORT_COLUMNS,
+      questions: [question],
+      summary: null,
+    });
+    await selectOption(optionName);
+
+    await pressButton('Continue');
+
+    expect(getLatestPreviewBody(server)).toMatchObject({
+      options: expectedOptions,
+    });
+  });
+});
+
+describe('import columns', () => {
+  it('says which column is missing', async () => {
+    await renderPreview({
+      columns: IMPORT_COLUMNS.slice(1),
+      questions: [],
+      summary: null,
+    });
+
+    expect(
+      await screen.findByText('Choose the column with the dates.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  it('moves a role to the chosen column', async () => {
+    const { server } = await renderPreview({
+      ...createImportPreview(),
+      columns: [
+        ...IMPORT_COLUMNS,
+        { header: 'Nome', sampleCells: [], role: 'ignored' },
+      ],
+    });
+    await pressButton(/Columns/);
+    await pressButton(/Nome/);
+    await selectOption('Player');
+
+    await pressButton('Continue');
+
+    expect(getLatestPreviewBody(server)).toMatchObject({
+      options: { columnRoles: ['date', 'ignored', 'net', 'player'] },
+    });
+  });
+});
+
+describe('import preview', () => {
+  it('shows a skeleton while the file is read', async () => {
+    await renderWithPickedFile(createImportServer().hold(PREVIEW_ROUTE));
+
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('retries after a failure', async () => {
+    const { server } = await renderWithPickedFile(
+      createImportServer().refuse(PREVIEW_ROUTE, 500, 'Something broke.'),
+    );
+    await screen.findByText('Something broke.');
+    server.reply(PREVIEW_ROUTE, createImportPreview());
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('1 session')).toBeOnTheScreen();
+  });
+
+  it('shows each player’s total', async () => {
+    await renderPreview();
+
+    expect(
+      await screen.findByRole('button', { name: /Ben/ }),
+    ).toHaveTextContent(/New guest.*−\$10\.50/);
+  });
+
+  it('marks an unbalanced session', async () => {
+    await renderPreview();
+
+    await fireEventAsync.press(
+      await screen.findByRole('tab', { name: 'Sessions' }),
+    );
+
+    expect(screen.getByText('Off by 0.50')).toBeOnTheScreen();
+  });
+
+  it('names the row of a warning, and counts those not listed', async () => {
+    const warnings = [
+      { rowNumber: 7, message: 'Not a date.', isLeftOut: true },
+    ];
+    await renderPreview(createImportPreview({ warnings, warningCount: 3 }));
+
+    await pressButton(/Some results are left out/);
+
+    expect(screen.getByText('Row 7')).toBeOnTheScreen();
+    expect(screen.getByText('And 2 more')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [4, 'Nothing new here'],
+    [0, 'No sessions found'],
+  ])(
+    'offers no import for %i known and no new sessions',
+    async (knownSessionCount, expectedTitle) => {
+      await renderPreview(
+        createImportPreview({ newSessionCount: 0, knownSessionCount }),
+      );
+
+      expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
+    },
+  );
+});
+
+describe('import names', () => {
+  it.each([
+    ['Maya', { playerKey: 'ana', membershipId: MAYA.membershipId }],
+    ['Ben', { playerKey: 'ana', guestName: 'Ben' }],
+  ])('assigns a name to %s', async (targetName, expectedAssignment) => {
+    const { server } = await renderPreview();
+    await pressButton(/Ana/);
+
+    await selectOption(targetName);
+
+    expect(getLatestPreviewBody(server)).toMatchObject({
+      options: { assignments: [expectedAssignment] },
+    });
+  });
+
+  it('leaves a member their own name when a merge is undone', async () => {
+    const filePlayers = [
+      { playerKey: 'may', names: ['May'], guestName: 'May' },
+      { playerKey: 'maya', names: ['maya'], guestName: 'maya 2' },
+    ];
+    const { server } = await renderPreview(
+      createImportPreview({
+        players: [
+          createImportPlayer('Maya', { leaguePlayer: MAYA, filePlayers }),
+        ],
+      }),
+    );
+    await pressButton(/Merged: May \+ maya/);
+
+    await pressButton(/Undo the merge/);
+
+    expect(getLatestPreviewBody(server)).toMatchObject({
+      options: { assignments: [{ playerKey: 'may', guestName: 'May' }] },
+    });
+  });
+
+  it('does not import until the preview shows a change', async () => {
+    const { server } = await renderPreview();
+    await pressButton(/Ana/);
+    server.hold(PREVIEW_ROUTE);
+
+    await selectOption('Maya');
+
+    expect(
+      await screen.findByRole('button', { name: 'Import 1 session' }),
+    ).toBeDisabled();
+  });
+
+  it('asks before matched names are lost', async () => {
+    await renderPreview();
+    await pressButton(/Ana/);
+    await selectOption('Maya');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave this import?')).toBeOnTheScreen();
+  });
+});
