@@ -7,11 +7,32 @@ import type { League } from '../leagues/league.entity.js';
 import { Membership } from '../memberships/membership.entity.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
 import { SeasonsService } from '../seasons/seasons.service.js';
+import { Result } from '../sessions/result.entity.js';
 import { Session } from '../sessions/session.entity.js';
 import { StandingsService } from '../standings/standings.service.js';
 import { HistoryImport } from './history-import.entity.js';
+import { ImportedSession } from './imported-session.entity.js';
 import { insertSessions } from './insert-sessions.js';
 import type { ImportChanges } from './planning/plan-import.js';
+
+async function listImportedUserIds(
+  manager: EntityManager,
+  historyImportId: string,
+): Promise<string[]> {
+  const rows = await manager
+    .createQueryBuilder(ImportedSession, 'imported')
+    .innerJoin(Result, 'result', 'result.sessionId = imported.sessionId')
+    .innerJoin(
+      'result.membership',
+      'membership',
+      'membership.userId IS NOT NULL',
+    )
+    .select('membership.userId', 'userId')
+    .distinct()
+    .where({ historyImportId })
+    .getRawMany<{ userId: string }>();
+  return rows.map(row => row.userId);
+}
 
 /** Writes and deletes imports for a caller that has checked access and holds `lockLeague`. */
 @Injectable()
@@ -87,6 +108,7 @@ export class ImportStorageService {
     manager: EntityManager,
     { id, leagueId, guestMembershipIds }: HistoryImport,
   ): Promise<void> {
+    const userIds = await listImportedUserIds(manager, id);
     await manager
       .createQueryBuilder()
       .delete()
@@ -99,6 +121,7 @@ export class ImportStorageService {
     await manager.delete(HistoryImport, { id });
 
     await this.standings.recomputeLeague(manager, leagueId);
+    await this.badges.revokeUnearnedBadges(manager, userIds);
     await this.deleteUnusedGuests(manager, guestMembershipIds);
     await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
   }
