@@ -10,6 +10,7 @@ import {
 import { normalizeLabel } from '../table/labels.js';
 import { getCell, type Row } from '../table/read-rows.js';
 import { listColumnCells, type Table } from '../table/read-table.js';
+import type { WarningLog } from '../warning-log.js';
 import {
   dropUnnamedRows,
   listColumnIndexes,
