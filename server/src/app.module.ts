@@ -39,9 +39,11 @@ import { PresenceModule } from './presence/presence.module.js';
 import { ProfilesModule } from './profiles/profiles.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { ReportsModule } from './reports/reports.module.js';
+import { RundownsModule } from './rundowns/rundowns.module.js';
 import { SeasonsModule } from './seasons/seasons.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
 import { StandingsModule } from './standings/standings.module.js';
+import { TrainingModule } from './training/training.module.js';
 import { UsersModule } from './users/users.module.js';
 import { VerificationModule } from './verification/verification.module.js';
 
@@ -75,9 +77,11 @@ import { VerificationModule } from './verification/verification.module.js';
     ProfilesModule,
     RealtimeModule,
     ReportsModule,
+    RundownsModule,
     SeasonsModule,
     SessionsModule,
     StandingsModule,
+    TrainingModule,
     UsersModule,
     VerificationModule,
   ],

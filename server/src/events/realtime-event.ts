@@ -7,6 +7,7 @@ import { leagueEventSchemas } from '../leagues/league.events.js';
 import { matchEventSchemas } from '../matches/match.events.js';
 import { notificationEventSchemas } from '../notifications/notification.events.js';
 import { presenceEventSchemas } from '../presence/presence.events.js';
+import { rundownEventSchemas } from '../rundowns/rundown.events.js';
 import { sessionEventSchemas } from '../sessions/session.events.js';
 
 export const realtimeEventSchema = z
@@ -19,6 +20,7 @@ export const realtimeEventSchema = z
     ...matchEventSchemas,
     ...notificationEventSchemas,
     ...presenceEventSchemas,
+    ...rundownEventSchemas,
     ...sessionEventSchemas,
   ])
   .meta({ id: 'RealtimeEvent' });

@@ -194,6 +194,18 @@ export type PresenceChangedEvent = {
   isOnline: boolean;
   lastSeenAt: string;
 };
+export type RundownSummary = {
+  id: string;
+  dueAt: string;
+  matchCount: number;
+  winCount: number;
+  lossCount: number;
+  handCount: number;
+};
+export type RundownUpdatedEvent = {
+  type: 'rundown.updated';
+  rundown: RundownSummary;
+};
 export type Entry = {
   id: string;
   sessionId: string;
@@ -242,6 +254,7 @@ export type RealtimeEvent =
   | MatchActionEvent
   | NotificationCreatedEvent
   | PresenceChangedEvent
+  | RundownUpdatedEvent
   | EntryCreatedEvent
   | EntryUpdatedEvent
   | SessionStartedEvent

@@ -1,0 +1,48 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { DataSource, LessThanOrEqual } from 'typeorm';
+import { JobRunner } from '../jobs/job-runner.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import { Rundown } from './rundown.entity.js';
+
+function formatSummary({ winCount, lossCount, handCount }: Rundown): string {
+  const hands = handCount === 1 ? '1 hand' : `${handCount} hands`;
+  return `Your mirror went ${winCount}–${lossCount} over ${hands}.`;
+}
+
+@Injectable()
+export class RundownSender implements OnModuleInit {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly jobRunner: JobRunner,
+    private readonly notificationsService: NotificationsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobRunner.registerJob('sendDueRundowns', now =>
+      this.sendDueRundowns(now),
+    );
+  }
+
+  async sendDueRundowns(now: Date): Promise<void> {
+    const rundowns = await this.dataSource.manager.find(Rundown, {
+      where: { isSent: false, dueAt: LessThanOrEqual(now) },
+      order: { dueAt: 'ASC' },
+    });
+    for (const rundown of rundowns) {
+      await this.sendRundown(rundown);
+    }
+  }
+
+  private async sendRundown(rundown: Rundown): Promise<void> {
+    await this.dataSource.transaction(async manager => {
+      await manager.update(Rundown, rundown.id, { isSent: true });
+      await this.notificationsService.notify(manager, [rundown.ownerId], {
+        id: rundown.id,
+        kind: 'rundown',
+        title: 'Your daily rundown',
+        body: formatSummary(rundown),
+        link: 'homefelt://mirror',
+      });
+    });
+  }
+}
