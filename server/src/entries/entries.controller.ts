@@ -20,8 +20,8 @@ import {
   createEntryRequestSchema,
   type EditEntryRequest,
   editEntryRequestSchema,
-  type EntryHistoryItem,
-  entryHistoryItemSchema,
+  type EntryHistory,
+  entryHistorySchema,
   type EntryListQuery,
   entryListQuerySchema,
   type EntryResponse,
@@ -92,11 +92,11 @@ export class EntriesController {
   }
 
   @Get('history')
-  @Responds(entryHistoryItemSchema.array())
-  listEntryHistory(
+  @Responds(entryHistorySchema)
+  getEntryHistory(
     @CurrentUserId() userId: string,
     @IdParam('sessionId') sessionId: string,
-  ): Promise<EntryHistoryItem[]> {
-    return this.ledgerService.listEntryHistory(userId, sessionId);
+  ): Promise<EntryHistory> {
+    return this.ledgerService.getEntryHistory(userId, sessionId);
   }
 }

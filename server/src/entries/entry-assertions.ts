@@ -1,5 +1,9 @@
-import { type EntryType, getEntryAmountError } from '@homefelt/domain';
-import { type EntityManager, Not } from 'typeorm';
+import {
+  canDeleteEntry,
+  type EntryType,
+  getEntryAmountError,
+} from '@homefelt/domain';
+import type { EntityManager } from 'typeorm';
 import { toCurrency } from '../leagues/currency.schemas.js';
 import { Membership } from '../memberships/membership.entity.js';
 import type { SessionAccess } from '../sessions/session-access.service.js';
@@ -70,18 +74,13 @@ export async function assertCanCashOut(
   }
 }
 
-/** Refuses a deletion that would leave a cash-out without a buy-in. */
 export async function assertCanDelete(
   manager: EntityManager,
-  { id, sessionId, membershipId }: Entry,
+  entry: Entry,
 ): Promise<void> {
-  const otherEntries = await manager.findBy(Entry, {
-    id: Not(id),
-    sessionId,
-    membershipId,
-    deleted: false,
-  });
-  if (otherEntries.length === 1 && otherEntries[0].type === 'cashout') {
+  const { sessionId, membershipId } = entry;
+  const ownEntries = await manager.findBy(Entry, { sessionId, membershipId });
+  if (!canDeleteEntry(ownEntries, entry)) {
     throw new BuyInRequiredException();
   }
 }

@@ -1,6 +1,7 @@
 import { ENTRY_TYPES } from '@homefelt/domain';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common/common.schemas.js';
+import { currencySchema } from '../leagues/currency.schemas.js';
 import { leaguePlayerSchema } from '../memberships/league-player.schemas.js';
 import { SESSION_STATUSES } from '../sessions/session.entity.js';
 import { revisionSchema } from '../sessions/session.schemas.js';
@@ -77,7 +78,7 @@ export const ledgerSchema = z
   .meta({ id: 'Ledger' });
 export type Ledger = z.infer<typeof ledgerSchema>;
 
-export const entryHistoryItemSchema = z
+const entryHistoryItemSchema = z
   .object({
     revision: revisionSchema,
     action: z.enum(['created', ...ENTRY_CHANGE_ACTIONS]),
@@ -91,6 +92,17 @@ export const entryHistoryItemSchema = z
   })
   .meta({ id: 'EntryHistoryItem' });
 export type EntryHistoryItem = z.infer<typeof entryHistoryItemSchema>;
+
+export const entryHistorySchema = z
+  .object({
+    localDate: z.iso.date(),
+    currency: currencySchema,
+    items: z
+      .array(entryHistoryItemSchema)
+      .describe('One item per revision, newest first.'),
+  })
+  .meta({ id: 'EntryHistory' });
+export type EntryHistory = z.infer<typeof entryHistorySchema>;
 
 export function toEntryResponse(entry: EntryRow): EntryResponse {
   return {

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, IsNull, MoreThan, Not } from 'typeorm';
+import { toCurrency } from '../leagues/currency.schemas.js';
 import {
   comparePlayerNames,
   toLeaguePlayer,
@@ -9,7 +10,7 @@ import { SessionAccessService } from '../sessions/session-access.service.js';
 import { toHistoryItems } from './entry-history.js';
 import { Entry } from './entry.entity.js';
 import {
-  type EntryHistoryItem,
+  type EntryHistory,
   type Ledger,
   type SessionPlayer,
   toEntryResponse,
@@ -47,13 +48,16 @@ export class LedgerService {
     };
   }
 
-  /** Returns one item per revision, newest first. */
-  async listEntryHistory(
+  async getEntryHistory(
     userId: string,
     sessionId: string,
-  ): Promise<EntryHistoryItem[]> {
+  ): Promise<EntryHistory> {
     const { manager } = this.dataSource;
-    await this.sessionAccess.getSession(manager, userId, sessionId);
+    const { session, league } = await this.sessionAccess.getSession(
+      manager,
+      userId,
+      sessionId,
+    );
     const entries = await manager.find(Entry, {
       where: { sessionId },
       relations: {
@@ -63,9 +67,14 @@ export class LedgerService {
       },
       order: { changes: { revision: 'ASC' } },
     });
-    return entries
+    const items = entries
       .flatMap(toHistoryItems)
       .sort((first, second) => second.revision - first.revision);
+    return {
+      localDate: session.localDate,
+      currency: toCurrency(league),
+      items,
+    };
   }
 
   private async listPlayers(leagueId: string): Promise<SessionPlayer[]> {

@@ -52,7 +52,7 @@ describe('POST /sessions/:sessionId/balance', () => {
     await sendBalance(session, { membershipId: member.membershipId });
 
     const { body } = await member.api.get(`/sessions/${session.id}/history`);
-    expect(body[0]).toMatchObject({
+    expect(body.items[0]).toMatchObject({
       action: 'edited',
       author: { userId: commissioner.id },
       player: { userId: member.id },

@@ -132,7 +132,7 @@ describe('GET /sessions/:sessionId/history', () => {
 
     const byMember = { author: { userId: member.id } };
     const byCommissioner = { author: { userId: commissioner.id } };
-    expect(body).toMatchObject([
+    expect(body.items).toMatchObject([
       { ...byCommissioner, action: 'deleted', amount: 2500 },
       { ...byMember, action: 'edited', previousAmount: 3000, amount: 2500 },
       {

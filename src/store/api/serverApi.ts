@@ -15,6 +15,7 @@ export const serverApi = createApi({
     'Blocks',
     'Bots',
     'Challenges',
+    'EntryHistory',
     'Feed',
     'Friends',
     'Head2Head',

@@ -22,3 +22,16 @@ export function listActiveEntries<Entry extends LedgerEntry>(
     .filter(entry => !entry.deleted)
     .sort((first, second) => first.createdRevision - second.createdRevision);
 }
+
+/** False when the deletion would leave a cash-out without a buy-in. */
+export function canDeleteEntry(
+  entries: readonly LedgerEntry[],
+  { id, membershipId }: LedgerEntry,
+): boolean {
+  const remainingEntries = listActiveEntries(entries).filter(
+    entry => entry.membershipId === membershipId && entry.id !== id,
+  );
+  return (
+    remainingEntries.length !== 1 || remainingEntries[0].type !== 'cashout'
+  );
+}

@@ -39,9 +39,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.balanceSessionRequest,
       }),
     }),
-    listEntryHistory: build.query<
-      ListEntryHistoryApiResponse,
-      ListEntryHistoryApiArg
+    getEntryHistory: build.query<
+      GetEntryHistoryApiResponse,
+      GetEntryHistoryApiArg
     >({
       query: queryArg => ({ url: `/sessions/${queryArg.sessionId}/history` }),
     }),
@@ -75,8 +75,8 @@ export type BalanceSessionApiArg = {
   sessionId: string;
   balanceSessionRequest: BalanceSessionRequest;
 };
-export type ListEntryHistoryApiResponse = /** status 200  */ EntryHistoryItem[];
-export type ListEntryHistoryApiArg = {
+export type GetEntryHistoryApiResponse = /** status 200  */ EntryHistory;
+export type GetEntryHistoryApiArg = {
   sessionId: string;
 };
 export type Entry = {
@@ -128,6 +128,10 @@ export type BalanceSessionRequest = {
   /** Takes the whole difference. Omit it to spread the difference. */
   membershipId?: string;
 };
+export type Currency = {
+  code: string;
+  exponent: number;
+};
 export type LeaguePlayer = {
   membershipId: string;
   userId: string | null;
@@ -146,4 +150,10 @@ export type EntryHistoryItem = {
   previousAmount: number | null;
   wasQueuedOffline: boolean;
   createdAt: string;
+};
+export type EntryHistory = {
+  localDate: string;
+  currency: Currency;
+  /** One item per revision, newest first. */
+  items: EntryHistoryItem[];
 };

@@ -1,8 +1,14 @@
 import { serverApi as api } from '../serverApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
-    exportResults: build.query<ExportResultsApiResponse, ExportResultsApiArg>({
-      query: queryArg => ({ url: `/leagues/${queryArg.leagueId}/export` }),
+    exportResults: build.mutation<
+      ExportResultsApiResponse,
+      ExportResultsApiArg
+    >({
+      query: queryArg => ({
+        url: `/leagues/${queryArg.leagueId}/export`,
+        method: 'GET',
+      }),
     }),
   }),
   overrideExisting: false,

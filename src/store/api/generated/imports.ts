@@ -1,10 +1,7 @@
 import { serverApi as api } from '../serverApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
-    previewImport: build.mutation<
-      PreviewImportApiResponse,
-      PreviewImportApiArg
-    >({
+    previewImport: build.query<PreviewImportApiResponse, PreviewImportApiArg>({
       query: queryArg => ({
         url: `/leagues/${queryArg.leagueId}/imports/preview`,
         method: 'POST',

@@ -1,0 +1,44 @@
+import {
+  formatMoney,
+  type CashOutAdjustment,
+  type LedgerEntry,
+} from '@homefelt/domain';
+import type { ReactNode } from 'react';
+import { getPlayer, type LiveSession } from '../../store/ledger/liveSession';
+import ListGroup from '../Layout/ListGroup';
+import ListRow from '../Layout/ListRow';
+import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
+import NetText from '../Text/NetText';
+
+interface AdjustmentListProps {
+  session: LiveSession;
+  adjustments: CashOutAdjustment<LedgerEntry>[];
+}
+
+export default function AdjustmentList({
+  session,
+  adjustments,
+}: AdjustmentListProps): ReactNode {
+  const { currency } = session;
+  return (
+    <ListGroup>
+      {adjustments.map(({ cashOut, adjustedAmount }) => {
+        const player = getPlayer(session, cashOut.membershipId);
+        return (
+          <ListRow
+            key={cashOut.id}
+            left={<SessionPlayerAvatar player={player} />}
+            title={player.displayName}
+            subtitle={`${formatMoney(cashOut.amount, currency)} → ${formatMoney(adjustedAmount, currency)}`}
+            right={
+              <NetText
+                net={adjustedAmount - cashOut.amount}
+                currency={currency}
+              />
+            }
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

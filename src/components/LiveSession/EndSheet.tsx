@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+import { showInfoToast } from '../../utils/toasts';
+import ActionButton from '../Button/ActionButton';
+import Notice from '../Feedback/Notice';
+import Sheet from '../Sheet/Sheet';
+import EndChecklist from './EndChecklist';
+import EndSessionForm from './EndSessionForm';
+import { getEndStatus } from './endStatus';
+import type { SessionSheetProps } from './useSheetStack';
+
+export default function EndSheet({
+  session,
+  sheets,
+}: SessionSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const { nextStep, title, explanation } = getEndStatus(session);
+  const canEnd = nextStep === 'lock' || nextStep === 'discard';
+
+  const handleDiscarded = (): void => {
+    showInfoToast('Session discarded');
+    navigation.goBack();
+  };
+
+  return (
+    <Sheet
+      isOpen={sheets.topSheet?.kind === 'end'}
+      title={title}
+      subtitle={explanation}
+      onClose={sheets.popSheet}
+    >
+      {nextStep !== 'discard' && (
+        <EndChecklist session={session} sheets={sheets} />
+      )}
+      {nextStep === 'balance' && (
+        <>
+          <Notice message="Recount the chips and look for a missed rebuy first. If it still doesn’t add up, settle the difference." />
+          <ActionButton
+            label="Settle the difference"
+            icon={Scale}
+            onPress={() => sheets.pushSheet({ kind: 'balance' })}
+          />
+        </>
+      )}
+      {canEnd ? (
+        <EndSessionForm session={session} onDiscarded={handleDiscarded} />
+      ) : (
+        <ActionButton
+          label="Back to the table"
+          variant="secondary"
+          onPress={sheets.popSheet}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatMoney } from '@homefelt/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  findParticipant,
+  getPlayer,
+  type LiveSession,
+} from '../../store/ledger/liveSession';
+import ActionButton from '../Button/ActionButton';
+import { getNextBuyIn } from './nextBuyIn';
+import { useEntryActions } from './useEntryActions';
+import type { SessionSheet } from './useSheetStack';
+
+interface EntryButtonsProps {
+  session: LiveSession;
+  membershipId: string;
+  onOpenSheet(sheet: SessionSheet): void;
+  onBuyInLogged?(): void;
+}
+
+/** A player's two main actions: the cash-out, and the one-tap buy-in or rebuy. */
+export default function EntryButtons({
+  session,
+  membershipId,
+  onOpenSheet,
+  onBuyInLogged,
+}: EntryButtonsProps): ReactNode {
+  const { logEntry } = useEntryActions(session);
+  const participant = findParticipant(session, membershipId);
+  const { type, actionLabel } = getNextBuyIn(session, membershipId);
+
+  const handleBuyIn = (): void => {
+    logEntry({ membershipId, type, amount: session.buyIn });
+    onBuyInLogged?.();
+  };
+
+  return (
+    <View className="flex-row gap-2.5">
+      {participant ? (
+        <ActionButton
+          label={participant.status === 'cashedOut' ? 'Recount' : 'Cash out'}
+          variant="secondary"
+          className="shrink grow"
+          onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}
+        />
+      ) : (
+        <ActionButton
+          label="Other"
+          accessibilityLabel="Other amount"
+          variant="secondary"
+          className="shrink grow"
+          onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}
+        />
+      )}
+      {getPlayer(session, membershipId).isActive && (
+        <ActionButton
+          label={`${actionLabel} ${formatMoney(session.buyIn, session.currency)}`}
+          icon={Plus}
+          className="shrink grow"
+          onPress={handleBuyIn}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import AddPlayerSheet from './AddPlayerSheet';
+import BalanceSheet from './BalanceSheet';
+import BuyInSheet from './BuyInSheet';
+import CashOutSheet from './CashOutSheet';
+import DeleteEntrySheet from './DeleteEntrySheet';
+import EditEntrySheet from './EditEntrySheet';
+import EndSheet from './EndSheet';
+import PlayerSheet from './PlayerSheet';
+import type { SessionSheetProps } from './useSheetStack';
+
+export default function SessionSheets(props: SessionSheetProps): ReactNode {
+  return (
+    <>
+      <PlayerSheet {...props} />
+      <AddPlayerSheet {...props} />
+      <BuyInSheet {...props} />
+      <CashOutSheet {...props} />
+      <EditEntrySheet {...props} />
+      <DeleteEntrySheet {...props} />
+      <EndSheet {...props} />
+      <BalanceSheet {...props} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import type { Entry } from '../../store/api/generated/entries';
+import type { LiveSession } from '../../store/ledger/liveSession';
+
+export type SessionSheet =
+  | { kind: 'addPlayer' | 'end' | 'balance' }
+  | { kind: 'player' | 'buyIn' | 'cashOut'; membershipId: string }
+  | { kind: 'editEntry' | 'deleteEntry'; entry: Entry };
+
+/** Only the top sheet is open; closing it reopens the one that it came from. */
+export interface SheetStack {
+  topSheet?: SessionSheet;
+  pushSheet(sheet: SessionSheet): void;
+  replaceSheet(sheet: SessionSheet): void;
+  popSheet(): void;
+  closeAllSheets(): void;
+}
+
+export interface SessionSheetProps {
+  session: LiveSession;
+  sheets: SheetStack;
+}
+
+export function useSheetStack(): SheetStack {
+  const [stack, setStack] = useState<SessionSheet[]>([]);
+  // Each update starts from this render's `stack`, so a double tap applies once.
+  return {
+    topSheet: stack.at(-1),
+    pushSheet: sheet => setStack([...stack, sheet]),
+    replaceSheet: sheet => setStack([...stack.slice(0, -1), sheet]),
+    popSheet: () => setStack(stack.slice(0, -1)),
+    closeAllSheets: () => setStack([]),
+  };
+}

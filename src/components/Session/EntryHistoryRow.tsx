@@ -1,0 +1,62 @@
+import { formatMoney, type Currency } from '@homefelt/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import type { EntryHistoryItem } from '../../store/api/generated/entries';
+import { formatWithPattern } from '../../utils/formatTime';
+import ListRow from '../Layout/ListRow';
+import AppText from '../Text/AppText';
+import { ENTRY_ICONS } from './entryIcons';
+import { describeEntry, formatEntryName } from './entryText';
+
+const AUTHOR_LABELS = {
+  created: 'Logged by',
+  edited: 'Changed by',
+  deleted: 'Deleted by',
+} as const;
+
+const CHANGE_ICONS = {
+  edited: { icon: Pencil, iconColor: 'highlight' },
+  deleted: { icon: Trash, iconColor: 'loss' },
+} as const;
+
+interface EntryHistoryRowProps {
+  item: EntryHistoryItem;
+  currency: Currency;
+}
+
+function describeItem(item: EntryHistoryItem, currency: Currency): string {
+  const { displayName } = item.player;
+  if (item.action === 'created') {
+    return describeEntry(displayName, item, currency);
+  }
+  const entryName = formatEntryName(displayName, item.type);
+  const amount = formatMoney(item.amount, currency);
+  return item.previousAmount === null
+    ? `${entryName} of ${amount} deleted`
+    : `${entryName}: ${formatMoney(item.previousAmount, currency)} → ${amount}`;
+}
+
+export default function EntryHistoryRow({
+  item,
+  currency,
+}: EntryHistoryRowProps): ReactNode {
+  const { action, author } = item;
+  const details = [
+    formatWithPattern(item.createdAt, 'EEE h:mm a'),
+    `${AUTHOR_LABELS[action]} ${author.displayName}`,
+    item.wasQueuedOffline && 'Sent after being offline',
+  ];
+
+  return (
+    <ListRow
+      {...(action === 'created'
+        ? ENTRY_ICONS[item.type]
+        : CHANGE_ICONS[action])}
+      title={
+        <AppText weight="semibold">{describeItem(item, currency)}</AppText>
+      }
+      subtitle={details.filter(Boolean).join(' · ')}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import clsx from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { LeaguePlayer } from '../../store/api/generated/entries';
+import { colors } from '../../theme/colors';
+import AppText from '../Text/AppText';
+import SessionPlayerAvatar from './SessionPlayerAvatar';
+
+interface PlayerGridProps {
+  players: readonly LeaguePlayer[];
+  role: 'button' | 'checkbox' | 'radio';
+  selectedIds?: readonly string[];
+  onPress(player: LeaguePlayer): void;
+}
+
+/** Three players a row, so that a whole league fits in a sheet. */
+export default function PlayerGrid({
+  players,
+  role,
+  selectedIds,
+  onPress,
+}: PlayerGridProps): ReactNode {
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {players.map(player => {
+        const isSelected = selectedIds?.includes(player.membershipId);
+        const isGuest = player.kind === 'guest';
+        return (
+          <View key={player.membershipId} className="w-1/3 p-1">
+            <Pressable
+              role={role}
+              aria-label={
+                isGuest ? `${player.displayName}, guest` : player.displayName
+              }
+              aria-checked={isSelected}
+              onPress={() => onPress(player)}
+              className={clsx(
+                'grow items-center rounded-2xl border px-1.5 py-2.5 active:opacity-60',
+                isSelected
+                  ? 'border-brand bg-brand/20'
+                  : 'border-divider bg-card',
+              )}
+            >
+              <SessionPlayerAvatar player={player} size={40} />
+              <AppText
+                variant="caption"
+                weight="semibold"
+                color="foreground"
+                numberOfLines={1}
+                className="mt-1.5"
+              >
+                {player.displayName}
+              </AppText>
+              {isGuest && (
+                <AppText
+                  variant="pill"
+                  weight="regular"
+                  color="foregroundMuted"
+                >
+                  Guest
+                </AppText>
+              )}
+              {isSelected && (
+                <View className="absolute right-1.5 top-1.5 h-5 w-5 items-center justify-center rounded-full bg-brand">
+                  <Check
+                    size={12}
+                    strokeWidth={3.5}
+                    color={colors.foreground}
+                  />
+                </View>
+              )}
+            </Pressable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { formatImbalance } from '@homefelt/domain';
+import { useNavigation } from '@react-navigation/native';
+import Drumstick from 'lucide-react-native/icons/drumstick';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { SessionSummary } from '../../store/api/generated/sessions';
+import { colors } from '../../theme/colors';
+import { formatCount } from '../../utils/formatCount';
+import { formatWithPattern } from '../../utils/formatTime';
+import ListRow from '../Layout/ListRow';
+import AppText from '../Text/AppText';
+import NetText from '../Text/NetText';
+import { formatSessionDuration, formatWinnerNames } from './sessionText';
+
+function summarizeSession(session: SessionSummary): string {
+  const { playerCount, isImported, imbalance, currency } = session;
+  return [
+    formatCount(playerCount, 'player'),
+    formatSessionDuration(session),
+    isImported && 'Imported',
+    imbalance !== 0 && formatImbalance(imbalance, currency),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export default function SessionRow({
+  session,
+}: {
+  session: SessionSummary;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { localDate, viewerNet } = session;
+
+  return (
+    <ListRow
+      left={
+        <View className="my-0.5 min-h-11 min-w-11 items-center justify-center rounded-xl bg-cardRaised p-0.5">
+          <AppText variant="pill" color="brandText">
+            {formatWithPattern(localDate, 'EEE')}
+          </AppText>
+          <AppText variant="heading" isTabular>
+            {formatWithPattern(localDate, 'd')}
+          </AppText>
+        </View>
+      }
+      title={
+        <View className="flex-row items-center gap-1.5">
+          <Drumstick size={15} color={colors.highlight} />
+          <AppText weight="bold" numberOfLines={1} className="flex-1">
+            {formatWinnerNames(session.winners)}
+          </AppText>
+        </View>
+      }
+      subtitle={summarizeSession(session)}
+      right={
+        <View className="max-w-[40%] items-end">
+          {viewerNet !== null && (
+            <NetText net={viewerNet} currency={session.currency} />
+          )}
+          <AppText variant="caption" color="foregroundSubtle">
+            {viewerNet === null ? 'Sat out' : 'Your net'}
+          </AppText>
+        </View>
+      }
+      onPress={() =>
+        navigation.navigate('SessionRecap', { sessionId: session.id })
+      }
+    />
+  );
+}

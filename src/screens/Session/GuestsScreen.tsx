@@ -1,0 +1,115 @@
+import { formatNet } from '@homefelt/domain';
+import Link2 from 'lucide-react-native/icons/link-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import ActionButton from '../../components/Button/ActionButton';
+import EmptyView from '../../components/Feedback/EmptyView';
+import Notice from '../../components/Feedback/Notice';
+import QueryView from '../../components/Feedback/QueryView';
+import ListRow from '../../components/Layout/ListRow';
+import PagedList from '../../components/Layout/PagedList';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import LinkGuestForm from '../../components/Session/LinkGuestForm';
+import SessionPlayerAvatar from '../../components/Session/SessionPlayerAvatar';
+import Sheet from '../../components/Sheet/Sheet';
+import type { ScreenProps } from '../../navigation/rootStack';
+import type { Guest } from '../../store/api/generated/guests';
+import type { League } from '../../store/api/generated/leagues';
+import { useListGuestsQuery } from '../../store/api/guestEndpoints';
+import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
+import { formatCount } from '../../utils/formatCount';
+
+interface GuestRowProps {
+  guest: Guest;
+  league?: League;
+  onLink(guest: Guest): void;
+}
+
+function GuestRow({ guest, league, onLink }: GuestRowProps): ReactNode {
+  const sessionsText = formatCount(guest.sessionCount, 'session');
+  return (
+    <ListRow
+      left={<SessionPlayerAvatar player={guest} />}
+      title={guest.displayName}
+      subtitle={
+        league
+          ? `${sessionsText} · ${formatNet(guest.net, league.currency)}`
+          : sessionsText
+      }
+      actions={
+        league?.isCommissioner && (
+          <ActionButton
+            label="Link"
+            accessibilityLabel={`Link ${guest.displayName}`}
+            icon={Link2}
+            variant="secondary"
+            size="compact"
+            onPress={() => onLink(guest)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export default function GuestsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Guests'>): ReactNode {
+  const { leagueId } = route.params;
+  const { data: league } = useGetLeagueQuery({ leagueId });
+  const query = useListGuestsQuery({ leagueId });
+  const [guestToLink, setGuestToLink] = useState<Guest>();
+  const handleCloseSheet = (): void => setGuestToLink(undefined);
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title="Guests" subtitle={league?.name} />}
+    >
+      <QueryView query={query} errorTitle="Couldn’t load the guests">
+        {guests => (
+          <PagedList
+            isGrouped
+            data={guests}
+            keyExtractor={guest => guest.membershipId}
+            renderItem={({ item }) => (
+              <GuestRow guest={item} league={league} onLink={setGuestToLink} />
+            )}
+            onRefresh={query.refetch}
+            header={
+              guests.length > 0 && (
+                <Notice message="Guests play without an account. When one joins the league, the commissioner links their results to the new member." />
+              )
+            }
+            empty={
+              <EmptyView
+                icon={UserPlus}
+                title="No guests yet"
+                message="The commissioner can add anyone to a live session by name, no account needed."
+                action={{
+                  label: 'Go to sessions',
+                  onPress: () => navigation.navigate('Sessions', { leagueId }),
+                }}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      <Sheet
+        isOpen={guestToLink !== undefined}
+        title={guestToLink && `Who is ${guestToLink.displayName}?`}
+        subtitle="The guest’s results move to the member you pick. This can’t be undone."
+        onClose={handleCloseSheet}
+      >
+        {guestToLink && (
+          <LinkGuestForm
+            leagueId={leagueId}
+            guest={guestToLink}
+            onLinked={handleCloseSheet}
+          />
+        )}
+      </Sheet>
+    </ScreenLayout>
+  );
+}
