@@ -3,30 +3,30 @@ import { View } from 'react-native';
 import TableLabel from './TableLabel';
 
 interface ControlPanelProps {
-  /** Shown when there is no `sizePicker`. */
-  status: string;
-  sizePicker?: ReactNode;
+  /** Above the buttons: a status sentence or a control. */
+  header: ReactNode;
   /** The three `BetButton`s. */
   children: ReactNode;
 }
 
 /** Keeps one height in every state, so that the felt above it never resizes. */
 export default function ControlPanel({
-  status,
-  sizePicker,
+  header,
   children,
 }: ControlPanelProps): ReactNode {
   return (
     <View className="px-5">
       <View className="h-[90px] justify-center">
-        {sizePicker ?? (
+        {typeof header === 'string' ? (
           <TableLabel
             color="foregroundMuted"
             numberOfLines={2}
             className="text-center"
           >
-            {status}
+            {header}
           </TableLabel>
+        ) : (
+          header
         )}
       </View>
       <View className="flex-row gap-2">{children}</View>

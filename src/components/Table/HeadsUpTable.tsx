@@ -107,7 +107,11 @@ export default function HeadsUpTable({
             onAction={onAction}
           />
         ) : (
-          <IdleControls status={status} />
+          <IdleControls
+            hand={hand}
+            frame={playback.frame}
+            opponentName={opponent.name}
+          />
         )}
       </View>
     </MatchTimeOffsetContext>

@@ -1,14 +1,37 @@
+import type { HandView } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import BetButton from './BetButton';
 import ControlPanel from './ControlPanel';
+import type { HandFrame } from './handFrames';
+import { describeFrame } from './tableStatus';
+import WinChanceBar from './WinChanceBar';
 
+interface IdleControlsProps {
+  hand: HandView;
+  frame: HandFrame;
+  opponentName: string;
+}
+
+/** The controls while the viewer cannot act. */
 export default function IdleControls({
-  status,
-}: {
-  status: string;
-}): ReactNode {
+  hand,
+  frame,
+  opponentName,
+}: IdleControlsProps): ReactNode {
+  const isRunOut =
+    frame.phase === 'closed' && Boolean(hand.result?.runOutCardCount);
+  const header = isRunOut ? (
+    <WinChanceBar
+      hand={hand}
+      boardCardCount={frame.boardCardCount}
+      opponentName={opponentName}
+    />
+  ) : (
+    describeFrame(hand, frame, opponentName)
+  );
+
   return (
-    <ControlPanel status={status}>
+    <ControlPanel header={header}>
       <BetButton kind="fold" label="Fold" />
       <BetButton kind="call" label="Check" />
       <BetButton kind="raise" label="Bet" />

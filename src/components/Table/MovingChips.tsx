@@ -11,28 +11,24 @@ import Anchored from './Anchored';
 import { calculateOffset, type Point } from './tableLayout';
 
 const CHIP_SIZE = 24;
+const SLIDE_DURATION_MS = 440;
 
 interface MovingChipsProps {
   from: Point;
   to: Point;
-  durationMs: number;
 }
 
 /** Slides once when it mounts and ends invisible. */
-export default function MovingChips({
-  from,
-  to,
-  durationMs,
-}: MovingChipsProps): ReactNode {
+export default function MovingChips({ from, to }: MovingChipsProps): ReactNode {
   const progress = useSharedValue(0);
   const { x: distanceX, y: distanceY } = calculateOffset(from, to);
 
   useEffect(() => {
     progress.value = withTiming(1, {
-      duration: durationMs,
+      duration: SLIDE_DURATION_MS,
       easing: Easing.inOut(Easing.cubic),
     });
-  }, [progress, durationMs]);
+  }, [progress]);
 
   const motionStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.value, [0, 0.05, 0.9, 1], [0, 1, 1, 0]),

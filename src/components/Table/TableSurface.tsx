@@ -104,7 +104,7 @@ export default function TableSurface({
         {frame.transfers.map(({ kind, seatIndex }) => (
           <MovingChips
             key={`${frameIndex}-${seatIndex}`}
-            durationMs={frame.durationMs}
+
             {...getChipPath(kind, getSeatLayout(seatIndex), layout.pot)}
           />
         ))}

@@ -43,8 +43,7 @@ export default function TurnControls({
 
   return (
     <ControlPanel
-      status={status}
-      sizePicker={
+      header={
         canRaise ? (
           <BetSizePicker
             betSize={betSize}
@@ -52,7 +51,9 @@ export default function TurnControls({
             range={range}
             onChange={setBetSize}
           />
-        ) : null
+        ) : (
+          status
+        )
       }
     >
       <BetButton

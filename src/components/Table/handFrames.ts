@@ -31,10 +31,10 @@ export interface HandFrame {
 
 const DEAL_DURATION_MS = 600;
 const ACTION_DURATION_MS = 450;
-const COLLECT_DURATION_MS = 350;
-const REVEAL_DURATION_MS = 650;
-const SHOWDOWN_DURATION_MS = 1500;
-const AWARD_DURATION_MS = 700;
+const COLLECT_DURATION_MS = 450;
+const REVEAL_DURATION_MS = 1100;
+const SHOWDOWN_DURATION_MS = 1700;
+const AWARD_DURATION_MS = 900;
 
 function createDealFrame(hand: HandView): HandFrame {
   const bets = hand.startingStacks.map((stack, seatIndex) =>
@@ -115,6 +115,22 @@ function buildBettingFrames(hand: HandView): HandFrame[] {
   return frames;
 }
 
+/** One frame for each street that is dealt after the betting has closed. */
+function buildRunOutFrames(closedFrame: HandFrame): HandFrame[] {
+  const boardCardCounts = Object.values(BOARD_CARD_COUNTS).filter(
+    count => count > closedFrame.boardCardCount,
+  );
+  const runOutDurationMs =
+    (BOARD_CARD_COUNTS.river - closedFrame.boardCardCount) *
+    RUN_OUT_CARD_DELAY_MS;
+  return boardCardCounts.map(boardCardCount => ({
+    ...closedFrame,
+    durationMs: runOutDurationMs / boardCardCounts.length,
+    boardCardCount,
+    transfers: [],
+  }));
+}
+
 function buildSettlementFrames(
   hand: HandView,
   result: HandResult,
@@ -143,15 +159,6 @@ function buildSettlementFrames(
     return [closedFrame, awardFrame];
   }
 
-  const runOutFrames = Array.from(
-    { length: result.runOutCardCount },
-    (_, index) => ({
-      ...closedFrame,
-      durationMs: RUN_OUT_CARD_DELAY_MS,
-      boardCardCount: closedFrame.boardCardCount + index + 1,
-      transfers: [],
-    }),
-  );
   const showdownFrame: HandFrame = {
     ...closedFrame,
     phase: 'decided',
@@ -159,7 +166,12 @@ function buildSettlementFrames(
     boardCardCount: BOARD_CARD_COUNTS.river,
     transfers: [],
   };
-  return [closedFrame, ...runOutFrames, showdownFrame, awardFrame];
+  return [
+    closedFrame,
+    ...buildRunOutFrames(closedFrame),
+    showdownFrame,
+    awardFrame,
+  ];
 }
 
 /**

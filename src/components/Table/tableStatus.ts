@@ -3,7 +3,7 @@ import type { HandFrame } from './handFrames';
 import {
   describeAction,
   describeHandEnding,
-  describeHandWinner,
+  describeHandResult,
 } from './tableText';
 
 /** One sentence on what `frame` shows. It reveals nothing from later frames. */
@@ -14,8 +14,7 @@ export function describeFrame(
 ): string {
   const { result } = hand;
   if (result !== null && frame.phase === 'decided') {
-    const winner = describeHandWinner(hand, result, opponentName);
-    return `${describeHandEnding(hand, result, opponentName)}. ${winner}.`;
+    return describeHandResult(hand, result, opponentName);
   }
   if (result !== null && frame.phase === 'closed') {
     return result.isShowdown

@@ -76,6 +76,16 @@ export function describeHandEnding(
   return findBestHand([...holeCards, ...hand.boardCards]).name;
 }
 
+/** "Pair of aces. You win 480." */
+export function describeHandResult(
+  hand: HandView,
+  result: HandResult,
+  opponentName: string,
+): string {
+  const ending = describeHandEnding(hand, result, opponentName);
+  return `${ending}. ${describeHandWinner(hand, result, opponentName)}.`;
+}
+
 /** "20/40" */
 export function formatBlinds({ smallBlind, bigBlind }: Blinds): string {
   return `${formatInteger(smallBlind)}/${formatInteger(bigBlind)}`;

@@ -1,0 +1,43 @@
+import { calculateDifficulty, type BotStyle } from '@homefelt/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import HexMedal from '../Artwork/HexMedal';
+import ProgressBar from '../Feedback/ProgressBar';
+import Card from '../Layout/Card';
+import AppText from '../Text/AppText';
+import { BOT_MEDALS } from './botMedals';
+
+export default function BotStyleDetails({
+  botStyle,
+}: {
+  botStyle: BotStyle;
+}): ReactNode {
+  const medal = BOT_MEDALS[botStyle.id];
+  const traits = [
+    { label: 'Tightness', progress: botStyle.dials.tight / 100 },
+    { label: 'Aggression', progress: botStyle.dials.aggr / 100 },
+    { label: 'Bluffing', progress: botStyle.dials.bluff / 100 },
+    { label: 'Difficulty', progress: calculateDifficulty(botStyle.dials) / 10 },
+  ];
+
+  return (
+    <Card accentColor={medal.color} className="flex-row items-center gap-4">
+      <HexMedal {...medal} size={72} />
+      <View className="flex-1 gap-1.5">
+        {traits.map(({ label, progress }) => (
+          <View key={label} className="flex-row items-center gap-2">
+            <AppText aria-hidden variant="caption" className="min-w-[72px]">
+              {label}
+            </AppText>
+            <ProgressBar
+              progress={progress}
+              color={medal.color}
+              accessibilityLabel={label}
+              className="flex-1"
+            />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { BOT_STYLES, type BotStyle } from '@homefelt/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import HexMedal from '../Artwork/HexMedal';
+import ActionButton from '../Button/ActionButton';
+import Card from '../Layout/Card';
+import Sheet from '../Sheet/Sheet';
+import AppText from '../Text/AppText';
+import { BOT_MEDALS } from './botMedals';
+import BotStyleDetails from './BotStyleDetails';
+import MatchRules from './MatchRules';
+
+export default function BotStylePicker(): ReactNode {
+  const navigation = useNavigation();
+  const [selectedStyle, setSelectedStyle] = useState<BotStyle | null>(null);
+
+  const startMatch = ({ id }: BotStyle): void => {
+    setSelectedStyle(null);
+    navigation.navigate('TrainingMatch', {
+      opponent: { kind: 'style', styleId: id },
+    });
+  };
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-5 grow-0"
+        contentContainerClassName="gap-2.5 px-5"
+      >
+        {BOT_STYLES.map(botStyle => (
+          <Card
+            key={botStyle.id}
+            aria-label={`${botStyle.name}, ${botStyle.tagline}`}
+            isPadded={false}
+            className="min-w-[104px] items-center px-2.5 py-3.5"
+            onPress={() => setSelectedStyle(botStyle)}
+          >
+            <HexMedal {...BOT_MEDALS[botStyle.id]} size={50} />
+            <AppText weight="bold" className="mt-1.5">
+              {botStyle.name}
+            </AppText>
+            <AppText variant="caption">{botStyle.tagline}</AppText>
+          </Card>
+        ))}
+      </ScrollView>
+      <Sheet
+        isOpen={selectedStyle !== null}
+        title={selectedStyle?.name}
+        subtitle={selectedStyle?.description}
+        onClose={() => setSelectedStyle(null)}
+      >
+        {selectedStyle && (
+          <>
+            <BotStyleDetails botStyle={selectedStyle} />
+            <MatchRules />
+            <ActionButton
+              label="Deal me in"
+              onPress={() => startMatch(selectedStyle)}
+            />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}

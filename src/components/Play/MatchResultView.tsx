@@ -1,0 +1,85 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Trophy from 'lucide-react-native/icons/trophy';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
+import { colors } from '../../theme/colors';
+import ActionButton from '../Button/ActionButton';
+import ScreenLayout from '../Layout/ScreenLayout';
+import ScreenScrollView from '../Layout/ScreenScrollView';
+import type { TablePlayer } from '../Table/tablePlayer';
+import AppText from '../Text/AppText';
+import Contender from './Contender';
+import type { MatchOutcome } from './matchOutcome';
+import OutcomeMedal from './OutcomeMedal';
+
+const MEDALS = {
+  won: { icon: Trophy, color: colors.highlight },
+  lost: { icon: Flag, color: colors.brandText },
+  void: { icon: WifiOff, color: colors.foregroundSubtle },
+};
+
+interface MatchResultViewProps {
+  outcome: MatchOutcome;
+  viewer: TablePlayer;
+  opponent: TablePlayer;
+  rematchButton: ReactNode;
+  /** Cards below the outcome. */
+  children: ReactNode;
+}
+
+export default function MatchResultView({
+  outcome,
+  viewer,
+  opponent,
+  rematchButton,
+  children,
+}: MatchResultViewProps): ReactNode {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const medal = MEDALS[outcome.kind];
+
+  useEffect(() => {
+    if (outcome.kind === 'won') {
+      haptics.trigger('success');
+    }
+  }, [haptics, outcome.kind]);
+
+  const footer = (
+    <View className="flex-row gap-3">
+      <View className="flex-1">
+        <ActionButton
+          label="Back to Play"
+          variant="secondary"
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo('Home', { screen: 'Play' }))
+          }
+        />
+      </View>
+      <View className="flex-1">{rematchButton}</View>
+    </View>
+  );
+
+  return (
+    <ScreenLayout glowColor={medal.color} footer={footer}>
+      <ScreenScrollView>
+        <View className="grow justify-center pb-2 pt-8">
+          <View className="mb-3 flex-row items-center gap-2">
+            <Contender player={viewer} isWinner={outcome.kind === 'won'} />
+            <OutcomeMedal {...medal} />
+            <Contender player={opponent} isWinner={outcome.kind === 'lost'} />
+          </View>
+          <AppText variant="title" role="heading" className="text-center">
+            {outcome.title}
+          </AppText>
+          <AppText color="foregroundMuted" className="text-center">
+            {outcome.explanation}
+          </AppText>
+        </View>
+        {children}
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,68 @@
+import type { HandView } from '@homefelt/domain';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatInteger } from '../../utils/formatCount';
+import Card from '../Layout/Card';
+import ListGroup from '../Layout/ListGroup';
+import ListRow from '../Layout/ListRow';
+import StatStrip from '../Layout/StatStrip';
+import AppText from '../Text/AppText';
+import CardRow from './CardRow';
+import { summarizeMatch } from './matchSummary';
+import StackChart from './StackChart';
+
+interface MatchStatsProps {
+  /** The completed hands. */
+  hands: readonly HandView[];
+  onReview(): void;
+}
+
+export default function MatchStats({
+  hands,
+  onReview,
+}: MatchStatsProps): ReactNode {
+  if (hands.length === 0) {
+    return null;
+  }
+  const { wonHandCount, biggestWonPot, stackHistory, bestHand } =
+    summarizeMatch(hands);
+
+  return (
+    <>
+      <StatStrip
+        stats={[
+          { label: 'Hands', value: formatInteger(hands.length) },
+          { label: 'Hands won', value: formatInteger(wonHandCount) },
+          {
+            label: 'Best pot',
+            value: formatInteger(biggestWonPot),
+            color: 'highlight',
+          },
+        ]}
+      />
+      <Card className="gap-3">
+        <View className="flex-row items-baseline justify-between">
+          <AppText weight="semibold">Your stack</AppText>
+          <AppText variant="caption">Hand by hand</AppText>
+        </View>
+        <StackChart stackHistory={stackHistory} />
+      </Card>
+      <ListGroup>
+        {bestHand && (
+          <ListRow
+            title="Best hand"
+            subtitle={bestHand.name}
+            right={<CardRow cards={bestHand.cards} cardWidth={26} />}
+          />
+        )}
+        <ListRow
+          icon={ListOrdered}
+          title="Review hands"
+          subtitle="Every card and every bet"
+          onPress={onReview}
+        />
+      </ListGroup>
+    </>
+  );
+}
