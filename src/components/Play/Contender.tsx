@@ -10,12 +10,14 @@ import AppText from '../Text/AppText';
 interface ContenderProps {
   player: TablePlayer;
   isWinner?: boolean;
+  canOpenProfile?: boolean;
 }
 
-/** One side of a match-up. A user's avatar opens their profile. */
+/** One of the two players of a challenge or a result. */
 export default function Contender({
   player,
   isWinner = false,
+  canOpenProfile = true,
 }: ContenderProps): ReactNode {
   const navigation = useNavigation();
   const content = (
@@ -37,7 +39,7 @@ export default function Contender({
     </>
   );
 
-  if (player.kind === 'bot') {
+  if (player.kind === 'bot' || !canOpenProfile) {
     return <View className="flex-1 items-center gap-1">{content}</View>;
   }
   return (

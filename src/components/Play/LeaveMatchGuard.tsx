@@ -11,9 +11,8 @@ interface LeaveMatchGuardProps {
   /** Names the consequence. */
   message: string;
   isSubmitting?: boolean;
-  error?: string;
-  /** The screen closes if it resolves to true. */
-  onLeave(): boolean | Promise<boolean>;
+  /** `closeScreen` completes the navigation that the guard stopped. */
+  onLeave(closeScreen: () => void): void;
 }
 
 /** Asks before any button or gesture closes the screen of a match in progress. */
@@ -27,9 +26,9 @@ export default function LeaveMatchGuard({
 
   usePreventRemove(isMatchInProgress, ({ data }) => setExitAction(data.action));
 
-  const handleConfirm = async (): Promise<void> => {
-    if (exitAction !== null && (await onLeave())) {
-      setExitAction(null);
+  const closeScreen = (): void => {
+    setExitAction(null);
+    if (exitAction !== null) {
       navigation.dispatch(exitAction);
     }
   };
@@ -40,7 +39,7 @@ export default function LeaveMatchGuard({
       title="Leave the match?"
       confirmLabel="Leave"
       cancelLabel="Keep playing"
-      onConfirm={handleConfirm}
+      onConfirm={() => onLeave(closeScreen)}
       onClose={() => setExitAction(null)}
       {...sheetProps}
     />

@@ -12,8 +12,9 @@ import ScreenScrollView from '../Layout/ScreenScrollView';
 import type { TablePlayer } from '../Table/tablePlayer';
 import AppText from '../Text/AppText';
 import Contender from './Contender';
-import type { MatchOutcome } from './matchOutcome';
+import type { OutcomeSummary } from './matchOutcome';
 import OutcomeMedal from './OutcomeMedal';
+import { useViewerPlayer } from './useViewerPlayer';
 
 const MEDALS = {
   won: { icon: Trophy, color: colors.highlight },
@@ -22,8 +23,7 @@ const MEDALS = {
 };
 
 interface MatchResultViewProps {
-  outcome: MatchOutcome;
-  viewer: TablePlayer;
+  outcome: OutcomeSummary;
   opponent: TablePlayer;
   rematchButton: ReactNode;
   /** Cards below the outcome. */
@@ -32,12 +32,12 @@ interface MatchResultViewProps {
 
 export default function MatchResultView({
   outcome,
-  viewer,
   opponent,
   rematchButton,
   children,
 }: MatchResultViewProps): ReactNode {
   const navigation = useNavigation();
+  const viewer = useViewerPlayer();
   const { haptics } = useServices();
   const medal = MEDALS[outcome.kind];
 

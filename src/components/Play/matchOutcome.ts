@@ -1,43 +1,41 @@
-import type { MatchResult } from '@homefelt/domain';
+import type { MatchOutcome } from '../../store/api/generated/matches';
 
-export interface MatchOutcome {
+export interface OutcomeSummary {
   kind: 'won' | 'lost' | 'void';
   title: string;
   explanation: string;
 }
 
-const WIN_EXPLANATIONS: Record<MatchResult['reason'], string> = {
-  bust: 'You took every chip.',
-  overtime: 'You won the deciding hand in overtime.',
-  forfeit: 'Your opponent forfeited the match.',
-};
-
-const LOSS_EXPLANATIONS: Record<MatchResult['reason'], string> = {
-  bust: 'You ran out of chips.',
-  overtime: 'You lost the deciding hand in overtime.',
-  forfeit: 'You forfeited the match.',
-};
-
-export const VOID_OUTCOME: MatchOutcome = {
-  kind: 'void',
-  title: 'No result',
-  explanation: 'You both lost the connection, so this match doesn’t count.',
-};
-
-export function describeMatchResult(
-  result: MatchResult,
+export function summarizeOutcome(
+  { winnerSeatIndex, reason }: MatchOutcome,
   viewerSeatIndex: number,
   opponentName: string,
-): MatchOutcome {
-  return result.winnerSeatIndex === viewerSeatIndex
-    ? {
-        kind: 'won',
-        title: 'You win',
-        explanation: WIN_EXPLANATIONS[result.reason],
-      }
-    : {
-        kind: 'lost',
-        title: `${opponentName} wins`,
-        explanation: LOSS_EXPLANATIONS[result.reason],
-      };
+): OutcomeSummary {
+  if (reason === 'void') {
+    return {
+      kind: 'void',
+      title: 'No result',
+      explanation: 'You both lost the connection, so this match doesn’t count.',
+    };
+  }
+  if (winnerSeatIndex === viewerSeatIndex) {
+    const explanations = {
+      bust: 'You took every chip.',
+      overtime: 'You won the deciding hand in overtime.',
+      forfeit: `${opponentName} lost the connection and forfeited.`,
+      left: `${opponentName} left the match.`,
+    };
+    return { kind: 'won', title: 'You win', explanation: explanations[reason] };
+  }
+  const explanations = {
+    bust: 'You ran out of chips.',
+    overtime: 'You lost the deciding hand in overtime.',
+    forfeit: 'You were disconnected for too long and forfeited.',
+    left: 'You left the match.',
+  };
+  return {
+    kind: 'lost',
+    title: `${opponentName} wins`,
+    explanation: explanations[reason],
+  };
 }

@@ -1,3 +1,112 @@
-import type { StartListening } from '../createStore';
+import { TrainingDraft } from '../../offline/TrainingDraft';
+import { matchEvent } from '../../realtime/realtimeActions';
+import { cacheChallenge, challengeEndpoints } from '../api/challengeEndpoints';
+import type { Challenge } from '../api/generated/challenges';
+import type { LiveMatch } from '../api/generated/matches';
+import { head2headEndpoints } from '../api/head2headEndpoints';
+import {
+  cacheCurrentMatchId,
+  cacheMatch,
+  matchEndpoints,
+} from '../api/matchEndpoints';
+import { serverApi } from '../api/serverApi';
+import type { AppDispatch, StartListening } from '../createStore';
+import { writeQueueRestored } from '../slices/writeQueueSlice';
 
-export function addPlayListeners(_startListening: StartListening): void {}
+function handleChallenge(challenge: Challenge, dispatch: AppDispatch): void {
+  dispatch(cacheChallenge(challenge));
+  if (challenge.matchId !== null) {
+    dispatch(cacheCurrentMatchId(challenge.matchId));
+  }
+}
+
+function handleMatch(match: LiveMatch, dispatch: AppDispatch): void {
+  dispatch(cacheMatch(match));
+  if (match.outcome !== null) {
+    dispatch(serverApi.util.invalidateTags(['Head2Head', 'Mirror']));
+  }
+}
+
+function addChallengeListeners(startListening: StartListening): void {
+  const {
+    acceptChallenge,
+    cancelChallenge,
+    createChallenge,
+    declineChallenge,
+  } = challengeEndpoints.endpoints;
+  for (const endpoint of [
+    acceptChallenge,
+    cancelChallenge,
+    createChallenge,
+    declineChallenge,
+  ]) {
+    startListening({
+      matcher: endpoint.matchFulfilled,
+      effect: ({ payload }, { dispatch }) => handleChallenge(payload, dispatch),
+    });
+  }
+  startListening({
+    matcher: matchEvent('challenge.updated'),
+    effect: ({ payload }, { dispatch }) =>
+      handleChallenge(payload.challenge, dispatch),
+  });
+}
+
+function addMatchListeners(startListening: StartListening): void {
+  const { leaveMatch, startMirrorMatch, submitMatchAction } =
+    matchEndpoints.endpoints;
+  for (const endpoint of [leaveMatch, submitMatchAction]) {
+    startListening({
+      matcher: endpoint.matchFulfilled,
+      effect: ({ payload }, { dispatch }) => handleMatch(payload, dispatch),
+    });
+  }
+  startListening({
+    matcher: matchEvent('match.action'),
+    effect: ({ payload }, { dispatch }) => handleMatch(payload.match, dispatch),
+  });
+  startListening({
+    matcher: startMirrorMatch.matchFulfilled,
+    effect: ({ payload: match }, { dispatch }) => {
+      dispatch(cacheMatch(match));
+      dispatch(cacheCurrentMatchId(match.id));
+    },
+  });
+}
+
+export function addPlayListeners(startListening: StartListening): void {
+  addChallengeListeners(startListening);
+  addMatchListeners(startListening);
+
+  startListening({
+    matcher: matchEvent('presence.changed'),
+    effect: ({ payload: { userId, isOnline, lastSeenAt } }, { dispatch }) => {
+      dispatch(
+        head2headEndpoints.util.updateQueryData(
+          'listFriendRecords',
+          undefined,
+          records => {
+            const record = records.find(({ friend }) => friend.id === userId);
+            if (record) {
+              record.isOnline = isOnline;
+              record.lastSeenAt = lastSeenAt;
+            }
+          },
+        ),
+      );
+    },
+  });
+
+  startListening({
+    actionCreator: writeQueueRestored,
+    effect: async (_action, { dispatch, extra: { services, credentials } }) => {
+      if (credentials !== null) {
+        await new TrainingDraft(
+          services,
+          credentials.userId,
+          dispatch,
+        ).submitStored();
+      }
+    },
+  });
+}

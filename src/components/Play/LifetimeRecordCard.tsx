@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { FriendRecord } from '../../store/api/generated/head2head';
+import { formatWinRate } from '../../utils/formatStats';
+import ProgressRing from '../Feedback/ProgressRing';
+import Card from '../Layout/Card';
+import AppText from '../Text/AppText';
+import {
+  calculateLifetimeRecord,
+  describeWinLoss,
+  formatWinLoss,
+} from './friendRecords';
+import RecordBars from './RecordBars';
+
+export default function LifetimeRecordCard({
+  records,
+}: {
+  records: readonly FriendRecord[];
+}): ReactNode {
+  const total = calculateLifetimeRecord(records);
+  const matchCount = total.winCount + total.lossCount;
+  const winRate = matchCount === 0 ? 0 : total.winCount / matchCount;
+
+  return (
+    <Card variant="hero" className="gap-3.5">
+      <View
+        accessible
+        aria-label={`Lifetime record: ${describeWinLoss(total)}`}
+        className="flex-row items-center"
+      >
+        <View className="flex-1">
+          <AppText variant="caption">Lifetime record</AppText>
+          <AppText
+            variant="hero"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {formatWinLoss(total)}
+          </AppText>
+        </View>
+        {matchCount > 0 && (
+          <ProgressRing progress={winRate} size={68} thickness={5}>
+            <AppText weight="bold" isTabular allowFontScaling={false}>
+              {formatWinRate(winRate)}
+            </AppText>
+            <AppText
+              variant="pill"
+              color="foregroundMuted"
+              allowFontScaling={false}
+              className="-mt-1"
+            >
+              won
+            </AppText>
+          </ProgressRing>
+        )}
+      </View>
+      <RecordBars records={records} />
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type {
+  LiveMatch,
+  MatchOutcome,
+} from '../../store/api/generated/matches';
+import { useListMatchHandsQuery } from '../../store/api/matchEndpoints';
+import ConnectionHint from '../Feedback/ConnectionHint';
+import QueryView from '../Feedback/QueryView';
+import SkeletonBlock from '../Feedback/SkeletonBlock';
+import ChallengeButton from './ChallengeButton';
+import { summarizeOutcome } from './matchOutcome';
+import { getLiveOpponent } from './matchPlayers';
+import MatchResultView from './MatchResultView';
+import MatchStats from './MatchStats';
+import MirrorMatchButton from './MirrorMatchButton';
+
+interface LiveMatchResultProps {
+  match: LiveMatch;
+  outcome: MatchOutcome;
+}
+
+export default function LiveMatchResult({
+  match,
+  outcome,
+}: LiveMatchResultProps): ReactNode {
+  const navigation = useNavigation();
+  const handsQuery = useListMatchHandsQuery({ matchId: match.id });
+  const opponent = getLiveOpponent(match);
+
+  const rematchButton =
+    match.kind === 'challenge' ? (
+      <ChallengeButton
+        label="Rematch"
+        opponentId={match.opponent.id}
+        transition="replace"
+      />
+    ) : (
+      <MirrorMatchButton label="Rematch" ownerId={match.opponent.id} />
+    );
+
+  return (
+    <MatchResultView
+      outcome={summarizeOutcome(
+        outcome,
+        match.view.hand.seatIndex,
+        opponent.name,
+      )}
+      opponent={opponent}
+      rematchButton={rematchButton}
+    >
+      <QueryView
+        query={handsQuery}
+        isInline
+        errorTitle="Couldn’t load the hands"
+        skeleton={
+          <>
+            <SkeletonBlock height={66} />
+            <SkeletonBlock height={130} />
+            <SkeletonBlock height={118} />
+          </>
+        }
+      >
+        {hands => (
+          <MatchStats
+            hands={hands}
+            onReview={() =>
+              navigation.navigate('LiveMatchReview', {
+                matchId: match.id,
+                opponentName: opponent.name,
+              })
+            }
+          />
+        )}
+      </QueryView>
+      <ConnectionHint action="A rematch" />
+    </MatchResultView>
+  );
+}

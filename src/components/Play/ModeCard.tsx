@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import type { ThemeColor } from '../../theme/themeColor';
+import Card from '../Layout/Card';
+import IconTile from '../Layout/IconTile';
+import AppText from '../Text/AppText';
+
+interface ModeCardProps {
+  icon: LucideIcon;
+  color: ThemeColor;
+  title: string;
+  subtitle: string;
+  onPress(): void;
+}
+
+export default function ModeCard({
+  icon,
+  color,
+  title,
+  subtitle,
+  onPress,
+}: ModeCardProps): ReactNode {
+  return (
+    <Card
+      aria-label={`${title}, ${subtitle}`}
+      className="flex-1"
+      onPress={onPress}
+    >
+      <IconTile icon={icon} color={color} />
+      <AppText weight="bold" className="mt-2.5">
+        {title}
+      </AppText>
+      <AppText variant="caption">{subtitle}</AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import QueryView from '../../components/Feedback/QueryView';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import LeaveMatchGuard from '../../components/Play/LeaveMatchGuard';
+import LiveTable from '../../components/Play/LiveTable';
+import type { ScreenProps } from '../../navigation/rootStack';
+import { getErrorMessage } from '../../store/api/apiError';
+import {
+  cacheCurrentMatchId,
+  useGetMatchQuery,
+  useLeaveMatchMutation,
+} from '../../store/api/matchEndpoints';
+import { useAppDispatch } from '../../store/storeHooks';
+import { showErrorToast } from '../../utils/toasts';
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={380} radius={175} />
+    <SkeletonBlock height={52} radius={26} />
+  </>
+);
+
+export default function LiveMatchScreen({
+  navigation,
+  route,
+}: ScreenProps<'LiveMatch'>): ReactNode {
+  const { matchId } = route.params;
+  const dispatch = useAppDispatch();
+  const matchQuery = useGetMatchQuery({ matchId });
+  const [leaveMatch, { isLoading: isLeaving }] = useLeaveMatchMutation();
+  const match = matchQuery.data;
+
+  // If the server still runs the match, the next connection reports it as new and reopens it.
+  const forgetMatch = (): void => dispatch(cacheCurrentMatchId(null));
+
+  const handleBack = (): void => {
+    forgetMatch();
+    navigation.goBack();
+  };
+
+  // The screen also closes after a failure: a player without a connection must be able to leave.
+  const handleLeave = async (closeScreen: () => void): Promise<void> => {
+    const { error } = await leaveMatch({ matchId });
+    if (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+    forgetMatch();
+    closeScreen();
+  };
+
+  if (match === undefined) {
+    return (
+      <ScreenLayout
+        header={<ScreenHeader title="Heads-up match" onBack={handleBack} />}
+      >
+        <QueryView
+          query={matchQuery}
+          errorTitle="Couldn’t load the match"
+          skeleton={SKELETON}
+        >
+          {() => null}
+        </QueryView>
+      </ScreenLayout>
+    );
+  }
+  return (
+    <>
+      <LiveTable match={match} />
+      <LeaveMatchGuard
+        isMatchInProgress={match.outcome === null}
+        message="Leaving counts as a loss on your Head2Head record."
+        isSubmitting={isLeaving}
+        onLeave={handleLeave}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { AppThunk } from '../createStore';
+import { generatedApi, type LiveMatch } from './generated/matches';
+
+/** Responses and events can arrive in any order. */
+function selectNewerMatch(cached: LiveMatch, received: LiveMatch): LiveMatch {
+  return received.revision > cached.revision ? received : cached;
+}
+
+export const matchEndpoints = generatedApi.enhanceEndpoints({
+  endpoints: { getMatch: { merge: selectNewerMatch } },
+});
+
+export function cacheCurrentMatchId(matchId: string | null): AppThunk {
+  return dispatch => {
+    dispatch(
+      matchEndpoints.util.upsertQueryEntries([
+        { endpointName: 'getCurrentMatch', arg: undefined, value: { matchId } },
+      ]),
+    );
+  };
+}
+
+export function cacheMatch(match: LiveMatch): AppThunk {
+  return (dispatch, getState) => {
+    const { endpoints, util } = matchEndpoints;
+    const arg = { matchId: match.id };
+    // An upsert discards the response of a request in flight, which may be newer.
+    if (endpoints.getMatch.select(arg)(getState()).data) {
+      dispatch(
+        util.updateQueryData('getMatch', arg, cached =>
+          selectNewerMatch(cached, match),
+        ),
+      );
+    } else {
+      dispatch(
+        util.upsertQueryEntries([
+          { endpointName: 'getMatch', arg, value: match },
+        ]),
+      );
+    }
+  };
+}
+
+export const {
+  useGetCurrentMatchQuery,
+  useGetMatchQuery,
+  useLeaveMatchMutation,
+  useListMatchHandsQuery,
+  useStartMirrorMatchMutation,
+  useSubmitMatchActionMutation,
+} = matchEndpoints;
