@@ -1,0 +1,250 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import LiveMatchScreen from '../../../src/screens/Play/LiveMatchScreen';
+import type { LiveMatch } from '../../../src/store/api/generated/matches';
+import { serverTimeOffsetMeasured } from '../../../src/store/slices/connectionSlice';
+import {
+  createChallenge,
+  createDeadline,
+  createHandView,
+  createLiveMatch,
+  createSeatView,
+} from '../../fixtures/play';
+import { advanceTime } from '../../support/advanceTime';
+import { FakeServer } from '../../support/FakeServer';
+import { pressButton } from '../../support/pressButton';
+import { renderScreen } from '../../support/renderScreen';
+
+const MATCH_ROUTE = 'GET /matches/match';
+const ACTION_ROUTE = 'POST /matches/match/actions';
+const LEAVE_ROUTE = 'POST /matches/match/leave';
+const OPPONENT_LEFT = { winnerSeatIndex: 0, reason: 'left' } as const;
+
+function renderWithServer(server: FakeServer) {
+  return renderScreen(LiveMatchScreen, {
+    params: { matchId: 'match' },
+    server,
+  });
+}
+
+async function renderMatch(overrides?: Partial<LiveMatch>) {
+  const rendered = await renderWithServer(
+    new FakeServer()
+      .reply(MATCH_ROUTE, createLiveMatch(overrides))
+      .reply('GET /matches/match/hands', [
+        createHandView({ actions: ['fold'] }),
+      ]),
+  );
+  await screen.findByText('Blinds 10/20');
+  return rendered;
+}
+
+async function publishMatch(server: FakeServer, overrides: Partial<LiveMatch>) {
+  await act(async () =>
+    server.publish({ type: 'match.action', match: createLiveMatch(overrides) }),
+  );
+  await advanceTime(2000);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('shows a skeleton while the match loads', async () => {
+  await renderWithServer(new FakeServer().hold(MATCH_ROUTE));
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+it('says that the match failed to load', async () => {
+  await renderWithServer(
+    new FakeServer().refuse(MATCH_ROUTE, 500, 'Try again.'),
+  );
+
+  expect(await screen.findByText('Couldn’t load the match')).toBeOnTheScreen();
+});
+
+describe('actions', () => {
+  it('sends an action with its hand number and action index', async () => {
+    const { server } = await renderMatch({
+      view: createSeatView({ actions: ['call', 60] }),
+    });
+
+    await pressButton('Call 40');
+
+    expect(server.getRequests(ACTION_ROUTE)[0].body).toEqual({
+      handNumber: 1,
+      actionIndex: 2,
+      action: { type: 'call' },
+    });
+  });
+
+  it('disables the controls while an action is being sent', async () => {
+    const { server } = await renderMatch();
+    server.hold(ACTION_ROUTE);
+
+    await pressButton('Call 10');
+
+    expect(await screen.findByText('Sending your move…')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Fold' })).toBeDisabled();
+  });
+
+  it('offers the next turn even if the previous response is late', async () => {
+    const { server } = await renderMatch();
+    server.hold(ACTION_ROUTE);
+    await pressButton('Call 10');
+
+    await publishMatch(server, {
+      revision: 3,
+      view: createSeatView({ actions: ['call', 60] }),
+    });
+
+    expect(screen.getByRole('button', { name: 'Call 40' })).toBeEnabled();
+  });
+
+  it('shows a refusal and keeps the turn', async () => {
+    const { server } = await renderMatch();
+    server.refuse(ACTION_ROUTE, 409, 'You can’t make that move now.');
+
+    await pressButton('Call 10');
+
+    expect(
+      await screen.findByText('You can’t make that move now.'),
+    ).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Call 10' }),
+    ).toBeEnabled();
+  });
+
+  it('ignores an event with an older revision', async () => {
+    const { server } = await renderMatch({
+      revision: 3,
+      view: createSeatView({ actions: ['call', 60] }),
+    });
+
+    await publishMatch(server, {
+      revision: 2,
+      view: createSeatView({ actions: ['call'] }),
+    });
+
+    expect(screen.getByLabelText('Pot 80')).toBeOnTheScreen();
+  });
+});
+
+describe('time and connection', () => {
+  it('runs the clock on server time', async () => {
+    const { store } = await renderMatch();
+
+    await act(async () => store.dispatch(serverTimeOffsetMeasured(96_000)));
+
+    expect(screen.getByRole('timer', { name: '3:24 left' })).toBeOnTheScreen();
+  });
+
+  it('counts down the turn', async () => {
+    await renderMatch({ turnDeadlineAt: createDeadline(12_000) });
+
+    expect(
+      screen.getByRole('timer', { name: '12 seconds to act' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows when a disconnected opponent forfeits', async () => {
+    await renderMatch({ opponentForfeitsAt: createDeadline(17_000) });
+
+    expect(screen.getByText('Forfeits in 0:17')).toBeOnTheScreen();
+  });
+
+  it('says that it is reconnecting', async () => {
+    const { server } = await renderMatch();
+
+    await act(async () => server.setReachable(false));
+
+    expect(
+      screen.getByText('Reconnecting… Keep the app open.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('fetches the missed actions after reconnecting', async () => {
+    const { server } = await renderMatch({
+      view: createSeatView({ actions: ['call'] }),
+    });
+    await act(async () => server.setReachable(false));
+
+    server
+      .reply(
+        MATCH_ROUTE,
+        createLiveMatch({
+          revision: 2,
+          view: createSeatView({ actions: ['call', 60] }),
+        }),
+      )
+      .setReachable(true);
+
+    expect(
+      await screen.findByRole('button', { name: 'Call 40' }),
+    ).toBeEnabled();
+  });
+});
+
+describe('ending', () => {
+  it('concedes the match when the viewer confirms leaving', async () => {
+    const { server, hasGoneBack } = await renderMatch();
+    server.reply(
+      LEAVE_ROUTE,
+      createLiveMatch({
+        revision: 2,
+        outcome: { winnerSeatIndex: 1, reason: 'left' },
+      }),
+    );
+
+    await pressButton('Leave match');
+    await pressButton('Leave');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(server.getRequests(LEAVE_ROUTE)).toHaveLength(1);
+  });
+
+  it('shows the result when the opponent leaves', async () => {
+    const { server } = await renderMatch();
+
+    await publishMatch(server, { revision: 2, outcome: OPPONENT_LEFT });
+
+    expect(screen.getByText('Maya left the match.')).toBeOnTheScreen();
+  });
+
+  it('challenges the same friend to a rematch', async () => {
+    const { server } = await renderMatch({ outcome: OPPONENT_LEFT });
+    server.reply('POST /challenges', createChallenge());
+
+    await pressButton('Rematch');
+
+    expect(server.getRequests('POST /challenges')[0].body).toMatchObject({
+      opponentId: 'maya',
+    });
+  });
+
+  it('starts a rematch against the same mirror', async () => {
+    const { server } = await renderMatch({
+      kind: 'mirror',
+      outcome: { winnerSeatIndex: 1, reason: 'bust' },
+    });
+    server.hold('POST /mirror-matches');
+
+    await pressButton('Rematch');
+
+    expect(server.getRequests('POST /mirror-matches')[0].body).toMatchObject({
+      ownerId: 'maya',
+    });
+  });
+
+  it('opens the hand review', async () => {
+    const { navigations } = await renderMatch({ outcome: OPPONENT_LEFT });
+
+    await pressButton(/Review hands/);
+
+    expect(navigations).toEqual([
+      {
+        name: 'LiveMatchReview',
+        params: { matchId: 'match', opponentName: 'Maya' },
+      },
+    ]);
+  });
+});

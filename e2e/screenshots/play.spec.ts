@@ -1,0 +1,136 @@
+import {
+  createChallenge,
+  createFriendRecord,
+  MAYA,
+  VIEWER,
+} from '../../__tests__/fixtures/play';
+import { getCheckOrCallButton } from '../support/play';
+import { test } from '../support/screenshotFixtures';
+
+const RECORDS_ENDPOINT = 'GET /head2head';
+const CHALLENGE_FRIEND_BUTTON = { name: /^Challenge friend/ };
+const RECORDS = [
+  createFriendRecord('Maya', {
+    friend: MAYA,
+    isOnline: true,
+    real: { winCount: 9, lossCount: 4 },
+    mirror: { winCount: 3, lossCount: 6 },
+  }),
+  createFriendRecord('Maximiliana Woodward', {
+    isOnline: true,
+    real: { winCount: 104, lossCount: 112 },
+    mirror: { winCount: 48, lossCount: 21 },
+  }),
+  createFriendRecord('Theo', {
+    isOnline: true,
+    isInMatch: true,
+    real: { winCount: 5, lossCount: 5 },
+    mirror: { winCount: 4, lossCount: 1 },
+  }),
+  createFriendRecord('BigSlick'),
+];
+
+test('hub', async ({ phone, page, player, captureScreen }) => {
+  await phone.network.replaceResponse(RECORDS_ENDPOINT, RECORDS);
+  await phone.launchApp({ player, link: 'play' });
+  await page.getByText('3 friends online').waitFor();
+  await captureScreen('hub');
+
+  await phone.setAirplaneMode(true);
+  await captureScreen('hub-offline');
+
+  await page.getByRole('button', { name: /^The Shark/ }).click();
+  await captureScreen('bot-sheet');
+
+  await page.getByRole('button', { name: 'Deal me in' }).click();
+  await getCheckOrCallButton(page).waitFor();
+  await captureScreen('training');
+
+  await page.getByRole('button', { name: 'Leave match' }).click();
+  await captureScreen('training-leave-sheet');
+});
+
+for (const state of ['content', 'empty', 'loading', 'error'] as const) {
+  test(`friend lists ${state}`, async ({
+    phone,
+    page,
+    player,
+    captureScreen,
+  }) => {
+    const interceptors = {
+      content: () => phone.network.replaceResponse(RECORDS_ENDPOINT, RECORDS),
+      empty: () => phone.network.replaceResponse(RECORDS_ENDPOINT, []),
+      loading: () => phone.network.holdResponse(RECORDS_ENDPOINT),
+      error: () => phone.network.failResponse(RECORDS_ENDPOINT),
+    };
+    await interceptors[state]();
+    await phone.launchApp({ player, link: 'play' });
+    await page.getByRole('button', { name: /^Head2Head/ }).click();
+    await captureScreen(`head2head-${state}`);
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', CHALLENGE_FRIEND_BUTTON).click();
+    await captureScreen(`challenge-friend-${state}`);
+  });
+}
+
+test('hub error', async ({ phone, page, player, captureScreen }) => {
+  await phone.network.failResponse(RECORDS_ENDPOINT);
+  await phone.launchApp({ player, link: 'play' });
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('hub-error');
+});
+
+test.describe('sending a challenge', () => {
+  test.beforeEach(async ({ phone, page, player }) => {
+    await phone.network.replaceResponse(RECORDS_ENDPOINT, RECORDS);
+    await phone.launchApp({ player, link: 'play' });
+    await page.getByRole('button', CHALLENGE_FRIEND_BUTTON).click();
+  });
+
+  test('refused and offline', async ({ phone, page, captureScreen }) => {
+    await phone.network.failResponse('POST /challenges', {
+      status: 409,
+      code: 'OPPONENT_BUSY',
+      message: 'They’re in another match right now.',
+    });
+    await page.getByRole('button', { name: 'Challenge Theo' }).click();
+    await captureScreen('challenge-friend-busy');
+
+    await phone.setAirplaneMode(true);
+    await captureScreen('challenge-friend-offline');
+  });
+
+  test('each status', async ({ phone, page, captureScreen }) => {
+    for (const status of [
+      'declined',
+      'expired',
+      'cancelled',
+      'pending',
+    ] as const) {
+      await phone.network.replaceResponse(
+        'POST /challenges',
+        createChallenge({ id: status }),
+      );
+      await phone.network.replaceResponse(
+        'GET /challenges/:id',
+        createChallenge({ id: status, status }),
+      );
+      await page.getByRole('button', { name: 'Challenge Maya' }).click();
+      await captureScreen(`challenge-${status}`);
+      await page.getByRole('button', { name: 'Back' }).click();
+    }
+  });
+});
+
+test('incoming challenge', async ({ phone, page, player, captureScreen }) => {
+  await phone.network.replaceResponse('GET /challenges', [
+    createChallenge({
+      challenger: MAYA,
+      opponent: { ...VIEWER, id: player.id },
+    }),
+  ]);
+  await phone.launchApp({ player });
+  await page.getByRole('button', { name: 'Accept' }).waitFor();
+  await captureScreen('challenge-incoming');
+});

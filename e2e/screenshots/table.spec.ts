@@ -1,0 +1,173 @@
+import {
+  CHECKED_DOWN_ACTIONS,
+  createDeadline,
+  createHandView,
+  createLiveMatch,
+  createSeatView,
+  MAYA,
+  type HandOptions,
+} from '../../__tests__/fixtures/play';
+import type {
+  HandView,
+  LiveMatch,
+} from '../../src/store/api/generated/matches';
+import type { Phone } from '../support/Phone';
+import { test } from '../support/screenshotFixtures';
+
+const LONG_NAME_OPPONENT = { ...MAYA, displayName: 'Maximiliana Woodward' };
+const FACING_TURN_BET: HandOptions = {
+  stacks: [1080, 920],
+  smallBlind: 20,
+  elapsedMs: 96_000,
+  actions: [80, 'call', 'check', 'check', 80],
+};
+const OVERTIME_HAND: HandOptions = {
+  stacks: [1240, 760],
+  smallBlind: 320,
+  elapsedMs: 305_000,
+  isOvertimeHand: true,
+};
+
+const TABLE_STATES: Record<string, () => Partial<LiveMatch>> = {
+  turn: () => ({ view: createSeatView(FACING_TURN_BET) }),
+  waiting: () => ({
+    view: createSeatView({ buttonSeatIndex: 1, actions: [60, 180] }),
+    turnDeadlineAt: createDeadline(24_000),
+  }),
+  showdown: () => ({
+    kind: 'mirror',
+    view: createSeatView({ actions: CHECKED_DOWN_ACTIONS }),
+  }),
+  fold: () => ({ view: createSeatView({ actions: [60, 'call', 80, 'fold'] }) }),
+  'facing-all-in': () => ({
+    view: createSeatView({
+      smallBlind: 160,
+      elapsedMs: 301_000,
+      actions: ['call', 'check', 680],
+    }),
+    turnDeadlineAt: createDeadline(10_000),
+  }),
+  'opponent-disconnected': () => ({
+    view: createSeatView({ actions: [60] }),
+    opponentForfeitsAt: createDeadline(17_000),
+  }),
+  extreme: () => ({
+    opponent: LONG_NAME_OPPONENT,
+    view: createSeatView({
+      holeCards: 'Td Th',
+      opponentHoleCards: 'Qd Qh',
+      boardCards: 'Qs 7c 7d Tc 2c',
+      smallBlind: 160,
+      elapsedMs: 301_000,
+      actions: CHECKED_DOWN_ACTIONS,
+    }),
+  }),
+};
+
+const RESULT_STATES: Record<string, Partial<LiveMatch>> = {
+  won: { outcome: { winnerSeatIndex: 0, reason: 'bust' } },
+  lost: {
+    opponent: LONG_NAME_OPPONENT,
+    kind: 'mirror',
+    outcome: { winnerSeatIndex: 1, reason: 'overtime' },
+  },
+  void: { outcome: { winnerSeatIndex: null, reason: 'void' } },
+};
+
+const PLAYED_HANDS: HandOptions[] = [
+  { actions: [60, 'call', 'check', 80, 'call', 'check', 'check', 100, 'call'] },
+  { holeCards: '7c 2d', actions: ['fold'] },
+  { holeCards: 'Qs Ts', actions: [60, 180, 'call', 200, 'call', 300, 'fold'] },
+  { holeCards: '8h 8d', actions: [120, 'call', 'check', 160, 'fold'] },
+  { holeCards: '6h 5h', actions: [240, 'call', 200, 'fold'] },
+  { holeCards: '9h 9d', actions: [730, 'call'] },
+  { holeCards: 'Qh Th', boardCards: 'Ah 9h 4d Js 2h', actions: [540, 'call'] },
+];
+
+function createHandHistory(): HandView[] {
+  const hands: HandView[] = [];
+  for (const options of PLAYED_HANDS) {
+    hands.push(createHandView({ ...options, stacks: hands.at(-1)?.stacks }));
+  }
+  return hands;
+}
+
+/** The app opens the current match when it starts. */
+async function serveMatch(
+  { network }: Phone,
+  overrides: Partial<LiveMatch>,
+): Promise<void> {
+  await network.replaceResponse('GET /matches/current', { matchId: 'match' });
+  await network.replaceResponse(
+    'GET /matches/match',
+    createLiveMatch(overrides),
+  );
+  await network.replaceResponse(
+    'GET /matches/match/hands',
+    createHandHistory(),
+  );
+}
+
+for (const [name, createOverrides] of Object.entries(TABLE_STATES)) {
+  test(`table ${name}`, async ({ phone, page, player, captureScreen }) => {
+    await serveMatch(phone, createOverrides());
+    await phone.launchApp({ player });
+    await page.getByRole('button', { name: 'Leave match' }).waitFor();
+    await captureScreen(name);
+  });
+}
+
+test('table overtime', async ({ phone, page, player, captureScreen }) => {
+  await serveMatch(phone, { view: createSeatView(OVERTIME_HAND) });
+  await phone.launchApp({ player });
+  await page.getByRole('timer', { name: 'Overtime' }).waitFor();
+  await captureScreen('overtime');
+
+  await page.getByRole('button', { name: 'Fold' }).click();
+  await captureScreen('overtime-fold-sheet');
+
+  await page.getByRole('button', { name: 'Keep playing' }).click();
+  await page.getByRole('button', { name: 'Leave match' }).click();
+  await captureScreen('leave-sheet');
+
+  await page.getByRole('button', { name: 'Keep playing' }).click();
+  await phone.setAirplaneMode(true);
+  await captureScreen('reconnecting');
+});
+
+test('table loading and error', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await serveMatch(phone, {});
+  await phone.network.holdResponse('GET /matches/match');
+  await phone.launchApp({ player });
+  await page.getByRole('heading', { name: 'Heads-up match' }).waitFor();
+  await captureScreen('loading');
+
+  await phone.network.failResponse('GET /matches/match');
+  await phone.restartApp();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('error');
+});
+
+for (const [name, overrides] of Object.entries(RESULT_STATES)) {
+  test(`result ${name}`, async ({ phone, page, player, captureScreen }) => {
+    await serveMatch(phone, overrides);
+    await phone.launchApp({ player });
+    await page.getByRole('button', { name: 'Review hands' }).waitFor();
+    await captureScreen(`result-${name}`);
+  });
+}
+
+test('hand review', async ({ phone, page, player, captureScreen }) => {
+  await serveMatch(phone, RESULT_STATES.won);
+  await phone.launchApp({ player });
+  await page.getByRole('button', { name: 'Review hands' }).click();
+  await captureScreen('review');
+
+  await page.getByRole('button', { name: 'Hand 1' }).click();
+  await captureScreen('review-expanded');
+});
