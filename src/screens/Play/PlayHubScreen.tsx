@@ -18,7 +18,7 @@ import AppText from '../../components/Text/AppText';
 import SectionHeading from '../../components/Text/SectionHeading';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useListFriendRecordsQuery } from '../../store/api/head2headEndpoints';
-import { useGetMyMirrorQuery } from '../../store/api/mirrorsEndpoints';
+import { useGetMyMirrorQuery } from '../../store/api/mirrorEndpoints';
 import {
   describeAntiMirror,
   describeLifetimeRecord,

@@ -6,7 +6,6 @@ import {
 } from '@homefelt/domain';
 import { useMemo, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
-import AttackedHabitList from '../../components/Mirror/AttackedHabitList';
 import LeaveMatchGuard from '../../components/Play/LeaveMatchGuard';
 import { summarizeOutcome } from '../../components/Play/matchOutcome';
 import MatchResultView from '../../components/Play/MatchResultView';
@@ -14,7 +13,7 @@ import MatchStats from '../../components/Play/MatchStats';
 import { useViewerPlayer } from '../../components/Play/useViewerPlayer';
 import HeadsUpTable from '../../components/Table/HeadsUpTable';
 import type { ScreenProps } from '../../navigation/rootStack';
-import { useGetMyMirrorQuery } from '../../store/api/mirrorsEndpoints';
+import { useGetMyMirrorQuery } from '../../store/api/mirrorEndpoints';
 import { createBotPolicy, getBotPlayer } from './trainingOpponent';
 import { VIEWER_SEAT_INDEX } from './trainingState';
 import { useTrainingMatch } from './useTrainingMatch';
@@ -55,7 +54,6 @@ export default function TrainingMatchScreen({
           />
         }
       >
-        {isAntiMirror && <AttackedHabitList habits={state.attackedHabits} />}
         <MatchStats
           hands={hands}
           onReview={() =>

@@ -46,7 +46,7 @@ function addChallengeListeners(startListening: StartListening): void {
     });
   }
   startListening({
-    matcher: matchEvent('challenge.updated'),
+    predicate: matchEvent('challenge.updated'),
     effect: ({ payload }, { dispatch }) =>
       handleChallenge(payload.challenge, dispatch),
   });
@@ -62,7 +62,7 @@ function addMatchListeners(startListening: StartListening): void {
     });
   }
   startListening({
-    matcher: matchEvent('match.action'),
+    predicate: matchEvent('match.action'),
     effect: ({ payload }, { dispatch }) => handleMatch(payload.match, dispatch),
   });
   startListening({
@@ -79,7 +79,7 @@ export function addPlayListeners(startListening: StartListening): void {
   addMatchListeners(startListening);
 
   startListening({
-    matcher: matchEvent('presence.changed'),
+    predicate: matchEvent('presence.changed'),
     effect: ({ payload: { userId, isOnline, lastSeenAt } }, { dispatch }) => {
       dispatch(
         head2headEndpoints.util.updateQueryData(
