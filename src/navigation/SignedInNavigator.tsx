@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import BadgeCelebration from '../components/Badge/BadgeCelebration';
 import { useSignOutOnRejectedToken } from '../hooks/useSignOutOnRejectedToken';
 import AccountLoadingScreen from '../screens/Auth/AccountLoadingScreen';
 import ProfileSetupScreen from '../screens/Auth/ProfileSetupScreen';
@@ -24,22 +25,28 @@ export default function SignedInNavigator(): ReactNode {
   const hasProfile = accountQuery.data.profile !== null;
 
   return (
-    <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      {hasProfile ? (
-        <>
-          <RootStack.Screen name="Home" component={HomeTabs} />
-          {leagueRoutes}
-          {sessionRoutes}
-          {chatRoutes}
-          {importRoutes}
-          {communityRoutes}
-          {playRoutes}
-          {botRoutes}
-          {profileRoutes}
-        </>
-      ) : (
-        <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-      )}
-    </RootStack.Navigator>
+    <>
+      <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        {hasProfile ? (
+          <>
+            <RootStack.Screen name="Home" component={HomeTabs} />
+            {leagueRoutes}
+            {sessionRoutes}
+            {chatRoutes}
+            {importRoutes}
+            {communityRoutes}
+            {playRoutes}
+            {botRoutes}
+            {profileRoutes}
+          </>
+        ) : (
+          <RootStack.Screen
+            name="ProfileSetup"
+            component={ProfileSetupScreen}
+          />
+        )}
+      </RootStack.Navigator>
+      {hasProfile && <BadgeCelebration />}
+    </>
   );
 }

@@ -42,6 +42,12 @@ export function getLinkAction(url: string): NavigationAction | undefined {
   if (!url.startsWith(LINK_PREFIX)) {
     return undefined;
   }
-  const state = getStateFromPath(url.slice(LINK_PREFIX.length), linkingConfig);
-  return state && getActionFromState(state, linkingConfig);
+  try {
+    const path = url.slice(LINK_PREFIX.length);
+    const state = getStateFromPath(path, linkingConfig);
+    return state && getActionFromState(state, linkingConfig);
+  } catch {
+    // A malformed percent escape makes the parser throw.
+    return undefined;
+  }
 }

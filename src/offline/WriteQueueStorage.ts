@@ -13,7 +13,9 @@ const QUEUE_FORMAT_VERSION = 1;
 // The server validates each write's `args`.
 const storedQueueSchema = z.object({
   version: z.literal(QUEUE_FORMAT_VERSION),
-  writes: z.array(z.custom<QueuedWrite>(write => write instanceof Object)),
+  writes: z.array(
+    z.custom<QueuedWrite>(write => typeof write === 'object' && write !== null),
+  ),
 });
 
 /** Keeps one user's write queue on the phone, under a key of its own. */

@@ -1,4 +1,10 @@
 import {
+  generatedApi as chatApi,
+  type CreateMessageApiArg,
+  type DeleteMessageApiArg,
+  type SetMessageLikeApiArg,
+} from '../store/api/generated/chat';
+import {
   generatedApi as entriesApi,
   type CreateEntryApiArg,
   type DeleteEntryApiArg,
@@ -8,6 +14,10 @@ import {
   generatedApi as guestsApi,
   type CreateGuestApiArg,
 } from '../store/api/generated/guests';
+import {
+  generatedApi as trainingApi,
+  type UploadTrainingMatchApiArg,
+} from '../store/api/generated/training';
 import type { AppDispatch } from '../store/createStore';
 import type { QueuedWrite } from '../store/slices/writeQueueSlice';
 
@@ -16,7 +26,11 @@ export type Write =
   | { kind: 'createEntry'; args: CreateEntryApiArg }
   | { kind: 'editEntry'; args: EditEntryApiArg }
   | { kind: 'deleteEntry'; args: DeleteEntryApiArg }
-  | { kind: 'createGuest'; args: CreateGuestApiArg };
+  | { kind: 'createGuest'; args: CreateGuestApiArg }
+  | { kind: 'createMessage'; args: CreateMessageApiArg }
+  | { kind: 'deleteMessage'; args: DeleteMessageApiArg }
+  | { kind: 'setMessageLike'; args: SetMessageLikeApiArg }
+  | { kind: 'uploadTrainingMatch'; args: UploadTrainingMatchApiArg };
 
 export function sendWrite(
   write: QueuedWrite,
@@ -41,5 +55,15 @@ export function sendWrite(
       return dispatch(entriesApi.endpoints.deleteEntry.initiate(write.args));
     case 'createGuest':
       return dispatch(guestsApi.endpoints.createGuest.initiate(write.args));
+    case 'createMessage':
+      return dispatch(chatApi.endpoints.createMessage.initiate(write.args));
+    case 'deleteMessage':
+      return dispatch(chatApi.endpoints.deleteMessage.initiate(write.args));
+    case 'setMessageLike':
+      return dispatch(chatApi.endpoints.setMessageLike.initiate(write.args));
+    case 'uploadTrainingMatch':
+      return dispatch(
+        trainingApi.endpoints.uploadTrainingMatch.initiate(write.args),
+      );
   }
 }

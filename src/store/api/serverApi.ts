@@ -33,6 +33,7 @@ export const serverApi = createApi({
     'Session',
     'SessionList',
     'Standings',
+    'UnreadMessages',
     'Verification',
   ],
   endpoints: () => ({}),

@@ -1,14 +1,8 @@
 import { serverApi as api } from '../serverApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
-    exportResults: build.mutation<
-      ExportResultsApiResponse,
-      ExportResultsApiArg
-    >({
-      query: queryArg => ({
-        url: `/leagues/${queryArg.leagueId}/export`,
-        method: 'GET',
-      }),
+    exportResults: build.query<ExportResultsApiResponse, ExportResultsApiArg>({
+      query: queryArg => ({ url: `/leagues/${queryArg.leagueId}/export` }),
     }),
   }),
   overrideExisting: false,

@@ -1,7 +1,10 @@
 import { serverApi as api } from '../serverApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
-    previewImport: build.query<PreviewImportApiResponse, PreviewImportApiArg>({
+    previewImport: build.mutation<
+      PreviewImportApiResponse,
+      PreviewImportApiArg
+    >({
       query: queryArg => ({
         url: `/leagues/${queryArg.leagueId}/imports/preview`,
         method: 'POST',
