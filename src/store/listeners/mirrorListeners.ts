@@ -12,6 +12,8 @@ import {
   socketConnected,
 } from '../slices/connectionSlice';
 
+const isRundownUpdate = matchEvent('rundown.updated');
+
 function scheduleRundown(rundown: RundownSummary): AppThunk<Promise<void>> {
   return (_dispatch, getState, { services }) => {
     const notification = {
@@ -64,7 +66,7 @@ export function addMirrorListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: matchEvent('rundown.updated'),
+    matcher: isRundownUpdate,
     effect: async ({ payload: { rundown } }, { dispatch }) => {
       dispatch(serverApi.util.invalidateTags(['Mirror']));
       await dispatch(scheduleRundown(rundown));

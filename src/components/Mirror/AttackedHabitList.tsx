@@ -1,0 +1,61 @@
+import type { Habit } from '@homefelt/domain';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import Notice from '../Feedback/Notice';
+import ListGroup from '../Layout/ListGroup';
+import Pill from '../Text/Pill';
+import SectionHeading from '../Text/SectionHeading';
+import HabitRow from './HabitRow';
+import { getHabitKey } from './habitText';
+
+interface AttackedHabit {
+  habit: Habit;
+  attackCount: number;
+}
+
+/** Most attacked first. */
+function countAttacks(habits: readonly Habit[]): AttackedHabit[] {
+  const attacksByKey = new Map<string, AttackedHabit>();
+  for (const habit of habits) {
+    const key = getHabitKey(habit);
+    const earlierCount = attacksByKey.get(key)?.attackCount ?? 0;
+    attacksByKey.set(key, { habit, attackCount: earlierCount + 1 });
+  }
+  return [...attacksByKey.values()].sort(
+    (first, second) => second.attackCount - first.attackCount,
+  );
+}
+
+interface AttackedHabitListProps {
+  /** One element for each attack in a match. */
+  habits: readonly Habit[];
+}
+
+export default function AttackedHabitList({
+  habits,
+}: AttackedHabitListProps): ReactNode {
+  if (habits.length === 0) {
+    return (
+      <Notice
+        icon={ShieldCheck}
+        color="profit"
+        title="No habits attacked"
+        message="The Anti-Mirror found no opening in this match."
+      />
+    );
+  }
+  return (
+    <>
+      <SectionHeading title="Habits it attacked" />
+      <ListGroup>
+        {countAttacks(habits).map(({ habit, attackCount }) => (
+          <HabitRow
+            key={getHabitKey(habit)}
+            habit={habit}
+            right={<Pill label={`${attackCount}×`} color="loss" />}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type {
+  CurrentRundowns,
+  RundownSummary,
+} from '../../store/api/generated/rundowns';
+import { colors } from '../../theme/colors';
+import { formatCount, formatInteger } from '../../utils/formatCount';
+import Card from '../Layout/Card';
+import type { Stat } from '../Layout/StatStrip';
+import AppText from '../Text/AppText';
+
+function listStats(rundown: RundownSummary): Stat[] {
+  return [
+    { label: 'Matches', value: formatInteger(rundown.matchCount) },
+    { label: 'Record', value: `${rundown.winCount}–${rundown.lossCount}` },
+    { label: 'Hands', value: formatInteger(rundown.handCount) },
+  ];
+}
+
+function describeNextRundown({
+  today,
+  upcoming,
+}: CurrentRundowns): string | null {
+  if (upcoming !== null) {
+    return `${formatCount(upcoming.matchCount, 'new match', 'new matches')} for your next rundown at 9 AM.`;
+  }
+  return today === null
+    ? 'No matches to report. When friends play your mirror, you get the results at 9 AM.'
+    : null;
+}
+
+export default function RundownCard({
+  rundowns,
+}: {
+  rundowns: CurrentRundowns;
+}): ReactNode {
+  const note = describeNextRundown(rundowns);
+  return (
+    <Card variant="hero" className="gap-2">
+      <View className="flex-row items-center gap-2">
+        <Sunrise size={18} color={colors.highlight} />
+        <AppText weight="semibold" role="heading">
+          Today’s rundown
+        </AppText>
+      </View>
+      {rundowns.today && (
+        <View className="flex-row gap-2">
+          {listStats(rundowns.today).map(({ label, value }) => (
+            <View
+              key={label}
+              accessible
+              aria-label={`${label}: ${value}`}
+              className="flex-1"
+            >
+              <AppText variant="cardTitle" isTabular>
+                {value}
+              </AppText>
+              <AppText variant="caption">{label}</AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {note !== null && <AppText variant="caption">{note}</AppText>}
+    </Card>
+  );
+}

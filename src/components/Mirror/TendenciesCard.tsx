@@ -1,0 +1,61 @@
+import {
+  ACTION_KINDS,
+  listStreetTendencies,
+  type MirrorProfileData,
+} from '@homefelt/domain';
+import { useNavigation } from '@react-navigation/native';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { colors } from '../../theme/colors';
+import EmptyView from '../Feedback/EmptyView';
+import Card from '../Layout/Card';
+import AppText from '../Text/AppText';
+import TendencyRow, { ACTION_LEGEND } from './TendencyRow';
+
+export default function TendenciesCard({
+  profile,
+}: {
+  profile: MirrorProfileData;
+}): ReactNode {
+  const navigation = useNavigation();
+
+  if (profile.handsTrained === 0) {
+    const handleTrain = (): void =>
+      navigation.navigate('TrainingMatch', {
+        opponent: { kind: 'style', styleId: 'gambler' },
+      });
+    return (
+      <Card>
+        <EmptyView
+          isCompact
+          icon={ScanFace}
+          title="Nothing learned yet"
+          message="Every heads-up hand you play teaches your mirror to play like you."
+          action={{ label: 'Start training', onPress: handleTrain }}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card className="gap-3.5">
+      {listStreetTendencies(profile).map(tendency => (
+        <TendencyRow key={tendency.street} tendency={tendency} />
+      ))}
+      <View
+        aria-hidden
+        className="flex-row flex-wrap justify-between gap-x-2 gap-y-1"
+      >
+        {ACTION_KINDS.map(kind => (
+          <View key={kind} className="flex-row items-center gap-1.5">
+            <View
+              className="h-2 w-2 rounded-full"
+              style={{ backgroundColor: colors[ACTION_LEGEND[kind].color] }}
+            />
+            <AppText variant="caption">{ACTION_LEGEND[kind].label}</AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

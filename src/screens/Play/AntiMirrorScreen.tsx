@@ -1,0 +1,85 @@
+import { HABIT_THRESHOLDS } from '@homefelt/domain';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Eye from 'lucide-react-native/icons/eye';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+import ActionButton from '../../components/Button/ActionButton';
+import QueryView from '../../components/Feedback/QueryView';
+import ListGroup from '../../components/Layout/ListGroup';
+import ListRow from '../../components/Layout/ListRow';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import HabitReport from '../../components/Mirror/HabitReport';
+import { formatPercent } from '../../components/Mirror/habitText';
+import MedalHero from '../../components/Mirror/MedalHero';
+import MedalHeroSkeleton from '../../components/Mirror/MedalHeroSkeleton';
+import AppText from '../../components/Text/AppText';
+import SectionHeading from '../../components/Text/SectionHeading';
+import type { ScreenProps } from '../../navigation/rootStack';
+import { useGetMyMirrorQuery } from '../../store/api/mirrorEndpoints';
+import { colors } from '../../theme/colors';
+import { formatCount } from '../../utils/formatCount';
+
+export default function AntiMirrorScreen({
+  navigation,
+}: ScreenProps<'AntiMirror'>): ReactNode {
+  const mirrorQuery = useGetMyMirrorQuery();
+
+  const handlePlay = (): void =>
+    navigation.navigate('TrainingMatch', { opponent: { kind: 'antiMirror' } });
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title="Anti-Mirror" />}
+      glowColor="loss"
+      footer={
+        mirrorQuery.data && (
+          <ActionButton label="Play the Anti-Mirror" onPress={handlePlay} />
+        )
+      }
+    >
+      <QueryView
+        query={mirrorQuery}
+        errorTitle="Couldn’t load your habits"
+        skeleton={<MedalHeroSkeleton />}
+      >
+        {mirror => (
+          <ScreenScrollView onRefresh={mirrorQuery.refetch}>
+            <MedalHero
+              icon={Target}
+              color={colors.loss}
+              title="Built to beat you"
+              subtitle="It turns your own habits against you."
+            />
+            <SectionHeading
+              title="What it knows"
+              right={
+                mirror.handsTrained > 0 && (
+                  <AppText variant="caption">
+                    From {formatCount(mirror.handsTrained, 'hand')}
+                  </AppText>
+                )
+              }
+            />
+            <HabitReport profile={mirror} />
+
+            <SectionHeading title="How it attacks" />
+            <ListGroup>
+              <ListRow
+                icon={ChevronsUp}
+                title="Raises more"
+                subtitle={`Where you fold over ${formatPercent(HABIT_THRESHOLDS.overFold)} of the time`}
+              />
+              <ListRow
+                icon={Eye}
+                title="Calls you down"
+                subtitle={`If over ${formatPercent(HABIT_THRESHOLDS.overBluff)} of your bets are bluffs`}
+              />
+            </ListGroup>
+          </ScreenScrollView>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
