@@ -1,4 +1,3 @@
-import { UNTRAINED_MIRROR_PROFILE } from '@homefelt/domain';
 import {
   type BeforeApplicationShutdown,
   Injectable,
@@ -9,6 +8,7 @@ import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { describeError } from '../common/describe-error.js';
 import { BackgroundTask } from '../jobs/background-task.js';
+import { MirrorsService } from '../mirrors/mirrors.service.js';
 import { PresenceService } from '../presence/presence.service.js';
 import {
   applyForfeits,
@@ -48,6 +48,7 @@ export class MatchDeadlinesService implements BeforeApplicationShutdown {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly matchWriter: MatchWriter,
+    private readonly mirrorsService: MirrorsService,
     private readonly presenceService: PresenceService,
   ) {
     this.startedAtMs = clock.now().getTime();
@@ -123,7 +124,10 @@ export class MatchDeadlinesService implements BeforeApplicationShutdown {
       return table;
     }
     if (isMirrorTurn(table)) {
-      const profile = UNTRAINED_MIRROR_PROFILE;
+      const profile = await this.mirrorsService.getProfile(
+        manager,
+        match.player2Id,
+      );
       return playMirrorTurn(table, profile, nowMs, drawSecureRandom);
     }
     return finishStep(table, nowMs, drawSecureRandom);

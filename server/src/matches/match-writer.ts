@@ -5,10 +5,16 @@ import { BadgesService } from '../badges/badges.service.js';
 import { Clock } from '../clock/clock.js';
 import { getUserChannel } from '../events/channels.js';
 import { EventPublisher } from '../events/event-publisher.js';
+import { MirrorsService } from '../mirrors/mirrors.service.js';
+import { RundownsService } from '../rundowns/rundowns.service.js';
 import { getSeatedUserIds, type HostedMatch } from './hosted-match.js';
 import { Match } from './match.entity.js';
 import { toLiveMatch } from './match.schemas.js';
-import type { MatchOutcome, TableState } from './table-state.js';
+import {
+  type MatchOutcome,
+  MIRROR_SEAT_INDEX,
+  type TableState,
+} from './table-state.js';
 
 /** The one path by which a match changes: it stores the table and tells the players. */
 @Injectable()
@@ -17,6 +23,8 @@ export class MatchWriter {
     private readonly clock: Clock,
     private readonly eventPublisher: EventPublisher,
     private readonly badgesService: BadgesService,
+    private readonly mirrorsService: MirrorsService,
+    private readonly rundownsService: RundownsService,
   ) {}
 
   /** `match` must be locked. Returns it with the changes applied. */
@@ -57,7 +65,8 @@ export class MatchWriter {
     match: HostedMatch,
     { winnerSeatIndex, reason }: MatchOutcome,
   ): Promise<void> {
-    const { engineState } = match.tableState;
+    const { engineState, decisions } = match.tableState;
+    const handsPlayed = getCompletedHands(engineState).length;
     await manager.update(Match, match.id, {
       winnerId:
         winnerSeatIndex === null
@@ -65,11 +74,25 @@ export class MatchWriter {
           : [match.player1Id, match.player2Id][winnerSeatIndex],
       endReason: reason,
       endedAt: this.clock.now(),
-      handsPlayed: getCompletedHands(engineState).length,
+      handsPlayed,
       nextDeadlineAt: null,
     });
 
     const userIds = getSeatedUserIds(match);
+    for (const [seatIndex, userId] of userIds.entries()) {
+      await this.mirrorsService.recordDecisions(
+        manager,
+        userId,
+        decisions[seatIndex],
+      );
+    }
+    if (match.kind === 'mirror') {
+      await this.rundownsService.recordMirrorMatch(manager, {
+        ownerId: match.player2Id,
+        isMirrorWin: winnerSeatIndex === MIRROR_SEAT_INDEX,
+        handsPlayed,
+      });
+    }
     await this.badgesService.awardDueBadges(manager, userIds);
   }
 }

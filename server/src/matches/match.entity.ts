@@ -22,7 +22,7 @@ export type MatchKind = (typeof MATCH_KINDS)[number];
 @Check('match_player2_check', `("kind" = 'training') = ("player2Id" IS NULL)`)
 @Check('match_winner_check', '"winnerId" IN ("player1Id", "player2Id")')
 @Index('match_player1_idx', ['player1Id', 'kind'])
-@Index('match_player2_idx', ['player2Id', 'kind', 'endedAt'])
+@Index('match_player2_idx', ['player2Id', 'kind'])
 @Index('match_live_player1_key', ['player1Id'], {
   unique: true,
   where: '"endedAt" IS NULL',
@@ -31,7 +31,6 @@ export type MatchKind = (typeof MATCH_KINDS)[number];
   unique: true,
   where: `"endedAt" IS NULL AND "kind" = 'challenge'`,
 })
-@Index('match_mirror_ended_at_idx', ['endedAt'], { where: `"kind" = 'mirror'` })
 export class Match {
   @PrimaryColumn('uuid')
   id: string;

@@ -4,6 +4,7 @@ import { BadgesModule } from '../badges/badges.module.js';
 import { FriendsModule } from '../friends/friends.module.js';
 import { MirrorsModule } from '../mirrors/mirrors.module.js';
 import { PresenceModule } from '../presence/presence.module.js';
+import { RundownsModule } from '../rundowns/rundowns.module.js';
 import { MatchDeadlinesService } from './match-deadlines.service.js';
 import { MatchStarter } from './match-starter.js';
 import { MatchWriter } from './match-writer.js';
@@ -18,6 +19,7 @@ import { MatchesService } from './matches.service.js';
     FriendsModule,
     MirrorsModule,
     PresenceModule,
+    RundownsModule,
   ],
   controllers: [MatchesController],
   providers: [MatchDeadlinesService, MatchesService, MatchStarter, MatchWriter],

@@ -128,17 +128,26 @@ export async function startTestMatch(
   ];
 }
 
+/** Returns the match's id. */
+export async function createTestMirrorMatch(
+  user: TestUser,
+  owner: TestUser,
+): Promise<string> {
+  const matchId = randomUUID();
+  await user.api
+    .post('/mirror-matches')
+    .send({ id: matchId, ownerId: owner.id })
+    .expect(200);
+  return matchId;
+}
+
 /** Seats a connected `user` against the mirror of `owner`, with the cards `FIRST_SEAT_WINS`. */
 export async function startTestMirrorMatch(
   server: TestServer,
   user: TestUser,
   owner: TestUser,
 ): Promise<TestPlayer> {
-  const matchId = randomUUID();
-  await user.api
-    .post('/mirror-matches')
-    .send({ id: matchId, ownerId: owner.id })
-    .expect(200);
+  const matchId = await createTestMirrorMatch(user, owner);
   await dealTestHand(server, matchId, FIRST_SEAT_WINS);
   return { ...user, matchId, socket: await connectTestSocket(server, user) };
 }

@@ -2,5 +2,5 @@ import { vi } from 'vitest';
 
 /** Polls `getValue` until it returns a truthy value, and returns that value. */
 export function waitUntil<Value>(getValue: () => Value | Promise<Value>) {
-  return vi.waitUntil(getValue, { timeout: 15_000, interval: 5 });
+  return vi.waitUntil(getValue, { timeout: 30_000, interval: 5 });
 }

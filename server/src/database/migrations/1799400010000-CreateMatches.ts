@@ -20,16 +20,13 @@ export class CreateMatches1799400010000 implements MigrationInterface {
       `CREATE INDEX "match_next_deadline_at_idx" ON "match"  ("nextDeadlineAt") WHERE "nextDeadlineAt" IS NOT NULL`,
     );
     await queryRunner.query(
-      `CREATE INDEX "match_mirror_ended_at_idx" ON "match"  ("endedAt") WHERE "kind" = 'mirror'`,
-    );
-    await queryRunner.query(
       `CREATE UNIQUE INDEX "match_live_player2_key" ON "match"  ("player2Id") WHERE "endedAt" IS NULL AND "kind" = 'challenge'`,
     );
     await queryRunner.query(
       `CREATE UNIQUE INDEX "match_live_player1_key" ON "match"  ("player1Id") WHERE "endedAt" IS NULL`,
     );
     await queryRunner.query(
-      `CREATE INDEX "match_player2_idx" ON "match"  ("player2Id", "kind", "endedAt")`,
+      `CREATE INDEX "match_player2_idx" ON "match"  ("player2Id", "kind")`,
     );
     await queryRunner.query(
       `CREATE INDEX "match_player1_idx" ON "match"  ("player1Id", "kind")`,
@@ -95,7 +92,6 @@ export class CreateMatches1799400010000 implements MigrationInterface {
     await queryRunner.query(`DROP INDEX "public"."match_player2_idx"`);
     await queryRunner.query(`DROP INDEX "public"."match_live_player1_key"`);
     await queryRunner.query(`DROP INDEX "public"."match_live_player2_key"`);
-    await queryRunner.query(`DROP INDEX "public"."match_mirror_ended_at_idx"`);
     await queryRunner.query(`DROP INDEX "public"."match_next_deadline_at_idx"`);
     await queryRunner.query(`DROP INDEX "public"."match_winner_idx"`);
     await queryRunner.query(`DROP TABLE "match"`);
