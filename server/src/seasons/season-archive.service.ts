@@ -8,7 +8,9 @@ import {
   type Page,
   type PageQuery,
 } from '../common/paging.js';
+import { toCurrency } from '../leagues/currency.schemas.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
+import type { League } from '../leagues/league.entity.js';
 import { Session } from '../sessions/session.entity.js';
 import { selectChampions } from '../standings/rank-standings.js';
 import { StandingsQueryService } from '../standings/standings-query.service.js';
@@ -38,7 +40,11 @@ export class SeasonArchiveService {
     { cursor, limit }: PageQuery,
   ): Promise<Page<ArchivedSeasonSummary>> {
     const { manager } = this.dataSource;
-    await this.leagueAccess.assertActiveMember(manager, userId, leagueId);
+    const { league } = await this.leagueAccess.assertActiveMember(
+      manager,
+      userId,
+      leagueId,
+    );
 
     const seasons = await manager.find(Season, {
       where: {
@@ -50,7 +56,7 @@ export class SeasonArchiveService {
       take: limit + 1,
     });
     const page = createPage(seasons, limit, season => season.number);
-    return { ...page, items: await this.describeSeasons(page.items) };
+    return { ...page, items: await this.describeSeasons(league, page.items) };
   }
 
   async getArchivedSeason(
@@ -59,7 +65,11 @@ export class SeasonArchiveService {
     seasonId: string,
   ): Promise<ArchivedSeason> {
     const { manager } = this.dataSource;
-    await this.leagueAccess.assertActiveMember(manager, userId, leagueId);
+    const { league } = await this.leagueAccess.assertActiveMember(
+      manager,
+      userId,
+      leagueId,
+    );
 
     const season = await manager.findOneBy(Season, {
       id: seasonId,
@@ -73,11 +83,14 @@ export class SeasonArchiveService {
         'That season isn’t in the archive.',
       );
     }
-    const [archivedSeason] = await this.describeSeasons([season]);
+    const [archivedSeason] = await this.describeSeasons(league, [season]);
     return archivedSeason;
   }
 
-  private async describeSeasons(seasons: Season[]): Promise<ArchivedSeason[]> {
+  private async describeSeasons(
+    league: League,
+    seasons: Season[],
+  ): Promise<ArchivedSeason[]> {
     const { manager } = this.dataSource;
     const seasonIds = seasons.map(season => season.id);
     const [standingsBySeasonId, sessionCounts] = await Promise.all([
@@ -93,6 +106,7 @@ export class SeasonArchiveService {
         number,
         startDate,
         endDate,
+        currency: toCurrency(league),
         sessionCount: counts?.lockedCount ?? 0,
         isProvisional: counts?.hasOpenSession ?? false,
         champions: selectChampions(standings),

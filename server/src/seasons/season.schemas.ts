@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../common/common.schemas.js';
 import { createPageSchema } from '../common/paging.js';
+import { currencySchema } from '../leagues/currency.schemas.js';
 import { standingSchema } from '../standings/standing.schemas.js';
 
 const seasonPeriodSchema = z.object({
@@ -16,6 +17,7 @@ export const currentSeasonSchema = seasonPeriodSchema
 export const archivedSeasonSummarySchema = seasonPeriodSchema
   .extend({
     id: idSchema,
+    currency: currencySchema,
     sessionCount: z.int32().describe('Locked sessions.'),
     isProvisional: z.boolean().describe('Its last session is still open.'),
     champions: standingSchema

@@ -1,9 +1,77 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
+import EmptyView from '../../components/Feedback/EmptyView';
+import QueryView from '../../components/Feedback/QueryView';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
+import PagedList from '../../components/Layout/PagedList';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import TabHeader from '../../components/Layout/TabHeader';
+import AddLeagueActions from '../../components/League/AddLeagueActions';
+import CardSkeletons from '../../components/League/CardSkeletons';
+import JoinRequestList from '../../components/League/JoinRequestList';
+import LeagueCard from '../../components/League/LeagueCard';
+import NoLeaguesView from '../../components/League/NoLeaguesView';
+import NotificationBell from '../../components/Notifications/NotificationBell';
+import type { LeagueSummary } from '../../store/api/generated/leagues';
+import { useListJoinRequestsQuery } from '../../store/api/joinRequestEndpoints';
+import { useListLeaguesQuery } from '../../store/api/leagueEndpoints';
 
 export default function LeaguesScreen(): ReactNode {
+  const leaguesQuery = useListLeaguesQuery();
+  const joinRequestsQuery = useListJoinRequestsQuery();
+  const joinRequests = joinRequestsQuery.data ?? [];
+
+  const handleRefresh = (): Promise<unknown> =>
+    Promise.all([leaguesQuery.refetch(), joinRequestsQuery.refetch()]);
+
+  const renderLeagues = (leagues: LeagueSummary[]): ReactNode => {
+    if (leagues.length === 0 && joinRequests.length === 0) {
+      return (
+        <ScreenScrollView onRefresh={handleRefresh}>
+          <NoLeaguesView />
+        </ScreenScrollView>
+      );
+    }
+    return (
+      <PagedList
+        data={leagues}
+        keyExtractor={league => league.id}
+        renderItem={({ item }) => <LeagueCard league={item} />}
+        onRefresh={handleRefresh}
+        header={
+          <>
+            <AddLeagueActions />
+            <JoinRequestList joinRequests={joinRequests} />
+          </>
+        }
+        empty={
+          <EmptyView
+            icon={Hourglass}
+            title="Almost at the table"
+            message="Your league appears here as soon as its commissioner lets you in."
+          />
+        }
+      />
+    );
+  };
+
   return (
-    <ScreenLayout header={<TabHeader title="Leagues" />}>{null}</ScreenLayout>
+    <ScreenLayout
+      header={<TabHeader title="Leagues" right={<NotificationBell />} />}
+    >
+      <QueryView
+        query={leaguesQuery}
+        errorTitle="Couldn’t load your leagues"
+        skeleton={
+          <>
+            <SkeletonBlock height={71} />
+            <CardSkeletons height={172} />
+          </>
+        }
+      >
+        {renderLeagues}
+      </QueryView>
+    </ScreenLayout>
   );
 }

@@ -1,11 +1,6 @@
 import { generatedApi } from './generated/joinRequests';
 
-export const {
-  useCreateJoinRequestMutation,
-  useGetJoinRequestQuery,
-  useListJoinRequestsQuery,
-  useWithdrawJoinRequestMutation,
-} = generatedApi.enhanceEndpoints({
+export const joinRequestEndpoints = generatedApi.enhanceEndpoints({
   endpoints: {
     listJoinRequests: { providesTags: ['LeagueList'] },
     getJoinRequest: { providesTags: ['LeagueList'] },
@@ -13,3 +8,10 @@ export const {
     withdrawJoinRequest: { invalidatesTags: ['LeagueList'] },
   },
 });
+
+export const {
+  useCreateJoinRequestMutation,
+  useGetJoinRequestQuery,
+  useListJoinRequestsQuery,
+  useWithdrawJoinRequestMutation,
+} = joinRequestEndpoints;

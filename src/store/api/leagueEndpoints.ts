@@ -1,46 +1,15 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import {
   CURSOR_PAGING,
   toQueryResult,
   UNCACHED,
   type PageCursor,
 } from './cursorPaging';
-import {
-  generatedApi,
-  type League,
-  type PublicLeaguePage,
-} from './generated/leagues';
+import { generatedApi, type PublicLeaguePage } from './generated/leagues';
 import { provideLeagueTag } from './leagueTags';
 
-interface LeagueMutationLifecycle {
-  dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;
-  queryFulfilled: Promise<{ data: League }>;
-}
-
-/** Stores a mutation's reply as the result of `getLeague`, so that screens show it without a refetch. */
-async function cacheReturnedLeague(
-  _request: unknown,
-  { dispatch, queryFulfilled }: LeagueMutationLifecycle,
-): Promise<void> {
-  // The caller of the mutation reports a failure.
-  const reply = await queryFulfilled.catch(() => null);
-  if (reply) {
-    const { data: league } = reply;
-    dispatch(
-      generatedApi.util.upsertQueryEntries([
-        {
-          endpointName: 'getLeague',
-          arg: { leagueId: league.id },
-          value: league,
-        },
-      ]),
-    );
-  }
-}
-
+/** `leagueListeners` stores the reply as the result of `getLeague`. */
 const LEAGUE_MUTATION = {
   invalidatesTags: ['LeagueList', 'Members'],
-  onQueryStarted: cacheReturnedLeague,
 } as const;
 
 export const leagueEndpoints = generatedApi

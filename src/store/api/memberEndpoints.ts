@@ -5,13 +5,7 @@ const MEMBERSHIP_MUTATION = {
   invalidatesTags: ['League', 'LeagueList', 'Members'],
 } as const;
 
-export const {
-  useApproveMembershipMutation,
-  useDeclineMembershipMutation,
-  useEndMembershipMutation,
-  useListMembersQuery,
-  useListPendingMembersQuery,
-} = generatedApi.enhanceEndpoints({
+export const memberEndpoints = generatedApi.enhanceEndpoints({
   endpoints: {
     listMembers: { providesTags: provideLeagueTag('Members') },
     listPendingMembers: { providesTags: provideLeagueTag('Members') },
@@ -20,3 +14,11 @@ export const {
     endMembership: MEMBERSHIP_MUTATION,
   },
 });
+
+export const {
+  useApproveMembershipMutation,
+  useDeclineMembershipMutation,
+  useEndMembershipMutation,
+  useListMembersQuery,
+  useListPendingMembersQuery,
+} = memberEndpoints;

@@ -1,10 +1,12 @@
 import { generatedApi } from './generated/standings';
 import { provideLeagueTag } from './leagueTags';
 
+export const standingEndpoints = generatedApi.enhanceEndpoints({
+  endpoints: {
+    listStandings: { providesTags: provideLeagueTag('Standings') },
+    listAllTimeStandings: { providesTags: provideLeagueTag('Standings') },
+  },
+});
+
 export const { useListAllTimeStandingsQuery, useListStandingsQuery } =
-  generatedApi.enhanceEndpoints({
-    endpoints: {
-      listStandings: { providesTags: provideLeagueTag('Standings') },
-      listAllTimeStandings: { providesTags: provideLeagueTag('Standings') },
-    },
-  });
+  standingEndpoints;

@@ -37,6 +37,10 @@ export type GetArchivedSeasonApiArg = {
   leagueId: string;
   seasonId: string;
 };
+export type Currency = {
+  code: string;
+  exponent: number;
+};
 export type Standing = {
   membershipId: string;
   userId: string | null;
@@ -58,6 +62,7 @@ export type ArchivedSeasonSummary = {
   startDate: string;
   endDate: string;
   id: string;
+  currency: Currency;
   /** Locked sessions. */
   sessionCount: number;
   /** Its last session is still open. */
@@ -78,6 +83,7 @@ export type ArchivedSeason = {
   startDate: string;
   endDate: string;
   id: string;
+  currency: Currency;
   /** Locked sessions. */
   sessionCount: number;
   /** Its last session is still open. */

@@ -1,0 +1,47 @@
+import type { Currency } from '@homefelt/domain';
+import Banknote from 'lucide-react-native/icons/banknote';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import PickerField from '../Input/PickerField';
+import Sheet from '../Sheet/Sheet';
+import CurrencySearch from './CurrencySearch';
+
+interface CurrencyFieldProps {
+  value: Currency;
+  /** True once the league has a session. */
+  isLocked: boolean;
+  onChange(currency: Currency): void;
+}
+
+export default function CurrencyField({
+  value,
+  isLocked,
+  onChange,
+}: CurrencyFieldProps): ReactNode {
+  const [isSearching, setIsSearching] = useState(false);
+
+  const handleSelect = ({ code, exponent }: Currency): void => {
+    setIsSearching(false);
+    onChange({ code, exponent });
+  };
+
+  return (
+    <View className="flex-1">
+      <PickerField
+        label="Currency"
+        icon={Banknote}
+        text={value.code}
+        hint={isLocked ? 'Fixed after a session.' : undefined}
+        isDisabled={isLocked}
+        onPress={() => setIsSearching(true)}
+      />
+      <Sheet
+        isOpen={isSearching}
+        title="Currency"
+        onClose={() => setIsSearching(false)}
+      >
+        <CurrencySearch selectedCode={value.code} onSelect={handleSelect} />
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { CurrencyOption } from '../../store/api/generated/leagues';
+import { useListCurrenciesQuery } from '../../store/api/leagueEndpoints';
+import EmptyView from '../Feedback/EmptyView';
+import QueryView from '../Feedback/QueryView';
+import OptionRow from '../Input/OptionRow';
+import SearchField from '../Input/SearchField';
+import ListGroup from '../Layout/ListGroup';
+import { filterCurrencies } from './filterCurrencies';
+
+interface CurrencySearchProps {
+  selectedCode: string;
+  onSelect(currency: CurrencyOption): void;
+}
+
+export default function CurrencySearch({
+  selectedCode,
+  onSelect,
+}: CurrencySearchProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const currenciesQuery = useListCurrenciesQuery();
+
+  const renderCurrencies = (currencies: CurrencyOption[]): ReactNode => {
+    const matches = filterCurrencies(currencies, searchText, selectedCode);
+    if (matches.length === 0) {
+      return (
+        <EmptyView
+          isCompact
+          icon={SearchX}
+          title="No currency found"
+          message="Try its name or its three letters."
+        />
+      );
+    }
+    return (
+      <ListGroup role="radiogroup">
+        {matches.map(currency => (
+          <OptionRow
+            key={currency.code}
+            title={currency.name}
+            subtitle={currency.code}
+            isSelected={currency.code === selectedCode}
+            onPress={() => onSelect(currency)}
+          />
+        ))}
+      </ListGroup>
+    );
+  };
+
+  return (
+    <>
+      <SearchField
+        label="Search all currencies"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <View className="min-h-[296px]">
+        <QueryView
+          isInline
+          query={currenciesQuery}
+          errorTitle="Couldn’t load the currencies"
+        >
+          {renderCurrencies}
+        </QueryView>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import type { League } from '../../store/api/generated/leagues';
+import type { Standing } from '../../store/api/generated/standings';
+import LinkButton from '../Button/LinkButton';
+import EmptyView from '../Feedback/EmptyView';
+import QueryView, { type QueryResult } from '../Feedback/QueryView';
+import Card from '../Layout/Card';
+import SectionHeading from '../Text/SectionHeading';
+import StandingsTable from './StandingsTable';
+
+interface CurrentStandingsProps {
+  league: League;
+  query: QueryResult<Standing[]>;
+  onInvite(): void;
+}
+
+export default function CurrentStandings({
+  league,
+  query,
+  onInvite,
+}: CurrentStandingsProps): ReactNode {
+  const navigation = useNavigation();
+
+  const renderStandings = (standings: Standing[]): ReactNode =>
+    standings.length > 0 ? (
+      <StandingsTable standings={standings} currency={league.currency} />
+    ) : (
+      <Card>
+        <EmptyView
+          isCompact
+          icon={Trophy}
+          title="No results yet"
+          message="Standings appear when the season’s first session ends."
+          action={{
+            label: 'Invite friends',
+            icon: UserPlus,
+            variant: 'secondary',
+            onPress: onInvite,
+          }}
+        />
+      </Card>
+    );
+
+  return (
+    <>
+      <SectionHeading
+        title="Standings"
+        right={
+          <LinkButton
+            label="Members"
+            onPress={() =>
+              navigation.navigate('LeagueMembers', { leagueId: league.id })
+            }
+          />
+        }
+      />
+      <QueryView
+        isInline
+        query={query}
+        errorTitle="Couldn’t load the standings"
+      >
+        {renderStandings}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { SEASON_LENGTH_DAYS } from '@homefelt/domain';
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useChannel } from '../../realtime/useChannel';
+import type { LeagueSummary } from '../../store/api/generated/leagues';
+import { formatCount } from '../../utils/formatCount';
+import ProgressBar from '../Feedback/ProgressBar';
+import Card from '../Layout/Card';
+import AvatarStack from '../Player/AvatarStack';
+import AppText from '../Text/AppText';
+import NetText from '../Text/NetText';
+import Pill from '../Text/Pill';
+import { toAvatar } from './leaguePlayers';
+import { formatOrdinal, formatSeasonDay } from './leagueText';
+import LeagueTitle from './LeagueTitle';
+import NetSparkline from './NetSparkline';
+
+interface LeagueCardProps {
+  league: LeagueSummary;
+}
+
+function SeasonFigures({ league }: LeagueCardProps): ReactNode {
+  if (league.viewerStanding === null) {
+    return (
+      <AppText color="foregroundMuted">
+        Play a session to get your rank.
+      </AppText>
+    );
+  }
+  const { rank, playerCount, net, netTrend } = league.viewerStanding;
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="min-w-[28%] grow">
+        <AppText variant="heading">{`${formatOrdinal(rank)} of ${playerCount}`}</AppText>
+        <AppText variant="caption">Your rank</AppText>
+      </View>
+      <View className="min-w-[28%] grow">
+        <NetText variant="heading" net={net} currency={league.currency} />
+        <AppText variant="caption">This season</AppText>
+      </View>
+      <NetSparkline nets={netTrend} />
+    </View>
+  );
+}
+
+export default function LeagueCard({ league }: LeagueCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { season, pendingRequestCount } = league;
+  useChannel(`league:${league.id}`);
+
+  return (
+    <Card
+      variant={league.isLive ? 'hero' : 'plain'}
+      className="gap-3"
+      onPress={() => navigation.navigate('LeagueHome', { leagueId: league.id })}
+    >
+      <View className="flex-row items-center gap-2">
+        <LeagueTitle league={league} />
+        {league.isLive ? (
+          <Pill hasDot label="Live now" color="profit" />
+        ) : (
+          <AvatarStack players={league.otherMembers.map(toAvatar)} />
+        )}
+      </View>
+      <SeasonFigures league={league} />
+      <View className="gap-1.5">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="caption">{`Season ${season.number}`}</AppText>
+          {pendingRequestCount > 0 && (
+            <Pill
+              icon={UserPlus}
+              color="highlight"
+              className="shrink"
+              label={formatCount(pendingRequestCount, 'request')}
+            />
+          )}
+          <AppText
+            variant="caption"
+            weight="bold"
+            color="foreground"
+            className="ml-auto"
+          >
+            {formatSeasonDay(season.dayNumber)}
+          </AppText>
+        </View>
+        <ProgressBar progress={season.dayNumber / SEASON_LENGTH_DAYS} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import Coins from 'lucide-react-native/icons/coins';
+import Globe from 'lucide-react-native/icons/globe';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { Controller, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+import CityField from '../City/CityField';
+import FormTextField from '../Input/FormTextField';
+import SwitchRow from '../Input/SwitchRow';
+import ListGroup from '../Layout/ListGroup';
+import CurrencyField from './CurrencyField';
+import type { LeagueFields, LeagueFormValues } from './leagueForm';
+
+interface LeagueFormFieldsProps {
+  form: UseFormReturn<LeagueFormValues, unknown, LeagueFields>;
+  isCurrencyLocked: boolean;
+}
+
+export default function LeagueFormFields({
+  form: { control, setFocus },
+  isCurrencyLocked,
+}: LeagueFormFieldsProps): ReactNode {
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="League name"
+        icon={Trophy}
+        placeholder="Thursday Game"
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('wholeBuyIn')}
+      />
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name="wholeBuyIn"
+          label="Buy-in"
+          icon={Coins}
+          placeholder="20"
+          inputMode="numeric"
+          enterKeyHint="done"
+          className="flex-1"
+        />
+        <Controller
+          control={control}
+          name="currency"
+          render={({ field }) => (
+            <CurrencyField
+              value={field.value}
+              isLocked={isCurrencyLocked}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="city"
+        render={({ field }) => (
+          <CityField
+            label="City"
+            hint="Seasons and months follow this city’s clock."
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="isPublic"
+        render={({ field }) => (
+          <ListGroup>
+            <SwitchRow
+              icon={Globe}
+              title="Public league"
+              subtitle="Listed in Find a Table by city, never by address."
+              className="py-1"
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </ListGroup>
+        )}
+      />
+    </>
+  );
+}

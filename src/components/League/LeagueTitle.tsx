@@ -1,0 +1,21 @@
+import { formatMoney } from '@homefelt/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { LeagueProfile } from '../../store/api/generated/joinRequests';
+import AppText from '../Text/AppText';
+
+/** A league's name, city and buy-in. It takes the free width of a row. */
+export default function LeagueTitle({
+  league,
+}: {
+  league: LeagueProfile;
+}): ReactNode {
+  return (
+    <View className="flex-1">
+      <AppText variant="cardTitle" numberOfLines={2}>
+        {league.name}
+      </AppText>
+      <AppText variant="caption">{`${league.city.name} · ${formatMoney(league.buyIn, league.currency)} buy-in`}</AppText>
+    </View>
+  );
+}

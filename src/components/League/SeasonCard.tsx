@@ -1,0 +1,65 @@
+import { SEASON_LENGTH_DAYS } from '@homefelt/domain';
+import Copy from 'lucide-react-native/icons/copy';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { League } from '../../store/api/generated/leagues';
+import { colors } from '../../theme/colors';
+import ProgressRing from '../Feedback/ProgressRing';
+import Card from '../Layout/Card';
+import AppText from '../Text/AppText';
+import { formatSeasonDay } from './leagueText';
+import { useCopyInviteCode } from './useCopyInviteCode';
+import { useIsNarrow } from './useIsNarrow';
+
+interface SeasonCardProps {
+  league: League;
+}
+
+export default function SeasonCard({
+  league: { season, inviteCode },
+}: SeasonCardProps): ReactNode {
+  const copyInviteCode = useCopyInviteCode(inviteCode);
+  const isNarrow = useIsNarrow();
+
+  return (
+    <Card
+      variant="hero"
+      isPadded={false}
+      className="flex-row items-center gap-3 px-4 py-3.5"
+    >
+      {!isNarrow && (
+        <ProgressRing
+          size={54}
+          progress={season.dayNumber / SEASON_LENGTH_DAYS}
+        >
+          <Trophy size={22} color={colors.highlight} />
+        </ProgressRing>
+      )}
+      <View className="flex-1">
+        <AppText variant="caption">{`Season ${season.number}`}</AppText>
+        <AppText variant="cardTitle">
+          {formatSeasonDay(season.dayNumber)}
+        </AppText>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={`Copy invite code ${inviteCode}`}
+        className="min-h-11 items-end justify-center active:opacity-60"
+        onPress={copyInviteCode}
+      >
+        <AppText variant="caption">Invite code</AppText>
+        <View className="flex-row items-center gap-1.5">
+          <AppText
+            weight="extrabold"
+            color="highlight"
+            className="tracking-[1.5px]"
+          >
+            {inviteCode}
+          </AppText>
+          <Copy size={15} color={colors.highlight} />
+        </View>
+      </Pressable>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { SEASON_LENGTH_DAYS } from '@homefelt/domain';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { v4 as createUuid } from 'uuid';
+import Notice from '../../components/Feedback/Notice';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import LeagueFormLayout from '../../components/League/LeagueFormLayout';
+import { useAccount } from '../../hooks/useAccount';
+import type { ScreenProps } from '../../navigation/rootStack';
+import { useCreateLeagueMutation } from '../../store/api/leagueEndpoints';
+
+const DEFAULT_CURRENCY = { code: 'USD', exponent: 2 };
+
+export default function CreateLeagueScreen({
+  navigation,
+}: ScreenProps<'CreateLeague'>): ReactNode {
+  const { profile } = useAccount();
+  // Every attempt sends the same id, so a retry after a lost response creates no second league.
+  const [leagueId] = useState(() => createUuid());
+  const [createLeague] = useCreateLeagueMutation();
+
+  return (
+    <LeagueFormLayout
+      header={<ScreenHeader title="New league" />}
+      defaultValues={{
+        name: '',
+        wholeBuyIn: '',
+        currency: DEFAULT_CURRENCY,
+        city: profile.city,
+        isPublic: false,
+      }}
+      submitLabel="Create league"
+      saveLeague={fields =>
+        createLeague({
+          createLeagueRequest: { ...fields, id: leagueId },
+        }).unwrap()
+      }
+      onSaved={() => navigation.replace('LeagueHome', { leagueId })}
+    >
+      <Notice
+        icon={CalendarDays}
+        color="highlight"
+        title="Season 1 starts today"
+        message={`It runs for ${SEASON_LENGTH_DAYS} days. You’re the commissioner, and you approve everyone who joins.`}
+      />
+    </LeagueFormLayout>
+  );
+}

@@ -1,0 +1,142 @@
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import type { ReactNode } from 'react';
+import ActionButton from '../../components/Button/ActionButton';
+import ConnectionHint from '../../components/Feedback/ConnectionHint';
+import EmptyView from '../../components/Feedback/EmptyView';
+import QueryView from '../../components/Feedback/QueryView';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
+import Card from '../../components/Layout/Card';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import LeagueTitle from '../../components/League/LeagueTitle';
+import Pill from '../../components/Text/Pill';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenProps } from '../../navigation/rootStack';
+import { getErrorMessage, hasErrorStatus } from '../../store/api/apiError';
+import type { LeagueProfile } from '../../store/api/generated/joinRequests';
+import {
+  useGetJoinRequestQuery,
+  useWithdrawJoinRequestMutation,
+} from '../../store/api/joinRequestEndpoints';
+import { showErrorToast, showInfoToast } from '../../utils/toasts';
+
+const HEADER = <ScreenHeader title="Join request" />;
+
+interface WaitingViewProps {
+  league: LeagueProfile;
+  isWithdrawing: boolean;
+  onWithdraw(): void;
+}
+
+function WaitingView({
+  league,
+  isWithdrawing,
+  onWithdraw,
+}: WaitingViewProps): ReactNode {
+  const isOffline = useIsOffline();
+  return (
+    <ScreenLayout
+      header={HEADER}
+      footer={
+        <>
+          <ConnectionHint action="Withdrawing" />
+          <ActionButton
+            label="Withdraw request"
+            variant="secondary"
+            isDisabled={isOffline}
+            isSubmitting={isWithdrawing}
+            onPress={onWithdraw}
+          />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        <Card variant="hero" className="flex-row items-center gap-3">
+          <LeagueTitle league={league} />
+          <Pill hasDot label="Pending" color="highlight" />
+        </Card>
+        <EmptyView
+          icon={Hourglass}
+          title="Waiting for commissioner"
+          message="No need to stay here. The league appears in your list as soon as they let you in."
+        />
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
+}
+
+export default function JoinRequestScreen({
+  navigation,
+  route,
+}: ScreenProps<'JoinRequest'>): ReactNode {
+  const { membershipId } = route.params;
+  const requestQuery = useGetJoinRequestQuery({ membershipId });
+  const [withdrawJoinRequest, withdrawal] = useWithdrawJoinRequestMutation();
+  // The server no longer finds a withdrawn request either.
+  const isWithdrawing = withdrawal.isLoading || withdrawal.isSuccess;
+  const isDeclined = hasErrorStatus(requestQuery.error, 404) && !isWithdrawing;
+
+  const handleWithdraw = async (): Promise<void> => {
+    const { error } = await withdrawJoinRequest({ membershipId });
+    if (error) {
+      showErrorToast(getErrorMessage(error));
+      return;
+    }
+    showInfoToast('Request withdrawn');
+    navigation.goBack();
+  };
+
+  if (requestQuery.data?.status === 'pending' && !isDeclined) {
+    return (
+      <WaitingView
+        league={requestQuery.data.league}
+        isWithdrawing={isWithdrawing}
+        onWithdraw={handleWithdraw}
+      />
+    );
+  }
+  if (isDeclined) {
+    return (
+      <ScreenLayout header={HEADER}>
+        <ScreenScrollView>
+          <EmptyView
+            icon={DoorClosed}
+            title="No seat this time"
+            message="The commissioner declined your request. You can ask again, or look for another game."
+            action={{
+              label: 'Find a Table',
+              onPress: () => navigation.replace('FindTable'),
+            }}
+          />
+        </ScreenScrollView>
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout header={HEADER}>
+      <QueryView
+        query={requestQuery}
+        errorTitle="Couldn’t load your request"
+        skeleton={<SkeletonBlock height={78} />}
+      >
+        {({ league }) => (
+          <ScreenScrollView>
+            <EmptyView
+              icon={PartyPopper}
+              title="You’re in"
+              message={`You have a seat in ${league.name}.`}
+              action={{
+                label: 'Open league',
+                onPress: () =>
+                  navigation.replace('LeagueHome', { leagueId: league.id }),
+              }}
+            />
+          </ScreenScrollView>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import SegmentedControl from '../../components/Input/SegmentedControl';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import AllTimeStandings from '../../components/League/AllTimeStandings';
+import ArchivedSeasonList from '../../components/League/ArchivedSeasonList';
+import CardSkeletons from '../../components/League/CardSkeletons';
+import FishHistory from '../../components/League/FishHistory';
+import LeagueQueryView from '../../components/League/LeagueQueryView';
+import { useLeague } from '../../components/League/useLeague';
+import type { ScreenProps } from '../../navigation/rootStack';
+
+const SECTIONS = [
+  { value: 'seasons', label: 'Seasons' },
+  { value: 'allTime', label: 'All-time' },
+  { value: 'fish', label: 'Fish' },
+] as const;
+
+export default function LeagueArchiveScreen({
+  route,
+}: ScreenProps<'LeagueArchive'>): ReactNode {
+  const leagueQuery = useLeague(route.params.leagueId);
+  const [section, setSection] = useState(route.params.section ?? 'seasons');
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title="Archive" subtitle={leagueQuery.data?.name} />
+      }
+    >
+      <LeagueQueryView
+        query={leagueQuery}
+        errorTitle="Couldn’t load the archive"
+        skeleton={<CardSkeletons height={148} />}
+      >
+        {league => (
+          <>
+            <SegmentedControl
+              label="Archive section"
+              options={SECTIONS}
+              value={section}
+              className="mx-5 mb-3"
+              onChange={setSection}
+            />
+            {section === 'seasons' && <ArchivedSeasonList league={league} />}
+            {section === 'allTime' && <AllTimeStandings league={league} />}
+            {section === 'fish' && <FishHistory league={league} />}
+          </>
+        )}
+      </LeagueQueryView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,102 @@
+import Settings from 'lucide-react-native/icons/settings';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import IconButton from '../../components/Button/IconButton';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
+import SkeletonRows from '../../components/Feedback/SkeletonRows';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import CurrentStandings from '../../components/League/CurrentStandings';
+import FishCard from '../../components/League/FishCard';
+import InviteSheet from '../../components/League/InviteSheet';
+import LeagueLinks from '../../components/League/LeagueLinks';
+import LeagueQueryView from '../../components/League/LeagueQueryView';
+import SeasonCard from '../../components/League/SeasonCard';
+import { useLeague } from '../../components/League/useLeague';
+import LiveSessionBanner from '../../components/Session/LiveSessionBanner';
+import type { ScreenProps } from '../../navigation/rootStack';
+import type { League } from '../../store/api/generated/leagues';
+import { useListStandingsQuery } from '../../store/api/standingEndpoints';
+import { formatCount } from '../../utils/formatCount';
+
+export default function LeagueHomeScreen({
+  navigation,
+  route,
+}: ScreenProps<'LeagueHome'>): ReactNode {
+  const { leagueId } = route.params;
+  const leagueQuery = useLeague(leagueId);
+  const standingsQuery = useListStandingsQuery({ leagueId });
+  const [isInviting, setIsInviting] = useState(false);
+
+  const handleRefresh = (): Promise<unknown> =>
+    Promise.all([leagueQuery.refetch(), standingsQuery.refetch()]);
+
+  const renderHeader = (league: League): ReactNode => (
+    <ScreenHeader
+      title={league.name}
+      subtitle={`${league.city.name} · ${formatCount(league.memberCount, 'member')}`}
+      right={
+        <View className="flex-row gap-2">
+          <IconButton
+            icon={UserPlus}
+            label="Invite players"
+            onPress={() => setIsInviting(true)}
+          />
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            badgeCount={league.pendingRequestCount}
+            onPress={() => navigation.navigate('LeagueSettings', { leagueId })}
+          />
+        </View>
+      }
+    />
+  );
+
+  return (
+    <ScreenLayout
+      header={
+        leagueQuery.data ? (
+          renderHeader(leagueQuery.data)
+        ) : (
+          <ScreenHeader title="League" />
+        )
+      }
+    >
+      <LeagueQueryView
+        query={leagueQuery}
+        errorTitle="Couldn’t load the league"
+        skeleton={
+          <>
+            <SkeletonBlock height={84} />
+            <SkeletonBlock height={44} />
+            <SkeletonBlock height={22} width={100} />
+            <SkeletonBlock height={46} />
+            <SkeletonRows />
+          </>
+        }
+      >
+        {league => (
+          <ScreenScrollView onRefresh={handleRefresh}>
+            <SeasonCard league={league} />
+            <LiveSessionBanner league={league} />
+            <LeagueLinks leagueId={leagueId} />
+            <CurrentStandings
+              league={league}
+              query={standingsQuery}
+              onInvite={() => setIsInviting(true)}
+            />
+            <FishCard league={league} />
+            <InviteSheet
+              league={league}
+              isOpen={isInviting}
+              onClose={() => setIsInviting(false)}
+            />
+          </ScreenScrollView>
+        )}
+      </LeagueQueryView>
+    </ScreenLayout>
+  );
+}

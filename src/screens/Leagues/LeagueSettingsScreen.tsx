@@ -1,0 +1,73 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactNode } from 'react';
+import ConnectionHint from '../../components/Feedback/ConnectionHint';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
+import SkeletonRows from '../../components/Feedback/SkeletonRows';
+import ExportResultsButton from '../../components/Import/ExportResultsButton';
+import ListGroup from '../../components/Layout/ListGroup';
+import ListRow from '../../components/Layout/ListRow';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import CloseLeagueRow from '../../components/League/CloseLeagueRow';
+import LeagueOverviewCard from '../../components/League/LeagueOverviewCard';
+import LeagueQueryView from '../../components/League/LeagueQueryView';
+import LeaveLeagueRow from '../../components/League/LeaveLeagueRow';
+import PendingMemberList from '../../components/League/PendingMemberList';
+import PlayerSettings from '../../components/League/PlayerSettings';
+import { useLeague } from '../../components/League/useLeague';
+import SectionHeading from '../../components/Text/SectionHeading';
+import type { ScreenProps } from '../../navigation/rootStack';
+
+export default function LeagueSettingsScreen({
+  navigation,
+  route,
+}: ScreenProps<'LeagueSettings'>): ReactNode {
+  const { leagueId } = route.params;
+  const leagueQuery = useLeague(leagueId);
+
+  return (
+    <ScreenLayout header={<ScreenHeader title="Settings" />}>
+      <LeagueQueryView
+        query={leagueQuery}
+        errorTitle="Couldn’t load the settings"
+        skeleton={
+          <>
+            <SkeletonBlock height={108} />
+            <SkeletonRows />
+          </>
+        }
+      >
+        {league => (
+          <ScreenScrollView onRefresh={leagueQuery.refetch}>
+            <LeagueOverviewCard league={league} />
+            <ConnectionHint action="Changing the league" />
+            {league.isCommissioner && <PendingMemberList leagueId={leagueId} />}
+            <PlayerSettings league={league} />
+            <SectionHeading title="History" />
+            {league.isCommissioner && (
+              <ListGroup>
+                <ListRow
+                  icon={FileSpreadsheet}
+                  title="Import history"
+                  subtitle="From a spreadsheet or Poker Now"
+                  onPress={() =>
+                    navigation.navigate('ImportHistory', { leagueId })
+                  }
+                />
+              </ListGroup>
+            )}
+            <ExportResultsButton leagueId={leagueId} />
+            <ListGroup className="mt-2">
+              {league.memberCount === 1 ? (
+                <CloseLeagueRow league={league} />
+              ) : (
+                <LeaveLeagueRow league={league} />
+              )}
+            </ListGroup>
+          </ScreenScrollView>
+        )}
+      </LeagueQueryView>
+    </ScreenLayout>
+  );
+}
