@@ -97,6 +97,16 @@ export class SeasonsService implements OnModuleInit {
     });
   }
 
+  /** Call after a session's results are in the standings: a late lock makes a provisional season final. */
+  async awardChampionsIfArchived(
+    manager: EntityManager,
+    seasonId: string,
+  ): Promise<void> {
+    if (await manager.existsBy(Season, { id: seasonId, status: 'archived' })) {
+      await this.awardChampions(manager, [seasonId]);
+    }
+  }
+
   async rollOverSeasons(now: Date): Promise<void> {
     let leagueCount: number;
     do {
