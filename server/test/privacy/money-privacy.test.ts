@@ -72,10 +72,7 @@ const EXPECTED_SOURCES: [Role, StatVisibility, string[]][] = [
 ];
 
 /** Creates a user in `role` towards `league` and its commissioner. A removed member starts as an active one. */
-async function createViewer(
-  role: Role,
-  league: TestLeague,
-): Promise<TestUser> {
+async function createViewer(role: Role, league: TestLeague): Promise<TestUser> {
   const viewer = await createTestUser(server);
   switch (role) {
     case 'stranger':
@@ -136,7 +133,9 @@ it.each(EXPECTED_SOURCES)(
     });
     const session = await startTestSession(league);
     const viewer = await createViewer(role, league);
-const membership = await server.manager.findOneBy(Membership, {userId: viewer.id});
+    const membership = await server.manager.findOneBy(Membership, {
+      userId: viewer.id,
+    });
     const socket = await connectTestSocket(server, viewer);
     for (const channel of [
       `league:${league.id}`,
@@ -146,7 +145,10 @@ const membership = await server.manager.findOneBy(Membership, {userId: viewer.id
       await socket.subscribe(channel);
     }
     if (role === 'removed member' && membership) {
-      await removeTestMember(league, { ...viewer, membershipId: membership.id });
+      await removeTestMember(league, {
+        ...viewer,
+        membershipId: membership.id,
+      });
     }
 
     await playPublicizedWin(session);
