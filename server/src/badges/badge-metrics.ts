@@ -74,13 +74,16 @@ const MATCHES_SQL = `
   WHERE "winnerId" = ANY($1) AND (kind <> 'mirror' OR "winnerId" = "player1Id")
   GROUP BY "winnerId"`;
 
+const MIRRORS_SQL = `
+  SELECT "userId", "handsTrained" FROM mirror_profile WHERE "userId" = ANY($1)`;
+
 /** Omits a user who has played nothing. */
 export async function findBadgeMetrics(
   manager: EntityManager,
   userIds: string[],
 ): Promise<Map<string, BadgeMetrics>> {
   const metricsByUserId = new Map<string, BadgeMetrics>();
-  for (const sql of [STANDINGS_SQL, RESULTS_SQL, MATCHES_SQL]) {
+  for (const sql of [STANDINGS_SQL, RESULTS_SQL, MATCHES_SQL, MIRRORS_SQL]) {
     const rows = await manager.query<MetricsRow[]>(sql, [userIds]);
     for (const { userId, ...metrics } of rows) {
       metricsByUserId.set(userId, {

@@ -2,7 +2,10 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 import type { RootStackParamList } from '../../navigation/rootStack';
 
-const TABLE_ROUTE_NAMES: (keyof RootStackParamList)[] = ['LiveMatch'];
+const TABLE_ROUTE_NAMES: (keyof RootStackParamList)[] = [
+  'LiveMatch',
+  'TrainingMatch',
+];
 
 /** Whether the top screen is a heads-up table. Works outside the navigator. */
 export function useIsAtTable(): boolean {

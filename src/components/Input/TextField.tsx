@@ -31,6 +31,8 @@ export interface TextFieldProps extends InputProps {
   error?: string;
   hint?: string;
   counter?: CharacterCounter;
+  /** Rendered inside the field, before the text. */
+  left?: ReactNode;
   /** Rendered inside the field, after the text. */
   right?: ReactNode;
 }
@@ -42,6 +44,7 @@ export default function TextField({
   error,
   hint,
   counter,
+  left,
   right,
   className,
   style,
@@ -68,6 +71,7 @@ export default function TextField({
         )}
       >
         {Icon && <Icon size={20} color={colors.foregroundMuted} />}
+        {left}
         <Input
           aria-label={label}
           keyboardAppearance="dark"

@@ -14,6 +14,7 @@ import MonthlyBarChart from '../Chart/MonthlyBarChart';
 import OutcomeChart from '../Chart/OutcomeChart';
 import EmptyView from '../Feedback/EmptyView';
 import Card from '../Layout/Card';
+import Head2HeadChart from '../Play/Head2HeadChart';
 import SectionHeading from '../Text/SectionHeading';
 
 interface GameChartsProps {
@@ -74,6 +75,7 @@ export default function GameCharts({
           />
         )}
         {moneyStats && <LeagueNetChart stats={moneyStats} />}
+        {isViewer && <Head2HeadChart />}
       </ChartCarousel>
     </>
   );

@@ -4,7 +4,6 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import ConfirmSheet from './ConfirmSheet';
 
 interface DiscardGuardProps {
@@ -23,10 +22,9 @@ export default function DiscardGuard({
     null,
   );
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   const handleDiscard = (): void => {
     setBlockedAction(null);

@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import SheetContent from './SheetContent';
 import SheetPanel from './SheetPanel';
 import { useSheetPresence } from './useSheetPresence';
@@ -24,7 +25,17 @@ export default function Sheet({
   canDragToClose = true,
   children,
 }: SheetProps): ReactNode {
-  const { isMounted, openCount } = useSheetPresence(isOpen);
+  const { isMounted, panelKey } = useSheetPresence(isOpen);
+
+  // Runs before the portal mounts any content, so it never blurs an `autoFocus` field.
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isMounted) {
     return null;
   }
@@ -32,7 +43,7 @@ export default function Sheet({
   return (
     <Portal>
       <SheetPanel
-        key={openCount}
+        key={panelKey}
         isOpen={isOpen}
         canDragToClose={canDragToClose}
         onClose={onClose}

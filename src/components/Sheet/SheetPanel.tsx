@@ -1,23 +1,17 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { SHEET_ANIMATION_MS } from './useSheetPresence';
 
-const CLOSED_INDEX = -1;
 const ANIMATION = {
   duration: SHEET_ANIMATION_MS,
   easing: Easing.out(Easing.cubic),
@@ -39,10 +33,14 @@ export default function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const safeArea = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({
-    opacity: animatedIndex.get() - CLOSED_INDEX,
+    opacity: backdropOpacity.get(),
   }));
+
+  useEffect(() => {
+    backdropOpacity.set(withTiming(isOpen ? 1 : 0, ANIMATION));
+  }, [backdropOpacity, isOpen]);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -51,7 +49,6 @@ export default function SheetPanel({
 
   useEffect(() => {
     if (!isOpen) {
-      Keyboard.dismiss();
       sheetRef.current?.forceClose();
       return;
     }
@@ -75,7 +72,6 @@ export default function SheetPanel({
         <Pressable
           role="button"
           aria-label="Close sheet"
-          disabled={!isOpen}
           onPress={() => onClose()}
           className="flex-1 bg-background/80"
         />
@@ -86,7 +82,6 @@ export default function SheetPanel({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
         topInset={safeArea.top + spacing.gap}
         enablePanDownToClose={canDragToClose}
@@ -98,6 +93,8 @@ export default function SheetPanel({
       >
         {children}
       </BottomSheet>
+      {/* Absorbs the second tap of a double tap while the sheet closes. */}
+      {!isOpen && <Pressable style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,15 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 
 export const SHEET_ANIMATION_MS = 240;
 
 interface SheetPresence {
   /** Outlasts `isOpen` by the closing animation. */
   isMounted: boolean;
-  /** A key that changes when the sheet reopens, even during that animation. */
-  openCount: number;
+  /** Differs between sheets, which are siblings in the portal host, and between openings. */
+  panelKey: string;
 }
 
 export function useSheetPresence(isOpen: boolean): SheetPresence {
+  const sheetId = useId();
   const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
   const [openCount, setOpenCount] = useState(0);
 
@@ -30,5 +31,5 @@ export function useSheetPresence(isOpen: boolean): SheetPresence {
     return () => clearTimeout(timer);
   }, [phase]);
 
-  return { isMounted: phase !== 'closed', openCount };
+  return { isMounted: phase !== 'closed', panelKey: `${sheetId}-${openCount}` };
 }

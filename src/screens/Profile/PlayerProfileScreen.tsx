@@ -2,6 +2,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import BadgeSection from '../../components/Badge/BadgeSection';
 import QueryView from '../../components/Feedback/QueryView';
+import FriendPlayButtons from '../../components/Friends/FriendPlayButtons';
 import RelationshipButtons from '../../components/Friends/RelationshipButtons';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
@@ -41,6 +42,9 @@ export default function PlayerProfileScreen({
           <ScreenScrollView onRefresh={refetchAll}>
             <ProfileIdentity player={profile} counts={profile} />
             <RelationshipButtons player={profile} />
+            {profile.relationship === 'friend' && (
+              <FriendPlayButtons friendId={userId} />
+            )}
             <ProfileStats profile={profile} />
             <BadgeSection userId={userId} query={badgeQuery} />
           </ScreenScrollView>

@@ -1,7 +1,7 @@
 import { cleanDisplayName } from '@homefelt/domain';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import ProfileFields from '../../components/Auth/ProfileFields';
 import { useProfileForm } from '../../components/Auth/useProfileForm';
 import ActionButton from '../../components/Button/ActionButton';
@@ -50,10 +50,7 @@ export default function ProfileEditorScreen({
     }
   });
 
-  const handleWarn = form.handleSubmit(() => {
-    Keyboard.dismiss();
-    setIsWarningOpen(true);
-  });
+  const handleWarn = form.handleSubmit(() => setIsWarningOpen(true));
 
   return (
     <ScreenLayout
