@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import BadgeCelebration from '../components/Badge/BadgeCelebration';
+import ChallengeOverlay from '../components/Play/ChallengeOverlay';
 import { useSignOutOnRejectedToken } from '../hooks/useSignOutOnRejectedToken';
 import AccountLoadingScreen from '../screens/Auth/AccountLoadingScreen';
 import ProfileSetupScreen from '../screens/Auth/ProfileSetupScreen';
@@ -47,6 +48,7 @@ export default function SignedInNavigator(): ReactNode {
         )}
       </RootStack.Navigator>
       {hasProfile && <BadgeCelebration />}
+      {hasProfile && <ChallengeOverlay />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import '../store/api/feedEndpoints';
 import '../store/api/fishEndpoints';
 import '../store/api/friendEndpoints';
 import '../store/api/guestEndpoints';
+import '../store/api/head2headEndpoints';
 import '../store/api/joinRequestEndpoints';
 import '../store/api/leagueEndpoints';
 import '../store/api/memberEndpoints';
@@ -42,6 +43,7 @@ export const OFFLINE_ENDPOINT_NAMES: ReadonlySet<string | undefined> = new Set([
   'listAllTimeStandings',
   'listBots',
   'listFriendMirrors',
+  'listFriendRecords',
   'listFriendSuggestions',
   'listGuests',
   'listJoinRequests',

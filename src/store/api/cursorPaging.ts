@@ -1,4 +1,4 @@
-import { isApiError, type ApiError } from './apiError';
+import { isApiError, NO_RESPONSE_ERROR, type ApiError } from './apiError';
 
 /** Undefined requests the first page. */
 export type PageCursor = string | undefined;
@@ -23,9 +23,7 @@ export async function toQueryResult<Data>(request: {
   try {
     return { data: await request.unwrap() };
   } catch (error) {
-    if (isApiError(error)) {
-      return { error };
-    }
-    throw error;
+    // An aborted request rejects with an error that is not an `ApiError`.
+    return { error: isApiError(error) ? error : NO_RESPONSE_ERROR };
   }
 }
