@@ -5,7 +5,9 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@react-native',
   '@react-navigation',
   '@reduxjs',
+  'd3-',
   'immer',
+  'internmap',
   'lucide-react-native',
   'nanoid',
   'react-error-boundary',
@@ -14,6 +16,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-redux',
   'standard-navigation',
   'uuid',
+  'victory',
 ];
 
 module.exports = {
@@ -22,7 +25,10 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   resolver: '<rootDir>/__tests__/support/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.css$': '<rootDir>/__tests__/support/stylesheetTransformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
   ],

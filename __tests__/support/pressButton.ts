@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Waits for the button with the accessible `name`, then presses it. */
+/** Waits for the button with the accessible `name` and presses it, without waiting for its request. */
 export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }

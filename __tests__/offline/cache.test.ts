@@ -1,0 +1,109 @@
+import { CACHE_SAVE_DELAY_MS } from '../../src/offline/CacheStorage';
+import { OFFLINE_ENDPOINT_NAMES } from '../../src/offline/offlineEndpoints';
+import { MAX_CACHE_LENGTH } from '../../src/offline/serializeCache';
+import { leagueEndpoints } from '../../src/store/api/leagueEndpoints';
+import { serverApi } from '../../src/store/api/serverApi';
+import { selectQueuedWrites } from '../../src/store/slices/writeQueueSlice';
+import { VIEWER_ID } from '../fixtures/account';
+import storedQueueVersion1 from '../fixtures/storedQueueVersion1.json';
+import { createFakeServices } from '../support/createFakeServices';
+import { FakeServer } from '../support/FakeServer';
+import { startTestRuntime } from '../support/startTestRuntime';
+
+const { getLeague } = leagueEndpoints.endpoints;
+
+jest.useFakeTimers();
+
+async function fetchLeagues(leagues) {
+  const server = new FakeServer();
+  const services = createFakeServices(server);
+  const runtime = await startTestRuntime(services);
+  for (const league of leagues) {
+    server.reply(`GET /leagues/${league.id}`, league);
+    runtime.store.dispatch(
+      getLeague.initiate({ leagueId: league.id }, { subscribe: false }),
+    );
+    await jest.advanceTimersByTimeAsync(2 * CACHE_SAVE_DELAY_MS);
+  }
+  server.setReachable(false);
+  return { services, runtime };
+}
+
+function readLeague(runtime, leagueId) {
+  return getLeague.select({ leagueId })(runtime.store.getState()).data;
+}
+
+it('names only endpoints that are injected before a restore', () => {
+  expect(Object.keys(serverApi.endpoints)).toEqual(
+    expect.arrayContaining([...OFFLINE_ENDPOINT_NAMES]),
+  );
+});
+
+it('opens a fetched league on a cold start without a connection', async () => {
+  const { services } = await fetchLeagues([{ id: 'league' }]);
+
+  const restartedRuntime = await startTestRuntime(services);
+
+  expect(readLeague(restartedRuntime, 'league')).toEqual({ id: 'league' });
+});
+
+it('keeps an invalidated league that no screen shows', async () => {
+  const { runtime } = await fetchLeagues([{ id: 'league' }]);
+
+  runtime.store.dispatch(serverApi.util.invalidateTags(['League']));
+
+  expect(readLeague(runtime, 'league')).toEqual({ id: 'league' });
+});
+
+it('gives a second user none of the first user’s cache', async () => {
+  const { services } = await fetchLeagues([{ id: 'league' }]);
+
+  const runtime = await startTestRuntime(services, {
+    userId: 'second',
+    authToken: 'second',
+  });
+
+  expect(readLeague(runtime, 'league')).toBeUndefined();
+});
+
+it('drops the oldest response when the cache is full', async () => {
+  const name = 'x'.repeat(0.6 * MAX_CACHE_LENGTH);
+  const { services } = await fetchLeagues([
+    { id: 'older', name },
+    { id: 'newer', name },
+  ]);
+
+  const restartedRuntime = await startTestRuntime(services);
+
+  expect(readLeague(restartedRuntime, 'older')).toBeUndefined();
+  expect(readLeague(restartedRuntime, 'newer').id).toBe('newer');
+});
+
+it('opens a cache stored in format version 1', async () => {
+  const services = createFakeServices(new FakeServer().setReachable(false));
+  await services.storage.setItem(
+    `cache:${VIEWER_ID}`,
+    '{"version":1,"entries":[{"endpointName":"getLeague","arg":{"leagueId":"league"},"value":{"id":"league"}}]}',
+  );
+
+  const runtime = await startTestRuntime(services);
+
+  expect(readLeague(runtime, 'league')).toEqual({ id: 'league' });
+});
+
+it.each(['{"version":1,"entr', '{"version":1,"entries":[7]}', 'null'])(
+  'discards the corrupt cache %s and keeps the queue',
+  async corruptText => {
+    const services = createFakeServices(new FakeServer().setReachable(false));
+    await services.storage.setItem(`cache:${VIEWER_ID}`, corruptText);
+    await services.storage.setItem(
+      `queue:${VIEWER_ID}`,
+      JSON.stringify(storedQueueVersion1),
+    );
+
+    const runtime = await startTestRuntime(services);
+
+    expect(await services.storage.getItem(`cache:${VIEWER_ID}`)).toBeNull();
+    expect(selectQueuedWrites(runtime.store.getState())).toHaveLength(1);
+  },
+);

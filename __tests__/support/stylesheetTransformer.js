@@ -1,0 +1,2 @@
+// Metro compiles NativeWind's stylesheet. Tests assert on content, not on style.
+module.exports = { process: () => ({ code: '' }) };

@@ -1,0 +1,74 @@
+import { test } from '../support/screenshotFixtures';
+
+async function requestCode(page, email) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+}
+
+test('welcome and sign-in', async ({ phone, page, captureScreen }) => {
+  await phone.launchApp();
+  for (const [index, name] of ['Next', 'Next', 'Get started'].entries()) {
+    await page.getByRole('button', { name }).waitFor();
+    await captureScreen(`welcome-${index + 1}`);
+    await page.getByRole('button', { name }).click();
+  }
+  await captureScreen('sign-in');
+
+  await requestCode(page, 'maya@');
+  await captureScreen('sign-in-refused');
+
+  await phone.setAirplaneMode(true);
+  await requestCode(page, 'maya@homefelt.test');
+  await captureScreen('sign-in-offline');
+
+  await phone.setAirplaneMode(false);
+  await phone.network.holdResponse('POST /auth/request');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('sign-in-submitting');
+});
+
+test('code and profile', async ({ server, phone, page, captureScreen }) => {
+  const email = 'maximiliana.featherstonehaugh@homefelt.test';
+  await phone.launchApp();
+  await page.getByRole('button', { name: 'Skip' }).click();
+  await requestCode(page, email);
+  await page.getByLabel('Sign-in code').fill('048');
+  await captureScreen('code');
+
+  await page.getByLabel('Sign-in code').fill('000000');
+  await page.getByText('Code not valid').waitFor();
+  await captureScreen('code-refused');
+
+  await page.getByLabel('Sign-in code').fill(await server.getSignInCode(email));
+  await page.getByLabel('Display name').waitFor();
+  await captureScreen('profile-setup');
+
+  await page.getByLabel('Display name').fill('Maya');
+  await page.getByRole('button', { name: 'Home city' }).click();
+  await captureScreen('city-search');
+  await page.getByLabel('Search cities').fill('zzzz');
+  await page.getByText('No city found').waitFor();
+  await captureScreen('city-search-empty');
+  await page.getByLabel('Search cities').fill('aus');
+  const cityRow = page.getByRole('button', { name: 'Texas, United States' });
+  await cityRow.waitFor();
+  await captureScreen('city-search-results');
+
+  await cityRow.click();
+  await page.getByRole('button', { name: 'Deal me in' }).click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen('profile-setup-refused');
+});
+
+test('account', async ({ phone, page, player, captureScreen }) => {
+  await phone.network.holdResponse('GET /me');
+  await phone.launchApp({ player });
+  await page.getByLabel('Loading').waitFor();
+  await captureScreen('account-loading');
+
+  await phone.network.failResponse('GET /me');
+  await phone.restartApp();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('account-error');
+});
