@@ -18,7 +18,7 @@ export default function PreviewPage(): ReactElement {
         <iframe
           ref={frameRef}
           title="Phone"
-          src="./phone.html"
+          src={`./phone.html${window.location.search}`}
           onLoad={() =>
             setPhoneStore(frameRef.current?.contentWindow?.phoneStore)
           }

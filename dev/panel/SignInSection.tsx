@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SERVER_ORIGIN } from '../serverOrigin';
 import {
   POLLING_OPTIONS,
   useListLoginsQuery,
@@ -12,9 +13,7 @@ export default function SignInSection(): ReactElement {
   return (
     <section>
       <h2>Demo logins</h2>
-      {logins.error && (
-        <p>Waiting for the server at {import.meta.env.SERVER_ORIGIN}…</p>
-      )}
+      {logins.error && <p>Waiting for the server at {SERVER_ORIGIN}…</p>}
       <ul className="logins">
         {logins.data?.map(login => (
           <li key={login.email}>

@@ -1,4 +1,5 @@
 import { createApi, fetchBaseQuery } from '@reduxjs/toolkit/query/react';
+import { SERVER_ORIGIN } from '../serverOrigin';
 
 // The /dev routes exist only in the server's dev entry, so openapi.json does not describe them.
 interface DemoLogin {
@@ -20,7 +21,7 @@ export const POLLING_OPTIONS = { pollingInterval: 1500 };
 
 export const devServerApi = createApi({
   baseQuery: fetchBaseQuery({
-    baseUrl: `${import.meta.env.SERVER_ORIGIN}/dev`,
+    baseUrl: `${SERVER_ORIGIN}/dev`,
   }),
   tagTypes: ['Clock'],
   endpoints: build => ({

@@ -6,6 +6,7 @@ import type {
   SocketHandlers,
 } from '../../src/services/deviceServices';
 import { openWebSocket } from '../../src/services/openWebSocket';
+import { SERVER_ORIGIN } from '../serverOrigin';
 import type { PhoneStore } from './phoneStore';
 
 function createFailedConnection(handlers: SocketHandlers): SocketConnection {
@@ -24,7 +25,7 @@ export function createFakeNetwork(phoneStore: PhoneStore): Network {
   }
 
   return {
-    serverOrigin: phoneStore.getState().serverOrigin,
+    serverOrigin: SERVER_ORIGIN,
 
     httpAdapter: async config => {
       assertConnected(config);

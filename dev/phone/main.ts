@@ -10,7 +10,7 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
 
-window.phoneStore = new PhoneStore(import.meta.env.SERVER_ORIGIN);
+window.phoneStore = new PhoneStore();
 
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {

@@ -30,6 +30,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The system bars fill the safe-area insets, so they are hidden when the insets are zero. */
 .status-bar,
 .home-indicator {

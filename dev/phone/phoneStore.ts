@@ -21,7 +21,6 @@ export type PhoneOutput =
   | { kind: 'openedSettings' };
 
 export interface PhoneState {
-  serverOrigin: string;
   credentials: Credentials | null;
   /** The link that the next launch opens. */
   launchUrl: string | null;
@@ -62,12 +61,11 @@ export class PhoneStore {
     notificationPress: new Set<(text: string) => void>(),
   };
 
-  constructor(defaultServerOrigin: string) {
+  constructor() {
     const storedState: Partial<PhoneState> = JSON.parse(
       sessionStorage.getItem(PHONE_STATE_KEY) ?? '{}',
     );
     this.state = {
-      serverOrigin: defaultServerOrigin,
       credentials: null,
       launchUrl: null,
       isAirplaneMode: false,

@@ -36,7 +36,6 @@ export class Phone {
     ...overrides
   }: LaunchOptions = {}): Promise<void> {
     const initialState: Partial<PhoneState> = {
-      serverOrigin: this.serverOrigin,
       credentials: player && { userId: player.id, authToken: player.authToken },
       launchUrl: link && toUrl(link),
       notificationPermission: 'granted',
@@ -51,7 +50,7 @@ export class Phone {
       { key: PHONE_STATE_KEY, value: JSON.stringify(initialState) },
     );
     await this.setDisplay(LARGE_DISPLAY);
-    await this.page.goto('phone.html');
+    await this.page.goto(`phone.html?server=${this.serverOrigin}`);
   }
 
   async restartApp(link?: string): Promise<void> {

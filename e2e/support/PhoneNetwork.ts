@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import type { Page, Request, Route } from '@playwright/test';
+import type { Page, Request, Route, WebSocket } from '@playwright/test';
 
 /** A method and a path without its query. A segment such as `:id` matches any value. */
 export type Endpoint =
@@ -20,6 +20,7 @@ const SERVER_ERROR: ErrorResponse = {
 /** Intercepts one phone's API requests, to reach states that real data does not produce. */
 export class PhoneNetwork {
   private readonly activeRequests = new Set<Request>();
+  private readonly answeredSockets: WebSocket[] = [];
 
   constructor(
     private readonly page: Page,
@@ -28,6 +29,9 @@ export class PhoneNetwork {
     page.on('request', request => this.activeRequests.add(request));
     page.on('requestfinished', request => this.activeRequests.delete(request));
     page.on('requestfailed', request => this.activeRequests.delete(request));
+    page.on('websocket', socket =>
+      socket.once('framereceived', () => this.answeredSockets.push(socket)),
+    );
   }
 
   /** Leaves requests to `endpoint` unanswered. */
@@ -70,6 +74,13 @@ export class PhoneNetwork {
     await expect
       .poll(() => [...this.activeRequests].map(request => request.url()))
       .toEqual([]);
+  }
+
+  /** Waits until the app has an authenticated socket. Earlier events do not reach it. */
+  async waitForSocket(): Promise<void> {
+    await expect
+      .poll(() => this.answeredSockets.some(socket => !socket.isClosed()))
+      .toBe(true);
   }
 
   private async interceptRequests(

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { Message } from '../chat/message.entity.js';
+import { MessagesService } from '../chat/messages.service.js';
 import { FeedPost } from '../feed/feed-post.entity.js';
 import { FeedPostsService } from '../feed/feed-posts.service.js';
 import { User } from '../users/user.entity.js';
@@ -17,6 +19,7 @@ interface ReportedContent {
 export class ReportedContentService {
   constructor(
     private readonly feedPosts: FeedPostsService,
+    private readonly messages: MessagesService,
     private readonly users: UsersService,
   ) {}
 
@@ -29,8 +32,12 @@ export class ReportedContentService {
     { kind, id }: ReportTarget,
   ): Promise<ReportedContent | null> {
     switch (kind) {
-      case 'message':
-        return null;
+      case 'message': {
+        const message = await manager.findOneBy(Message, { id });
+        return message?.text
+          ? { authorId: message.authorId, text: message.text }
+          : null;
+      }
       case 'post': {
         const post = await manager.findOneBy(FeedPost, { id });
         return post && { authorId: post.authorId, text: post.body };
@@ -50,7 +57,7 @@ export class ReportedContentService {
   ): Promise<void> {
     switch (kind) {
       case 'message':
-        return Promise.resolve();
+        return this.messages.removeMessage(manager, id);
       case 'post':
         return this.feedPosts.removePost(manager, id);
       case 'player':

@@ -1,9 +1,66 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import ActionButton from '../../components/Button/ActionButton';
+import AuthorCardSkeleton from '../../components/Feed/AuthorCardSkeleton';
+import QueryView from '../../components/Feedback/QueryView';
+import PagedList from '../../components/Layout/PagedList';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import TabHeader from '../../components/Layout/TabHeader';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useFeedPagesInfiniteQuery } from '../../store/api/feedEndpoints';
+import type { FeedItem } from '../../store/api/generated/feed';
+import EmptyFeed from './EmptyFeed';
+import FeedCard from './FeedCard';
+import PostOptionsSheet from './PostOptionsSheet';
 
 export default function FeedScreen(): ReactNode {
+  const navigation = useNavigation();
+  const query = useFeedPagesInfiniteQuery();
+  const [selectedPost, setSelectedPost] = useState<FeedItem | null>(null);
+
+  useRefetchOnFocus(query.refetch);
+
   return (
-    <ScreenLayout header={<TabHeader title="Feed" />}>{null}</ScreenLayout>
+    <ScreenLayout
+      header={
+        <TabHeader
+          title="Feed"
+          right={
+            <ActionButton
+              label="Bad beat"
+              accessibilityLabel="Post a bad beat"
+              icon={Plus}
+              variant="secondary"
+              size="compact"
+              onPress={() => navigation.navigate('ComposeBadBeat')}
+            />
+          }
+        />
+      }
+    >
+      <QueryView
+        query={query}
+        errorTitle="Couldn’t load your feed"
+        skeleton={<AuthorCardSkeleton />}
+      >
+        {({ pages }) => (
+          <PagedList
+            testID="feed-list"
+            data={pages.flatMap(page => page.items)}
+            renderItem={({ item }) => (
+              <FeedCard post={item} onOptionsPress={setSelectedPost} />
+            )}
+            paging={query}
+            onRefresh={query.refetch}
+            empty={<EmptyFeed />}
+          />
+        )}
+      </QueryView>
+      <PostOptionsSheet
+        post={selectedPost}
+        onClose={() => setSelectedPost(null)}
+      />
+    </ScreenLayout>
   );
 }

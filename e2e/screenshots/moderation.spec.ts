@@ -1,0 +1,110 @@
+import type { VerificationState } from '../../src/store/api/generated/verification';
+import { test } from '../support/screenshotFixtures';
+
+const NOTE =
+  'I have hosted the Thursday Game in Austin for a year. Maya can vouch for me.';
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+const REQUESTED_STATES: VerificationState[] = [
+  { status: 'pending', note: NOTE, requestedAt: new Date().toISOString() },
+  { status: 'approved' },
+  {
+    status: 'rejected',
+    note: 'It is really me.',
+    rejectionReason: 'Tell us which league you play in.',
+  },
+];
+
+test('verification', async ({ phone, page, player, captureScreen }) => {
+  const heading = page.getByRole('heading', {
+    name: 'Verification',
+    exact: true,
+  });
+  await phone.launchApp({ player, link: 'verification' });
+  await heading.waitFor();
+  await captureScreen('verification');
+
+  await page.getByRole('button', { name: 'Request the gold check' }).click();
+  await phone.setAirplaneMode(true);
+  await captureScreen('verification-invalid-offline');
+  await phone.setAirplaneMode(false);
+
+  for (const state of REQUESTED_STATES) {
+    await phone.network.replaceResponse('GET /me/verification', state);
+    await phone.restartApp('verification');
+    await heading.waitFor();
+    await captureScreen(`verification-${state.status}`);
+  }
+});
+
+for (const [link, endpoint] of [
+  ['verification', 'GET /me/verification'],
+  ['admin', 'GET /admin/verifications'],
+] as const) {
+  test(`${link} without content`, async ({
+    server,
+    phone,
+    page,
+    captureScreen,
+  }) => {
+    await phone.network.holdResponse(endpoint);
+    await phone.launchApp({
+      player: await server.signInDemoPlayer('Admin'),
+      link,
+    });
+    await page.getByRole('button', { name: 'Back' }).waitFor();
+    await captureScreen(`${link}-loading`);
+
+    await phone.network.failResponse(endpoint);
+    await phone.restartApp(link);
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+    await captureScreen(`${link}-error`);
+  });
+}
+
+test('admin queues', async ({ server, phone, page, captureScreen }) => {
+  await phone.launchApp({
+    player: await server.signInDemoPlayer('Admin'),
+    link: 'admin',
+  });
+  await page.getByLabel('Reject Priya').waitFor();
+  await captureScreen('admin-verifications');
+
+  await page.getByLabel('Reject Priya').click();
+  await captureScreen('admin-reject');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await captureScreen('admin-reports');
+
+  await page.getByRole('button', { name: 'Remove' }).first().click();
+  await captureScreen('admin-remove');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await phone.setAirplaneMode(true);
+  await captureScreen('admin-offline');
+});
+
+test('empty admin queues', async ({ server, phone, page, captureScreen }) => {
+  await phone.network.replaceResponse('GET /admin/:queue', EMPTY_PAGE);
+  await phone.launchApp({
+    player: await server.signInDemoPlayer('Admin'),
+    link: 'admin',
+  });
+  await page.getByText('No one is waiting').waitFor();
+  await captureScreen('admin-verifications-empty');
+
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await captureScreen('admin-reports-empty');
+});
+
+test('admin screen for a player', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.launchApp({ player, link: 'admin' });
+  await page.getByText('Admins only').waitFor();
+  await captureScreen('admin-refused');
+});

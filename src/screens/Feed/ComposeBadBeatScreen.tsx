@@ -1,0 +1,107 @@
+import { MAX_BAD_BEAT_LENGTH } from '@homefelt/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import ActionButton from '../../components/Button/ActionButton';
+import ConnectionHint from '../../components/Feedback/ConnectionHint';
+import Notice from '../../components/Feedback/Notice';
+import FormTextField from '../../components/Input/FormTextField';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenProps } from '../../navigation/rootStack';
+import { getErrorMessage } from '../../store/api/apiError';
+import { useCreateBadBeatMutation } from '../../store/api/feedEndpoints';
+import type { SessionLink } from '../../store/api/generated/feed';
+import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
+import { showSuccessToast } from '../../utils/toasts';
+import SessionLinkField from './SessionLinkField';
+
+const badBeatFormSchema = z.object({
+  body: createTextFieldSchema({
+    minLength: 1,
+    maxLength: MAX_BAD_BEAT_LENGTH,
+    tooShortMessage: 'Tell the story first.',
+  }),
+});
+
+export default function ComposeBadBeatScreen({
+  navigation,
+}: ScreenProps<'ComposeBadBeat'>): ReactNode {
+  const isOffline = useIsOffline();
+  // One id for the screen's lifetime, so that a retry after a lost response posts once.
+  const [id] = useState(() => createUuid());
+  const [session, setSession] = useState<SessionLink | null>(null);
+  const [createBadBeat, { isLoading, isSuccess, error }] =
+    useCreateBadBeatMutation();
+  const form = useForm({
+    resolver: zodResolver(badBeatFormSchema),
+    defaultValues: { body: '' },
+  });
+
+  // Runs after the render in which `DiscardGuard` stops blocking.
+  useEffect(() => {
+    if (isSuccess) {
+      showSuccessToast('Posted. Our condolences.');
+      navigation.goBack();
+    }
+  }, [isSuccess, navigation]);
+
+  const handlePost = form.handleSubmit(({ body }) =>
+    createBadBeat({
+      createBadBeatRequest: { id, body, sessionId: session?.id },
+    }),
+  );
+
+  return (
+    <ScreenLayout
+      glowColor="loss"
+      header={
+        <ScreenHeader title="Bad beat" subtitle="Get it off your chest" />
+      }
+      footer={
+        <>
+          <ConnectionHint action="Posting" />
+          <ActionButton
+            label="Post to feed"
+            isDisabled={isOffline}
+            isSubmitting={isLoading}
+            onPress={handlePost}
+          />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        <FormTextField
+          control={form.control}
+          name="body"
+          label="What happened?"
+          placeholder="Aces, all in before the flop, and then…"
+          maxCount={MAX_BAD_BEAT_LENGTH}
+          error={error ? getErrorMessage(error) : undefined}
+          style={styles.story}
+          multiline
+          autoFocus
+        />
+        <SessionLinkField session={session} onChange={setSession} />
+        <Notice
+          icon={Users}
+          color="brandText"
+          message={`Your friends and the members of ${session?.leagueName ?? 'your leagues'} will see this.`}
+        />
+      </ScreenScrollView>
+      <DiscardGuard
+        hasUnsavedChanges={form.formState.isDirty && !isSuccess}
+        message="Your story won’t be posted."
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ story: { minHeight: 150 } });

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import AppText from '../../components/Text/AppText';
+import NetText from '../../components/Text/NetText';
+import type { RecapPost } from '../../store/api/generated/feed';
+import { formatDuration } from '../../utils/formatTime';
+
+interface RecapStatProps {
+  label: string;
+  children: ReactNode;
+}
+
+function RecapStat({ label, children }: RecapStatProps): ReactNode {
+  return (
+    <View accessible className="max-w-full grow">
+      {children}
+      <AppText variant="caption">{label}</AppText>
+    </View>
+  );
+}
+
+interface RecapBodyProps {
+  post: RecapPost;
+}
+
+export default function RecapBody({ post }: RecapBodyProps): ReactNode {
+  const { dinnerWinnerNames, authorResult, playerCount, durationMs } = post;
+
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+      {dinnerWinnerNames.length > 0 && (
+        <RecapStat label="Dinner">
+          <AppText variant="heading" numberOfLines={2}>
+            {dinnerWinnerNames.join(', ')}
+          </AppText>
+        </RecapStat>
+      )}
+      <View className="grow-[3] flex-row gap-x-3">
+        {authorResult && (
+          <RecapStat label={post.isOwn ? 'Your net' : 'Their net'}>
+            <NetText {...authorResult} variant="heading" />
+          </RecapStat>
+        )}
+        <RecapStat label="Players">
+          <AppText variant="heading" isTabular>
+            {playerCount}
+          </AppText>
+        </RecapStat>
+        {durationMs !== null && (
+          <RecapStat label="Duration">
+            <AppText variant="heading" isTabular>
+              {formatDuration(durationMs)}
+            </AppText>
+          </RecapStat>
+        )}
+      </View>
+    </View>
+  );
+}

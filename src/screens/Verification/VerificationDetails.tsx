@@ -1,0 +1,88 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactNode } from 'react';
+import Notice from '../../components/Feedback/Notice';
+import ListGroup from '../../components/Layout/ListGroup';
+import ListRow from '../../components/Layout/ListRow';
+import QuotedText from '../../components/Moderation/QuotedText';
+import PlayerAvatar from '../../components/Player/PlayerAvatar';
+import PlayerName from '../../components/Player/PlayerName';
+import { useAccount } from '../../hooks/useAccount';
+import type { VerificationState } from '../../store/api/generated/verification';
+import { formatDay } from '../../utils/formatTime';
+
+interface VerificationDetailsProps {
+  state: VerificationState;
+}
+
+export default function VerificationDetails({
+  state,
+}: VerificationDetailsProps): ReactNode {
+  const { id, profile } = useAccount();
+
+  const renderNamePreview = (subtitle: string): ReactNode => (
+    <ListGroup>
+      <ListRow
+        left={<PlayerAvatar id={id} name={profile.displayName} />}
+        title={<PlayerName name={profile.displayName} isVerified />}
+        subtitle={subtitle}
+      />
+    </ListGroup>
+  );
+
+  switch (state.status) {
+    case 'none':
+      return renderNamePreview('How other players would see you');
+    case 'pending':
+      return (
+        <>
+          <ListGroup>
+            <ListRow
+              icon={Check}
+              iconColor="profit"
+              title="Request sent"
+              subtitle={formatDay(state.requestedAt)}
+            />
+            <ListRow
+              icon={Hourglass}
+              iconColor="info"
+              title="In review"
+              subtitle="A person reads every request"
+              isHighlighted
+            />
+            <ListRow
+              icon={BadgeCheck}
+              iconColor="foregroundSubtle"
+              title="Gold check"
+              titleColor="foregroundMuted"
+              subtitle="Appears once you’re approved"
+            />
+          </ListGroup>
+          <QuotedText label="Your note" text={state.note} />
+        </>
+      );
+    case 'approved':
+      return (
+        <>
+          {renderNamePreview('How other players see you')}
+          <Notice message="Changing your display name removes the check until you’re verified again." />
+        </>
+      );
+    case 'rejected':
+      return (
+        <>
+          {state.rejectionReason !== null && (
+            <Notice
+              icon={MessageSquareText}
+              color="loss"
+              title="From the reviewer"
+              message={state.rejectionReason}
+            />
+          )}
+          <QuotedText label="Your last note" text={state.note} />
+        </>
+      );
+  }
+}

@@ -1,0 +1,99 @@
+import {
+  MAX_VERIFICATION_NOTE_LENGTH,
+  MIN_VERIFICATION_NOTE_LENGTH,
+} from '@homefelt/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import ActionButton from '../../components/Button/ActionButton';
+import ConnectionHint from '../../components/Feedback/ConnectionHint';
+import QueryView from '../../components/Feedback/QueryView';
+import FormTextField from '../../components/Input/FormTextField';
+import ScreenHeader from '../../components/Layout/ScreenHeader';
+import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { getErrorMessage } from '../../store/api/apiError';
+import {
+  useGetVerificationStateQuery,
+  useRequestVerificationMutation,
+} from '../../store/api/verificationEndpoints';
+import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
+import VerificationDetails from './VerificationDetails';
+import VerificationHero from './VerificationHero';
+import VerificationSkeleton from './VerificationSkeleton';
+
+const noteFormSchema = z.object({
+  note: createTextFieldSchema({
+    minLength: MIN_VERIFICATION_NOTE_LENGTH,
+    maxLength: MAX_VERIFICATION_NOTE_LENGTH,
+  }),
+});
+
+export default function VerificationScreen(): ReactNode {
+  const isOffline = useIsOffline();
+  const query = useGetVerificationStateQuery();
+  const [requestVerification, { isLoading, error }] =
+    useRequestVerificationMutation();
+  const form = useForm({
+    resolver: zodResolver(noteFormSchema),
+    defaultValues: { note: '' },
+  });
+  const canRequest =
+    query.data?.status === 'none' || query.data?.status === 'rejected';
+
+  const handleRequest = form.handleSubmit(verificationNote =>
+    requestVerification({ verificationNote }),
+  );
+
+  return (
+    <ScreenLayout
+      glowColor="highlight"
+      header={<ScreenHeader title="Verification" />}
+      footer={
+        canRequest && (
+          <>
+            <ConnectionHint action="Sending a request" />
+            <ActionButton
+              label="Request the gold check"
+              isDisabled={isOffline}
+              isSubmitting={isLoading}
+              onPress={handleRequest}
+            />
+          </>
+        )
+      }
+    >
+      <QueryView
+        query={query}
+        errorTitle="Couldn’t load your verification"
+        skeleton={<VerificationSkeleton />}
+      >
+        {state => (
+          <ScreenScrollView onRefresh={query.refetch}>
+            <VerificationHero status={state.status} />
+            <VerificationDetails state={state} />
+            {canRequest && (
+              <FormTextField
+                control={form.control}
+                name="note"
+                label="Note for the reviewer"
+                placeholder="Who you are, where you play and who can vouch for you"
+                hint="Only Homefelt’s reviewers read it."
+                maxCount={MAX_VERIFICATION_NOTE_LENGTH}
+                error={error ? getErrorMessage(error) : undefined}
+                multiline
+              />
+            )}
+          </ScreenScrollView>
+        )}
+      </QueryView>
+      <DiscardGuard
+        hasUnsavedChanges={form.formState.isDirty && canRequest}
+        message="Your note won’t be sent."
+      />
+    </ScreenLayout>
+  );
+}
