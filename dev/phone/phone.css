@@ -30,6 +30,11 @@ textarea {
   outline: none;
 }
 
+/* In a browser, React Navigation's theme names the desktop's font. */
+[role='tablist'] * {
+  font-family: Roboto, sans-serif !important;
+}
+
 /* On a phone, a multiline field grows with its text. */
 textarea {
   field-sizing: content;

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import PostToFeedRow from '../../../src/components/Feed/PostToFeedRow';
 import { FakeServer } from '../../support/FakeServer';
 import { renderScreen } from '../../support/renderScreen';
@@ -11,9 +11,8 @@ function RowScreen() {
 }
 
 async function pressSwitch() {
-  await fireEventAsync.press(
-    await screen.findByRole('switch', { disabled: false }),
-  );
+  const toggle = await screen.findByRole('switch', { disabled: false });
+  await act(async () => void fireEvent.press(toggle));
 }
 
 it.each([true, false])(

@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { PermissionStatus } from '../../../src/services/deviceServices';
 import { generatedApi as friendsApi } from '../../../src/store/api/generated/friends';
+import { HOUR_MS } from '../../../src/utils/formatTime';
+import { scheduleNotification } from '../../../src/utils/scheduledNotifications';
 import { createFakeServices } from '../../support/createFakeServices';
 import { FakeServer } from '../../support/FakeServer';
 import { startTestRuntime } from '../../support/startTestRuntime';
@@ -42,6 +44,19 @@ it('displays a pushed notification', async () => {
 
 it('displays nothing when the permission is denied', async () => {
   const { server, services } = await startRuntime('denied');
+
+  await publishNotification(server);
+
+  expect(services.notifications.display).not.toHaveBeenCalled();
+});
+
+it('does not display a notification that the phone has already scheduled', async () => {
+  const { server, services } = await startRuntime('granted');
+  await scheduleNotification(
+    services,
+    { ...NOTIFICATION_TEXT, url: LINK },
+    Date.now() + HOUR_MS,
+  );
 
   await publishNotification(server);
 

@@ -82,21 +82,20 @@ async function seedBadBeats({
   }
 }
 
-/** The winner of each recent session posts its recap. */
+/** The commissioner of each recent session posts its recap. */
 async function seedRecaps({ app, clock, now }: DemoContext): Promise<void> {
   const sessions = await app.get(EntityManager).find(Session, {
-    where: { results: { isDinner: true } },
-    relations: { results: { membership: true } },
+    where: { status: 'locked' },
+    relations: { league: true },
     order: { startedAt: 'DESC' },
     take: RECAP_COUNT,
   });
-  for (const { id, endedAt, results } of sessions) {
-    const winnerId = results[0].membership.userId;
-    if (winnerId !== null) {
+  for (const { id, endedAt, league } of sessions) {
+    if (league.commissionerId !== null) {
       clock.setTime(addMilliseconds(endedAt ?? now, RECAP_DELAY_MS));
       await app
         .get(OwnPostsService)
-        .setRecapPostState(winnerId, id, { isPosted: true });
+        .setRecapPostState(league.commissionerId, id, { isPosted: true });
     }
   }
 }

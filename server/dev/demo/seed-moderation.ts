@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EntityManager, LessThan } from 'typeorm';
+import { MessagesService } from '../../src/chat/messages.service.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/clock/durations.js';
 import { OwnPostsService } from '../../src/feed/own-posts.service.js';
 import { Notification } from '../../src/notifications/notification.entity.js';
@@ -7,6 +8,7 @@ import { ReportsService } from '../../src/reports/reports.service.js';
 import { VerificationReviewService } from '../../src/verification/verification-review.service.js';
 import { VerificationService } from '../../src/verification/verification.service.js';
 import type { DemoContext, DemoPlayerName } from './demo-context.js';
+import { OFFICE_GAME } from './demo-leagues.js';
 
 interface DemoVerification {
   name: DemoPlayerName;
@@ -74,10 +76,24 @@ async function seedReports({
     body: 'Tired of bad beats? My cousin’s poker course fixes them for good. Message me for a discount.',
   });
 
+  const message = await app
+    .get(MessagesService)
+    .createMessage(userIds.Sam, OFFICE_GAME.id, {
+      id: randomUUID(),
+      text: 'Jonah, nobody wants you or your cousin at this table.',
+    });
+
   clock.setTime(addMilliseconds(now, -20 * HOUR_MS));
   await reports.createReport(userIds.Sam, {
     target: { kind: 'post', id: postId },
     reason: 'spam',
+    note: '',
+  });
+
+  clock.setTime(addMilliseconds(now, -8 * HOUR_MS));
+  await reports.createReport(userIds.Jonah, {
+    target: { kind: 'message', id: message.id },
+    reason: 'harassment',
     note: '',
   });
 

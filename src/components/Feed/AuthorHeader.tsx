@@ -64,6 +64,9 @@ export default function AuthorHeader({
         <View className="flex-row items-center justify-between gap-2">
           <PlayerName name={author.displayName} isVerified={author.verified} />
           {tag && hasRoomForPill && <Pill {...tag} />}
+          {tag && !hasRoomForPill && (
+            <IconTile icon={tag.icon} color={tag.color} size={24} />
+          )}
         </View>
         <View className="flex-row gap-1">
           {Boolean(detail) && (
@@ -76,9 +79,6 @@ export default function AuthorHeader({
           </AppText>
         </View>
       </View>
-      {tag && !hasRoomForPill && (
-        <IconTile icon={tag.icon} color={tag.color} size={28} />
-      )}
     </Pressable>
   );
 }

@@ -39,7 +39,9 @@ export default function AdminScreen({
   }
   return (
     <ScreenLayout
-      header={<ScreenHeader title="Admin" subtitle="Oldest first" />}
+      header={
+        <ScreenHeader title="Admin" subtitle="Review queues, oldest first" />
+      }
     >
       <SegmentedControl<QueueName>
         label="Queue"

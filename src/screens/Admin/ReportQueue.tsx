@@ -26,7 +26,7 @@ export default function ReportQueue(): ReactNode {
             <EmptyView
               icon={ShieldCheck}
               title="No open reports"
-              message="Reported messages, posts and players show up here."
+              message="Messages, posts and players that someone reports show up here."
               action={{
                 label: 'Check again',
                 variant: 'secondary',

@@ -69,7 +69,7 @@ function FeedCard({ post, onOptionsPress }: FeedCardProps): ReactNode {
           label={`Options for ${author.displayName}’s post`}
           variant="plain"
           color="foregroundSubtle"
-          className="-ml-1.5 -mr-4"
+          className="-ml-1.5 -mr-4 -mt-[9px]"
           onPress={() => onOptionsPress(post)}
         />
       </View>

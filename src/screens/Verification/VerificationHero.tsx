@@ -20,7 +20,7 @@ const HEADINGS: Record<
   },
   pending: {
     title: 'Waiting for review',
-    message: 'You’ll get a notification as soon as it’s decided.',
+    message: 'We’ll let you know once it’s decided.',
   },
   approved: {
     title: 'You’re verified',

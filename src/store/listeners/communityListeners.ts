@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { matchEvent } from '../../realtime/realtimeActions';
+import { isNotificationScheduled } from '../../utils/scheduledNotifications';
 import { generatedApi as friendsApi } from '../api/generated/friends';
 import { generatedApi as joinRequestsApi } from '../api/generated/joinRequests';
 import { generatedApi as leaguesApi } from '../api/generated/leagues';
@@ -24,7 +25,9 @@ export function addCommunityListeners(startListening: StartListening): void {
       );
 
       const { id, title, body, link } = payload.notification;
-      if ((await services.notifications.getPermission()) === 'granted') {
+      const permission = await services.notifications.getPermission();
+      const isScheduled = await isNotificationScheduled(services.storage, id);
+      if (permission === 'granted' && !isScheduled) {
         await services.notifications.display({ id, title, body, url: link });
       }
     },
