@@ -69,6 +69,8 @@ it('shows why a challenge could not be accepted', async () => {
     'That challenge is no longer open.',
   );
   await renderScreen(ChallengeOverlay, { server });
+  await screen.findByText('Maya challenges you');
+  server.reply('GET /challenges', []);
 
   await pressButton('Accept');
 

@@ -23,7 +23,7 @@ async function renderTable(options?: HandOptions) {
         view={view}
         viewer={{ kind: 'user', name: 'RiverRat', userId: 'viewer' }}
         opponent={{ kind: 'user', name: 'Maya', userId: 'maya' }}
-        resultView={view.result && <Text>Match result</Text>}
+        resultView={view.hand.result && <Text>Match result</Text>}
         onAction={onAction}
         onLeave={jest.fn()}
       />

@@ -6,6 +6,7 @@ import {
 } from '@homefelt/domain';
 import { useMemo, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
+import AttackedHabitList from '../../components/Mirror/AttackedHabitList';
 import LeaveMatchGuard from '../../components/Play/LeaveMatchGuard';
 import { summarizeOutcome } from '../../components/Play/matchOutcome';
 import MatchResultView from '../../components/Play/MatchResultView';
@@ -54,6 +55,7 @@ export default function TrainingMatchScreen({
           />
         }
       >
+        {isAntiMirror && <AttackedHabitList habits={state.attackedHabits} />}
         <MatchStats
           hands={hands}
           onReview={() =>

@@ -11,7 +11,12 @@ import {
 } from '../api/matchEndpoints';
 import { serverApi } from '../api/serverApi';
 import type { AppDispatch, StartListening } from '../createStore';
-import { writeQueueRestored } from '../slices/writeQueueSlice';
+import {
+  selectQueuedWrites,
+  writeQueueRestored,
+  writeRefused,
+  writeRemoved,
+} from '../slices/writeQueueSlice';
 
 function handleChallenge(challenge: Challenge, dispatch: AppDispatch): void {
   dispatch(cacheChallenge(challenge));
@@ -74,10 +79,7 @@ function addMatchListeners(startListening: StartListening): void {
   });
 }
 
-export function addPlayListeners(startListening: StartListening): void {
-  addChallengeListeners(startListening);
-  addMatchListeners(startListening);
-
+function addPresenceListener(startListening: StartListening): void {
   startListening({
     predicate: matchEvent('presence.changed'),
     effect: ({ payload: { userId, isOnline, lastSeenAt } }, { dispatch }) => {
@@ -96,7 +98,9 @@ export function addPlayListeners(startListening: StartListening): void {
       );
     },
   });
+}
 
+function addTrainingListeners(startListening: StartListening): void {
   startListening({
     actionCreator: writeQueueRestored,
     effect: async (_action, { dispatch, extra: { services, credentials } }) => {
@@ -109,4 +113,23 @@ export function addPlayListeners(startListening: StartListening): void {
       }
     },
   });
+  // No screen lists training uploads, so the user could not dismiss a refused one.
+  startListening({
+    actionCreator: writeRefused,
+    effect: ({ payload }, { dispatch, getState }) => {
+      const write = selectQueuedWrites(getState()).find(
+        ({ id }) => id === payload.id,
+      );
+      if (write?.kind === 'uploadTrainingMatch') {
+        dispatch(writeRemoved(write.id));
+      }
+    },
+  });
+}
+
+export function addPlayListeners(startListening: StartListening): void {
+  addChallengeListeners(startListening);
+  addMatchListeners(startListening);
+  addPresenceListener(startListening);
+  addTrainingListeners(startListening);
 }
