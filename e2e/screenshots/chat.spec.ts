@@ -1,10 +1,10 @@
+import { findLeague } from '../support/leagues';
 import { test } from '../support/screenshotFixtures';
 
 const LIST_MESSAGES = 'GET /leagues/:id/messages';
 
 async function openChat(phone, player) {
-  const leagues = await player.api.get('/leagues');
-  const { id } = leagues.find(({ name }) => name === 'Thursday Game');
+  const { id } = await findLeague(player, 'Thursday Game');
   await phone.launchApp({ player, link: `leagues/${id}/chat` });
   await phone.page.getByLabel('Message', { exact: true }).waitFor();
 }
@@ -60,11 +60,13 @@ test('chat extreme', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('chat-extreme');
 });
 
-test('chat without content', async ({ phone, player, captureScreen }) => {
+test('chat loading', async ({ phone, player, captureScreen }) => {
   await phone.network.holdResponse(LIST_MESSAGES);
   await openChat(phone, player);
   await captureScreen('chat-loading');
+});
 
+test('chat error and empty', async ({ phone, page, player, captureScreen }) => {
   await phone.network.failResponse(LIST_MESSAGES);
   await openChat(phone, player);
   await captureScreen('chat-error');
@@ -73,6 +75,6 @@ test('chat without content', async ({ phone, player, captureScreen }) => {
     items: [],
     nextCursor: null,
   });
-  await openChat(phone, player);
+  await page.getByRole('button', { name: 'Retry' }).click();
   await captureScreen('chat-empty');
 });

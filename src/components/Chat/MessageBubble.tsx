@@ -1,11 +1,18 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type AccessibilityActionEvent,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getAvatarPalette } from '../../theme/avatarPalettes';
 import { formatTimeOfDay } from '../../utils/formatTime';
-import AppText from '../Text/AppText';
+import AppText, { MAX_FONT_SCALE } from '../Text/AppText';
 import type { ChatMessage } from './chatMessages';
+
+/** Room kept at the end of the text's last line for the time. */
+const STATUS_WIDTH = 62;
 
 interface MessageBubbleProps {
   message: ChatMessage;
@@ -33,6 +40,8 @@ export default function MessageBubble({
 }: MessageBubbleProps): ReactNode {
   const { author, text } = message;
   const statusText = getStatusText(message);
+  const { fontScale } = useWindowDimensions();
+  const statusWidth = STATUS_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   const gesture = Gesture.Race(
     Gesture.Tap()
@@ -71,13 +80,16 @@ export default function MessageBubble({
             {author.displayName}
           </AppText>
         )}
-        <View className="flex-row flex-wrap items-end gap-x-2.5">
-          <AppText className="max-w-full">{text}</AppText>
+        <View>
+          <AppText>
+            {text}
+            <View className="h-px" style={{ width: statusWidth }} />
+          </AppText>
           <AppText
             variant="pill"
             weight="regular"
             color={isOwn ? 'foreground' : 'foregroundMuted'}
-            className="ml-auto"
+            className="absolute bottom-0 right-0"
           >
             {statusText}
           </AppText>

@@ -45,8 +45,7 @@ export const WELCOME_PAGES: WelcomePageContent[] = [
     icon: Swords,
     color: 'info',
     title: 'Sharpen up between games',
-    message:
-      'Five-minute heads-up against friends, bots, and mirrors that play like your friends.',
+    message: 'Five-minute heads-up against friends, bots and mirrors.',
     features: [
       { icon: ScanFace, label: 'Mirror Match' },
       { icon: SlidersHorizontal, label: 'Build-a-Bot' },
