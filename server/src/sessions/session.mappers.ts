@@ -17,7 +17,7 @@ import type {
 } from './session.schemas.js';
 
 /** Null if any `buyInTotal` is unknown. */
-function sumBuyIns(results: Pick<Result, 'buyInTotal'>[]): number | null {
+function sumBuyIns(results: SessionResult[]): number | null {
   let sum = 0;
   for (const { buyInTotal } of results) {
     if (buyInTotal === null) {
@@ -88,7 +88,6 @@ export function toSessionSummary(
   return {
     ...toSessionFields(session, viewer.league),
     playerCount: results.length,
-    buyInTotal: sumBuyIns(results),
     winners: players.filter(
       player => resultsByMembershipId.get(player.membershipId)?.isDinner,
     ),

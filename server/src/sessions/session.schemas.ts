@@ -85,7 +85,6 @@ export type EndSessionResponse = z.infer<typeof endSessionResponseSchema>;
 const sessionSummarySchema = sessionFieldsSchema
   .extend({
     playerCount: z.int32(),
-    buyInTotal: z.int().nullable(),
     winners: z.array(leaguePlayerSchema),
     viewerNet: z.int().nullable().describe('Null if the viewer did not play.'),
   })
