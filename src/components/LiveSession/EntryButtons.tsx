@@ -39,17 +39,16 @@ export default function EntryButtons({
     <View className="flex-row gap-2.5">
       {participant ? (
         <ActionButton
-          label={participant.status === 'cashedOut' ? 'Recount' : 'Cash out'}
+          label={participant.status === 'cashedOut' ? 'Edit cash-out' : 'Cash out'}
           variant="secondary"
-          className="shrink grow"
+          className="min-w-[40%] flex-1"
           onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}
         />
       ) : (
         <ActionButton
-          label="Other"
-          accessibilityLabel="Other amount"
+          label="Other amount"
           variant="secondary"
-          className="shrink grow"
+          className="min-w-[40%] flex-1"
           onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}
         />
       )}
@@ -57,7 +56,7 @@ export default function EntryButtons({
         <ActionButton
           label={`${actionLabel} ${formatMoney(session.buyIn, session.currency)}`}
           icon={Plus}
-          className="shrink grow"
+          className="min-w-[48.5%] shrink"
           onPress={handleBuyIn}
         />
       )}

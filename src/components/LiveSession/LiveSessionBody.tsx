@@ -10,6 +10,7 @@ import RefusedWriteList from '../Session/RefusedWriteList';
 import LatestEntryLine from './LatestEntryLine';
 import ParticipantTable from './ParticipantTable';
 import TableTotalCard from './TableTotalCard';
+import { useRefusalAlert } from './useRefusalAlert';
 import type { SessionSheetProps } from './useSheetStack';
 
 interface LiveSessionBodyProps extends SessionSheetProps {
@@ -22,6 +23,8 @@ export default function LiveSessionBody({
   onRefresh,
 }: LiveSessionBodyProps): ReactNode {
   const { pushSheet } = sheets;
+  useRefusalAlert(session.id);
+
   return (
     <ScreenScrollView onRefresh={onRefresh}>
       <RefusedWriteList scopeId={session.id} currency={session.currency} />

@@ -76,7 +76,7 @@ export default function ParticipantRow({
         value={figures.map(figure => figure.value).join()}
         isNew={isNew}
       />
-      <View className="flex-row flex-wrap items-center">
+      <View className="flex-row flex-wrap items-center gap-y-1">
         <View
           className="grow flex-row items-center gap-2.5"
           style={{ flexBasis: layout.minPlayerWidth }}
@@ -93,7 +93,7 @@ export default function ParticipantRow({
               key={label}
               aria-label={`${label} ${value}`}
               variant={layout.figureVariant}
-              weight={label === 'Net' ? 'bold' : 'regular'}
+              weight={label === 'Net' && participant.status === 'cashedOut' ? 'bold' : 'regular'}
               color={color ?? 'foreground'}
               isTabular
               numberOfLines={1}

@@ -33,11 +33,11 @@ export default function ParticipantTable({
 
   return (
     <ListGroup>
-      <View aria-hidden className="flex-row px-3.5 py-2.5">
-        <AppText variant="caption" numberOfLines={1} className="flex-1">
+      <View aria-hidden className="flex-row flex-wrap px-3.5 py-2.5">
+        <AppText variant="caption" className="grow" style={{ flexBasis: layout.minPlayerWidth }}>
           Player
         </AppText>
-        {COLUMN_LABELS.map((label, index) => (
+<View className="ml-auto max-w-full flex-row">{COLUMN_LABELS.map((label, index) => (
           <AppText
             key={label}
             variant="caption"
@@ -46,7 +46,7 @@ export default function ParticipantTable({
           >
             {label}
           </AppText>
-        ))}
+        ))}</View>
       </View>
       {orderedParticipants.map(participant => (
         <ParticipantRow

@@ -10,10 +10,11 @@ const MIN_SCREEN_WIDTH_WITH_AVATARS = 360;
 const MIN_NAME_WIDTH = 86;
 const AVATAR_WIDTH = 46;
 const MIN_FIGURE_LENGTH = 4;
-const MAX_BODY_FIGURE_LENGTH = 6;
+const MAX_BODY_FIGURE_LENGTH = 7;
 /** The mean width of a figure's characters, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
-const COLUMN_GAP = 9;
+const WIDE_COLUMN_GAP = 17;
+const NARROW_COLUMN_GAP = 10;
 
 export interface TableLayout {
   hasAvatars: boolean;
@@ -40,17 +41,19 @@ export function useTableLayout({
     ),
   );
 
+  const maxFigureLength = Math.max(...figureLengths);
   const hasAvatars = width >= MIN_SCREEN_WIDTH_WITH_AVATARS;
   const figureVariant =
-    Math.max(...figureLengths) > MAX_BODY_FIGURE_LENGTH ? 'caption' : 'body';
+    maxFigureLength > MAX_BODY_FIGURE_LENGTH ? 'caption' : 'body';
   const fontSize =
     fontSizes[figureVariant].fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+  const columnGap = hasAvatars && maxFigureLength === MIN_FIGURE_LENGTH ? WIDE_COLUMN_GAP : NARROW_COLUMN_GAP;
   return {
     hasAvatars,
     minPlayerWidth: MIN_NAME_WIDTH + (hasAvatars ? AVATAR_WIDTH : 0),
     figureVariant,
     columnWidths: figureLengths.map(
-      length => length * fontSize * CHARACTER_WIDTH_RATIO + COLUMN_GAP,
+      length => length * fontSize * CHARACTER_WIDTH_RATIO + columnGap,
     ),
   };
 }

@@ -45,7 +45,7 @@ export default function EntryHistoryRow({
   const details = [
     formatWithPattern(item.createdAt, 'EEE h:mm a'),
     `${AUTHOR_LABELS[action]} ${author.displayName}`,
-    item.wasQueuedOffline && 'Sent after being offline',
+    item.wasQueuedOffline && 'Was offline',
   ];
 
   return (

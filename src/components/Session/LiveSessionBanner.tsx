@@ -43,7 +43,7 @@ export default function LiveSessionBanner({
       <Sheet
         isOpen={isStartSheetOpen}
         title="Start a session"
-        subtitle={`Everyone you pick buys in for ${formatMoney(league.buyIn, league.currency)}. Others can join later.`}
+        subtitle={`Everyone you pick buys in for ${formatMoney(league.buyIn, league.currency)}.`}
         onClose={() => setIsStartSheetOpen(false)}
       >
         <StartSessionForm leagueId={league.id} onStarted={handleOpenSession} />

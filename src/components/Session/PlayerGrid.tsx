@@ -36,7 +36,7 @@ export default function PlayerGrid({
               aria-checked={isSelected}
               onPress={() => onPress(player)}
               className={clsx(
-                'grow items-center rounded-2xl border px-1.5 py-2.5 active:opacity-60',
+                'grow items-center justify-center rounded-2xl border px-1.5 py-2.5 active:opacity-60',
                 isSelected
                   ? 'border-brand bg-brand/20'
                   : 'border-divider bg-card',

@@ -1,55 +1,19 @@
 import type { Currency } from '@homefelt/domain';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { selectSessionWrites } from '../../store/ledger/sessionWrites';
-import {
-  writeRemoved,
-  type QueuedWrite,
-} from '../../store/slices/writeQueueSlice';
-import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
-import IconButton from '../Button/IconButton';
-import Card from '../Layout/Card';
-import AppText from '../Text/AppText';
-import Pill from '../Text/Pill';
+import type { QueuedWrite } from '../../store/slices/writeQueueSlice';
+import { useAppSelector } from '../../store/storeHooks';
+import RefusedWriteNotice from '../Feedback/RefusedWriteNotice';
 import { describeWrite } from './describeWrite';
 
-interface RefusedWriteCardProps {
+interface RefusedSessionWriteProps {
   write: QueuedWrite;
   currency: Currency;
 }
 
-function RefusedWriteCard({
-  write,
-  currency,
-}: RefusedWriteCardProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const description = useAppSelector(state =>
-    describeWrite(state, write, currency),
-  );
-
-  return (
-    <Card accentColor="loss" isPadded={false} className="flex-row p-1 pl-4">
-      <View accessible role="alert" className="flex-1 gap-0.5 py-2.5">
-        <Pill
-          label="Not saved"
-          color="loss"
-          icon={CircleAlert}
-          className="mb-1 self-start"
-        />
-        <AppText weight="semibold">{description}</AppText>
-        <AppText variant="caption">{write.refusalMessage}</AppText>
-      </View>
-      <IconButton
-        icon={X}
-        label="Dismiss"
-        variant="plain"
-        color="foregroundMuted"
-        onPress={() => dispatch(writeRemoved(write.id))}
-      />
-    </Card>
-  );
+function RefusedSessionWrite({ write, currency }: RefusedSessionWriteProps): ReactNode {
+  const description = useAppSelector(state => describeWrite(state, write, currency));
+  return <RefusedWriteNotice write={write} description={description} />;
 }
 
 interface RefusedWriteListProps {
@@ -58,14 +22,9 @@ interface RefusedWriteListProps {
   currency: Currency;
 }
 
-export default function RefusedWriteList({
-  scopeId,
-  currency,
-}: RefusedWriteListProps): ReactNode {
+export default function RefusedWriteList({ scopeId, currency }: RefusedWriteListProps): ReactNode {
   const writes = useAppSelector(state => selectSessionWrites(state, scopeId));
   return writes
     .filter(write => write.refusalMessage !== null)
-    .map(write => (
-      <RefusedWriteCard key={write.id} write={write} currency={currency} />
-    ));
+    .map(write => <RefusedSessionWrite key={write.id} write={write} currency={currency} />);
 }

@@ -105,7 +105,7 @@ export default function SessionRecapScreen({
                 icon={Scale}
                 color="highlight"
                 title={formatImbalance(recap.imbalance, recap.currency)}
-                message="The imported results of this night don’t add up to zero."
+                message="These imported results don’t add up to zero."
               />
             )}
             <ResultList recap={recap} />
