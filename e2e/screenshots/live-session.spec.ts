@@ -9,7 +9,11 @@ import type { SessionDetail } from '../../src/store/api/generated/sessions';
 import { HOUR_MS } from '../../src/utils/formatTime';
 import type { Phone } from '../support/Phone';
 import { test } from '../support/screenshotFixtures';
-import { DEMO_OPEN_SESSION_LINK as link, pressButton, pressSheetButton } from '../support/sessions';
+import {
+  DEMO_OPEN_SESSION_LINK as link,
+  pressButton,
+  pressSheetButton,
+} from '../support/sessions';
 
 const BUY_INS: EntrySpec[] = [
   ['RiverRat', 'buyin', 2000],
@@ -22,7 +26,10 @@ function getTimeBeforeNow(hourCount: number): string {
   return new Date(Date.now() - hourCount * HOUR_MS).toISOString();
 }
 
-function createCashOuts(imbalance: number, createdAt = getTimeBeforeNow(0)): EntrySpec[] {
+function createCashOuts(
+  imbalance: number,
+  createdAt = getTimeBeforeNow(0),
+): EntrySpec[] {
   return [
     ['RiverRat', 'cashout', 2500, { createdAt }],
     ['Maya', 'cashout', 4000 + imbalance, { createdAt }],
@@ -40,14 +47,24 @@ async function replaceSession(
     'GET /sessions/:id',
     createSessionDetail({ startedAt: getTimeBeforeNow(4), ...detail }),
   );
-  await network.replaceResponse('GET /sessions/:id/entries', createLedger(entries));
+  await network.replaceResponse(
+    'GET /sessions/:id/entries',
+    createLedger(entries),
+  );
 }
 
 function closeSheet(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 5, y: 5 } });
+  return page
+    .getByRole('button', { name: 'Close sheet' })
+    .click({ position: { x: 5, y: 5 } });
 }
 
-test('table and entry sheets', async ({ phone, page, player, captureScreen }) => {
+test('table and entry sheets', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
   await phone.launchApp({ player, link });
   await page.getByText('Still on the table').waitFor();
   await captureScreen('table');
@@ -78,7 +95,12 @@ test('table and entry sheets', async ({ phone, page, player, captureScreen }) =>
   await captureScreen('add-guest');
 });
 
-test('pending and refused entries', async ({ phone, page, player, captureScreen }) => {
+test('pending and refused entries', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
   await phone.network.failResponse('POST /sessions/:id/entries', {
     status: 409,
     code: 'SESSION_LOCKED',
@@ -124,7 +146,12 @@ test('empty table', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('end-discard');
 });
 
-test('re-entry and duplicates', async ({ phone, page, player, captureScreen }) => {
+test('re-entry and duplicates', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
   await replaceSession(phone, [
     ...BUY_INS,
     ['Theo', 'buyin', 2000, { authorMembershipId: 'RiverRat' }],
@@ -165,15 +192,26 @@ test('balanced table', async ({ phone, page, player, captureScreen }) => {
 
 test('forgotten session', async ({ phone, page, player, captureScreen }) => {
   const startedAt = getTimeBeforeNow(13);
-  const buyIns = BUY_INS.map(([name, type, amount]): EntrySpec => [name, type, amount, { createdAt: startedAt }]);
-  await replaceSession(phone, [...buyIns, ...createCashOuts(0, getTimeBeforeNow(9))], { startedAt });
+  const buyIns = BUY_INS.map(([name, type, amount]): EntrySpec => [
+    name,
+    type,
+    amount,
+    { createdAt: startedAt },
+  ]);
+  await replaceSession(
+    phone,
+    [...buyIns, ...createCashOuts(0, getTimeBeforeNow(9))],
+    { startedAt },
+  );
   await phone.launchApp({ player, link });
   await pressButton(page, 'End session');
   await captureScreen('end-time');
 });
 
 test('extreme values', async ({ phone, page, player, captureScreen }) => {
-  const names = [...'ABCDEFGHIJKL'].map(initial => `${initial} Wolfeschlegelstein`);
+  const names = [...'ABCDEFGHIJKL'].map(
+    initial => `${initial} Wolfeschlegelstein`,
+  );
   await replaceSession(
     phone,
     [
@@ -181,7 +219,11 @@ test('extreme values', async ({ phone, page, player, captureScreen }) => {
       [names[0], 'cashout', 987_654_325],
       [names[1], 'cashout', 0],
     ],
-    { leagueName: 'The Greater Travis County Thursday Game', buyIn: 1_000_000, viewerMembershipId: names[2] },
+    {
+      leagueName: 'The Greater Travis County Thursday Game',
+      buyIn: 1_000_000,
+      viewerMembershipId: names[2],
+    },
   );
   await phone.launchApp({ player, link });
   await page.getByText('Still on the table').waitFor();

@@ -1,17 +1,41 @@
-import { createEntryHistory, createSessionRecap, GUEST_NAME } from '../../__tests__/fixtures/sessions';
+import {
+  createEntryHistory,
+  createSessionRecap,
+  GUEST_NAME,
+} from '../../__tests__/fixtures/sessions';
 import type { EntryHistory } from '../../src/store/api/generated/entries';
 import type { League } from '../../src/store/api/generated/leagues';
 import type { Endpoint } from '../support/PhoneNetwork';
 import { test } from '../support/screenshotFixtures';
-import { DEMO_OPEN_SESSION_LINK, pressButton, pressSheetButton } from '../support/sessions';
+import {
+  DEMO_OPEN_SESSION_LINK,
+  pressButton,
+  pressSheetButton,
+} from '../support/sessions';
 
 const LEAGUE_LINK = 'leagues/d0000000-0000-4000-8000-000000000001';
 
 const SCREENS = {
-  sessions: { title: 'Sessions', link: `${LEAGUE_LINK}/sessions`, endpoint: 'GET /leagues/:id/sessions' },
-  guests: { title: 'Guests', link: `${LEAGUE_LINK}/guests`, endpoint: 'GET /leagues/:id/guests' },
-  recap: { title: 'Session recap', link: `${DEMO_OPEN_SESSION_LINK}/recap`, endpoint: 'GET /sessions/:id/recap' },
-  history: { title: 'Entry history', link: `${DEMO_OPEN_SESSION_LINK}/history`, endpoint: 'GET /sessions/:id/history' },
+  sessions: {
+    title: 'Sessions',
+    link: `${LEAGUE_LINK}/sessions`,
+    endpoint: 'GET /leagues/:id/sessions',
+  },
+  guests: {
+    title: 'Guests',
+    link: `${LEAGUE_LINK}/guests`,
+    endpoint: 'GET /leagues/:id/guests',
+  },
+  recap: {
+    title: 'Session recap',
+    link: `${DEMO_OPEN_SESSION_LINK}/recap`,
+    endpoint: 'GET /sessions/:id/recap',
+  },
+  history: {
+    title: 'Entry history',
+    link: `${DEMO_OPEN_SESSION_LINK}/history`,
+    endpoint: 'GET /sessions/:id/history',
+  },
 } satisfies Record<string, { title: string; link: string; endpoint: Endpoint }>;
 
 for (const [name, { title, link, endpoint }] of Object.entries(SCREENS)) {
@@ -39,13 +63,21 @@ test('sessions and a recap', async ({ phone, page, player, captureScreen }) => {
   await page.getByText('Winner winner').waitFor();
   await captureScreen('recap');
   await phone.setAirplaneMode(true);
-  await page.getByRole('button', { name: /All entries/ }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /All entries/ })
+    .scrollIntoViewIfNeeded();
   await captureScreen('recap-offline');
 });
 
 test('first session', async ({ phone, page, player, captureScreen }) => {
-  await phone.network.replaceResponse(SCREENS.sessions.endpoint, { items: [], nextCursor: null });
-  await phone.network.editResponse<League>('GET /leagues/:id', league => ({ ...league, openSessionId: null }));
+  await phone.network.replaceResponse(SCREENS.sessions.endpoint, {
+    items: [],
+    nextCursor: null,
+  });
+  await phone.network.editResponse<League>('GET /leagues/:id', league => ({
+    ...league,
+    openSessionId: null,
+  }));
   await phone.launchApp({ player, link: SCREENS.sessions.link });
   await page.getByText('No sessions yet').waitFor();
   await captureScreen('sessions-empty');
@@ -73,7 +105,10 @@ test('extreme recap', async ({ phone, page, player, captureScreen }) => {
   await phone.network.replaceResponse(
     SCREENS.recap.endpoint,
     createSessionRecap(
-      { 'A Wolfeschlegelstein': 123_456_789, 'B Wolfeschlegelstein': -123_456_789 },
+      {
+        'A Wolfeschlegelstein': 123_456_789,
+        'B Wolfeschlegelstein': -123_456_789,
+      },
       { buyInTotal: 987_654_321 },
     ),
   );
@@ -85,21 +120,34 @@ test('extreme recap', async ({ phone, page, player, captureScreen }) => {
 test('history', async ({ phone, page, player, captureScreen }) => {
   const createdAt = new Date().toISOString();
   const corrections = createEntryHistory([
-    { revision: 103, createdAt, action: 'edited', type: 'cashout', previousAmount: 6500, amount: 6650 },
+    {
+      revision: 103,
+      createdAt,
+      action: 'edited',
+      type: 'cashout',
+      previousAmount: 6500,
+      amount: 6650,
+    },
     { revision: 102, createdAt, action: 'deleted', type: 'rebuy' },
     { revision: 101, createdAt, type: 'rebuy', wasQueuedOffline: true },
   ]);
-  await phone.network.editResponse<EntryHistory>(SCREENS.history.endpoint, history => ({
-    ...history,
-    items: [...corrections.items, ...history.items],
-  }));
+  await phone.network.editResponse<EntryHistory>(
+    SCREENS.history.endpoint,
+    history => ({
+      ...history,
+      items: [...corrections.items, ...history.items],
+    }),
+  );
   await phone.launchApp({ player, link: SCREENS.history.link });
   await page.getByText('Maya cashed out $65').waitFor();
   await captureScreen('history');
 });
 
 test('empty history', async ({ phone, page, player, captureScreen }) => {
-  await phone.network.replaceResponse(SCREENS.history.endpoint, createEntryHistory([]));
+  await phone.network.replaceResponse(
+    SCREENS.history.endpoint,
+    createEntryHistory([]),
+  );
   await phone.launchApp({ player, link: SCREENS.history.link });
   await page.getByText('Nothing logged yet').waitFor();
   await captureScreen('history-empty');

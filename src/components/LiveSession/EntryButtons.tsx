@@ -39,7 +39,9 @@ export default function EntryButtons({
     <View className="flex-row gap-2.5">
       {participant ? (
         <ActionButton
-          label={participant.status === 'cashedOut' ? 'Edit cash-out' : 'Cash out'}
+          label={
+            participant.status === 'cashedOut' ? 'Edit cash-out' : 'Cash out'
+          }
           variant="secondary"
           className="min-w-[40%] flex-1"
           onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}

@@ -93,7 +93,11 @@ export default function ParticipantRow({
               key={label}
               aria-label={`${label} ${value}`}
               variant={layout.figureVariant}
-              weight={label === 'Net' && participant.status === 'cashedOut' ? 'bold' : 'regular'}
+              weight={
+                label === 'Net' && participant.status === 'cashedOut'
+                  ? 'bold'
+                  : 'regular'
+              }
               color={color ?? 'foreground'}
               isTabular
               numberOfLines={1}

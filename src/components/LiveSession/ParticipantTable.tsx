@@ -34,19 +34,25 @@ export default function ParticipantTable({
   return (
     <ListGroup>
       <View aria-hidden className="flex-row flex-wrap px-3.5 py-2.5">
-        <AppText variant="caption" className="grow" style={{ flexBasis: layout.minPlayerWidth }}>
+        <AppText
+          variant="caption"
+          className="grow"
+          style={{ flexBasis: layout.minPlayerWidth }}
+        >
           Player
         </AppText>
-<View className="ml-auto max-w-full flex-row">{COLUMN_LABELS.map((label, index) => (
-          <AppText
-            key={label}
-            variant="caption"
-            className="shrink text-right"
-            style={{ width: layout.columnWidths[index] }}
-          >
-            {label}
-          </AppText>
-        ))}</View>
+        <View className="ml-auto max-w-full flex-row">
+          {COLUMN_LABELS.map((label, index) => (
+            <AppText
+              key={label}
+              variant="caption"
+              className="shrink text-right"
+              style={{ width: layout.columnWidths[index] }}
+            >
+              {label}
+            </AppText>
+          ))}
+        </View>
       </View>
       {orderedParticipants.map(participant => (
         <ParticipantRow

@@ -8,7 +8,10 @@ import { showErrorToast } from '../../utils/toasts';
 export function useRefusalAlert(sessionId: string): void {
   const { haptics } = useServices();
   const refusalCount = useAppSelector(
-    state => selectSessionWrites(state, sessionId).filter(write => write.refusalMessage !== null).length,
+    state =>
+      selectSessionWrites(state, sessionId).filter(
+        write => write.refusalMessage !== null,
+      ).length,
   );
   const previousCount = useRef(refusalCount);
 

@@ -47,7 +47,10 @@ export function useTableLayout({
     maxFigureLength > MAX_BODY_FIGURE_LENGTH ? 'caption' : 'body';
   const fontSize =
     fontSizes[figureVariant].fontSize * Math.min(fontScale, MAX_FONT_SCALE);
-  const columnGap = hasAvatars && maxFigureLength === MIN_FIGURE_LENGTH ? WIDE_COLUMN_GAP : NARROW_COLUMN_GAP;
+  const columnGap =
+    hasAvatars && maxFigureLength === MIN_FIGURE_LENGTH
+      ? WIDE_COLUMN_GAP
+      : NARROW_COLUMN_GAP;
   return {
     hasAvatars,
     minPlayerWidth: MIN_NAME_WIDTH + (hasAvatars ? AVATAR_WIDTH : 0),

@@ -11,8 +11,13 @@ interface RefusedSessionWriteProps {
   currency: Currency;
 }
 
-function RefusedSessionWrite({ write, currency }: RefusedSessionWriteProps): ReactNode {
-  const description = useAppSelector(state => describeWrite(state, write, currency));
+function RefusedSessionWrite({
+  write,
+  currency,
+}: RefusedSessionWriteProps): ReactNode {
+  const description = useAppSelector(state =>
+    describeWrite(state, write, currency),
+  );
   return <RefusedWriteNotice write={write} description={description} />;
 }
 
@@ -22,9 +27,14 @@ interface RefusedWriteListProps {
   currency: Currency;
 }
 
-export default function RefusedWriteList({ scopeId, currency }: RefusedWriteListProps): ReactNode {
+export default function RefusedWriteList({
+  scopeId,
+  currency,
+}: RefusedWriteListProps): ReactNode {
   const writes = useAppSelector(state => selectSessionWrites(state, scopeId));
   return writes
     .filter(write => write.refusalMessage !== null)
-    .map(write => <RefusedSessionWrite key={write.id} write={write} currency={currency} />);
+    .map(write => (
+      <RefusedSessionWrite key={write.id} write={write} currency={currency} />
+    ));
 }
