@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import type { Entry, Ledger } from '../../src/store/api/generated/entries';
+import { HOUR_MS } from '../../src/utils/formatTime';
 import {
   addMember,
   createLeague,
@@ -90,6 +91,29 @@ export async function endSession(session: TestSession): Promise<void> {
   await session.league.commissioner.api.post(`/sessions/${session.id}/end`, {
     revision,
   });
+}
+
+/**
+ * Locks a session in which each player buys in once, and advances the server's clock by `hours`.
+ * The nets must sum to zero, and no loss may exceed the league's buy-in.
+ */
+export async function playSession(
+  server: TestServer,
+  league: TestLeague,
+  outcomes: { player: TestMember; net: number }[],
+  { hours = 1 } = {},
+): Promise<TestSession> {
+  const session = await startSession(
+    league,
+    outcomes.map(({ player }) => player),
+  );
+  await server.advanceClock(hours * HOUR_MS);
+  await logCashOuts(
+    session,
+    outcomes.map(({ net }) => league.buyIn + net),
+  );
+  await endSession(session);
+  return session;
 }
 
 export function getParticipantRow(page: Page, player: TestMember): Locator {

@@ -60,13 +60,17 @@ it('fetches since the cached revision after a gap', async () => {
 it('fetches again for a gap that appears during a request', async () => {
   const { server, getLedger, waitForRevision, publishEntry } =
     await startSyncedPhone();
-  server.reply(LEDGER_ROUTE, () => {
-    server.reply(LEDGER_ROUTE, createLedger(Array(5).fill(REBUY)));
-    publishEntry(createEntry(5, REBUY));
-    return createLedger(Array(3).fill(REBUY));
-  });
-
+  let sendFirstReply;
+  server.reply(
+    LEDGER_ROUTE,
+    () => new Promise(resolve => (sendFirstReply = resolve)),
+  );
   publishEntry(createEntry(3, REBUY));
+  await waitFor(() => expect(sendFirstReply).toBeDefined());
+  server.reply(LEDGER_ROUTE, createLedger(Array(5).fill(REBUY)));
+
+  publishEntry(createEntry(5, REBUY));
+  sendFirstReply(createLedger(Array(3).fill(REBUY)));
 
   await waitForRevision(5);
   expect(getLedger().entries).toHaveLength(5);

@@ -11,6 +11,7 @@ import { Entry } from '../entries/entry.entity.js';
 import { FeedPostsService } from '../feed/feed-posts.service.js';
 import { FishService } from '../fish/fish.service.js';
 import { toCurrency } from '../leagues/currency.schemas.js';
+import { SeasonsService } from '../seasons/seasons.service.js';
 import { StandingsService } from '../standings/standings.service.js';
 import { listSessionResults } from './list-session-results.js';
 import { Result } from './result.entity.js';
@@ -40,6 +41,7 @@ export class SessionEndService {
     private readonly sessionAccess: SessionAccessService,
     private readonly sessionEvents: SessionEventsService,
     private readonly standingsService: StandingsService,
+    private readonly seasonsService: SeasonsService,
     private readonly fishService: FishService,
     private readonly feedPostsService: FeedPostsService,
     private readonly badgesService: BadgesService,
@@ -143,6 +145,7 @@ export class SessionEndService {
       manager,
       results.flatMap(result => result.userId ?? []),
     );
+    await this.seasonsService.awardChampionsIfArchived(manager, seasonId);
     await this.sessionEvents.publishStatusChange(
       manager,
       session,

@@ -72,7 +72,7 @@ export default function AmountForm({
         name="amount"
         label={fieldLabel}
         hint={amount === null ? undefined : getHint?.(amount)}
-        right={
+        left={
           <AppText variant="cardTitle" color="foregroundSubtle">
             {getCurrencySymbol(currency)}
           </AppText>

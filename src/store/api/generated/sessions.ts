@@ -108,7 +108,6 @@ export type SessionSummary = {
   /** The sum of the nets of a locked session. */
   imbalance: number;
   playerCount: number;
-  buyInTotal: number | null;
   winners: LeaguePlayer[];
   /** Null if the viewer did not play. */
   viewerNet: number | null;
