@@ -70,3 +70,19 @@ it('shows the server’s refusal beside the field', async () => {
 
   expect(await screen.findByText('Too many codes.')).toBeOnTheScreen();
 });
+
+it('moves on to the code when one was sent moments ago', async () => {
+  const server = new FakeServer().refuse(
+    'POST /auth/request',
+    429,
+    'Wait a moment.',
+    'RESEND_TOO_SOON',
+  );
+  const { navigations } = await renderScreen(SignInScreen, { server });
+
+  await submitEmail();
+
+  await waitFor(() =>
+    expect(navigations).toMatchObject([{ name: 'EnterCode' }]),
+  );
+});

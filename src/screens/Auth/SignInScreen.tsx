@@ -15,7 +15,11 @@ import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import AppText from '../../components/Text/AppText';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useRequestCodeMutation } from '../../store/api/accountEndpoints';
-import { getErrorMessage, hasErrorStatus } from '../../store/api/apiError';
+import {
+  getErrorMessage,
+  hasErrorStatus,
+  isApiError,
+} from '../../store/api/apiError';
 
 const INVALID_EMAIL_MESSAGE = 'Enter a valid email address.';
 const CARD_WIDTH_PER_WINDOW_HEIGHT = 0.12;
@@ -41,7 +45,9 @@ export default function SignInScreen({
 
   const handleSubmit = form.handleSubmit(async ({ email }) => {
     const { error } = await requestCode({ codeRequest: { email } });
-    if (error) {
+    // The code that was sent moments ago is still valid.
+    const hasRecentCode = isApiError(error) && error.code === 'RESEND_TOO_SOON';
+    if (error && !hasRecentCode) {
       form.setError('email', { message: getErrorMessage(error) });
       return;
     }
