@@ -4,7 +4,6 @@ import {
   FastifyAdapter,
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
-import { WsAdapter } from '@nestjs/platform-ws';
 import type { AppDependencies } from './app-dependencies.module.js';
 import { AppModule } from './app.module.js';
 import { refuseMalformedUrl } from './common/api-exception.filter.js';
@@ -13,6 +12,7 @@ import {
   enableRouteBodyLimits,
 } from './common/body-limit.js';
 import { enableRequestLogging } from './common/request-logging.js';
+import { RawSocketAdapter } from './realtime/raw-socket.adapter.js';
 
 /** Builds the application for `src/main.ts`, `dev/main.ts` and the tests. The caller makes it listen. */
 export async function createApp(
@@ -36,6 +36,6 @@ export async function createApp(
     },
   );
   app.useSecurityHeaders();
-  app.useWebSocketAdapter(new WsAdapter(app));
+  app.useWebSocketAdapter(new RawSocketAdapter(app));
   return app;
 }

@@ -116,9 +116,7 @@ async function playMatch(context: DemoContext, matchId: string): Promise<void> {
   );
   while (match.endedAt === null) {
     clock.setTime(addMilliseconds(clock.now(), STEP_DURATION_MS));
-    await Promise.all(
-      sockets.map(socket => presenceService.recordHeartbeat(socket.id)),
-    );
+    await presenceService.recordHeartbeats(sockets.map(socket => socket.id));
     await playStep(context, match);
     const previousRevision = match.revision;
     match = await matchQuery.getOneOrFail();

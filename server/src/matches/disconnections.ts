@@ -1,8 +1,15 @@
-import { forfeitSeat, type TableState, voidTable } from './table-state.js';
+import {
+  forfeitSeat,
+  isActingPlayerDisconnected,
+  type TableState,
+  voidTable,
+} from './table-state.js';
 
 const FORFEIT_AFTER_MS = 30_000;
 /** The app sends a heartbeat every 10 s, so this is one missed heartbeat. */
 const DISCONNECTED_AFTER_MS = 13_000;
+/** Below `DISCONNECTED_AFTER_MS`, so that reconnecting again and again cannot prolong a turn. */
+const MIN_TURN_AFTER_RECONNECT_MS = 10_000;
 const RECONNECT_CHECK_INTERVAL_MS = 1000;
 
 // In this file `lastSeenTimesMs` is indexed by seat, and has no element for a mirror.
@@ -22,7 +29,21 @@ export function updateForfeitTimes(
   const isUnchanged = forfeitTimesMs.every(
     (timeMs, seatIndex) => timeMs === table.forfeitTimesMs[seatIndex],
   );
-  return isUnchanged ? table : { ...table, forfeitTimesMs };
+  if (isUnchanged) {
+    return table;
+  }
+
+  const changedTable = { ...table, forfeitTimesMs };
+  if (
+    isActingPlayerDisconnected(table) &&
+    !isActingPlayerDisconnected(changedTable)
+  ) {
+    changedTable.stepEndsAtMs = Math.max(
+      table.stepEndsAtMs,
+      nowMs + MIN_TURN_AFTER_RECONNECT_MS,
+    );
+  }
+  return changedTable;
 }
 
 /** Ends the match if a countdown has run out. Otherwise returns `table` itself. */

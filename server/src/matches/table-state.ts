@@ -107,15 +107,20 @@ export function isMirrorTurn({ hasMirror, engineState }: TableState): boolean {
   return hasMirror && engineState.hand.actingSeatIndex === MIRROR_SEAT_INDEX;
 }
 
+export function isActingPlayerDisconnected({
+  engineState,
+  forfeitTimesMs,
+}: TableState): boolean {
+  const { actingSeatIndex } = engineState.hand;
+  return actingSeatIndex !== null && forfeitTimesMs[actingSeatIndex] !== null;
+}
+
 /** A disconnected player's turn does not time out: they either return or forfeit. */
 export function isStepOver(table: TableState, nowMs: number): boolean {
-  const { actingSeatIndex } = table.engineState.hand;
-  const isActingPlayerDisconnected =
-    actingSeatIndex !== null && table.forfeitTimesMs[actingSeatIndex] !== null;
   return (
     table.outcome === null &&
     nowMs > table.stepEndsAtMs &&
-    !isActingPlayerDisconnected
+    !isActingPlayerDisconnected(table)
   );
 }
 

@@ -64,14 +64,16 @@ export class PresenceService implements OnModuleInit {
     });
   }
 
-  /** Returns false if the socket's row has expired. */
-  async recordHeartbeat(socketId: string): Promise<boolean> {
-    const { affected } = await this.dataSource.manager.update(
-      OpenSocket,
-      socketId,
-      { lastHeartbeatAt: this.clock.now() },
-    );
-    return affected === 1;
+  /** Returns those of `socketIds` whose rows have not expired. */
+  async recordHeartbeats(socketIds: string[]): Promise<Set<string>> {
+    const result = await this.dataSource
+      .createQueryBuilder()
+      .update(OpenSocket, { lastHeartbeatAt: this.clock.now() })
+      .where({ id: In(socketIds) })
+      .returning('id')
+      .execute();
+    const sockets: Pick<OpenSocket, 'id'>[] = result.raw;
+    return new Set(sockets.map(socket => socket.id));
   }
 
   /** `lastSeenAt` is when the socket last showed that its client was alive. */

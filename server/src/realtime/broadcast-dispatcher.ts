@@ -32,7 +32,7 @@ export class BroadcastDispatcher {
     if (broadcast.kind === 'event') {
       this.deliverEvent(broadcast);
     } else {
-      await this.revalidateAccess(broadcast.userId);
+      this.revalidateAccess(broadcast.userId);
     }
   }
 
@@ -54,19 +54,19 @@ export class BroadcastDispatcher {
       const json = JSON.stringify(frame);
       for (const connection of this.registry.listSubscribers(channel)) {
         if (connection.user && !excludedUserIds.includes(connection.user.id)) {
-          connection.sendSerializedFrame(json);
+          connection.deliverEvent(channel, json);
         }
       }
     }
   }
 
-  private async revalidateAccess(userId: string): Promise<void> {
+  private revalidateAccess(userId: string): void {
     for (const connection of this.registry.listSubscribers(
       getUserChannel(userId),
     )) {
-      // Queued, so that a subscription that is still being authorized is checked too.
-      connection.tasks.enqueue(() => this.revalidateConnection(connection));
-      await connection.tasks.waitForTasks();
+      connection.enqueueAccessCheck(() =>
+        this.revalidateConnection(connection),
+      );
     }
   }
 

@@ -17,14 +17,12 @@ export class ClientConnection {
   readonly id = randomUUID();
   readonly channels = new Set<string>();
   /** Frames, access checks and clean-up share the queue, so none can overtake another. */
-  readonly tasks = new TaskQueue(error => {
-    logger.error(describeError(error));
-    this.close(CloseCode.InternalError);
-  });
+  readonly tasks = new TaskQueue(error => this.handleError(error));
   /** Null until the first frame authenticates the socket. */
   user: AuthenticatedUser | null = null;
   hasTimedOut = false;
 
+  private readonly deliveries = new TaskQueue(error => this.handleError(error));
   private readonly heartbeatTimer: NodeJS.Timeout;
   private rateWindowEndMs = 0;
   private frameCount = 0;
@@ -63,8 +61,28 @@ export class ClientConnection {
     this.sendSerializedFrame(JSON.stringify(frame));
   }
 
+  deliverEvent(channel: string, serializedFrame: string): void {
+    this.deliveries.enqueue(() => {
+      if (this.channels.has(channel)) {
+        this.sendSerializedFrame(serializedFrame);
+      }
+    });
+  }
+
+  /** Holds back later events until `checkAccess` has run. It runs after any subscription still being authorized. */
+  enqueueAccessCheck(checkAccess: () => Promise<void>): void {
+    this.deliveries.enqueue(() => {
+      this.tasks.enqueue(checkAccess);
+      return this.tasks.waitForTasks();
+    });
+  }
+
+  close(code: CloseCode): void {
+    this.socket.close(code);
+  }
+
   /** A client that has stopped reading is disconnected. It refetches when it reconnects. */
-  sendSerializedFrame(json: string): void {
+  private sendSerializedFrame(json: string): void {
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
       this.socket.terminate();
     } else if (this.isOpen) {
@@ -72,7 +90,8 @@ export class ClientConnection {
     }
   }
 
-  close(code: CloseCode): void {
-    this.socket.close(code);
+  private handleError(error: unknown): void {
+    logger.error(describeError(error));
+    this.close(CloseCode.InternalError);
   }
 }

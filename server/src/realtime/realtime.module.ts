@@ -4,6 +4,7 @@ import { PresenceModule } from '../presence/presence.module.js';
 import { BroadcastDispatcher } from './broadcast-dispatcher.js';
 import { BroadcastListener } from './broadcast-listener.js';
 import { ConnectionRegistry } from './connection-registry.js';
+import { HeartbeatBatcher } from './heartbeat-batcher.js';
 import { RealtimeController } from './realtime.controller.js';
 import { RealtimeGateway } from './realtime.gateway.js';
 import { RealtimeService } from './realtime.service.js';
@@ -15,6 +16,7 @@ import { RealtimeService } from './realtime.service.js';
     BroadcastDispatcher,
     BroadcastListener,
     ConnectionRegistry,
+    HeartbeatBatcher,
     RealtimeGateway,
     RealtimeService,
   ],

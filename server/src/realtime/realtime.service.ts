@@ -10,6 +10,7 @@ import type { ClientConnection } from './client-connection.js';
 import { CloseCode } from './close-code.js';
 import { ConnectionRegistry } from './connection-registry.js';
 import type { ClientFrame } from './frame.schemas.js';
+import { HeartbeatBatcher } from './heartbeat-batcher.js';
 
 const MAX_SUBSCRIPTIONS_PER_SOCKET = 200;
 
@@ -21,6 +22,7 @@ export class RealtimeService {
     private readonly config: AppConfig,
     private readonly authTokensService: AuthTokensService,
     private readonly channelAccess: ChannelAccessService,
+    private readonly heartbeatBatcher: HeartbeatBatcher,
     private readonly presenceService: PresenceService,
     private readonly registry: ConnectionRegistry,
   ) {}
@@ -127,7 +129,7 @@ export class RealtimeService {
 
   private async handleHeartbeat(connection: ClientConnection): Promise<void> {
     connection.restartHeartbeatTimer();
-    if (!(await this.presenceService.recordHeartbeat(connection.id))) {
+    if (!(await this.heartbeatBatcher.recordHeartbeat(connection.id))) {
       return connection.close(CloseCode.ServiceRestart);
     }
     connection.sendFrame({

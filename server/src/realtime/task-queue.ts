@@ -1,10 +1,10 @@
-/** Runs asynchronous tasks one at a time, in order. */
+/** Runs tasks one at a time, in order. */
 export class TaskQueue {
   private lastTask: Promise<void> = Promise.resolve();
 
   constructor(private readonly onError: (error: unknown) => void) {}
 
-  enqueue(task: () => Promise<void>): void {
+  enqueue(task: () => Promise<void> | void): void {
     this.lastTask = this.lastTask.then(task).catch(this.onError);
   }
 

@@ -80,6 +80,19 @@ describe('a silent player', () => {
     const { view } = await getLiveMatch(second);
     expect(view.hand).toMatchObject({ actingSeatIndex: 0, actions: [] });
   });
+
+  it('gets 10 s to act on returning to a turn that has run out', async () => {
+    const [first, second] = await startTestMatch(server);
+    await advanceMatchTime(server, 10_000, [first, second]);
+    await advanceMatchTime(server, 25_000, [second]);
+
+    await advanceMatchTime(server, 1000, [first, second]);
+
+    expect(await getLiveMatch(first)).toMatchObject({
+      turnDeadlineAt: addMilliseconds(server.clock.now(), 10_000).toISOString(),
+      view: { hand: { actions: [] } },
+    });
+  });
 });
 
 describe('two silent players', () => {
