@@ -14,7 +14,7 @@ import {
   type DemoContext,
   type DemoPlayerName,
 } from './demo-context.js';
-import { simulateDecisions } from './simulate-decisions.js';
+import { type DemoMirror, simulateDecisions } from './simulate-decisions.js';
 
 const SAVED_BOTS: SaveBotRequest[] = [
   {
@@ -31,17 +31,18 @@ const SAVED_BOTS: SaveBotRequest[] = [
   },
 ];
 
-const MIRRORS: [DemoPlayerName, handCount: number, BotDials][] = [
-  [
-    'RiverRat',
-    912,
-    { tight: 45, aggr: 60, bluff: 55, sticky: 15, sizing: 50, tilt: 0 },
-  ],
-  ['BigSlick', 7655, getBotStyle('maniac').dials],
-  ['Maya', 4120, getBotStyle('shark').dials],
-  ['NitQueen', 1840, getBotStyle('rock').dials],
-  ['Theo', 340, getBotStyle('station').dials],
-  ['Priya', 64, getBotStyle('gambler').dials],
+const MIRRORS: (DemoMirror & { name: DemoPlayerName })[] = [
+  {
+    name: 'RiverRat',
+    handCount: 912,
+    simulatedHandCount: 304,
+    dials: { tight: 45, aggr: 60, bluff: 45, sticky: 45, sizing: 50, tilt: 0 },
+  },
+  { name: 'BigSlick', handCount: 7655, dials: getBotStyle('maniac').dials },
+  { name: 'Maya', handCount: 4120, dials: getBotStyle('shark').dials },
+  { name: 'NitQueen', handCount: 1840, dials: getBotStyle('rock').dials },
+  { name: 'Theo', handCount: 340, dials: getBotStyle('station').dials },
+  { name: 'Priya', handCount: 64, dials: getBotStyle('gambler').dials },
 ];
 
 const RUNDOWN_MATCHES = [
@@ -52,13 +53,13 @@ const RUNDOWN_MATCHES = [
 
 async function seedMirrors({ app, userIds }: DemoContext): Promise<void> {
   await app.get(DataSource).transaction(async manager => {
-    for (const [name, handCount, dials] of MIRRORS) {
+    for (const mirror of MIRRORS) {
       await app
         .get(MirrorsService)
         .recordDecisions(
           manager,
-          userIds[name],
-          simulateDecisions(dials, handCount),
+          userIds[mirror.name],
+          simulateDecisions(mirror),
         );
     }
     await app

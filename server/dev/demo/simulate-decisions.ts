@@ -10,17 +10,22 @@ import {
   getBotView,
 } from '@homefelt/domain';
 
-const SIMULATED_HAND_COUNT = 80;
+export interface DemoMirror {
+  dials: BotDials;
+  handCount: number;
+  simulatedHandCount?: number;
+}
 
-/** Plays a few hands with `dials` and repeats their decisions, since playing all `handCount` would slow down seeding. */
-export function simulateDecisions(
-  dials: BotDials,
-  handCount: number,
-): Decision[] {
+/** Plays `simulatedHandCount` hands and repeats their decisions, since playing all `handCount` would slow down seeding. */
+export function simulateDecisions({
+  dials,
+  handCount,
+  simulatedHandCount = 50,
+}: DemoMirror): Decision[] {
   const random = createSeededRandom(handCount);
   const seatDials = [dials, getBotStyle('gambler').dials];
   const simulatedHands: Decision[][] = [];
-  while (simulatedHands.length < SIMULATED_HAND_COUNT) {
+  while (simulatedHands.length < simulatedHandCount) {
     const decisions: Decision[] = [];
     let match = createMatch(0, random);
     while (match.hand.actingSeatIndex !== null) {
@@ -37,7 +42,7 @@ export function simulateDecisions(
     }
   }
   return Array.from({ length: handCount }, (_, handIndex) =>
-    simulatedHands[handIndex % SIMULATED_HAND_COUNT].map(decision => ({
+    simulatedHands[handIndex % simulatedHandCount].map(decision => ({
       ...decision,
       handNumber: handIndex + 1,
     })),

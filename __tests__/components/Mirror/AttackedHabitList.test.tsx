@@ -1,0 +1,56 @@
+import type { Habit, Situation } from '@homefelt/domain';
+import { render, screen } from '@testing-library/react-native';
+import AttackedHabitList from '../../../src/components/Mirror/AttackedHabitList';
+
+const BLUFF_HABIT: Habit = {
+  kind: 'overBluff',
+  rate: 0.41,
+  observationCount: 100,
+};
+
+function createFoldHabit(situation: Partial<Situation> = {}): Habit {
+  return {
+    kind: 'overFold',
+    situation: {
+      street: 'river',
+      position: 'button',
+      potOddsBucket: 'medium',
+      ...situation,
+    },
+    rate: 0.72,
+    observationCount: 25,
+  };
+}
+
+it.each([
+  ['You fold 72% of river bets.', createFoldHabit()],
+  ['You fold 72% of preflop raises.', createFoldHabit({ street: 'preflop' })],
+  [
+    'You fold 72% of hands on the button.',
+    createFoldHabit({ street: 'preflop', potOddsBucket: 'small' }),
+  ],
+  ['You bluff with 41% of your bets.', BLUFF_HABIT],
+])('says "%s"', (expectedText, habit) => {
+  render(<AttackedHabitList habits={[habit]} />);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('lists each habit once, most attacked first', () => {
+  render(
+    <AttackedHabitList
+      habits={[BLUFF_HABIT, createFoldHabit(), createFoldHabit()]}
+    />,
+  );
+
+  const attackCounts = screen
+    .getAllByText(/×$/)
+    .map(pill => pill.props.children);
+  expect(attackCounts).toEqual(['2×', '1×']);
+});
+
+it('says when no habit was attacked', () => {
+  render(<AttackedHabitList habits={[]} />);
+
+  expect(screen.getByText('No habits attacked')).toBeOnTheScreen();
+});
