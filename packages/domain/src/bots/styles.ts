@@ -38,7 +38,7 @@ const STYLES_BY_ID: Record<BotStyleId, BotStyle> = {
     name: 'The Gambler',
     tagline: 'Loose, tricky',
     description: 'Loves a flop and a bluff, and chases its losses.',
-    dials: { tight: 30, aggr: 60, bluff: 60, sticky: 60, sizing: 50, tilt: 70 },
+    dials: { tight: 15, aggr: 55, bluff: 60, sticky: 80, sizing: 50, tilt: 70 },
   },
   maniac: {
     id: 'maniac',
