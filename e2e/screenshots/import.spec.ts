@@ -127,7 +127,7 @@ test('import of a Poker Now ledger', async ({
   await captureScreen('question-amount-unit');
   await page.getByRole('radio', { name: '$20' }).click();
   await pressButton(page, 'Continue');
-  await page.getByText('Merged').waitFor();
+  await page.getByText('2 accounts merged').waitFor();
   await captureScreen('preview-merged');
   await pressButton(page, 'Gus');
   await captureScreen('match-sheet-merged');
@@ -163,7 +163,7 @@ test('import preview and undo', async ({
 
   await pressButton(page, 'Import another file');
   await pickCsvFile(phone, 'Poker 2025 copy.csv', lines.slice(0, 4));
-  await page.getByText('Nothing new here').waitFor();
+  await page.getByText('Nothing new').waitFor();
   await captureScreen('preview-nothing-new');
 
   await pressButton(page, 'Choose another file');

@@ -63,6 +63,25 @@ describe('import questions', () => {
       options: expectedOptions,
     });
   });
+
+  it('goes back to the previous question with its answer', async () => {
+    const readings = { monthFirst: 'June 7', dayFirst: 'July 6' };
+    await renderPreview({
+      columns: IMPORT_COLUMNS,
+      questions: [
+        { kind: 'dateOrder', cellText: '6/7', readings },
+        { kind: 'year', cellText: '6/7' },
+      ],
+      summary: null,
+    });
+    await selectOption('June 7');
+    await pressButton('Continue');
+    await screen.findByText('Which year was this?');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('radio', { name: 'June 7' })).toBeChecked();
+  });
 });
 
 describe('import columns', () => {
@@ -149,7 +168,7 @@ describe('import preview', () => {
   });
 
   it.each([
-    [4, 'Nothing new here'],
+    [4, 'Nothing new in this file'],
     [0, 'No sessions found'],
   ])(
     'offers no import for %i known and no new sessions',
@@ -191,7 +210,7 @@ describe('import names', () => {
         ],
       }),
     );
-    await pressButton(/Merged: May \+ maya/);
+    await pressButton(/Merged with “May”/);
 
     await pressButton(/Undo the merge/);
 

@@ -9,11 +9,12 @@ import AppText from '../Text/AppText';
 const EXAMPLES = {
   list: {
     caption:
-      'A row per player per night. A net works in place of buy-in and cash-out.',
+      'A row per player per night, with their money in and out, or just their net.',
     rows: [
       ['Date', 'Player', 'Buy-in', 'Cash-out'],
       ['Mar 5', 'Maya', '20', '65'],
-      ['Mar 5', 'Theo', '60', '15'],
+      ['Mar 5', 'Theo', '60', '25'],
+      ['Mar 5', 'Priya', '20', '10'],
     ],
   },
   grid: {
@@ -22,7 +23,8 @@ const EXAMPLES = {
     rows: [
       ['Player', 'Mar 5', 'Mar 12', 'Mar 19'],
       ['Maya', '+45', '−20', '+10'],
-      ['Theo', '−45', '', '−10'],
+      ['Theo', '−35', '', '−10'],
+      ['Priya', '−10', '+20', '0'],
     ],
   },
   pokerNow: {
@@ -31,7 +33,8 @@ const EXAMPLES = {
     rows: [
       ['nickname', 'buy_in', 'stack', 'net'],
       ['Maya', '2000', '6500', '+4500'],
-      ['Theo', '6000', '1500', '−4500'],
+      ['Theo', '6000', '2500', '−3500'],
+      ['Priya', '2000', '1000', '−1000'],
     ],
   },
 };

@@ -17,10 +17,13 @@ interface ImportPlayerRowProps {
 }
 
 function describeFileNames(player: ImportPlayer): string | null {
-  if (player.filePlayers.length > 1) {
-    return `Merged: ${player.filePlayers.map(({ names }) => names[0]).join(' + ')}`;
-  }
+  const { filePlayers } = player;
   const aliases = listAliases(player);
+  if (filePlayers.length > 1) {
+    return aliases.length > 0
+      ? `Merged with “${aliases.join('”, “')}”`
+      : `${filePlayers.length} accounts merged`;
+  }
   return aliases.length > 0 ? `Also “${aliases.join('”, “')}”` : null;
 }
 
@@ -43,7 +46,7 @@ export default function ImportPlayerRow({
       }
       subtitle={
         <>
-          <AppText variant="caption">
+          <AppText variant="caption" numberOfLines={1}>
             <AppText
               variant="caption"
               color={player.leaguePlayer ? 'foregroundMuted' : 'info'}
@@ -53,7 +56,7 @@ export default function ImportPlayerRow({
             {` · ${formatCount(player.sessionCount, 'night')}`}
           </AppText>
           {fileNames !== null && (
-            <AppText variant="caption" color="highlight" numberOfLines={2}>
+            <AppText variant="caption" color="highlight" numberOfLines={1}>
               {fileNames}
             </AppText>
           )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ImportSummary } from '../../store/api/generated/imports';
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import { formatWithPattern } from '../../utils/formatTime';
+import ChipRow from '../Artwork/ChipRow';
 import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
@@ -25,21 +26,24 @@ export default function ImportSummaryCard({
       <AppText variant="hero" isTabular numberOfLines={1} adjustsFontSizeToFit>
         {formatCount(summary.newSessionCount, 'session')}
       </AppText>
-      <View className="mt-2 flex-row flex-wrap gap-2">
-        <Pill
-          label={formatCount(summary.players.length, 'player')}
-          color="highlight"
-        />
-        <Pill
-          label={formatCount(summary.resultCount, 'result')}
-          color="highlight"
-        />
-        {summary.knownSessionCount > 0 && (
+      <View className="mt-1 flex-row items-end gap-2">
+        <View className="flex-1 flex-row flex-wrap gap-2">
           <Pill
-            label={`${formatInteger(summary.knownSessionCount)} more already in the league`}
-            color="info"
+            label={formatCount(summary.players.length, 'player')}
+            color="highlight"
           />
-        )}
+          <Pill
+            label={formatCount(summary.resultCount, 'result')}
+            color="highlight"
+          />
+          {summary.knownSessionCount > 0 && (
+            <Pill
+              label={`${formatInteger(summary.knownSessionCount)} already saved`}
+              color="info"
+            />
+          )}
+        </View>
+        <ChipRow size={30} />
       </View>
     </Card>
   );

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { HistoryImport } from '../../store/api/generated/imports';
 import { formatCount } from '../../utils/formatCount';
-import { formatDay } from '../../utils/formatTime';
+import { formatWithPattern } from '../../utils/formatTime';
 import ActionButton from '../Button/ActionButton';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
@@ -32,7 +32,7 @@ export default function LatestImportSection({
           icon={FileCheck}
           iconColor="profit"
           title={getSourceName(latestImport.fileName)}
-          subtitle={`${formatCount(latestImport.sessionCount, 'session')} · ${formatDay(latestImport.createdAt)}`}
+          subtitle={`${formatCount(latestImport.sessionCount, 'session')} · ${formatWithPattern(latestImport.createdAt, 'MMM d')}`}
           actions={
             <ActionButton
               label="Undo"

@@ -52,7 +52,7 @@ export default function DoneStep({
       }
     >
       <ScreenScrollView>
-        <View className="mb-2 items-center gap-1">
+        <View className="mb-2 grow items-center justify-center gap-1">
           <EmptyIllustration icon={Check} color={colors.profit} />
           <AppText variant="title" role="heading" className="text-center">
             It’s in the books

@@ -20,8 +20,8 @@ export default function NothingNewList({
     summary.knownSessionCount > 0 ? (
       <EmptyView
         icon={FileCheck}
-        title="Nothing new here"
-        message={`The league already has the ${formatCount(summary.knownSessionCount, 'session')} in this file.`}
+        title="Nothing new in this file"
+        message={`The league already has its ${formatCount(summary.knownSessionCount, 'session')}.`}
       />
     ) : (
       <EmptyView

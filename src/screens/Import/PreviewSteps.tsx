@@ -7,10 +7,11 @@ import type {
 import { useImportPreviewQuery } from '../../store/api/importEndpoints';
 import ColumnsStep from './ColumnsStep';
 import ImportButton from './ImportButton';
+import { findPreviousSetting, type ReadingSetting } from './importQuestions';
 import type { ImportSource } from './importSource';
 import PreviewStatusStep from './PreviewStatusStep';
 import QuestionStep from './QuestionStep';
-import ReadingSettings, { type ReadingSetting } from './ReadingSettings';
+import ReadingSettings from './ReadingSettings';
 import ReviewStep from './ReviewStep';
 
 interface PreviewStepsProps {
@@ -61,12 +62,23 @@ export default function PreviewSteps({
   }
 
   const sourceName = getSourceName(source.fileName);
-  const handleSettingBack = editedSetting
-    ? () => setEditedSetting(null)
-    : onBack;
-  const question = preview.questions.find(
-    ({ kind }) => kind === editedSetting || options[kind] === undefined,
+  const openQuestion = preview.questions.find(
+    ({ kind }) => options[kind] === undefined,
   );
+  const shownSetting = editedSetting ?? openQuestion?.kind ?? 'columns';
+
+  const handleSettingBack = (): void => {
+    const previousSetting = findPreviousSetting(shownSetting, preview, options);
+    if (preview.summary !== null) {
+      setEditedSetting(null);
+    } else if (previousSetting) {
+      setEditedSetting(previousSetting);
+    } else {
+      onBack();
+    }
+  };
+
+  const question = preview.questions.find(({ kind }) => kind === shownSetting);
   if (question) {
     return (
       <QuestionStep

@@ -6,11 +6,12 @@ import SectionHeading from '../../components/Text/SectionHeading';
 import type {
   ImportOptions,
   ImportPreview,
-  ImportQuestion,
 } from '../../store/api/generated/imports';
-import { findAnswerChoice, QUESTION_TOPICS } from './importQuestions';
-
-export type ReadingSetting = 'columns' | ImportQuestion['kind'];
+import {
+  findAnswerChoice,
+  QUESTION_TOPICS,
+  type ReadingSetting,
+} from './importQuestions';
 
 interface ReadingSettingsProps {
   preview: ImportPreview;

@@ -48,9 +48,7 @@ function WarningsBanner({
         iconColor={color}
         title={formatCount(summary.warningCount, 'warning')}
         subtitle={
-          hasOmissions
-            ? 'Some results are left out'
-            : 'Worth a look before you import'
+          hasOmissions ? 'Some results are left out' : 'Worth a quick look'
         }
         onPress={onPress}
       />

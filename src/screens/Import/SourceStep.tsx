@@ -31,10 +31,10 @@ interface SourceStepProps {
 const INTRODUCTION = (
   <Card variant="hero" className="flex-row items-center gap-3">
     <View className="flex-1 gap-1">
-      <AppText variant="cardTitle">Don’t start from zero</AppText>
+      <AppText variant="cardTitle">Bring your history</AppText>
       <AppText variant="caption">
-        Bring every past game night into the standings. You see a preview first,
-        and you can undo it after.
+        Add past game nights to the standings. You get a preview first, and can
+        undo it.
       </AppText>
     </View>
     <HexMedal icon={FileSpreadsheet} size={64} />
@@ -43,10 +43,10 @@ const INTRODUCTION = (
 
 const SKELETON = (
   <>
-    <SkeletonBlock height={118} />
+    <SkeletonBlock height={100} />
     <SkeletonBlock height={22} width={160} />
     <SkeletonBlock height={46} />
-    <SkeletonBlock height={178} />
+    <SkeletonBlock height={216} />
   </>
 );
 

@@ -4,8 +4,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
 import type {
   ImportOptions,
+  ImportPreview,
   ImportQuestion,
 } from '../../store/api/generated/imports';
+
+export type ReadingSetting = 'columns' | ImportQuestion['kind'];
 
 export interface AnswerChoice {
   /** Has only the key of the question's `kind`. */
@@ -86,4 +89,17 @@ export function findAnswerChoice(
   return listAnswerChoices(question).find(
     choice => choice.answer[kind] === options[kind],
   );
+}
+
+/** The step that the user went through before the one for `setting`, if any. */
+export function findPreviousSetting(
+  setting: ReadingSetting,
+  { questions }: ImportPreview,
+  options: ImportOptions,
+): ReadingSetting | undefined {
+  const settings: ReadingSetting[] = questions.map(question => question.kind);
+  if (options.columnRoles) {
+    settings.unshift('columns');
+  }
+  return settings[settings.indexOf(setting) - 1];
 }
