@@ -47,7 +47,12 @@ export default function DoneStep({
       footer={
         <ActionButton
           label="See all-time standings"
-          onPress={() => navigation.replace('LeagueArchive', { leagueId })}
+          onPress={() =>
+            navigation.replace('LeagueArchive', {
+              leagueId,
+              section: 'allTime',
+            })
+          }
         />
       }
     >

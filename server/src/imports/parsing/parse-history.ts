@@ -122,6 +122,9 @@ export function parseHistory(
   if (layout === null) {
     return { columns, questions: [], sessions: null, warningLog };
   }
+  if (layout.resultCount > MAX_IMPORT_RESULT_COUNT) {
+    throw new ImportTooLargeException();
+  }
   const { formats, questions } = detectFormats(table, layout, options);
   if (questions.some(question => options[question.kind] === undefined)) {
     return { columns, questions, sessions: null, warningLog };
@@ -129,10 +132,6 @@ export function parseHistory(
 
   const cellReader = new CellReader(formats, warningLog);
   const allSessions = layout.readSessions({ cellReader, warningLog });
-  const resultCount = allSessions.flatMap(session => session.results).length;
-  if (resultCount > MAX_IMPORT_RESULT_COUNT) {
-    throw new ImportTooLargeException();
-  }
   const sessions = dropFutureSessions(allSessions, options.today, warningLog);
   return { columns, questions, sessions, warningLog };
 }

@@ -24,7 +24,6 @@ export type ParsedAmountCell =
 const PARSE_EXPONENT = 6;
 const CENTS_EXPONENT = 2;
 const GROUP_DIGIT_COUNT = 3;
-const MAX_CELL_LENGTH = 40;
 
 const BLANK_PATTERN = /^([-–—−x]|n\/?a|dnp)?$/i;
 const AMOUNT_LIKE_PATTERN =
@@ -59,10 +58,7 @@ export function isBlankAmount(cellText: string): boolean {
 }
 
 export function isAmountLike(cellText: string): boolean {
-  return (
-    cellText.length <= MAX_CELL_LENGTH &&
-    AMOUNT_LIKE_PATTERN.test(splitSign(cellText).magnitude)
-  );
+  return AMOUNT_LIKE_PATTERN.test(splitSign(cellText).magnitude);
 }
 
 export function isNegativeAmount(cellText: string): boolean {
@@ -123,14 +119,6 @@ export function parseAmountCell(
   format: AmountFormat,
 ): ParsedAmountCell {
   const { currency, isInCents } = format;
-  const notAnAmount = {
-    isValid: false,
-    reason: `is not an amount in ${currency.code}`,
-  } as const;
-  if (cellText.length > MAX_CELL_LENGTH) {
-    return notAnAmount;
-  }
-
   const { sign, magnitude } = splitSign(cellText);
   const numberText = simplifyMagnitude(magnitude, format);
   if (numberText === null) {
@@ -141,7 +129,7 @@ export function parseAmountCell(
     exponent: PARSE_EXPONENT,
   });
   if (!parsed.isValid) {
-    return notAnAmount;
+    return { isValid: false, reason: `is not an amount in ${currency.code}` };
   }
 
   const unitExponent = isInCents ? CENTS_EXPONENT : 0;

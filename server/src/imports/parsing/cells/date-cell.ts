@@ -16,7 +16,6 @@ export interface DateCell {
 
 type DatePart = Omit<DateCell, 'time' | 'offset'>;
 
-const MAX_CELL_LENGTH = 60;
 const LOCALES = ['en', 'de', 'es', 'fr'];
 const TWO_DIGIT_YEAR_BASE = 2000;
 const SPREADSHEET_EPOCH = DateTime.utc(1899, 12, 30);
@@ -113,9 +112,6 @@ function parseTimePart(text: string): Pick<DateCell, 'time' | 'offset'> {
 }
 
 export function parseDateCell(cellText: string): DateCell | null {
-  if (cellText.length > MAX_CELL_LENGTH) {
-    return null;
-  }
   const text = cellText.normalize('NFKC').toLowerCase();
   const datePart = parseDatePart(
     text.replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '').trim(),

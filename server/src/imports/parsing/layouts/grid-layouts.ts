@@ -1,5 +1,6 @@
 import { normalizeDisplayName, type ImportColumnRole } from '@homefelt/domain';
 import { groupBy } from '../../group-by.js';
+import { isBlankAmount } from '../cells/amount-cell.js';
 import type { CellReader } from '../cells/cell-reader.js';
 import { parseNameCell } from '../cells/name-cell.js';
 import {
@@ -23,6 +24,12 @@ import {
 const PAYMENT_CATEGORY = 'payment';
 /** With two players, a real game often equals the sum of the earlier ones. */
 const MIN_TOTAL_ROW_PLAYER_COUNT = 3;
+
+function listNetCells(table: Table, netIndexes: number[]): string[] {
+  return netIndexes
+    .flatMap(index => listColumnCells(table, index))
+    .filter(cell => !isBlankAmount(cell));
+}
 
 /** Returns no result for a blank cell, which is an absence. */
 function readNetCell(
@@ -70,6 +77,7 @@ export function createDateGridLayout(
 ): Layout {
   const playerIndex = roles.indexOf('player');
   const netIndexes = listColumnIndexes(roles, 'dateNet');
+  const amountCells = listNetCells(table, netIndexes);
 
   function readSessions({
     cellReader,
@@ -92,7 +100,8 @@ export function createDateGridLayout(
 
   return {
     dateCells: netIndexes.map(index => getCell(table.header, index)),
-    amountCells: netIndexes.flatMap(index => listColumnCells(table, index)),
+    amountCells,
+    resultCount: amountCells.length,
     readSessions,
   };
 }
@@ -140,6 +149,7 @@ export function createPlayerGridLayout(
     .map(normalizeLabel)
     .indexOf('category');
   const netIndexes = listColumnIndexes(roles, 'playerNet');
+  const amountCells = listNetCells(table, netIndexes);
   const labelIndexes = [dateIndex, ...listColumnIndexes(roles, 'ignored')];
 
   function readSessions({
@@ -169,7 +179,8 @@ export function createPlayerGridLayout(
 
   return {
     dateCells: listColumnCells(table, dateIndex),
-    amountCells: netIndexes.flatMap(index => listColumnCells(table, index)),
+    amountCells,
+    resultCount: amountCells.length,
     readSessions,
   };
 }

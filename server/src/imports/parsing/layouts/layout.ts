@@ -17,6 +17,8 @@ export interface Layout {
   /** The cells from which the file's date and amount formats are detected. */
   dateCells: string[];
   amountCells: string[];
+  /** The rows or cells that can hold a result, counted without reading them. */
+  resultCount: number;
   readSessions(context: ReadContext): ParsedSession[];
 }
 

@@ -121,6 +121,7 @@ export function createListLayout(
     amountCells: [columns.net, ...columns.buyIns, ...columns.cashOuts].flatMap(
       index => listColumnCells(table, index),
     ),
+    resultCount: listColumnCells(table, columns.player).length,
     readSessions,
   };
 }

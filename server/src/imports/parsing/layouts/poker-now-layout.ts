@@ -184,6 +184,7 @@ export function createPokerNowLayout(table: Table): Layout {
     amountCells: [columns.buyIn, columns.buyOut, columns.stack].flatMap(index =>
       listColumnCells(table, index),
     ),
+    resultCount: table.rows.length,
     readSessions: context =>
       splitLedgers(table).flatMap(
         ledger =>

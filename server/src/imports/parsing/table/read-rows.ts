@@ -29,7 +29,10 @@ const DELIMITER_WEIGHTS = { ',': 1, '\t': 2, ';': 2, '|': 2 };
 const DELIMITER_SAMPLE_ROW_COUNT = 50;
 
 /** Leaves room for titles, totals and empty rows. */
-const MAX_ROW_COUNT = 3 * MAX_IMPORT_RESULT_COUNT;
+const MAX_ROW_COUNT = 2 * MAX_IMPORT_RESULT_COUNT;
+
+/** Only a note is longer. The limit bounds the cost of each pattern match on a cell. */
+const MAX_CELL_LENGTH = 100;
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 const OTHER_FORMAT_PATTERN =
@@ -94,7 +97,7 @@ export function readRows(text: string): Row[] {
   return records
     .map((cells, index) => ({
       rowNumber: index + 1,
-      cells: cells.map(cell => cell.trim()),
+      cells: cells.map(cell => cell.trim().slice(0, MAX_CELL_LENGTH)),
     }))
     .filter(row => row.cells.some(Boolean));
 }
