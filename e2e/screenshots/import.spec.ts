@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { createImportLink, pickCsvFile } from '../support/imports';
+import { pickCsvFile } from '../support/imports';
+import { createLeague } from '../support/leagues';
 import { test as screenshotTest } from '../support/screenshotFixtures';
 
 const LATEST_ENDPOINT = 'GET /leagues/:id/imports/latest';
@@ -18,7 +19,10 @@ const LEDGER_LINES = [
 const test = screenshotTest.extend<{ link: string }>({
   player: async ({ server }, provide) =>
     provide(await server.createPlayer('Sasha')),
-  link: async ({ player }, provide) => provide(await createImportLink(player)),
+  link: async ({ player }, provide) => {
+    const league = await createLeague(player);
+    await provide(`leagues/${league.id}/import`);
+  },
 });
 
 function createGridLines(memberName: string): string[] {
@@ -224,4 +228,13 @@ test('import preview states', async ({
   await pressButton(page, 'Import 1 session');
   await page.getByLabel('Working').waitFor();
   await captureScreen('preview-submitting');
+});
+
+test('export states', async ({ phone, page, player, captureScreen }) => {
+  const league = await createLeague(player);
+  const exportButton = page.getByRole('button', { name: 'Export results' });
+  await phone.launchApp({ player, link: `leagues/${league.id}/settings` });
+  await exportButton.click();
+  await page.getByText('no results to export').waitFor();
+  await captureScreen('export-empty');
 });
