@@ -59,7 +59,7 @@ export default function PlayerSettings({
         {isCommissioner && league.memberCount > 1 && (
           <ListRow
             icon={Crown}
-            title="Hand over your role"
+            title="Hand over the league"
             onPress={() => navigation.navigate('HandOverLeague', { leagueId })}
           />
         )}

@@ -1,0 +1,105 @@
+import type { PublicLeaguePage } from '../../src/store/api/generated/leagues';
+import { createLeague, requestSeat } from '../support/leagues';
+import { test } from '../support/screenshotFixtures';
+
+test('joining with the camera', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.launchApp({
+    player,
+    cameraPermission: 'undetermined',
+    permissionResponse: 'granted',
+  });
+  await page.getByRole('button', { name: 'Join by code' }).click();
+  await captureScreen('join');
+
+  await page.getByRole('button', { name: 'Use camera' }).click();
+  await captureScreen('join-scanning');
+
+  await phone.scanCode('https://example.test/menu');
+  await captureScreen('join-unrelated-code');
+});
+
+test('joining with the camera denied', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.launchApp({
+    player,
+    cameraPermission: 'denied',
+    link: 'join/ZZZZZZ',
+  });
+  await page.getByText('No league found').waitFor();
+  await captureScreen('join-denied-not-found');
+});
+
+test('joining offline without a camera', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.launchApp({ player, hasCamera: false });
+  await page.getByRole('button', { name: 'Join by code' }).click();
+  await phone.setAirplaneMode(true);
+  await captureScreen('join-no-camera-offline');
+});
+
+test('a join request', async ({ server, phone, page, captureScreen }) => {
+  const league = await createLeague(await server.createPlayer());
+  const player = await requestSeat(league, await server.createPlayer());
+  const { api } = league.commissioner;
+  await phone.launchApp({ player });
+  const requestRow = page.getByRole('button', {
+    name: 'Waiting for commissioner',
+  });
+  await requestRow.waitFor();
+  await captureScreen('request-in-list');
+
+  await requestRow.click();
+  await captureScreen('request-waiting');
+
+  await api.post(`/memberships/${player.membershipId}/decline`);
+  await page.getByRole('heading', { name: 'No seat this time' }).waitFor();
+  await captureScreen('request-declined');
+
+  await requestSeat(league, player);
+  await api.post(`/memberships/${player.membershipId}/approve`);
+  await page.getByRole('button', { name: 'Open league' }).waitFor();
+  await captureScreen('request-approved');
+});
+
+test('Find a Table', async ({ phone, page, player, captureScreen }) => {
+  await phone.network.editResponse<PublicLeaguePage>(
+    'GET /public-leagues',
+    leaguePage => ({
+      ...leaguePage,
+      items: leaguePage.items.map((league, index) =>
+        index === 1 ? { ...league, requestStatus: 'pending' } : league,
+      ),
+    }),
+  );
+  await phone.launchApp({ player, link: 'find-a-table' });
+  await page.getByText('Requested').waitFor();
+  await captureScreen('find');
+
+  await page.getByRole('button', { name: 'City: Austin' }).click();
+  await page.getByLabel('Search cities').fill('Denver');
+  await page.getByRole('button', { name: 'Colorado' }).first().click();
+  await page.getByText('No tables in Denver yet').waitFor();
+  await captureScreen('find-empty');
+});
+
+test('the web page of an invite link', async ({
+  server,
+  page,
+  captureScreen,
+}) => {
+  await page.goto(`${server.origin}/join/K7QM4X`);
+  await captureScreen('web-page');
+});
