@@ -38,7 +38,7 @@ function renderDocument(contentHtml: string): string {
 export function renderJoinPage(inviteCode: string): string {
   return renderDocument(htmlEscape`
     <h1>You’re invited</h1>
-    <p>There’s a seat for you in a home poker league.</p>
+    <p>Take a seat in a home poker league.</p>
     <p class="code">${inviteCode}</p>
     <a href="homefelt://join/${inviteCode}">Open in Homefelt</a>
     <p>Nothing happens? Install Homefelt, tap Join by code and enter this code.</p>`);

@@ -30,6 +30,7 @@ export class MembersService {
     private readonly notifications: NotificationsService,
   ) {}
 
+  /** The commissioner first, then by name. */
   async listMembers(userId: string, leagueId: string): Promise<Member[]> {
     const { manager } = this.dataSource;
     const { league } = await this.leagueAccess.assertActiveMember(
@@ -48,7 +49,11 @@ export class MembersService {
         isCommissioner: membership.userId === league.commissionerId,
         joinedAt: (membership.joinedAt ?? membership.requestedAt).toISOString(),
       }))
-      .sort(comparePlayerNames);
+      .sort(
+        (first, second) =>
+          Number(second.isCommissioner) - Number(first.isCommissioner) ||
+          comparePlayerNames(first, second),
+      );
   }
 
   async listPendingMembers(

@@ -17,6 +17,13 @@ type Route = [
   body?: object,
 ];
 
+const IMPORT_REQUEST = {
+  id: randomUUID(),
+  fileName: 'history.csv',
+  text: 'Date,Player,Net',
+  options: {},
+};
+
 const MEMBER_ROUTES: Route[] = [
   ['get', '/leagues/{leagueId}'],
   ['get', '/leagues/{leagueId}/members'],
@@ -26,6 +33,14 @@ const MEMBER_ROUTES: Route[] = [
   ['get', '/leagues/{leagueId}/seasons/{seasonId}'],
   ['get', '/leagues/{leagueId}/fish'],
   ['get', '/leagues/{leagueId}/sessions'],
+  ['get', '/leagues/{leagueId}/guests'],
+  ['get', '/leagues/{leagueId}/export'],
+  ['get', '/leagues/{leagueId}/messages'],
+  ['get', '/leagues/{leagueId}/messages/unread'],
+  ['post', '/leagues/{leagueId}/messages', { id: randomUUID(), text: 'Hi' }],
+  ['delete', '/leagues/{leagueId}/messages/{messageId}'],
+  ['put', '/leagues/{leagueId}/messages/{messageId}/like', { isLiked: true }],
+  ['put', '/leagues/{leagueId}/messages/{messageId}/read'],
 ];
 
 const COMMISSIONER_ROUTES: Route[] = [
@@ -35,6 +50,20 @@ const COMMISSIONER_ROUTES: Route[] = [
   ['put', '/leagues/{leagueId}/commissioner', { membershipId: randomUUID() }],
   ['get', '/leagues/{leagueId}/pending-members'],
   ['post', '/leagues/{leagueId}/sessions', { id: randomUUID() }],
+  [
+    'post',
+    '/leagues/{leagueId}/guests',
+    { id: randomUUID(), displayName: 'Ray' },
+  ],
+  [
+    'post',
+    '/leagues/{leagueId}/guests/{guestId}/link',
+    { membershipId: randomUUID() },
+  ],
+  ['get', '/leagues/{leagueId}/imports/latest'],
+  ['post', '/leagues/{leagueId}/imports/preview', IMPORT_REQUEST],
+  ['post', '/leagues/{leagueId}/imports', IMPORT_REQUEST],
+  ['delete', '/leagues/{leagueId}/imports/{importId}'],
   ['post', '/memberships/{membershipId}/approve'],
   ['post', '/memberships/{membershipId}/decline'],
   ['delete', '/memberships/{membershipId}'],

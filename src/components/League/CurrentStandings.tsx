@@ -33,7 +33,7 @@ export default function CurrentStandings({
           isCompact
           icon={Trophy}
           title="No results yet"
-          message="Standings appear when the season’s first session ends."
+          message="They appear when the first session ends."
           action={{
             label: 'Invite friends',
             icon: UserPlus,

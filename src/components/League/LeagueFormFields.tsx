@@ -27,7 +27,7 @@ export default function LeagueFormFields({
         name="name"
         label="League name"
         icon={Trophy}
-        placeholder="Thursday Game"
+        placeholder="What do you call your game?"
         autoCapitalize="words"
         autoComplete="off"
         enterKeyHint="next"
@@ -40,7 +40,7 @@ export default function LeagueFormFields({
           name="wholeBuyIn"
           label="Buy-in"
           icon={Coins}
-          placeholder="20"
+          selectTextOnFocus
           inputMode="numeric"
           enterKeyHint="done"
           className="flex-1"

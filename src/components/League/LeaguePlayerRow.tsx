@@ -9,11 +9,13 @@ import { toAvatar, useOpenProfile } from './leaguePlayers';
 
 interface LeaguePlayerRowProps extends Omit<ListRowProps, 'title' | 'onPress'> {
   player: LeaguePlayer;
+  hasAvatar?: boolean;
 }
 
 /** A `ListRow` with a player's avatar and name, which opens their profile. `left` precedes the avatar. */
 export default function LeaguePlayerRow({
   player,
+  hasAvatar = true,
   left,
   ...rowProps
 }: LeaguePlayerRowProps): ReactNode {
@@ -25,7 +27,7 @@ export default function LeaguePlayerRow({
       left={
         <View className="flex-row items-center gap-2">
           {left}
-          <PlayerAvatar {...toAvatar(player)} />
+          {hasAvatar && <PlayerAvatar {...toAvatar(player)} />}
         </View>
       }
       title={

@@ -24,6 +24,7 @@ interface StandingFiguresProps {
 interface StandingRowProps extends StandingFiguresProps {
   /** From 1, in the order of `sortKey`. */
   position: number;
+  hasAvatar: boolean;
 }
 
 function Position({ position }: { position: number }): ReactNode {
@@ -108,6 +109,7 @@ function OtherFigures({
 
 export default function StandingRow({
   position,
+  hasAvatar,
   ...figuresProps
 }: StandingRowProps): ReactNode {
   const { standing } = figuresProps;
@@ -116,6 +118,7 @@ export default function StandingRow({
     <LeaguePlayerRow
       testID="standing"
       player={standing}
+      hasAvatar={hasAvatar}
       isHighlighted={standing.userId === account.id}
       left={<Position position={position} />}
       subtitle={<OtherFigures {...figuresProps} />}

@@ -1,4 +1,4 @@
-import type { Currency } from '@homefelt/domain';
+import { formatNet, type Currency } from '@homefelt/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
@@ -12,8 +12,11 @@ import {
   STANDING_SORTS,
   type StandingSortKey,
 } from './standingSorts';
+import { useIsNarrow } from './useIsNarrow';
 
 const ROW_TRANSITION = LinearTransition.duration(260);
+/** On a narrow screen, a longer net takes the avatars' room rather than the names'. */
+const MAX_NET_LENGTH_WITH_AVATARS = 8;
 
 interface StandingsTableProps {
   standings: Standing[];
@@ -25,6 +28,10 @@ export default function StandingsTable({
   currency,
 }: StandingsTableProps): ReactNode {
   const [sortKey, setSortKey] = useState<StandingSortKey>('net');
+  const isNarrow = useIsNarrow();
+  const hasLongNet = standings.some(
+    ({ net }) => formatNet(net, currency).length > MAX_NET_LENGTH_WITH_AVATARS,
+  );
 
   return (
     <>
@@ -46,6 +53,7 @@ export default function StandingsTable({
               <StandingRow
                 standing={standing}
                 position={index + 1}
+                hasAvatar={!(isNarrow && hasLongNet)}
                 sortKey={sortKey}
                 currency={currency}
               />

@@ -24,7 +24,7 @@ export default function CreateLeagueScreen({
       header={<ScreenHeader title="New league" />}
       defaultValues={{
         name: '',
-        wholeBuyIn: '',
+        wholeBuyIn: '20',
         currency: DEFAULT_CURRENCY,
         city: profile.city,
         isPublic: false,

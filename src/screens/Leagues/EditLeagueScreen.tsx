@@ -22,7 +22,9 @@ export default function EditLeagueScreen({
 
   const handleSaved = (): void => {
     showSuccessToast('League saved');
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   if (!league) {

@@ -32,6 +32,9 @@ export default function JoinLeagueScreen({
   };
 
   const requestSeat = async (text: string): Promise<void> => {
+    if (isLoading) {
+      return;
+    }
     handleChangeText(text);
     const inviteCode = parseInviteCode(text);
     if (inviteCode === null) {

@@ -86,7 +86,9 @@ export default function JoinRequestScreen({
       return;
     }
     showInfoToast('Request withdrawn');
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   if (requestQuery.data?.status === 'pending' && !isDeclined) {

@@ -14,6 +14,7 @@ import InviteSheet from '../../components/League/InviteSheet';
 import LeagueLinks from '../../components/League/LeagueLinks';
 import LeagueQueryView from '../../components/League/LeagueQueryView';
 import SeasonCard from '../../components/League/SeasonCard';
+import { useIsNarrow } from '../../components/League/useIsNarrow';
 import { useLeague } from '../../components/League/useLeague';
 import LiveSessionBanner from '../../components/Session/LiveSessionBanner';
 import type { ScreenProps } from '../../navigation/rootStack';
@@ -28,6 +29,7 @@ export default function LeagueHomeScreen({
   const { leagueId } = route.params;
   const leagueQuery = useLeague(leagueId);
   const standingsQuery = useListStandingsQuery({ leagueId });
+  const isNarrow = useIsNarrow();
   const [isInviting, setIsInviting] = useState(false);
 
   const handleRefresh = (): Promise<unknown> =>
@@ -39,11 +41,13 @@ export default function LeagueHomeScreen({
       subtitle={`${league.city.name} · ${formatCount(league.memberCount, 'member')}`}
       right={
         <View className="flex-row gap-2">
-          <IconButton
-            icon={UserPlus}
-            label="Invite players"
-            onPress={() => setIsInviting(true)}
-          />
+          {!isNarrow && (
+            <IconButton
+              icon={UserPlus}
+              label="Invite players"
+              onPress={() => setIsInviting(true)}
+            />
+          )}
           <IconButton
             icon={Settings}
             label="Settings"

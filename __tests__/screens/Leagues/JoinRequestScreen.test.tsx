@@ -1,0 +1,65 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import JoinRequestScreen from '../../../src/screens/Leagues/JoinRequestScreen';
+import { createJoinRequest, LEAGUE_ID } from '../../fixtures/leagues';
+import { FakeServer } from '../../support/FakeServer';
+import { pressButton } from '../../support/pressButton';
+import { renderScreen } from '../../support/renderScreen';
+
+const { membershipId } = createJoinRequest();
+const REQUEST_ROUTE = `GET /join-requests/${membershipId}`;
+const WITHDRAW_ROUTE = `DELETE /join-requests/${membershipId}`;
+
+async function renderWaitingRequest() {
+  const server = new FakeServer().reply(REQUEST_ROUTE, createJoinRequest());
+  const view = await renderScreen(JoinRequestScreen, {
+    server,
+    params: { membershipId },
+  });
+  await screen.findByText('Waiting for commissioner');
+  return view;
+}
+
+function publishAnswer(server) {
+  return act(async () =>
+    server.publish({ type: 'membership.updated', leagueId: LEAGUE_ID }),
+  );
+}
+
+it('offers the league as soon as the request is approved', async () => {
+  const { server, navigations } = await renderWaitingRequest();
+  server.reply(REQUEST_ROUTE, createJoinRequest({ status: 'active' }));
+
+  await publishAnswer(server);
+  await pressButton('Open league');
+
+  expect(navigations).toEqual([
+    { name: 'LeagueHome', params: { leagueId: LEAGUE_ID } },
+  ]);
+});
+
+it('says when the request is declined', async () => {
+  const { server } = await renderWaitingRequest();
+  server.refuse(REQUEST_ROUTE, 404, 'No league found');
+
+  await publishAnswer(server);
+
+  expect(await screen.findByText('No seat this time')).toBeOnTheScreen();
+});
+
+it('goes back after withdrawing', async () => {
+  const { server, hasGoneBack } = await renderWaitingRequest();
+  server.reply(WITHDRAW_ROUTE);
+
+  await pressButton('Withdraw request');
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+});
+
+it('shows why a withdrawal is refused', async () => {
+  const { server } = await renderWaitingRequest();
+  server.refuse(WITHDRAW_ROUTE, 409, 'No longer waiting.');
+
+  await pressButton('Withdraw request');
+
+  expect(await screen.findByText('No longer waiting.')).toBeOnTheScreen();
+});

@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { createLeague } from './support/leagues';
+
+function getWaitingHeading(page: Page) {
+  return page.getByRole('heading', { name: 'Waiting for commissioner' });
+}
+
+test('requests a seat from a link that launches the app', async ({
+  server,
+  openPhone,
+}) => {
+  const { inviteCode } = await createLeague(await server.createPlayer());
+
+  const { page } = await openPhone({
+    player: await server.createPlayer(),
+    link: `join/${inviteCode}`,
+  });
+
+  await expect(getWaitingHeading(page)).toBeVisible();
+});
+
+test('requests a seat from a link that resumes the app', async ({
+  server,
+  openPhone,
+}) => {
+  const { inviteCode } = await createLeague(await server.createPlayer());
+  const phone = await openPhone({ player: await server.createPlayer() });
+  await phone.page.getByText('No leagues yet').waitFor();
+  await phone.updateState({ isForeground: false });
+
+  await phone.openLink(`join/${inviteCode}`);
+  await phone.updateState({ isForeground: true });
+
+  await expect(getWaitingHeading(phone.page)).toBeVisible();
+});
+
+test('resumes a link after sign-in', async ({ server, openPhone }) => {
+  const { inviteCode } = await createLeague(await server.createPlayer());
+  const { email } = await server.createPlayer();
+  const { page } = await openPhone({ link: `join/${inviteCode}` });
+
+  await page.getByRole('button', { name: 'Skip' }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByText('Check your email').waitFor();
+  await page.getByLabel('Sign-in code').fill(await server.getSignInCode(email));
+
+  await expect(getWaitingHeading(page)).toBeVisible();
+});
