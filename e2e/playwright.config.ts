@@ -36,7 +36,7 @@ export default defineConfig<object, WorkerOptions>({
     },
   },
   projects: [
-    { name: 'tests', testIgnore: 'screenshots/**' },
+    { name: 'tests', testIgnore: ['bench/**', 'screenshots/**'] },
     {
       name: 'screenshots',
       testDir: 'screenshots',

@@ -1,19 +1,20 @@
 import { expect, test } from './support/fixtures';
 
+const EMAIL = 'preview@example.test';
+
 test.use({ viewport: { width: 1200, height: 900 } });
 
 test.beforeEach(async ({ page, server }) => {
   await page.goto(`?server=${server.origin}`);
   const phone = page.frameLocator('iframe');
   await phone.getByRole('button', { name: 'Skip' }).click();
-  await phone
-    .getByRole('textbox', { name: 'Email' })
-    .fill('preview@example.test');
+  await phone.getByRole('textbox', { name: 'Email' }).fill(EMAIL);
 });
 
 test('the code in the panel signs the phone in', async ({ page }) => {
   const phone = page.frameLocator('iframe');
   await phone.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByRole('complementary').getByText(EMAIL).waitFor();
 
   const code = await page.getByLabel('Latest sign-in code').innerText();
   await phone.getByLabel('Sign-in code').fill(code);

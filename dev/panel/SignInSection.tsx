@@ -18,9 +18,7 @@ export default function SignInSection(): ReactElement {
         {logins.data?.map(login => (
           <li key={login.email}>
             <code>{login.email}</code>
-            <p>
-              {login.displayName} · {login.description}
-            </p>
+            <p>{login.description}</p>
           </li>
         ))}
       </ul>

@@ -4,7 +4,6 @@ import { SERVER_ORIGIN } from '../serverOrigin';
 // The /dev routes exist only in the server's dev entry, so openapi.json does not describe them.
 interface DemoLogin {
   email: string;
-  displayName: string;
   description: string;
 }
 

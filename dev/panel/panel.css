@@ -29,9 +29,8 @@ main {
 }
 
 .phone {
-  padding: 22px 0;
   border: 2px solid var(--outline);
-  border-radius: 36px;
+  border-radius: 20px;
   background: #05000a;
   overflow: hidden;
 }
@@ -71,9 +70,7 @@ section {
 }
 
 ul {
-  max-height: 200px;
   padding: 0;
-  overflow-y: auto;
   list-style: none;
 }
 
@@ -135,6 +132,15 @@ input[type='checkbox'] {
   justify-content: space-between;
   gap: 10px;
   min-height: 36px;
+}
+
+.logins {
+  gap: 2px;
+}
+
+.logins li {
+  display: flex;
+  justify-content: space-between;
 }
 
 .row button {

@@ -12,7 +12,7 @@ interface RecapStatProps {
 
 function RecapStat({ label, children }: RecapStatProps): ReactNode {
   return (
-    <View accessible className="max-w-full grow">
+    <View accessible className="min-w-[28%] max-w-full grow">
       {children}
       <AppText variant="caption">{label}</AppText>
     </View>
@@ -26,34 +26,35 @@ interface RecapBodyProps {
 export default function RecapBody({ post }: RecapBodyProps): ReactNode {
   const { dinnerWinnerNames, authorResult, playerCount, durationMs } = post;
 
+  // Outside the league no other player is named, and the author's own net leads instead.
+  const hasDinnerWinner = dinnerWinnerNames.length > 0;
+
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-      {dinnerWinnerNames.length > 0 && (
+      {hasDinnerWinner && (
         <RecapStat label="Dinner">
           <AppText variant="heading" numberOfLines={2}>
             {dinnerWinnerNames.join(', ')}
           </AppText>
         </RecapStat>
       )}
-      <View className="grow-[3] flex-row gap-x-3">
-        {authorResult && (
-          <RecapStat label={post.isOwn ? 'Your net' : 'Their net'}>
-            <NetText {...authorResult} variant="heading" />
-          </RecapStat>
-        )}
-        <RecapStat label="Players">
+      {!hasDinnerWinner && authorResult && (
+        <RecapStat label="Net">
+          <NetText {...authorResult} variant="heading" />
+        </RecapStat>
+      )}
+      <RecapStat label="Players">
+        <AppText variant="heading" isTabular>
+          {playerCount}
+        </AppText>
+      </RecapStat>
+      {durationMs !== null && (
+        <RecapStat label="Duration">
           <AppText variant="heading" isTabular>
-            {playerCount}
+            {formatDuration(durationMs)}
           </AppText>
         </RecapStat>
-        {durationMs !== null && (
-          <RecapStat label="Duration">
-            <AppText variant="heading" isTabular>
-              {formatDuration(durationMs)}
-            </AppText>
-          </RecapStat>
-        )}
-      </View>
+      )}
     </View>
   );
 }
