@@ -1,3 +1,4 @@
+import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.schemas.js';
 import { InvalidRequestException } from './invalid-request.exception.js';
@@ -65,4 +66,36 @@ export function createPage<Row>(
     items: rows.slice(0, limit),
     nextCursor: Buffer.from(JSON.stringify(sortKey)).toString('base64url'),
   };
+}
+
+interface TimeOrder<Entity> {
+  timeColumn: keyof Entity & string;
+  /** Breaks ties. Defaults to `id`. */
+  idColumn?: keyof Entity & string;
+  direction: 'ASC' | 'DESC';
+}
+
+/** Orders `query` by a timestamp and loads one page. `query` may join only to-one relations. */
+export async function findPageByTime<Entity extends ObjectLiteral>(
+  query: SelectQueryBuilder<Entity>,
+  { cursor, limit }: PageQuery,
+  { timeColumn, idColumn = 'id', direction }: TimeOrder<Entity>,
+): Promise<Page<Entity>> {
+  const timePath = `${query.alias}.${timeColumn}`;
+  const idPath = `${query.alias}.${idColumn}`;
+  query
+    .orderBy({ [timePath]: direction, [idPath]: direction })
+    .limit(limit + 1);
+  if (cursor) {
+    const operator = direction === 'ASC' ? '>' : '<';
+    const { time, id } = decodeCursor(cursor, timeCursorSchema);
+    query.andWhere(
+      `(${timePath}, ${idPath}) ${operator} (:cursorTime, :cursorId)`,
+      { cursorTime: time, cursorId: id },
+    );
+  }
+  return createPage(await query.getMany(), limit, row => ({
+    time: row[timeColumn],
+    id: row[idColumn],
+  }));
 }
