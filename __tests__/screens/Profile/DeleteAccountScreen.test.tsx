@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import DeleteAccountScreen from '../../../src/screens/Profile/DeleteAccountScreen';
-import { AUSTIN } from '../../fixtures/account';
+import {
+  createLeaguePlayer,
+  createLeagueSummary,
+} from '../../fixtures/leagues';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
@@ -55,13 +58,10 @@ it('disables the confirmation while it is submitting', async () => {
 });
 
 it('asks a commissioner to hand over a league with other members', async () => {
-  const league = {
-    id: 'league',
-    name: 'Thursday Game',
-    city: AUSTIN,
+  const league = createLeagueSummary({
     isCommissioner: true,
-    otherMembers: [{ displayName: 'Maya' }],
-  };
+    otherMembers: [createLeaguePlayer('Maya')],
+  });
 
   await renderScreen(DeleteAccountScreen, {
     server: new FakeServer().reply('GET /leagues', [league]),

@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/clock/durations.js';
 import { FriendshipsService } from '../../src/friends/friendships.service.js';
+import { UsersService } from '../../src/users/users.service.js';
 import type { DemoContext, DemoPlayerName } from './demo-context.js';
 
 type FriendRequest = [requester: DemoPlayerName, recipient: DemoPlayerName];
@@ -34,8 +35,13 @@ export async function seedFriends({
   now,
   userIds,
 }: DemoContext): Promise<void> {
-  const friendshipsService = app.get(FriendshipsService);
+  const usersService = app.get(UsersService);
+  await usersService.saveProfile(userIds.Marcus, {
+    statVisibility: 'everyone',
+  });
+  await usersService.saveProfile(userIds.NitQueen, { statVisibility: 'me' });
 
+  const friendshipsService = app.get(FriendshipsService);
   clock.setTime(addMilliseconds(now, -300 * DAY_MS));
   for (const [requester, recipient] of ACCEPTED_REQUESTS) {
     await friendshipsService.sendRequest(

@@ -4,6 +4,7 @@ import type { BadgeCode } from '../../src/badges/badge-definitions.js';
 import { BadgesService } from '../../src/badges/badges.service.js';
 import { DAY_MS } from '../../src/clock/durations.js';
 import { Match } from '../../src/matches/match.entity.js';
+import { MirrorProfile } from '../../src/mirrors/mirror-profile.entity.js';
 import { createTestHistory } from '../support/history-factories.js';
 import { findBadge } from '../support/profile-queries.js';
 import {
@@ -19,6 +20,12 @@ const server = await startTestServer();
 async function hasEarned(player: TestUser, code: BadgeCode): Promise<boolean> {
   const badge = await findBadge(code, player);
   return Boolean(badge?.earnedAt);
+}
+
+function awardBadges(player: TestUser): Promise<void> {
+  return server.app
+    .get(BadgesService)
+    .awardDueBadges(server.manager, [player.id], { isSilent: true });
 }
 
 describe('session badges', () => {
@@ -168,11 +175,35 @@ describe('heads-up badges', () => {
         endedAt: server.clock.now(),
       });
 
-      await server.app
-        .get(BadgesService)
-        .awardDueBadges(server.manager, [winner.id], { isSilent: true });
+      await awardBadges(winner);
 
       expect(await hasEarned(winner, code)).toBe(isEarned);
+    },
+  );
+});
+
+describe('mirror badges', () => {
+  it.each([
+    ['silverMirror', false, 199],
+    ['silverMirror', true, 200],
+    ['goldMirror', true, 600],
+    ['platinumMirror', true, 1500],
+    ['diamondMirror', true, 3500],
+    ['fireMirror', false, 6999],
+    ['fireMirror', true, 7000],
+  ] as const)(
+    'gives %s isEarned %s at %d hands',
+    async (code, isEarned, handsTrained) => {
+      const player = await createTestUser(server);
+      await server.manager.insert(MirrorProfile, {
+        userId: player.id,
+        handsTrained,
+        situations: {},
+      });
+
+      await awardBadges(player);
+
+      expect(await hasEarned(player, code)).toBe(isEarned);
     },
   );
 });

@@ -40,6 +40,7 @@ export default function ChartCarousel({
     <View className="-mx-5 gap-2.5">
       <Carousel
         ref={carouselRef}
+        testID="chart-carousel"
         data={pages}
         loop={false}
         itemSize={width}

@@ -1,0 +1,69 @@
+import { test } from '../support/screenshotFixtures';
+import { pressButton } from '../support/sessions';
+
+test('settings', async ({ phone, page, player, captureScreen }) => {
+  await phone.launchApp({ player, link: 'settings' });
+  await page.getByText('Privacy').waitFor();
+  await captureScreen('settings');
+
+  const rowsByScreen = {
+    visibility: /Who sees your money/,
+    'blocked-empty': /Blocked players/,
+    'stored-data': /What Homefelt keeps/,
+    'delete-as-commissioner': /Delete account/,
+  };
+  for (const [screenName, rowName] of Object.entries(rowsByScreen)) {
+    await pressButton(page, rowName);
+    await captureScreen(screenName);
+    await pressButton(page, 'Back');
+  }
+
+  await pressButton(page, 'Sign out');
+  await captureScreen('sign-out');
+});
+
+test('name and city', async ({ server, phone, page, captureScreen }) => {
+  await phone.launchApp({
+    player: await server.signInDemoPlayer('Maya'),
+    link: 'settings',
+  });
+  await pressButton(page, /Name and city/);
+  await captureScreen('editor');
+
+  await page.getByLabel('Display name').fill('Theo');
+  await pressButton(page, 'Save');
+  await captureScreen('editor-gold-check');
+
+  await pressButton(page, 'Change name');
+  await page.getByRole('alert').waitFor();
+  await captureScreen('editor-refused');
+
+  await pressButton(page, 'Back');
+  await captureScreen('editor-discard');
+});
+
+test('blocked list and deletion', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+}) => {
+  const player = await server.createPlayer('Rounder');
+  for (const name of ['SlowRoller', 'Angler']) {
+    const { id } = await server.createPlayer(name);
+    await player.api.put(`/blocks/${id}`);
+  }
+  await phone.network.holdResponse('DELETE /me');
+  await phone.launchApp({ player, link: 'settings' });
+  await pressButton(page, 'Blocked players');
+  await captureScreen('blocked');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Delete account');
+  await captureScreen('delete');
+  await pressButton(page, 'Delete my account');
+  await captureScreen('delete-confirmation');
+  await pressButton(page, 'Delete for good');
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('delete-submitting');
+});
