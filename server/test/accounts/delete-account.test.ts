@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { BOT_STYLES } from '@homefelt/domain';
 import { expect, it } from 'vitest';
+import { MirrorProfile } from '../../src/mirrors/mirror-profile.entity.js';
 import { createTestMessage } from '../support/chat-factories.js';
 import {
   createTestBlock,
@@ -66,6 +68,15 @@ async function createActivePlayer(): Promise<TestUser> {
       note: '',
     })
     .expect(204);
+  await player.api
+    .put(`/bots/${randomUUID()}`)
+    .send({ name: 'Uncle Ray', dials: BOT_STYLES[0].dials })
+    .expect(200);
+  await server.manager.insert(MirrorProfile, {
+    userId: player.id,
+    handsTrained: 1,
+    situations: {},
+  });
   await startTestMatch(server, [player, opponent]);
   await player.api
     .put(`/leagues/${league.id}/commissioner`)

@@ -1,7 +1,7 @@
-import type { PlayerProfile } from '../../src/store/api/generated/profiles';
-import { expect, test } from '../support/fixtures';
-import { createWinningPlayer, swipeLeft } from '../support/profile';
-import { pressButton } from '../support/sessions';
+import type { PlayerProfile } from '../src/store/api/generated/profiles';
+import { expect, test } from './support/fixtures';
+import { createWinningPlayer, swipeLeft } from './support/profile';
+import { pressButton } from './support/sessions';
 
 test('shows an accepted friend request on the sender’s phone without a refresh', async ({
   server,
