@@ -3,7 +3,11 @@ import type {
   MoneyStats,
   PlayerProfile,
 } from '../../src/store/api/generated/profiles';
-import { createWinningPlayer, swipeLeft } from '../support/profile';
+import {
+  createWinningPlayer,
+  findPlayerId,
+  swipeLeft,
+} from '../support/profile';
 import { test } from '../support/screenshotFixtures';
 import {
   createOpenSession,
@@ -115,14 +119,8 @@ test('short histories', async ({ server, phone, page, captureScreen }) => {
   await captureScreen('own-one-session');
 });
 
-test('extreme profile', async ({
-  server,
-  phone,
-  page,
-  player,
-  captureScreen,
-}) => {
-  const { id } = await server.signInDemoPlayer('Maya');
+test('extreme profile', async ({ phone, page, player, captureScreen }) => {
+  const id = await findPlayerId(player, 'Maya');
   await phone.network.editResponse<PlayerProfile>(
     'GET /users/:id',
     profile => ({
@@ -157,13 +155,7 @@ test('extreme profile', async ({
   await captureScreen('extreme-leagues');
 });
 
-test('other players', async ({
-  server,
-  phone,
-  page,
-  player,
-  captureScreen,
-}) => {
+test('other players', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player });
   const namesByState = {
     stranger: 'Sam',
@@ -172,7 +164,7 @@ test('other players', async ({
     friend: 'Maya',
   };
   for (const [state, name] of Object.entries(namesByState)) {
-    const { id } = await server.signInDemoPlayer(name);
+    const id = await findPlayerId(player, name);
     await phone.openLink(`players/${id}`);
     await page.getByRole('heading', { name }).waitFor();
     await captureScreen(state);

@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import type { RelatedPlayer } from '../../src/store/api/generated/friends';
 import { createOpenSession, endSession, logCashOuts } from './sessions';
 import type { TestPlayer, TestServer } from './TestServer';
 
@@ -15,6 +16,16 @@ export async function createWinningPlayer(
   return session.players[0];
 }
 
+export async function findPlayerId(
+  viewer: TestPlayer,
+  displayName: string,
+): Promise<string> {
+  const [player] = await viewer.api.get<RelatedPlayer[]>(
+    `/users?query=${encodeURIComponent(displayName)}`,
+  );
+  return player.id;
+}
+
 /** Drags from the right edge of `target` to its left edge. */
 export async function swipeLeft(target: Locator): Promise<void> {
   await target.scrollIntoViewIfNeeded();
@@ -26,6 +37,6 @@ export async function swipeLeft(target: Locator): Promise<void> {
   const y = box.y + box.height / 2;
   await mouse.move(box.x + box.width * 0.85, y);
   await mouse.down();
-  await mouse.move(box.x + box.width * 0.15, y, { steps: 8 });
+  await mouse.move(box.x + box.width * 0.15, y, { steps: 20 });
   await mouse.up();
 }

@@ -5,7 +5,10 @@ const AVATAR_PALETTES = [
   { start: '#D07F26', end: '#6B6114', text: '#FFBE78' },
   { start: '#2E9BDD', end: '#172A78', text: '#7FCFFF' },
   { start: '#4553E8', end: '#33177F', text: '#A3ACFF' },
-  { start: '#EB5A3C', end: '#7D1D2C', text: '#FF9E88' },
+  { start: '#EB6428', end: '#85300F', text: '#FFA27A' },
+  { start: '#55A630', end: '#1B5E2B', text: '#A5E57F' },
+  { start: '#14A8C2', end: '#0D4F6E', text: '#6FE3F5' },
+  { start: '#7783A6', end: '#333A5C', text: '#BFC8E6' },
   { start: '#B93BD6', end: '#471A8A', text: '#E79BFF' },
 ] as const;
 

@@ -5,6 +5,7 @@ import { useRealtimeEvent } from '../../realtime/useRealtimeEvent';
 import { useServices } from '../../services/ServicesContext';
 import type { BadgeSummary } from '../../store/api/generated/realtime';
 import { artworkShadows } from '../../theme/artwork';
+import { colors } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
 import Card from '../Layout/Card';
 import Pill from '../Text/Pill';
@@ -69,5 +70,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  card: { borderRadius: radii.card, boxShadow: artworkShadows.rail },
+  card: {
+    borderRadius: radii.card,
+    // The dark halo sets the card apart, as a backdrop would.
+    boxShadow: `${artworkShadows.rail}, 0 0 90px 80px ${colors.background}`,
+  },
 });

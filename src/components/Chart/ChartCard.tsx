@@ -18,12 +18,7 @@ export default function ChartCard({
   return (
     <Card className="flex-1 gap-2">
       <View className="flex-row items-center justify-between gap-3">
-        <AppText
-          weight="bold"
-          role="heading"
-          numberOfLines={1}
-          className="shrink"
-        >
+        <AppText weight="bold" role="heading" numberOfLines={1}>
           {title}
         </AppText>
         {right}

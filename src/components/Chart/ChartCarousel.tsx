@@ -16,6 +16,7 @@ import { MAX_FONT_SCALE } from '../Text/AppText';
 
 export const CHART_PAGE_HEIGHT = 196;
 const SWIPE_THRESHOLD = 10;
+const FLING_PROJECTION_SECONDS = 0.16;
 
 /** Leaves vertical drags to the screen's scroll view. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
@@ -30,23 +31,30 @@ export default function ChartCarousel({
 }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
-  const [pageIndex, setPageIndex] = useState(0);
+  const [snappedIndex, setSnappedIndex] = useState(0);
 
   const pages = Children.toArray(children).filter(isValidElement);
+  const pageIndex = Math.min(snappedIndex, pages.length - 1);
   const height =
     CHART_PAGE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
 
   return (
     <View className="-mx-5 gap-2.5">
       <Carousel
+        // The carousel keeps its offset in pixels, which a new width or page count invalidates.
+        key={`${width}-${pages.length}`}
+        defaultIndex={pageIndex}
         ref={carouselRef}
         testID="chart-carousel"
         data={pages}
         loop={false}
+        // The "page" mode springs back from a slow drag, however far it went.
+        snapMode="nearest"
+        snapMomentum={FLING_PROJECTION_SECONDS}
         itemSize={width}
         style={{ width, height }}
         onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setPageIndex}
+        onSnapToItem={setSnappedIndex}
         renderItem={({ item }) => <View className="flex-1 px-5">{item}</View>}
       />
       <PageDots

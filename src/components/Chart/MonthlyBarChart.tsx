@@ -50,8 +50,10 @@ export default function MonthlyBarChart({
     <ChartCard
       title={title}
       right={
-        <View className="flex-row items-center gap-2">
-          <AppText variant="caption">{selectedMonthName}</AppText>
+        <View className="shrink flex-row items-center justify-end gap-2">
+          <AppText variant="caption" numberOfLines={1} className="shrink">
+            {selectedMonthName}
+          </AppText>
           <AppText weight="bold" color={getColor(selected.value)} isTabular>
             {formatValue(selected.value)}
           </AppText>

@@ -14,6 +14,7 @@ interface PlayerNameProps {
   isGuest?: boolean;
   variant?: TextVariant;
   color?: ThemeColor;
+  numberOfLines?: number;
   className?: string;
 }
 
@@ -24,6 +25,7 @@ export default function PlayerName({
   isGuest = false,
   variant = 'body',
   color = 'foreground',
+  numberOfLines = 1,
   className,
 }: PlayerNameProps): ReactNode {
   return (
@@ -32,7 +34,7 @@ export default function PlayerName({
         variant={variant}
         weight="bold"
         color={color}
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         className="shrink"
       >
         {name}

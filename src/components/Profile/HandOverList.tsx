@@ -37,7 +37,7 @@ export default function HandOverList({
             title={name}
             subtitle={city.name}
             onPress={() =>
-              navigation.navigate('LeagueMembers', { leagueId: id })
+              navigation.navigate('HandOverLeague', { leagueId: id })
             }
           />
         ))}

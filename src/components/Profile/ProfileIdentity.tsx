@@ -6,8 +6,6 @@ import PlayerAvatar from '../Player/PlayerAvatar';
 import PlayerName from '../Player/PlayerName';
 import AppText from '../Text/AppText';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 interface ProfileIdentityProps {
   player: Pick<PlayerProfile, 'id' | 'displayName' | 'verified' | 'cityName'>;
   /** Undefined until the profile has loaded. */
@@ -20,17 +18,6 @@ export default function ProfileIdentity({
   counts,
   right,
 }: ProfileIdentityProps): ReactNode {
-  const countTexts = counts
-    ? [
-        formatCount(counts.friendCount, 'friend'),
-        formatCount(counts.leagueCount, 'league'),
-      ]
-    : [];
-  const facts = [
-    player.cityName,
-    ...countTexts.map(text => text.replace(' ', NO_BREAK_SPACE)),
-  ];
-
   return (
     <View className="flex-row items-center gap-3">
       <PlayerAvatar
@@ -45,11 +32,25 @@ export default function ProfileIdentity({
             name={player.displayName}
             isVerified={player.verified}
             variant="cardTitle"
+            numberOfLines={2}
           />
         </View>
-        <AppText variant="caption" numberOfLines={2}>
-          {facts.join(' · ')}
-        </AppText>
+        <View className="flex-row flex-wrap gap-x-2.5">
+          <AppText
+            variant="caption"
+            color="foreground"
+            weight="medium"
+            numberOfLines={1}
+          >
+            {player.cityName}
+          </AppText>
+          {counts && (
+            <AppText variant="caption">
+              {formatCount(counts.friendCount, 'friend')} ·{' '}
+              {formatCount(counts.leagueCount, 'league')}
+            </AppText>
+          )}
+        </View>
       </View>
       {right}
     </View>

@@ -16,7 +16,7 @@ import VisibilityButton from './VisibilityButton';
 function MissingProfit({ profile }: { profile: PlayerProfile }): ReactNode {
   const isHidden = profile.money === null;
   return (
-    <View className="mt-1 flex-row items-center gap-4">
+    <View className="mt-3 flex-row items-center gap-4">
       <View className="flex-1 gap-0.5">
         {isHidden ? (
           <NetText variant="title" net={null} currency={null} />

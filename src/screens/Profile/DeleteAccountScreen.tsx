@@ -1,12 +1,10 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
-import Notice from '../../components/Feedback/Notice';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import DeletionSummary from '../../components/Profile/DeletionSummary';
 import HandOverList from '../../components/Profile/HandOverList';
 import ConfirmSheet from '../../components/Sheet/ConfirmSheet';
 import ErrorText from '../../components/Text/ErrorText';
@@ -62,17 +60,7 @@ export default function DeleteAccountScreen(): ReactNode {
     >
       <ScreenScrollView>
         <HandOverList leagues={leaguesToHandOver} />
-        <Notice
-          icon={Trash}
-          color="loss"
-          title="Erased for good"
-          message="Your email, profile, badges, messages, posts, bots, mirror and friendships."
-        />
-        <Notice
-          icon={BookOpen}
-          title="Kept without your name"
-          message="Your results stay in each league as “Former player”, so every night still adds up."
-        />
+        <DeletionSummary />
       </ScreenScrollView>
       <ConfirmSheet
         isOpen={isConfirming}

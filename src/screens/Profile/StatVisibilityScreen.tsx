@@ -3,14 +3,15 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
-import Notice from '../../components/Feedback/Notice';
 import OptionRow from '../../components/Input/OptionRow';
 import ListGroup from '../../components/Layout/ListGroup';
+import ListRow from '../../components/Layout/ListRow';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import { VISIBILITY_OPTIONS } from '../../components/Profile/visibilityOptions';
 import AppText from '../../components/Text/AppText';
+import SectionHeading from '../../components/Text/SectionHeading';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIsSlow } from '../../hooks/useIsSlow';
@@ -72,17 +73,23 @@ export default function StatVisibilityScreen(): ReactNode {
           )}
         </ListGroup>
         <ConnectionHint action="Changing this" />
-        <Notice
-          icon={Trophy}
-          color="highlight"
-          title="Your leagues keep their books"
-          message="Members always see a league’s money in its standings, sessions and feed cards, because they were at the table."
-        />
-        <Notice
-          icon={Clock}
-          title="Other stats stay visible"
-          message="Any player can see your hours, dinners and win rate."
-        />
+        <SectionHeading title="Whatever you choose" />
+        <ListGroup>
+          <ListRow
+            icon={Trophy}
+            iconColor="highlight"
+            title="Your leagues keep their books"
+            subtitle="Members always see a league’s money in its standings, sessions and feed cards."
+            className="py-1"
+          />
+          <ListRow
+            icon={Clock}
+            iconColor="info"
+            title="Other stats stay visible"
+            subtitle="Hours, dinners and win rate."
+            className="py-1"
+          />
+        </ListGroup>
       </ScreenScrollView>
     </ScreenLayout>
   );
