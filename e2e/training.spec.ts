@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { moveAllIn, playUntilResult } from './support/play';
+import { playShortTrainingMatch } from './support/play';
 
 test('plays a whole training match offline, which then trains the mirror', async ({
   server,
@@ -15,11 +15,7 @@ test('plays a whole training match offline, which then trains the mirror', async
   await phone.setAirplaneMode(true);
 
   await page.getByRole('button', { name: 'Deal me in' }).click();
-  // Each turn takes two minutes of match time, so overtime bounds the number of hands.
-  await playUntilResult(page, async () => {
-    await page.clock.fastForward('02:00');
-    await moveAllIn(page);
-  });
+  await playShortTrainingMatch(page);
 
   await expect(
     page.getByRole('heading', { name: /^(You win|The Maniac wins)$/ }),

@@ -33,11 +33,12 @@ test('starts overtime at 5:00 and ends the match with the first hand that is not
   const { matchId } =
     await challenger.api.get<CurrentMatch>('/matches/current');
 
+  // This also times out the first turn, which folds the only regular hand.
   await server.advanceClock(MATCH_DURATION_MS);
 
   await Promise.all(
     pages.map(async page => {
-      await expect(page.getByRole('timer', { name: 'Overtime' })).toBeVisible();
+      await expect(page.getByText('This hand decides it')).toBeVisible();
       await playUntilResult(page, checkOrCall);
       await expect(
         page.getByText(/the deciding hand in overtime/),

@@ -4,7 +4,7 @@ import {
   MAYA,
   VIEWER,
 } from '../../__tests__/fixtures/play';
-import { getCheckOrCallButton } from '../support/play';
+import { getCheckOrCallButton, playShortTrainingMatch } from '../support/play';
 import { test } from '../support/screenshotFixtures';
 
 const RECORDS_ENDPOINT = 'GET /head2head';
@@ -73,6 +73,17 @@ for (const state of ['content', 'empty', 'loading', 'error'] as const) {
     await captureScreen(`challenge-friend-${state}`);
   });
 }
+
+test('Anti-Mirror result', async ({ phone, page, player, captureScreen }) => {
+  test.slow();
+  await phone.network.holdResponse('POST /training-matches');
+  await page.clock.install();
+  await phone.launchApp({ player, link: 'play' });
+  await page.getByRole('button', { name: /^Anti-Mirror/ }).click();
+  await page.getByRole('button', { name: 'Play the Anti-Mirror' }).click();
+  await playShortTrainingMatch(page);
+  await captureScreen('anti-mirror-result');
+});
 
 test('hub error', async ({ phone, page, player, captureScreen }) => {
   await phone.network.failResponse(RECORDS_ENDPOINT);

@@ -39,6 +39,13 @@ const TABLE_STATES: Record<string, () => Partial<LiveMatch>> = {
     view: createSeatView({ actions: CHECKED_DOWN_ACTIONS }),
   }),
   fold: () => ({ view: createSeatView({ actions: [60, 'call', 80, 'fold'] }) }),
+  'run-out': () => ({
+    view: createSeatView({
+      stacks: [1880, 120],
+      smallBlind: 160,
+      elapsedMs: 275_000,
+    }),
+  }),
   'facing-all-in': () => ({
     view: createSeatView({
       smallBlind: 160,

@@ -31,11 +31,22 @@ export function checkOrCall(page: Page): Promise<void> {
 }
 
 /** Calls instead when no raise is possible. */
-export async function moveAllIn(page: Page): Promise<void> {
+async function moveAllIn(page: Page): Promise<void> {
   const allInPreset = page.getByRole('tab', { name: 'All-in' });
   if (!(await allInPreset.isVisible())) {
     return checkOrCall(page);
   }
   await allInPreset.click();
   await endTurnWith(page.getByRole('button', { name: /^All-in/ }));
+}
+
+/**
+ * Moves all-in on every turn. Each turn takes two minutes of match time, so
+ * overtime bounds the number of hands. Requires `page.clock.install()`.
+ */
+export function playShortTrainingMatch(page: Page): Promise<void> {
+  return playUntilResult(page, async () => {
+    await page.clock.fastForward('02:00');
+    await moveAllIn(page);
+  });
 }

@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import type { TrainingOpponent } from '../../../src/navigation/routes/playRoutes';
 import TrainingMatchScreen from '../../../src/screens/Play/TrainingMatchScreen';
+import { selectQueuedWrites } from '../../../src/store/slices/writeQueueSlice';
 import { advanceTime } from '../../support/advanceTime';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
@@ -108,6 +109,18 @@ it('uploads the decisions of an abandoned match', async () => {
   expect(getUploads(server)).toMatchObject([
     { endReason: 'left', decisions: [expect.anything()] },
   ]);
+});
+
+it('drops an upload that the server refuses', async () => {
+  const { server, store } = await renderMatch();
+  server.refuse(UPLOAD_ROUTE, 400, 'That match is not valid.');
+  await makeOneDecision();
+
+  await pressButton('Leave match');
+  await pressButton('Leave');
+
+  expect(getUploads(server)).toHaveLength(1);
+  await waitFor(() => expect(selectQueuedWrites(store.getState())).toEqual([]));
 });
 
 it('uploads the decisions of a killed match at the next launch', async () => {

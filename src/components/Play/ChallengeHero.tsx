@@ -48,7 +48,7 @@ export default function ChallengeHero({
           <ActionButton
             label={buttonLabel}
             accessibilityLabel={`Challenge friend: ${buttonLabel}`}
-            icon={Swords}
+            icon={isWide ? Swords : undefined}
             size="compact"
             onPress={onPress}
           />

@@ -43,7 +43,7 @@ export default function BetSizePicker({
         value={raiseTo}
         minValue={range.minRaiseTo}
         maxValue={range.maxRaiseTo}
-        isDisabled={range.minRaiseTo === range.maxRaiseTo}
+
         onChange={value => onChange({ kind: 'slider', value })}
       />
     </>

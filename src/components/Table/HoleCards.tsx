@@ -44,7 +44,7 @@ export default function HoleCards({
       {CARD_ROTATIONS.map((rotate, index) => (
         <View
           key={rotate}
-          className="-mx-0.5"
+          className="mx-0.5"
           style={{ transform: [{ rotate }] }}
         >
           <DealtCard

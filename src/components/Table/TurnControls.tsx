@@ -35,6 +35,7 @@ export default function TurnControls({
   const range = getRaiseRange(hand);
   const raiseTo = resolveRaiseTo(hand, betSize);
   const canRaise = range !== null && raiseTo !== null;
+  const canChooseSize = canRaise && range.minRaiseTo < range.maxRaiseTo;
 
   const handleFold = (): void => onAction({ type: 'fold' });
   const handleFoldPress = isOvertimeHand
@@ -44,7 +45,7 @@ export default function TurnControls({
   return (
     <ControlPanel
       header={
-        canRaise ? (
+        canChooseSize ? (
           <BetSizePicker
             betSize={betSize}
             raiseTo={raiseTo}
@@ -52,7 +53,7 @@ export default function TurnControls({
             onChange={setBetSize}
           />
         ) : (
-          status
+          status || 'Your move'
         )
       }
     >

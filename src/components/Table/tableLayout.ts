@@ -33,6 +33,9 @@ export const TABLE_MAX_FONT_SCALE = 1.15;
 /** Shorter windows put each seat's cards beside its plate. */
 export const MIN_REGULAR_WINDOW_HEIGHT = 760;
 
+/** Keeps the felt upright in a wide window. */
+const MAX_HORIZONTAL_STRETCH = 1.15;
+
 const REGULAR_SIZE: Size = { width: 390, height: 530 };
 const REGULAR_LAYOUT: TableLayout = {
   felt: { top: 56, width: 366, height: 440 },
@@ -65,7 +68,7 @@ const COMPACT_LAYOUT: TableLayout = {
   pot: { x: 0, y: 115 },
   opponent: {
     cardWidth: 44,
-    cards: { x: -64, y: 35 },
+    cards: { x: -70, y: 35 },
     plate: { x: 60, y: 35 },
     bet: { x: 0, y: 82 },
     handName: { x: 0, y: 83 },
@@ -73,7 +76,7 @@ const COMPACT_LAYOUT: TableLayout = {
   },
   viewer: {
     cardWidth: 52,
-    cards: { x: -70, y: 298 },
+    cards: { x: -78, y: 298 },
     plate: { x: 60, y: 300 },
     bet: { x: 0, y: 217 },
     handName: { x: 0, y: 244 },
@@ -89,14 +92,18 @@ export function calculateTableLayout(
   const referenceSize = isCompact ? COMPACT_SIZE : REGULAR_SIZE;
   const reference = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   const verticalScale = size.height / referenceSize.height;
-  const scale = Math.min(size.width / referenceSize.width, verticalScale);
+  const horizontalScale = Math.min(
+    size.width / referenceSize.width,
+    verticalScale * MAX_HORIZONTAL_STRETCH,
+  );
+  const cardScale = Math.min(horizontalScale, verticalScale);
 
   const scalePoint = ({ x, y }: Point): Point => ({
-    x: x * scale,
+    x: x * horizontalScale,
     y: y * verticalScale,
   });
   const scaleSeat = (seat: SeatLayout): SeatLayout => ({
-    cardWidth: Math.round(seat.cardWidth * scale),
+    cardWidth: Math.round(seat.cardWidth * cardScale),
     cards: scalePoint(seat.cards),
     plate: scalePoint(seat.plate),
     bet: scalePoint(seat.bet),
@@ -107,10 +114,10 @@ export function calculateTableLayout(
   return {
     felt: {
       top: reference.felt.top * verticalScale,
-      width: reference.felt.width * scale,
+      width: reference.felt.width * horizontalScale,
       height: reference.felt.height * verticalScale,
     },
-    boardCardWidth: Math.round(reference.boardCardWidth * scale),
+    boardCardWidth: Math.round(reference.boardCardWidth * cardScale),
     board: scalePoint(reference.board),
     pot: scalePoint(reference.pot),
     viewer: scaleSeat(reference.viewer),

@@ -46,20 +46,18 @@ export function describeAction(
   return appendAmount(`${playerName} ${words.thirdPerson}`, amount);
 }
 
-/** "You win 480", "Maya wins 480" or "Split pot". */
+/** "You win", "Maya wins" or "You split", to precede the size of the pot. */
 export function describeHandWinner(
   hand: HandView,
   result: HandResult,
   opponentName: string,
 ): string {
   if (result.winnerSeatIndex === null) {
-    return 'Split pot';
+    return 'You split';
   }
-  const subject =
-    result.winnerSeatIndex === hand.seatIndex
-      ? 'You win'
-      : `${opponentName} wins`;
-  return appendAmount(subject, result.pot);
+  return result.winnerSeatIndex === hand.seatIndex
+    ? 'You win'
+    : `${opponentName} wins`;
 }
 
 /** The name of the winning hand, or who folded. */
@@ -83,7 +81,8 @@ export function describeHandResult(
   opponentName: string,
 ): string {
   const ending = describeHandEnding(hand, result, opponentName);
-  return `${ending}. ${describeHandWinner(hand, result, opponentName)}.`;
+  const winner = describeHandWinner(hand, result, opponentName);
+  return `${ending}. ${winner} ${formatInteger(result.pot)}.`;
 }
 
 /** "20/40" */

@@ -1,6 +1,8 @@
 import Swords from 'lucide-react-native/icons/swords';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement, ReactNode } from 'react';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
+import Notice from '../../components/Feedback/Notice';
 import QueryView from '../../components/Feedback/QueryView';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import SkeletonRows from '../../components/Feedback/SkeletonRows';
@@ -74,6 +76,16 @@ export default function ChallengeFriendScreen(): ReactNode {
                   <MatchRules />
                   <ConnectionHint action="Challenging a friend" />
                 </>
+              )
+            }
+            footer={
+              records.length > 0 && (
+                <Notice
+                  icon={Zap}
+                  color="highlight"
+                  title="Sudden death"
+                  message="If you both still have chips when the clock runs out, the next hand that isn’t split wins the match."
+                />
               )
             }
             empty={

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import QueryView from '../../components/Feedback/QueryView';
+import ErrorView from '../../components/Feedback/ErrorView';
+import LoadingView from '../../components/Feedback/LoadingView';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
@@ -55,13 +56,16 @@ export default function LiveMatchScreen({
       <ScreenLayout
         header={<ScreenHeader title="Heads-up match" onBack={handleBack} />}
       >
-        <QueryView
-          query={matchQuery}
-          errorTitle="Couldn’t load the match"
-          skeleton={SKELETON}
-        >
-          {() => null}
-        </QueryView>
+        {matchQuery.error ? (
+          <ErrorView
+            title="Couldn’t load the match"
+            message={getErrorMessage(matchQuery.error)}
+            isRetrying={matchQuery.isFetching}
+            onRetry={matchQuery.refetch}
+          />
+        ) : (
+          <LoadingView>{SKELETON}</LoadingView>
+        )}
       </ScreenLayout>
     );
   }
