@@ -95,7 +95,7 @@ describe('felt', () => {
   it('names the viewer’s current hand', async () => {
     await renderTable({ actions: ['call', 'check'] });
 
-    expect(screen.getByText('Pair of aces')).toBeOnTheScreen();
+    expect(await screen.findByText('Pair of aces')).toBeOnTheScreen();
   });
 
   it('counts the current bets in the pot', async () => {
@@ -127,7 +127,7 @@ describe('felt', () => {
   it('shows the chance to win, but not the winner, during a run-out', async () => {
     await renderTable(BLIND_ALL_IN);
 
-    await advanceTime(2000);
+    await advanceTime(2700);
 
     expect(
       within(screen.getByTestId('board')).getAllByRole('img'),

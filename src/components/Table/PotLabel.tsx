@@ -39,6 +39,7 @@ export default function PotLabel({
   }
 
   const isViewerWinner = hand.result.winnerSeatIndex === hand.seatIndex;
+  const color = isViewerWinner ? 'profit' : 'foreground';
   return (
     <View
       className={clsx(
@@ -50,11 +51,14 @@ export default function PotLabel({
       <PokerChip size={22} />
       <TableLabel
         variant="heading"
-        color={isViewerWinner ? 'profit' : 'foreground'}
-        ellipsizeMode="middle"
+        color={color}
+
         className="shrink"
       >
         {describeHandWinner(hand, hand.result, opponentName)}
+      </TableLabel>
+      <TableLabel variant="heading" color={color} className="shrink-0">
+        {formatInteger(hand.result.pot)}
       </TableLabel>
     </View>
   );

@@ -9,6 +9,7 @@ import HoleCards from './HoleCards';
 import SeatPlate, { type SeatPlateProps } from './SeatPlate';
 import TableLabel from './TableLabel';
 import { calculateOffset, type Point, type SeatLayout } from './tableLayout';
+import { useValueAfterFlip } from './useValueAfterFlip';
 
 const HAND_NAME_STYLES = {
   undecided: { className: 'bg-highlight/15', color: 'highlight' },
@@ -29,6 +30,7 @@ export default function Seat({
   ...plateProps
 }: SeatProps): ReactNode {
   const { display } = plateProps;
+  const handName = useValueAfterFlip(display.handName);
   const handNameStyle = HAND_NAME_STYLES[display.outcome ?? 'undecided'];
 
   return (
@@ -58,7 +60,7 @@ export default function Seat({
           </View>
         </Anchored>
       )}
-      {display.handName !== null && (
+      {handName !== null && (
         <Anchored point={layout.handName}>
           <View
             className={clsx(
@@ -67,7 +69,7 @@ export default function Seat({
             )}
           >
             <TableLabel variant="pill" color={handNameStyle.color}>
-              {display.handName}
+              {handName}
             </TableLabel>
           </View>
         </Anchored>

@@ -1,5 +1,5 @@
 import type { HandView } from '@homefelt/domain';
-import { memo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import WinLossBar from '../Play/WinLossBar';
 import TableLabel from './TableLabel';
@@ -12,19 +12,28 @@ interface WinChanceBarProps {
 }
 
 /** Each player's chance to win during an all-in run-out. */
-function WinChanceBar({
+export default function WinChanceBar({
   hand,
   boardCardCount,
   opponentName,
 }: WinChanceBarProps): ReactNode {
-  if (hand.opponentHoleCards === null) {
+  const { holeCards, opponentHoleCards, boardCards } = hand;
+  const flippedCardCount = useValueAfterFlip(boardCardCount);
+  const winChance = useMemo(() => {
+    if (opponentHoleCards === null || flippedCardCount === null) {
+      return null;
+    }
+    return calculateWinChance(
+      holeCards,
+      opponentHoleCards,
+      boardCards.slice(0, flippedCardCount),
+    );
+  }, [holeCards, opponentHoleCards, boardCards, flippedCardCount]);
+
+  if (winChance === null) {
     return null;
   }
-  const boardCards = hand.boardCards.slice(0, boardCardCount);
-  const percent = Math.round(
-    100 *
-      calculateWinChance(hand.holeCards, hand.opponentHoleCards, boardCards),
-  );
+  const percent = Math.round(100 * winChance);
 
   return (
     <View
@@ -48,5 +57,3 @@ function WinChanceBar({
     </View>
   );
 }
-
-export default memo(WinChanceBar);

@@ -26,10 +26,12 @@ function getActionLabel(
   const lastAction = frame.streetActions
     .filter(action => action.seatIndex === seatIndex)
     .at(-1);
-  if (lastAction) {
-    return formatActionLabel(lastAction);
-  }
   const bet = frame.bets[seatIndex];
+  if (lastAction) {
+    // A call records only the chips that it adds, but the felt shows the seat's whole bet.
+    const amount = lastAction.type === 'call' ? bet : lastAction.amount;
+    return formatActionLabel({ ...lastAction, amount });
+  }
   const blindName =
     seatIndex === hand.buttonSeatIndex ? 'Small blind' : 'Big blind';
   return bet > 0 ? `${blindName} ${formatInteger(bet)}` : null;
