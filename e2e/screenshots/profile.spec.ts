@@ -51,6 +51,7 @@ function createExtremeMoneyStats(stats: MoneyStats, code: string): MoneyStats {
 async function showChart(page: Page, pageNumber: number): Promise<void> {
   await swipeLeft(page.getByTestId('chart-carousel'));
   await page.getByLabel(`Page ${pageNumber} of`).waitFor();
+  await scrollToEnd(page);
 }
 
 async function scrollToEnd(page: Page): Promise<void> {
@@ -157,6 +158,7 @@ test('extreme profile', async ({ phone, page, player, captureScreen }) => {
 
 test('other players', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player });
+  await page.getByRole('heading', { name: 'Leagues' }).waitFor();
   const namesByState = {
     stranger: 'Sam',
     'request-sent': 'Jonah',

@@ -17,8 +17,13 @@ export default function ChartCard({
 }: ChartCardProps): ReactNode {
   return (
     <Card className="flex-1 gap-2">
-      <View className="flex-row items-center justify-between gap-3">
-        <AppText weight="bold" role="heading" numberOfLines={1}>
+      <View className="flex-row items-start justify-between gap-3">
+        <AppText
+          weight="bold"
+          role="heading"
+          numberOfLines={1}
+          className="shrink"
+        >
           {title}
         </AppText>
         {right}

@@ -12,7 +12,7 @@ import ChartTouchArea from './ChartTouchArea';
 import { useChartWidth } from './useChartWidth';
 import ZeroLine from './ZeroLine';
 
-const CHART_HEIGHT = 108;
+const CHART_HEIGHT = 94;
 const PADDING = { top: 1, bottom: 1 };
 const UNSELECTED_OPACITY = 0.55;
 
@@ -50,13 +50,11 @@ export default function MonthlyBarChart({
     <ChartCard
       title={title}
       right={
-        <View className="shrink flex-row items-center justify-end gap-2">
-          <AppText variant="caption" numberOfLines={1} className="shrink">
-            {selectedMonthName}
-          </AppText>
+        <View className="items-end">
           <AppText weight="bold" color={getColor(selected.value)} isTabular>
             {formatValue(selected.value)}
           </AppText>
+          <AppText variant="caption">{selectedMonthName}</AppText>
         </View>
       }
     >

@@ -35,7 +35,7 @@ export default function PlayerName({
         weight="bold"
         color={color}
         numberOfLines={numberOfLines}
-        className="shrink"
+        className="min-w-0 shrink"
       >
         {name}
       </AppText>

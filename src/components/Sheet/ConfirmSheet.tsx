@@ -44,7 +44,12 @@ export default function ConfirmSheet({
         isSubmitting={isSubmitting}
         onPress={onConfirm}
       />
-      <ActionButton label={cancelLabel} variant="secondary" onPress={onClose} />
+      <ActionButton
+        label={cancelLabel}
+        variant="secondary"
+        isDisabled={isSubmitting}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }
