@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import SkeletonRows from '../../components/Feedback/SkeletonRows';
-import ExportResultsButton from '../../components/Import/ExportResultsButton';
+import ExportResultsRow from '../../components/Import/ExportResultsRow';
 import ListGroup from '../../components/Layout/ListGroup';
 import ListRow from '../../components/Layout/ListRow';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
@@ -45,8 +45,8 @@ export default function LeagueSettingsScreen({
             {league.isCommissioner && <PendingMemberList leagueId={leagueId} />}
             <PlayerSettings league={league} />
             <SectionHeading title="History" />
-            {league.isCommissioner && (
-              <ListGroup>
+            <ListGroup>
+              {league.isCommissioner && (
                 <ListRow
                   icon={FileSpreadsheet}
                   title="Import history"
@@ -55,9 +55,9 @@ export default function LeagueSettingsScreen({
                     navigation.navigate('ImportHistory', { leagueId })
                   }
                 />
-              </ListGroup>
-            )}
-            <ExportResultsButton leagueId={leagueId} />
+              )}
+              <ExportResultsRow leagueId={leagueId} />
+            </ListGroup>
             <ListGroup className="mt-2">
               {league.memberCount === 1 ? (
                 <CloseLeagueRow league={league} />

@@ -1,15 +1,16 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useIsSlow } from '../../hooks/useIsSlow';
 import { useServices } from '../../services/ServicesContext';
 import { getErrorMessage } from '../../store/api/apiError';
 import { useLazyExportResultsQuery } from '../../store/api/exportEndpoints';
+import { colors } from '../../theme/colors';
 import { showErrorToast, showInfoToast } from '../../utils/toasts';
-import ActionButton from '../Button/ActionButton';
-import ConnectionHint from '../Feedback/ConnectionHint';
+import ListRow from '../Layout/ListRow';
 
-export default function ExportResultsButton({
+export default function ExportResultsRow({
   leagueId,
 }: {
   leagueId: string;
@@ -19,6 +20,7 @@ export default function ExportResultsButton({
   const [exportResults, { isFetching }] = useLazyExportResultsQuery({
     refetchOnReconnect: false,
   });
+  const isSlow = useIsSlow(isFetching);
 
   const handlePress = async (): Promise<void> => {
     try {
@@ -36,17 +38,17 @@ export default function ExportResultsButton({
   };
 
   return (
-    <View className="gap-2">
-      <ConnectionHint action="Exporting" />
-      <ActionButton
-        label="Export results as CSV"
-        icon={Share}
-        variant="secondary"
-        size="compact"
-        isDisabled={isOffline}
-        isSubmitting={isFetching}
-        onPress={handlePress}
-      />
-    </View>
+    <ListRow
+      icon={Share}
+      title="Export results"
+      subtitle={isOffline ? 'Needs a connection' : 'As a CSV file'}
+      right={
+        isSlow && (
+          <ActivityIndicator aria-label="Working" color={colors.brandText} />
+        )
+      }
+      isDisabled={isOffline || isFetching}
+      onPress={handlePress}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import ExportResultsButton from '../../../src/components/Import/ExportResultsButton';
+import ExportResultsRow from '../../../src/components/Import/ExportResultsRow';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
@@ -12,15 +12,15 @@ const RESULTS_EXPORT = {
 };
 
 function ExportScreen() {
-  return <ExportResultsButton leagueId="league-1" />;
+  return <ExportResultsRow leagueId="league-1" />;
 }
 
-describe('ExportResultsButton', () => {
+describe('ExportResultsRow', () => {
   it('opens the share sheet with the file', async () => {
     const server = new FakeServer().reply(EXPORT_ROUTE, RESULTS_EXPORT);
     const { services } = await renderScreen(ExportScreen, { server });
 
-    await pressButton('Export results as CSV');
+    await pressButton(/Export results/);
 
     expect(services.shareSheet.shareFile).toHaveBeenCalledWith({
       fileName: 'Büro-Runde.csv',
@@ -36,7 +36,7 @@ describe('ExportResultsButton', () => {
     });
     await renderScreen(ExportScreen, { server });
 
-    await pressButton('Export results as CSV');
+    await pressButton(/Export results/);
 
     expect(
       await screen.findByText('There are no results to export yet.'),
@@ -51,7 +51,7 @@ describe('ExportResultsButton', () => {
     );
     await renderScreen(ExportScreen, { server });
 
-    await pressButton('Export results as CSV');
+    await pressButton(/Export results/);
 
     expect(await screen.findByText('No league found')).toBeOnTheScreen();
   });
