@@ -47,15 +47,19 @@ export async function exitUnlessPostgresAnswers(
   }
 }
 
-export async function createDatabaseIfMissing(
-  databaseUrl: string,
-): Promise<void> {
+export async function hasDatabase(databaseUrl: string): Promise<boolean> {
   const { rowCount } = await runAdminQuery(
     databaseUrl,
     'SELECT 1 FROM pg_database WHERE datname = $1',
     [getDatabaseName(databaseUrl)],
   );
-  if (rowCount === 0) {
+  return rowCount === 1;
+}
+
+export async function createDatabaseIfMissing(
+  databaseUrl: string,
+): Promise<void> {
+  if (!(await hasDatabase(databaseUrl))) {
     await runAdminQuery(
       databaseUrl,
       `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,

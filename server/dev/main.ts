@@ -1,15 +1,9 @@
 import { createApp } from '../src/create-app.js';
-import { createMigrationOptions } from '../src/database/data-source-options.js';
-import {
-  createDatabaseIfMissing,
-  exitUnlessPostgresAnswers,
-  runMigrations,
-} from './database-admin.js';
-import { seedDemoData } from './demo/seed-demo-data.js';
 import { createDevConfig } from './dev-config.js';
 import { registerDevRoutes } from './dev-routes.js';
 import { MailInbox } from './mail-inbox.js';
 import { OffsetClock } from './offset-clock.js';
+import { prepareDatabase } from './prepare-database.js';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const PREFLIGHT_CACHE_SECONDS = 3600;
@@ -23,12 +17,9 @@ const config = createDevConfig({
   SMTP_URL: await mailInbox.listen(),
 });
 
-await exitUnlessPostgresAnswers(config.databaseUrl);
-await createDatabaseIfMissing(config.databaseUrl);
-await runMigrations(createMigrationOptions(config.databaseUrl));
-if (process.env.DEMO_DATA !== 'false') {
-  await seedDemoData(config);
-}
+await prepareDatabase(config, {
+  hasDemoData: process.env.DEMO_DATA !== 'false',
+});
 
 const clock = new OffsetClock();
 const app = await createApp({ config, clock });

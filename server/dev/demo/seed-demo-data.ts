@@ -1,11 +1,10 @@
 import { DataSource } from 'typeorm';
-import { addMilliseconds, DAY_MS } from '../../src/clock/durations.js';
 import type { AppConfig } from '../../src/config/app-config.js';
 import { createApp } from '../../src/create-app.js';
 import { JobRunner } from '../../src/jobs/job-runner.js';
 import { User } from '../../src/users/user.entity.js';
 import { OffsetClock } from '../offset-clock.js';
-import type { DemoContext } from './demo-context.js';
+import { DEMO_USER_IDS, type DemoContext } from './demo-context.js';
 import { seedBots } from './seed-bots.js';
 import { seedChat } from './seed-chat.js';
 import { seedFeed } from './seed-feed.js';
@@ -16,8 +15,8 @@ import { seedModeration } from './seed-moderation.js';
 import { seedSessions } from './seed-sessions.js';
 import { seedUsers } from './seed-users.js';
 
-const ACCOUNT_AGE_MS = 450 * DAY_MS;
 const FEATURE_SEEDS = [
+  seedUsers,
   seedFriends,
   seedLeagues,
   seedSessions,
@@ -33,11 +32,9 @@ async function runSeeds(
   clock: OffsetClock,
 ): Promise<void> {
   const now = clock.now();
-  clock.setTime(addMilliseconds(now, -ACCOUNT_AGE_MS));
-  const userIds = await seedUsers(app);
   for (const seedFeature of FEATURE_SEEDS) {
     clock.setTime(now);
-    await seedFeature({ app, clock, now, userIds });
+    await seedFeature({ app, clock, now, userIds: DEMO_USER_IDS });
   }
   clock.setTime(now);
   await app.get(JobRunner).runJobs();

@@ -1,14 +1,16 @@
-import type { INestApplicationContext } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { addMilliseconds, DAY_MS } from '../../src/clock/durations.js';
+import { User } from '../../src/users/user.entity.js';
 import { UsersService } from '../../src/users/users.service.js';
 import { ADMIN_EMAIL } from '../dev-config.js';
 import {
   DEMO_CITY_ID,
-  DEMO_PLAYER_NAMES,
   DEMO_TIME_ZONE,
   type DemoContext,
   type DemoPlayerName,
 } from './demo-context.js';
+
+const ACCOUNT_AGE_MS = 450 * DAY_MS;
 
 interface DemoLogin {
   email: string;
@@ -16,7 +18,7 @@ interface DemoLogin {
   description: string;
 }
 
-export function getDemoEmail(displayName: DemoPlayerName): string {
+function getDemoEmail(displayName: string): string {
   return displayName === 'Admin'
     ? ADMIN_EMAIL
     : `${displayName.toLowerCase()}@homefelt.test`;
@@ -40,23 +42,22 @@ export const DEMO_LOGINS = [
   createDemoLogin('Admin', 'Reviews verifications and reports'),
 ];
 
-export async function seedUsers(
-  app: INestApplicationContext,
-): Promise<DemoContext['userIds']> {
-  const usersService = app.get(UsersService);
-  const { manager } = app.get(DataSource);
-  const userIds: Record<string, string> = {};
-  for (const displayName of DEMO_PLAYER_NAMES) {
-    const user = await usersService.findOrCreateUser(
-      manager,
-      getDemoEmail(displayName),
-    );
-    await usersService.saveProfile(user.id, {
+export async function seedUsers({
+  app,
+  now,
+  userIds,
+}: DemoContext): Promise<void> {
+  const createdAt = addMilliseconds(now, -ACCOUNT_AGE_MS);
+  for (const [displayName, id] of Object.entries(userIds)) {
+    await app.get(DataSource).manager.insert(User, {
+      id,
+      email: getDemoEmail(displayName),
+      createdAt,
+    });
+    await app.get(UsersService).saveProfile(id, {
       displayName,
       cityId: DEMO_CITY_ID,
       timeZone: DEMO_TIME_ZONE,
     });
-    userIds[displayName] = user.id;
   }
-  return userIds;
 }

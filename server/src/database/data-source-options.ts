@@ -13,6 +13,8 @@ export function createDataSourceOptions(
     // Selects gen_random_uuid(), which needs no extension since PostgreSQL 13.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
+    // JIT compilation takes longer than any of these queries runs, and the feed's estimated cost triggers it.
+    extra: { options: '-c jit=off' },
   };
 }
 
