@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import WinLossBar from '../Play/WinLossBar';
 import TableLabel from './TableLabel';
+import { useValueAfterFlip } from './useValueAfterFlip';
 import { calculateWinChance } from './winChance';
 
 interface WinChanceBarProps {

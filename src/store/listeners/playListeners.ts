@@ -18,6 +18,10 @@ import {
   writeRemoved,
 } from '../slices/writeQueueSlice';
 
+const isChallengeEvent = matchEvent('challenge.updated');
+const isMatchEvent = matchEvent('match.action');
+const isPresenceEvent = matchEvent('presence.changed');
+
 function handleChallenge(challenge: Challenge, dispatch: AppDispatch): void {
   dispatch(cacheChallenge(challenge));
   if (challenge.matchId !== null) {
@@ -51,7 +55,7 @@ function addChallengeListeners(startListening: StartListening): void {
     });
   }
   startListening({
-    predicate: matchEvent('challenge.updated'),
+    matcher: isChallengeEvent,
     effect: ({ payload }, { dispatch }) =>
       handleChallenge(payload.challenge, dispatch),
   });
@@ -67,7 +71,7 @@ function addMatchListeners(startListening: StartListening): void {
     });
   }
   startListening({
-    predicate: matchEvent('match.action'),
+    matcher: isMatchEvent,
     effect: ({ payload }, { dispatch }) => handleMatch(payload.match, dispatch),
   });
   startListening({
@@ -81,7 +85,7 @@ function addMatchListeners(startListening: StartListening): void {
 
 function addPresenceListener(startListening: StartListening): void {
   startListening({
-    predicate: matchEvent('presence.changed'),
+    matcher: isPresenceEvent,
     effect: ({ payload: { userId, isOnline, lastSeenAt } }, { dispatch }) => {
       dispatch(
         head2headEndpoints.util.updateQueryData(
