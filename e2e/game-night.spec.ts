@@ -85,7 +85,7 @@ test('locks a session with a guest, a re-entry, an offline phone and 1.50 missin
   });
 
   await test.step('spread the difference and lock', async () => {
-    await pressSheetButton(page, 'Settle the difference');
+    await pressSheetButton(page, 'Balance the table');
     await pressSheetButton(page, 'Update 5 cash-outs');
     await pressSheetButton(page, 'End and lock results');
     await expect(offlinePhone.page.getByTestId('winner')).toContainText(

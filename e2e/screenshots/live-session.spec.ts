@@ -156,6 +156,7 @@ test('re-entry and duplicates', async ({
     ...BUY_INS,
     ['Theo', 'buyin', 2000, { authorMembershipId: 'RiverRat' }],
     ...createCashOuts(1000),
+    ['RiverRat', 'rebuy', 1750],
     ['Maya', 'buyin', 2000],
   ]);
   await phone.launchApp({ player, link });
@@ -173,7 +174,7 @@ test('balancing', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player, link });
   await pressButton(page, 'End session');
   await captureScreen('end-unbalanced');
-  await pressSheetButton(page, 'Settle the difference');
+  await pressSheetButton(page, 'Balance the table');
   await captureScreen('balance-spread');
   await page.getByRole('tab', { name: 'One player' }).click();
   await captureScreen('balance-assign');

@@ -38,8 +38,8 @@ async function openEndSheet(server) {
 
 describe('an unbalanced table', () => {
   it.each([
-    [0, 'Off by 10', '$10 less was cashed out than was bought in.'],
-    [1050, 'Off by 0.50', '$0.50 more was cashed out than was bought in.'],
+    [0, 'Off by 10', 'Cash-outs are $10 short of the buy-ins.'],
+    [1050, 'Off by 0.50', 'Cash-outs are $0.50 over the buy-ins.'],
   ])(
     'with a second cash-out of %i is "%s"',
     async (cashOut, title, direction) => {
@@ -53,13 +53,13 @@ describe('an unbalanced table', () => {
     },
   );
 
-  it('lists the missing cash-outs and offers no settling', async () => {
+  it('lists the missing cash-outs and offers no balancing', async () => {
     await openEndSheet(createSessionServer([['Maya', 'buyin', 2000]]));
 
     expect(
       await screen.findByRole('button', { name: 'Cash out Maya' }),
     ).toBeOnTheScreen();
-    expect(screen.queryByText('Settle the difference')).toBeNull();
+    expect(screen.queryByText('Balance the table')).toBeNull();
   });
 
   it('lists the possible duplicates', async () => {
@@ -81,7 +81,7 @@ describe('an unbalanced table', () => {
   it('previews each cash-out of a spread difference', async () => {
     await openEndSheet(createSessionServer(createCashedOutEntries(3000, 899)));
 
-    await pressButton('Settle the difference');
+    await pressButton('Balance the table');
 
     expect(await screen.findByText('$30 → $30.51')).toBeOnTheScreen();
     expect(screen.getByText('$8.99 → $9.49')).toBeOnTheScreen();
@@ -100,7 +100,7 @@ describe('an unbalanced table', () => {
     );
     await openEndSheet(server);
 
-    await pressButton('Settle the difference');
+    await pressButton('Balance the table');
     await fireEventAsync.press(
       await screen.findByRole('tab', { name: 'One player' }),
     );

@@ -1,11 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, In } from 'typeorm';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  timeCursorSchema,
-} from '../common/paging.js';
+import { findPageByTime, type Page } from '../common/paging.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import {
   comparePlayerNames,
@@ -89,28 +84,20 @@ export class SessionsService {
     return { items, nextCursor: page.nextCursor };
   }
 
-  private async findSessionPage(
+  private findSessionPage(
     leagueId: string,
-    { seasonId, cursor, limit }: SessionListQuery,
+    { seasonId, ...pageQuery }: SessionListQuery,
   ): Promise<Page<Session>> {
     const query = this.dataSource
       .createQueryBuilder(Session, 'session')
-      .where({ leagueId, status: 'locked' })
-      .orderBy({ 'session.startedAt': 'DESC', 'session.id': 'DESC' })
-      .limit(limit + 1);
+      .where({ leagueId, status: 'locked' });
     if (seasonId) {
       query.andWhere({ seasonId });
     }
-    if (cursor) {
-      query.andWhere(
-        '(session.startedAt, session.id) < (:time, :id)',
-        decodeCursor(cursor, timeCursorSchema),
-      );
-    }
-    return createPage(await query.getMany(), limit, session => ({
-      time: session.startedAt,
-      id: session.id,
-    }));
+    return findPageByTime(query, pageQuery, {
+      timeColumn: 'startedAt',
+      direction: 'DESC',
+    });
   }
 
   private async findWinners(results: Result[]): Promise<LeaguePlayer[]> {

@@ -10,7 +10,7 @@ import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
 import { formatSeasonDay } from './leagueText';
 import { useCopyInviteCode } from './useCopyInviteCode';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 interface SeasonCardProps {
   league: League;

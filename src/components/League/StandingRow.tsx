@@ -13,7 +13,7 @@ import NetText from '../Text/NetText';
 import LeaguePlayerRow from './LeaguePlayerRow';
 import { formatOrdinal } from './leagueText';
 import type { StandingSortKey } from './standingSorts';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 interface StandingFiguresProps {
   standing: Standing;

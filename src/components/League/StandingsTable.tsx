@@ -12,7 +12,7 @@ import {
   STANDING_SORTS,
   type StandingSortKey,
 } from './standingSorts';
-import { useIsNarrow } from './useIsNarrow';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 const ROW_TRANSITION = LinearTransition.duration(260);
 /** On a narrow screen, a longer net takes the avatars' room rather than the names'. */

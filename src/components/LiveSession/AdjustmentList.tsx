@@ -1,12 +1,9 @@
-import {
-  formatMoney,
-  type CashOutAdjustment,
-  type LedgerEntry,
-} from '@homefelt/domain';
+import type { CashOutAdjustment, LedgerEntry } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { getPlayer, type LiveSession } from '../../store/ledger/liveSession';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
+import { formatAmountChange } from '../Session/entryText';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
 import NetText from '../Text/NetText';
 
@@ -29,7 +26,11 @@ export default function AdjustmentList({
             key={cashOut.id}
             left={<SessionPlayerAvatar player={player} />}
             title={player.displayName}
-            subtitle={`${formatMoney(cashOut.amount, currency)} → ${formatMoney(adjustedAmount, currency)}`}
+            subtitle={formatAmountChange(
+              cashOut.amount,
+              adjustedAmount,
+              currency,
+            )}
             right={
               <NetText
                 net={adjustedAmount - cashOut.amount}

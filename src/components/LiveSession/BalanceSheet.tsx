@@ -67,7 +67,7 @@ function BalanceForm({
         />
       )}
       <ErrorText message={error ? getErrorMessage(error) : undefined} />
-      <ConnectionHint action="Settling the difference" />
+      <ConnectionHint action="Balancing the table" />
       <ActionButton
         label={
           adjustments
@@ -107,7 +107,7 @@ export default function BalanceSheet({
   return (
     <Sheet
       isOpen={isOnTop && needsBalancing}
-      title="Settle the difference"
+      title="Balance the table"
       subtitle={explanation}
       onClose={popSheet}
     >

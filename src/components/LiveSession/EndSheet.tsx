@@ -35,23 +35,22 @@ export default function EndSheet({
       )}
       {nextStep === 'balance' && (
         <>
-          <Notice message="Recount the chips and look for a missed rebuy first. If it still doesn’t add up, settle the difference." />
+          <Notice message="Recount the chips and look for a missed rebuy first. If it still doesn’t add up, share out the difference." />
           <ActionButton
-            label="Settle the difference"
+            label="Balance the table"
             icon={Scale}
             onPress={() => sheets.pushSheet({ kind: 'balance' })}
           />
         </>
       )}
-      {canEnd ? (
+      {canEnd && (
         <EndSessionForm session={session} onDiscarded={handleDiscarded} />
-      ) : (
-        <ActionButton
-          label="Back to the table"
-          variant="secondary"
-          onPress={sheets.popSheet}
-        />
       )}
+      <ActionButton
+        label="Back to the table"
+        variant="secondary"
+        onPress={sheets.popSheet}
+      />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { formatMoney } from '@homefelt/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import {
   findParticipant,
   getPlayer,
@@ -26,6 +27,7 @@ export default function EntryButtons({
   onOpenSheet,
   onBuyInLogged,
 }: EntryButtonsProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const { logEntry } = useEntryActions(session);
   const participant = findParticipant(session, membershipId);
   const { type, actionLabel } = getNextBuyIn(session, membershipId);
@@ -36,29 +38,29 @@ export default function EntryButtons({
   };
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       {participant ? (
         <ActionButton
           label={
             participant.status === 'cashedOut' ? 'Edit cash-out' : 'Cash out'
           }
           variant="secondary"
-          className="min-w-[40%] flex-1"
+          className="min-w-[42%] max-w-full grow"
           onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}
         />
       ) : (
         <ActionButton
           label="Other amount"
           variant="secondary"
-          className="min-w-[40%] flex-1"
+          className="min-w-[42%] max-w-full grow"
           onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}
         />
       )}
       {getPlayer(session, membershipId).isActive && (
         <ActionButton
           label={`${actionLabel} ${formatMoney(session.buyIn, session.currency)}`}
-          icon={Plus}
-          className="min-w-[48.5%] shrink"
+          icon={isNarrow ? undefined : Plus}
+          className="min-w-[42%] max-w-full grow"
           onPress={handleBuyIn}
         />
       )}

@@ -3,6 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import ActionButton from '../Button/ActionButton';
 import EmptyView from '../Feedback/EmptyView';
 import ScreenScrollView from '../Layout/ScreenScrollView';
@@ -23,6 +24,7 @@ export default function LiveSessionBody({
   onRefresh,
 }: LiveSessionBodyProps): ReactNode {
   const { pushSheet } = sheets;
+  const isNarrow = useIsNarrow();
   useRefusalAlert(session.id);
 
   return (
@@ -46,21 +48,21 @@ export default function LiveSessionBody({
         </>
       )}
       {session.isCommissioner && (
-        <View className="flex-row gap-2.5">
+        <View className="flex-row flex-wrap gap-2.5">
           <ActionButton
             label="Add player"
-            icon={UserPlus}
+            icon={isNarrow ? undefined : UserPlus}
             variant="secondary"
             size="compact"
-            className="shrink grow"
+            className="min-w-[42%] max-w-full grow"
             onPress={() => pushSheet({ kind: 'addPlayer' })}
           />
           <ActionButton
             label="End session"
-            icon={Lock}
+            icon={isNarrow ? undefined : Lock}
             variant="secondary"
             size="compact"
-            className="shrink grow"
+            className="min-w-[42%] max-w-full grow"
             onPress={() => pushSheet({ kind: 'end' })}
           />
         </View>

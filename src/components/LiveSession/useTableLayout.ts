@@ -1,20 +1,21 @@
 import { useWindowDimensions } from 'react-native';
 import type { LiveSession } from '../../store/ledger/liveSession';
-import { fontSizes } from '../../theme/metrics';
+import { fontSizes, spacing } from '../../theme/metrics';
 import { MAX_FONT_SCALE } from '../Text/AppText';
 import { listFigures } from './participantText';
 
 export const COLUMN_LABELS = ['In', 'Out', 'Net'];
 
-const MIN_SCREEN_WIDTH_WITH_AVATARS = 360;
+/** The screen margin, the card's border and the row's padding. */
+const ROW_INSET = spacing.screenMargin + 15;
 const MIN_NAME_WIDTH = 86;
 const AVATAR_WIDTH = 46;
+const MIN_COLUMN_GAP = 10;
+const MAX_COLUMN_GAP = 18;
 const MIN_FIGURE_LENGTH = 4;
 const MAX_BODY_FIGURE_LENGTH = 7;
 /** The mean width of a figure's characters, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
-const WIDE_COLUMN_GAP = 17;
-const NARROW_COLUMN_GAP = 10;
 
 export interface TableLayout {
   hasAvatars: boolean;
@@ -25,12 +26,13 @@ export interface TableLayout {
   columnWidths: number[];
 }
 
-/** Sizes each column for its longest figure, so that all rows align. */
+/** Sizes each column for its longest figure. As room runs out, the gaps narrow and the avatars go. */
 export function useTableLayout({
   participants,
   currency,
 }: LiveSession): TableLayout {
   const { width, fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   const rows = participants.map(participant =>
     listFigures(participant, currency),
   );
@@ -41,22 +43,25 @@ export function useTableLayout({
     ),
   );
 
-  const maxFigureLength = Math.max(...figureLengths);
-  const hasAvatars = width >= MIN_SCREEN_WIDTH_WITH_AVATARS;
   const figureVariant =
-    maxFigureLength > MAX_BODY_FIGURE_LENGTH ? 'caption' : 'body';
-  const fontSize =
-    fontSizes[figureVariant].fontSize * Math.min(fontScale, MAX_FONT_SCALE);
+    Math.max(...figureLengths) > MAX_BODY_FIGURE_LENGTH ? 'caption' : 'body';
+  const characterWidth =
+    fontSizes[figureVariant].fontSize * textScale * CHARACTER_WIDTH_RATIO;
+  const figureWidths = figureLengths.map(length => length * characterWidth);
+
+  const minPlayerWidth = MIN_NAME_WIDTH * textScale;
+  const usedWidth = figureWidths.reduce(
+    (sum, figureWidth) => sum + figureWidth,
+    2 * ROW_INSET + AVATAR_WIDTH + minPlayerWidth,
+  );
+  const availableGap = (width - usedWidth) / COLUMN_LABELS.length;
   const columnGap =
-    hasAvatars && maxFigureLength === MIN_FIGURE_LENGTH
-      ? WIDE_COLUMN_GAP
-      : NARROW_COLUMN_GAP;
+    availableGap >= MAX_COLUMN_GAP ? MAX_COLUMN_GAP : MIN_COLUMN_GAP;
+
   return {
-    hasAvatars,
-    minPlayerWidth: MIN_NAME_WIDTH + (hasAvatars ? AVATAR_WIDTH : 0),
+    hasAvatars: availableGap >= MIN_COLUMN_GAP,
+    minPlayerWidth,
     figureVariant,
-    columnWidths: figureLengths.map(
-      length => length * fontSize * CHARACTER_WIDTH_RATIO + columnGap,
-    ),
+    columnWidths: figureWidths.map(figureWidth => figureWidth + columnGap),
   };
 }

@@ -7,7 +7,11 @@ import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
 import { ENTRY_ICONS } from './entryIcons';
-import { describeEntry, formatEntryName } from './entryText';
+import {
+  describeEntry,
+  formatAmountChange,
+  formatEntryName,
+} from './entryText';
 
 const AUTHOR_LABELS = {
   created: 'Logged by',
@@ -31,10 +35,9 @@ function describeItem(item: EntryHistoryItem, currency: Currency): string {
     return describeEntry(displayName, item, currency);
   }
   const entryName = formatEntryName(displayName, item.type);
-  const amount = formatMoney(item.amount, currency);
   return item.previousAmount === null
-    ? `${entryName} of ${amount} deleted`
-    : `${entryName}: ${formatMoney(item.previousAmount, currency)} → ${amount}`;
+    ? `${entryName} of ${formatMoney(item.amount, currency)} deleted`
+    : `${entryName}: ${formatAmountChange(item.previousAmount, item.amount, currency)}`;
 }
 
 export default function EntryHistoryRow({

@@ -8,6 +8,7 @@ import { formatCount } from '../../utils/formatCount';
 import { formatDuration, MINUTE_MS } from '../../utils/formatTime';
 import Card from '../Layout/Card';
 import ListRow from '../Layout/ListRow';
+import { preventLineBreaks } from './sessionText';
 
 interface OpenSessionCardProps {
   sessionId: string;
@@ -20,7 +21,9 @@ function summarizeSession(session: LiveSession, nowMs: number): string {
     formatCount(session.participants.length, 'player'),
     `${formatMoney(buyInTotal, session.currency)} bought in`,
     formatDuration(nowMs - Date.parse(session.startedAt)),
-  ].join(' · ');
+  ]
+    .map(preventLineBreaks)
+    .join(' · ');
 }
 
 export default function OpenSessionCard({

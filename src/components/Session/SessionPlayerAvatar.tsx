@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { LeaguePlayer } from '../../store/api/generated/entries';
 import type { ThemeColor } from '../../theme/themeColor';
+import { toAvatar } from '../League/leaguePlayers';
 import PlayerAvatar from '../Player/PlayerAvatar';
 
 interface SessionPlayerAvatarProps {
@@ -13,11 +14,5 @@ export default function SessionPlayerAvatar({
   player,
   ...avatarProps
 }: SessionPlayerAvatarProps): ReactNode {
-  return (
-    <PlayerAvatar
-      id={player.userId ?? player.membershipId}
-      name={player.displayName}
-      {...avatarProps}
-    />
-  );
+  return <PlayerAvatar {...toAvatar(player)} {...avatarProps} />;
 }

@@ -1,4 +1,5 @@
 import { formatMoney, type Currency, type EntryType } from '@homefelt/domain';
+import { preventLineBreaks } from './sessionText';
 
 export const ENTRY_TYPE_LABELS: Record<EntryType, string> = {
   buyin: 'Buy-in',
@@ -24,4 +25,15 @@ export function describeEntry(
 /** "Maya’s cash-out" */
 export function formatEntryName(playerName: string, type: EntryType): string {
   return `${playerName}’s ${ENTRY_TYPE_LABELS[type].toLowerCase()}`;
+}
+
+/** "$65 → $66.50" */
+export function formatAmountChange(
+  previousAmount: number,
+  amount: number,
+  currency: Currency,
+): string {
+  return preventLineBreaks(
+    `${formatMoney(previousAmount, currency)} → ${formatMoney(amount, currency)}`,
+  );
 }

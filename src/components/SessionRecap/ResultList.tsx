@@ -1,27 +1,26 @@
 import { formatNet } from '@homefelt/domain';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { SessionRecap } from '../../store/api/generated/sessions';
 import ListGroup from '../Layout/ListGroup';
 import ResultRow from './ResultRow';
 
-// Beyond these limits, names and nets need the width of the bars.
+/** A longer net needs the width of the bars. */
 const MAX_NET_LENGTH_WITH_BARS = 8;
-const MIN_SCREEN_WIDTH_WITH_BARS = 340;
 
 export default function ResultList({
   recap,
 }: {
   recap: SessionRecap;
 }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { results, currency } = recap;
   const largestMagnitude = Math.max(
     1,
     ...results.map(({ net }) => Math.abs(net)),
   );
   const hasBars =
-    width / fontScale >= MIN_SCREEN_WIDTH_WITH_BARS &&
+    !isNarrow &&
     results.every(
       ({ net }) => formatNet(net, currency).length <= MAX_NET_LENGTH_WITH_BARS,
     );

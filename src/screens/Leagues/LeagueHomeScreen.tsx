@@ -14,7 +14,7 @@ import InviteSheet from '../../components/League/InviteSheet';
 import LeagueLinks from '../../components/League/LeagueLinks';
 import LeagueQueryView from '../../components/League/LeagueQueryView';
 import SeasonCard from '../../components/League/SeasonCard';
-import { useIsNarrow } from '../../components/League/useIsNarrow';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLeague } from '../../components/League/useLeague';
 import LiveSessionBanner from '../../components/Session/LiveSessionBanner';
 import type { ScreenProps } from '../../navigation/rootStack';

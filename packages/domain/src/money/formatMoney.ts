@@ -41,7 +41,7 @@ export function formatMoney(amount: number, currency: Currency): string {
 
 /** Formats minor units with a sign: "+$185", "−$60", "$0". */
 export function formatNet(net: number, currency: Currency): string {
-  // Hermes on iOS lacks the signDisplay option.
+  // NumberFormat on iOS Hermes cannot print a plus sign.
   const plusSign = net > 0 ? '+' : '';
   return `${plusSign}${formatMoney(net, currency)}`;
 }
