@@ -35,7 +35,7 @@ export default function EndSheet({
       )}
       {nextStep === 'balance' && (
         <>
-          <Notice message="Recount the chips and look for a missed rebuy first. If it still doesn’t add up, share out the difference." />
+          <Notice message="Recount the chips and look for a missed rebuy. If it’s still off, share out the difference." />
           <ActionButton
             label="Balance the table"
             icon={Scale}

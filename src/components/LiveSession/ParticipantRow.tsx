@@ -48,8 +48,7 @@ function StatusLine({
   const isGuest = getPlayer(session, membershipId).kind === 'guest';
   return (
     <AppText variant="caption" numberOfLines={1}>
-      {isGuest && 'Guest · '}
-      {describeStatus(participant)}
+      {isGuest ? 'Guest' : describeStatus(participant)}
     </AppText>
   );
 }

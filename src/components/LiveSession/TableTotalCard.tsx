@@ -1,6 +1,7 @@
 import { calculateTotals, formatMoney } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { LiveSession } from '../../store/ledger/liveSession';
 import { formatCount } from '../../utils/formatCount';
 import ChipRow from '../Artwork/ChipRow';
@@ -9,17 +10,21 @@ import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
 
 /** A longer amount needs the card's whole width. */
-const MAX_AMOUNT_LENGTH_BESIDE_CHIPS = 7;
+const MAX_AMOUNT_LENGTH_BESIDE_CHIPS = { narrow: 6, regular: 8 };
 
 export default function TableTotalCard({
   session,
 }: {
   session: LiveSession;
 }): ReactNode {
+  const isNarrow = useIsNarrow();
   const { currency, participants } = session;
   const { buyInTotal, cashOutTotal } = calculateTotals(session.entries);
   const isOverdrawn = cashOutTotal > buyInTotal;
   const amountText = formatMoney(Math.abs(buyInTotal - cashOutTotal), currency);
+  const hasChips =
+    amountText.length <=
+    MAX_AMOUNT_LENGTH_BESIDE_CHIPS[isNarrow ? 'narrow' : 'regular'];
   const cashedOutCount = participants.filter(
     ({ status }) => status === 'cashedOut',
   ).length;
@@ -43,7 +48,7 @@ export default function TableTotalCard({
             {amountText}
           </AppText>
         </View>
-        {amountText.length <= MAX_AMOUNT_LENGTH_BESIDE_CHIPS && <ChipRow />}
+        {hasChips && <ChipRow />}
       </View>
       <ProgressBar
         progress={buyInTotal === 0 ? 0 : cashOutTotal / buyInTotal}

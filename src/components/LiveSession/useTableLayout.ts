@@ -13,7 +13,7 @@ const AVATAR_WIDTH = 46;
 const MIN_COLUMN_GAP = 10;
 const MAX_COLUMN_GAP = 18;
 const MIN_FIGURE_LENGTH = 4;
-const MAX_BODY_FIGURE_LENGTH = 7;
+const MAX_BODY_FIGURE_LENGTH = 5;
 /** The mean width of a figure's characters, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 
