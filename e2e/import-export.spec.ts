@@ -55,7 +55,7 @@ test('lets a member share the results as a file', async ({
     .toMatchObject([
       {
         kind: 'sharedFile',
-        file: { text: expect.stringContaining('Jörg,,,-5,') },
+        file: { text: expect.stringContaining('Jörg,,,-5.00,') },
       },
     ]);
 });

@@ -1,13 +1,34 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { listRoster } from '../imports/planning/roster.js';
 import { toCurrency } from '../leagues/currency.schemas.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { getLocalDate } from '../leagues/league-time.js';
-import { Session } from '../sessions/session.entity.js';
 import type { ResultsExport } from './export.schemas.js';
-import { createExportFileName, formatResultsCsv } from './results-csv.js';
+import {
+  createExportFileName,
+  type ExportedResult,
+  formatResultsCsv,
+} from './results-csv.js';
+
+/** Raw rows, because building an entity for each of thousands of results dominates the request. */
+function listResults(
+  manager: EntityManager,
+  leagueId: string,
+): Promise<ExportedResult[]> {
+  return manager.query<ExportedResult[]>(
+    `SELECT to_char(session."localDate", 'YYYY-MM-DD') AS "localDate",
+            dense_rank() OVER (ORDER BY session."startedAt", session.id)::int AS "gameNumber",
+            result."membershipId", result."buyInTotal", result."cashOut", result.net,
+            result."hoursTenths"
+     FROM session
+     JOIN result ON result."sessionId" = session.id
+     WHERE session."leagueId" = $1
+     ORDER BY "gameNumber", result.net DESC, result."membershipId"`,
+    [leagueId],
+  );
+}
 
 @Injectable()
 export class ExportsService {
@@ -26,36 +47,12 @@ export class ExportsService {
         leagueId,
       );
       const roster = await listRoster(manager, leagueId);
-      const sessions = await manager.find(Session, {
-        select: { id: true, localDate: true, results: true },
-        where: { leagueId, status: 'locked' },
-        relations: { results: true },
-        order: {
-          startedAt: 'ASC',
-          id: 'ASC',
-          results: { net: 'DESC', membershipId: 'ASC' },
-        },
-      });
-
-      const namesById = new Map(
-        roster.map(player => [player.membershipId, player.displayName]),
-      );
-      const results = sessions.flatMap((session, index) =>
-        session.results.map(result => ({
-          localDate: session.localDate,
-          gameNumber: index + 1,
-          playerName: namesById.get(result.membershipId) ?? result.membershipId,
-          net: result.net,
-          buyInTotal: result.buyInTotal,
-          cashOut: result.cashOut,
-          hoursTenths: result.hoursTenths,
-        })),
-      );
+      const results = await listResults(manager, leagueId);
       const today = getLocalDate(this.clock.now(), league.timeZone);
       return {
         fileName: createExportFileName(league.name, today),
-        csv: formatResultsCsv(results, toCurrency(league)),
-        sessionCount: sessions.length,
+        csv: formatResultsCsv(results, roster, toCurrency(league)),
+        sessionCount: results.at(-1)?.gameNumber ?? 0,
       };
     });
   }

@@ -1,15 +1,18 @@
-import { formatPlainAmount, type Currency } from '@homefelt/domain';
+import { convertToWholeUnits, type Currency } from '@homefelt/domain';
 import { stringify } from 'csv-stringify/sync';
-import type { Result } from '../sessions/result.entity.js';
+import { formatNameCell } from '../imports/parsing/cells/name-cell.js';
+import type { LeaguePlayer } from '../memberships/league-player.schemas.js';
 
-export interface ExportedResult extends Pick<
-  Result,
-  'net' | 'buyInTotal' | 'cashOut' | 'hoursTenths'
-> {
+/** Amounts are minor units, as the text that PostgreSQL sends for a `bigint`. */
+export interface ExportedResult {
   localDate: string;
   /** Counts the league's sessions from 1, which keeps two games of one date apart. */
   gameNumber: number;
-  playerName: string;
+  membershipId: string;
+  buyInTotal: string | null;
+  cashOut: string | null;
+  net: string;
+  hoursTenths: number | null;
 }
 
 const COLUMNS = [
@@ -23,45 +26,40 @@ const COLUMNS = [
   'Currency',
 ];
 
-/** A spreadsheet reads only the ASCII minus sign as part of a number. */
-function formatAmountCell(
-  amount: number | null,
-  currency: Currency,
-): string | null {
-  if (amount === null) {
-    return null;
-  }
-  return `${amount < 0 ? '-' : ''}${formatPlainAmount(Math.abs(amount), currency)}`;
+/** Unlike the app's formats, it has the ASCII minus sign, which a spreadsheet reads as a number. */
+function formatAmountCell(amount: string | null, currency: Currency): string {
+  return amount === null
+    ? ''
+    : convertToWholeUnits(Number(amount), currency).toFixed(currency.exponent);
 }
 
 export function formatResultsCsv(
   results: ExportedResult[],
+  roster: LeaguePlayer[],
   currency: Currency,
 ): string {
-  const records = results.map(result => ({
-    Date: result.localDate,
-    Game: result.gameNumber,
-    Player: result.playerName,
-    'Buy-in': formatAmountCell(result.buyInTotal, currency),
-    'Cash-out': formatAmountCell(result.cashOut, currency),
-    Net: formatAmountCell(result.net, currency),
-    Hours: result.hoursTenths === null ? null : result.hoursTenths / 10,
-    Currency: currency.code,
-  }));
+  // csv-stringify's `escape_formulas` would also turn a negative net into text.
+  const nameCellsById = new Map(
+    roster.map(player => [
+      player.membershipId,
+      formatNameCell(player.displayName),
+    ]),
+  );
+  const rows = results.map(result => [
+    result.localDate,
+    result.gameNumber,
+    nameCellsById.get(result.membershipId),
+    formatAmountCell(result.buyInTotal, currency),
+    formatAmountCell(result.cashOut, currency),
+    formatAmountCell(result.net, currency),
+    result.hoursTenths === null ? '' : result.hoursTenths / 10,
+    currency.code,
+  ]);
 
-  return stringify(records, {
-    columns: COLUMNS,
-    header: true,
-    // Without a byte-order mark, Excel reads UTF-8 as the local code page.
+  // Without a byte-order mark, Excel reads UTF-8 as the local code page.
+  return stringify([COLUMNS, ...rows], {
     bom: true,
     record_delimiter: 'windows',
-    cast: {
-      // Escaping every column would turn a negative net into text.
-      string: (value, { column }) => ({
-        value,
-        escape_formulas: column === 'Player',
-      }),
-    },
   });
 }
 

@@ -42,7 +42,7 @@ async function createLeagueWithHistory(currency = 'EUR'): Promise<TestLeague> {
     ]);
   }
   await createTestImport(league, {
-    text: createHistoryCsv({ '2025-06-14': { 'Zoë, Sr': 1500, Jörg: -1499 } }),
+    text: createHistoryCsv({ '2025-06-14': { 'Zoë, Sr': 1500, Total: -1499 } }),
   });
   return league;
 }

@@ -87,14 +87,15 @@ export function createListLayout(
   roles: readonly ImportColumnRole[],
 ): Layout {
   const columns = findListColumns(roles);
+  // Homefelt's own export has no totals, and a player in it may be called "Total".
+  const isOwnExport = columns.game >= 0 && columns.currency >= 0;
+  const labelIndexes = isOwnExport
+    ? [columns.date]
+    : [columns.date, columns.player];
 
   function readSessions(context: ReadContext): ParsedSession[] {
     const { cellReader, warningLog } = context;
-    const dataRows = listDataRows(
-      table,
-      [columns.date, columns.player],
-      warningLog,
-    );
+    const dataRows = listDataRows(table, labelIndexes, warningLog);
     const filledRows = fillMergedCells(dataRows, columns);
     const datedRows = dropUnnamedRows(
       filledRows,

@@ -5,7 +5,7 @@ import {
   isNegativeAmount,
 } from '../cells/amount-cell.js';
 import { isDateLike } from '../cells/date-cell.js';
-import { findHeaderRole } from './labels.js';
+import { findHeaderRole, normalizeLabel } from './labels.js';
 import { getCell } from './read-rows.js';
 import { listColumnCells, type Table } from './read-table.js';
 
@@ -48,6 +48,11 @@ function inferRoleFromHeader(
     return 'dateNet';
   }
   const role = findHeaderRole(header);
+  const holdsFinishingPositions =
+    normalizeLabel(header) === 'result' && !cells.some(isNegativeAmount);
+  if (holdsFinishingPositions) {
+    return undefined;
+  }
   const holdsRebuyAmounts =
     role === 'rebuyCount' &&
     cells.some(cell => isAmountLike(cell) && cell.length > 1);
@@ -96,6 +101,23 @@ function isGridOfNets(table: Table, columns: Column[]): boolean {
   );
 }
 
+function isBuyInTotal(column: Column): boolean {
+  return (
+    column.role === 'buyIn' && normalizeLabel(column.header).includes('total')
+  );
+}
+
+/** Whether another column of a list has the same money, which must not count twice. */
+function isSuperseded(column: Column, columns: Column[]): boolean {
+  if (column.role === 'buyIn' || column.role === 'rebuyCount') {
+    return column !== (columns.find(isBuyInTotal) ?? column);
+  }
+  return (
+    column.role === 'cashOut' &&
+    column !== columns.findLast(({ role }) => role === 'cashOut')
+  );
+}
+
 function keepRoles(
   columns: Column[],
   usedRoles: ImportColumnRole[],
@@ -129,7 +151,9 @@ export function inferColumnRoles(table: Table): ImportColumnRole[] {
     return keepRoles(columns, PLAYER_GRID_ROLES);
   }
 
-  return columns.map(column => column.role ?? 'ignored');
+  return columns.map(column =>
+    column.role && !isSuperseded(column, columns) ? column.role : 'ignored',
+  );
 }
 
 /** Returns the indexes of the columns that hold amounts under a header that is not recognized. */

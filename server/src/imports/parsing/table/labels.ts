@@ -1,7 +1,7 @@
 import type { ImportColumnRole } from '@homefelt/domain';
 
 const SUMMARY_LABELS =
-  'total totals grandtotal subtotal totalbalance sum checksum average avg summe gesamt';
+  'total totals grandtotal subtotal totalbalance balance sum check checksum diff difference pot average avg summe gesamt';
 
 /** Space-separated headers in the form that `normalizeLabel` returns. */
 const HEADERS_BY_ROLE: [ImportColumnRole, string][] = [
@@ -31,7 +31,7 @@ const HEADERS_BY_ROLE: [ImportColumnRole, string][] = [
   ['currency', 'currency währung'],
   [
     'ignored',
-    `${SUMMARY_LABELS} games gamesplayed sessions rank wins year month week cost pot rake stakes category description location host note notes comment comments`,
+    `${SUMMARY_LABELS} games gamesplayed players sessions rank wins year month week cost rake stakes category description location host note notes comment comments`,
   ],
 ];
 

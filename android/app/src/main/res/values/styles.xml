@@ -9,9 +9,10 @@
     </style>
 
     <style name="BootTheme" parent="Theme.BootSplash">
+        <item name="darkContentBarsStyle">false</item>
+
         <item name="bootSplashBackground">@color/bootsplash_background</item>
         <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
-        <item name="darkContentBarsStyle">false</item>
         <item name="postBootSplashTheme">@style/AppTheme</item>
     </style>
 </resources>
