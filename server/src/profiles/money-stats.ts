@@ -1,16 +1,8 @@
-import type { Currency } from '@homefelt/domain';
 import { sumByMonth } from './monthly-values.js';
+import type { PlayedLeague } from './played-leagues.js';
 import { type PlayerResult, sumNets } from './player-results.js';
 import type { LeagueNet, MoneyStats } from './profile.schemas.js';
 import { calculateProfitPoints } from './profit-points.js';
-
-export interface PlayedLeague {
-  id: string;
-  name: string;
-  currency: Currency;
-  /** Whether the viewer may learn the league's name. */
-  isVisible: boolean;
-}
 
 function filterByLeagues(
   results: PlayerResult[],

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, In } from 'typeorm';
 import { MONEY_BADGE_CODES } from '../badges/badge-definitions.js';
 import type { PlayerBadge } from '../badges/badge.schemas.js';
 import { BadgesService } from '../badges/badges.service.js';
@@ -8,11 +8,11 @@ import { toRelatedPlayer } from '../friends/friend.schemas.js';
 import { FriendsService } from '../friends/friends.service.js';
 import { canViewMoney } from '../friends/money-visibility.js';
 import { findRelationships } from '../friends/relationships.js';
-import { toCurrency } from '../leagues/currency.schemas.js';
-import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
+import { Membership } from '../memberships/membership.entity.js';
 import { User } from '../users/user.entity.js';
 import { calculateLifetimeStats } from './lifetime-stats.js';
-import { calculateMoneyStats, type PlayedLeague } from './money-stats.js';
+import { calculateMoneyStats } from './money-stats.js';
+import { toPlayedLeagues } from './played-leagues.js';
 import { listPlayerResults } from './player-results.js';
 import type { PlayerProfile } from './profile.schemas.js';
 
@@ -26,28 +26,30 @@ export class ProfilesService {
 
   async getProfile(viewerId: string, userId: string): Promise<PlayerProfile> {
     const { manager } = this.dataSource;
-    const [
-      results,
-      player,
-      viewer,
-      relationships,
-      friendIds,
-      leagueCount,
-      leagues,
-    ] = await Promise.all([
-      listPlayerResults(manager, userId),
-      this.getPlayer(userId),
-      this.friendsService.getViewer(manager, viewerId),
-      findRelationships(manager, viewerId, [userId]),
-      this.friendsService.listFriendIds(manager, userId),
-      manager.countBy(Membership, { ...ACTIVE_MEMBER, userId }),
-      this.listPlayedLeagues(viewerId, userId),
-    ]);
+    const [results, player, relationships, friendIds, memberships] =
+      await Promise.all([
+        listPlayerResults(manager, userId),
+        this.getPlayer(userId),
+        findRelationships(manager, viewerId, [userId]),
+        this.friendsService.listFriendIds(manager, userId),
+        manager.find(Membership, {
+          where: { userId: In([userId, viewerId]) },
+          relations: { league: true },
+          order: { requestedAt: 'ASC' },
+        }),
+      ]);
+
+    const relationship = relationships.get(userId) ?? 'none';
+    const viewer = {
+      id: viewerId,
+      friendIds: new Set(relationship === 'friend' ? [userId] : []),
+    };
+    const leagues = toPlayedLeagues(memberships, userId, viewerId);
 
     return {
-      ...toRelatedPlayer(player, relationships.get(userId) ?? 'none'),
+      ...toRelatedPlayer(player, relationship),
       friendCount: friendIds.length,
-      leagueCount,
+      leagueCount: leagues.filter(league => league.isCurrent).length,
       stats: calculateLifetimeStats(results),
       money: canViewMoney(viewer, player)
         ? calculateMoneyStats(results, leagues)
@@ -78,35 +80,5 @@ export class ProfilesService {
       throw new PlayerNotFoundException();
     }
     return player;
-  }
-
-  /** Includes the leagues that `userId` has left, since their results remain. */
-  private async listPlayedLeagues(
-    viewerId: string,
-    userId: string,
-  ): Promise<PlayedLeague[]> {
-    const { manager } = this.dataSource;
-    const memberships = await manager.find(Membership, {
-      where: { userId },
-      relations: { league: true },
-      order: { requestedAt: 'ASC' },
-    });
-    const visibleMemberships =
-      viewerId === userId
-        ? memberships
-        : await manager.findBy(Membership, {
-            ...ACTIVE_MEMBER,
-            userId: viewerId,
-          });
-    const visibleLeagueIds = new Set(
-      visibleMemberships.map(membership => membership.leagueId),
-    );
-
-    return memberships.map(({ league }) => ({
-      id: league.id,
-      name: league.name,
-      currency: toCurrency(league),
-      isVisible: visibleLeagueIds.has(league.id),
-    }));
   }
 }
