@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import BadgeCelebration, {
   CELEBRATION_DURATION_MS,
 } from '../../../src/components/Badge/BadgeCelebration';
+import ActionButton from '../../../src/components/Button/ActionButton';
+import { RootStack } from '../../../src/navigation/rootStack';
 import { createPlayerBadge } from '../../fixtures/players';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
@@ -10,9 +13,28 @@ import { renderScreen } from '../../support/renderScreen';
 const FELT_MILEAGE = createPlayerBadge();
 const HEATER = createPlayerBadge({ code: 'heater', name: 'Heater' });
 
-async function earnBadges(badges = [FELT_MILEAGE]) {
+function LeaveButton() {
+  const navigation = useNavigation();
+  return (
+    <ActionButton label="Leave" onPress={() => navigation.navigate('Home')} />
+  );
+}
+
+function MatchWithCelebration() {
+  return (
+    <>
+      <RootStack.Navigator>
+        <RootStack.Screen name="LiveMatch" component={LeaveButton} />
+        <RootStack.Screen name="Home">{() => null}</RootStack.Screen>
+      </RootStack.Navigator>
+      <BadgeCelebration />
+    </>
+  );
+}
+
+async function earnBadges(badges = [FELT_MILEAGE], Screen = BadgeCelebration) {
   const server = new FakeServer();
-  const { services } = await renderScreen(BadgeCelebration, { server });
+  const { services } = await renderScreen(Screen, { server });
   for (const badge of badges) {
     await act(async () => server.publish({ type: 'badge.earned', badge }));
   }
@@ -43,4 +65,14 @@ it('shows the next badge after a press', async () => {
   await pressButton('Felt Mileage');
 
   expect(screen.getByText('Heater')).toBeOnTheScreen();
+});
+
+it('waits until the user has left a heads-up table', async () => {
+  await earnBadges([FELT_MILEAGE], MatchWithCelebration);
+  const nameAtTable = screen.queryByText('Felt Mileage');
+
+  await pressButton('Leave');
+
+  expect(nameAtTable).toBeNull();
+  expect(screen.getByText('Felt Mileage')).toBeOnTheScreen();
 });

@@ -26,7 +26,10 @@ function searchPlayers(text: string) {
 
 it('shows a skeleton while loading', async () => {
   await renderScreen(FriendsScreen, {
-    server: createServer().hold('GET /friends'),
+    server: createServer()
+      .hold('GET /friends')
+      .hold('GET /friend-requests')
+      .hold('GET /friend-suggestions'),
   });
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import PlayerProfileScreen from '../../../src/screens/Profile/PlayerProfileScreen';
 import type { PlayerProfile } from '../../../src/store/api/generated/profiles';
 import { createPlayerProfile, NO_SESSIONS } from '../../fixtures/players';
@@ -23,7 +23,9 @@ function renderProfile(server: FakeServer) {
 }
 
 it('shows a skeleton while loading', async () => {
-  await renderProfile(createServer().hold(PROFILE_ROUTE));
+  await renderProfile(
+    createServer().hold(PROFILE_ROUTE).hold(`${PROFILE_ROUTE}/badges`),
+  );
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
@@ -32,6 +34,17 @@ it('says why the profile did not load', async () => {
   await renderProfile(
     createServer().refuse(PROFILE_ROUTE, 404, 'This player is gone.'),
   );
+
+  expect(await screen.findByText('This player is gone.')).toBeOnTheScreen();
+});
+
+it('drops the cached profile of a friend who has deleted their account', async () => {
+  const server = createServer({ relationship: 'friend' });
+  await renderProfile(server);
+  await screen.findByText('Maya');
+  server.refuse(PROFILE_ROUTE, 404, 'This player is gone.');
+
+  await act(async () => server.publish({ type: 'friendship.updated' }));
 
   expect(await screen.findByText('This player is gone.')).toBeOnTheScreen();
 });

@@ -38,7 +38,9 @@ async function touchChart(label: RegExp, locationX: number) {
 describe('states', () => {
   it('shows the name above a skeleton while loading', async () => {
     await renderScreen(ProfileScreen, {
-      server: createServer().hold(PROFILE_ROUTE),
+      server: createServer()
+        .hold(PROFILE_ROUTE)
+        .hold(`${PROFILE_ROUTE}/badges`),
     });
 
     expect(screen.getByText('RiverRat')).toBeOnTheScreen();
