@@ -2,13 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { LessThan, Repository } from 'typeorm';
 import { addMilliseconds, DAY_MS } from '../clock/durations.js';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  timeCursorSchema,
-} from '../common/paging.js';
+import { findPageByTime, type Page, type PageQuery } from '../common/paging.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { Notification } from './notification.entity.js';
 import {
@@ -38,25 +32,16 @@ export class InboxService implements OnModuleInit {
 
   async listNotifications(
     userId: string,
-    { cursor, limit }: PageQuery,
+    pageQuery: PageQuery,
   ): Promise<Page<InboxNotification>> {
     const query = this.notifications
       .createQueryBuilder('notification')
       .leftJoinAndSelect('notification.actor', 'actor')
-      .where({ userId })
-      .orderBy({ 'notification.createdAt': 'DESC', 'notification.id': 'DESC' })
-      .limit(limit + 1);
-    if (cursor !== undefined) {
-      query.andWhere(
-        '(notification.createdAt, notification.id) < (:time, :id)',
-        decodeCursor(cursor, timeCursorSchema),
-      );
-    }
-
-    const page = createPage(await query.getMany(), limit, row => ({
-      time: row.createdAt,
-      id: row.id,
-    }));
+      .where({ userId });
+    const page = await findPageByTime(query, pageQuery, {
+      timeColumn: 'createdAt',
+      direction: 'DESC',
+    });
     return { ...page, items: page.items.map(toInboxNotification) };
   }
 

@@ -2,13 +2,7 @@ import { HttpStatus, Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { ApiException } from '../common/api.exception.js';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  timeCursorSchema,
-} from '../common/paging.js';
+import { findPageByTime, type Page, type PageQuery } from '../common/paging.js';
 import {
   type NotificationContent,
   NotificationsService,
@@ -124,28 +118,16 @@ export class ReportsService {
   }
 
   /** Oldest first. */
-  async listOpenReports({
-    cursor,
-    limit,
-  }: PageQuery): Promise<Page<OpenReport>> {
+  async listOpenReports(pageQuery: PageQuery): Promise<Page<OpenReport>> {
     const query = this.manager
       .createQueryBuilder(Report, 'report')
       .innerJoinAndSelect('report.reporter', 'reporter')
       .innerJoinAndSelect('report.reportedUser', 'reportedUser')
-      .where({ status: 'open' })
-      .orderBy({ 'report.createdAt': 'ASC', 'report.id': 'ASC' })
-      .limit(limit + 1);
-    if (cursor !== undefined) {
-      query.andWhere(
-        '(report.createdAt, report.id) > (:time, :id)',
-        decodeCursor(cursor, timeCursorSchema),
-      );
-    }
-
-    const page = createPage(await query.getMany(), limit, report => ({
-      time: report.createdAt,
-      id: report.id,
-    }));
+      .where({ status: 'open' });
+    const page = await findPageByTime(query, pageQuery, {
+      timeColumn: 'createdAt',
+      direction: 'ASC',
+    });
     return { ...page, items: page.items.map(toOpenReport) };
   }
 

@@ -1,13 +1,7 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { ApiException } from '../common/api.exception.js';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-  timeCursorSchema,
-} from '../common/paging.js';
+import { findPageByTime, type Page, type PageQuery } from '../common/paging.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { UsersService } from '../users/users.service.js';
 import { VerificationRequest } from './verification-request.entity.js';
@@ -46,28 +40,19 @@ export class VerificationReviewService {
   ) {}
 
   /** Oldest first. */
-  async listPendingRequests({
-    cursor,
-    limit,
-  }: PageQuery): Promise<Page<PendingVerification>> {
+  async listPendingRequests(
+    pageQuery: PageQuery,
+  ): Promise<Page<PendingVerification>> {
     const query = this.manager
       .createQueryBuilder(VerificationRequest, 'request')
       .innerJoinAndSelect('request.user', 'user')
       .leftJoinAndSelect('user.city', 'city')
-      .where({ status: 'pending' })
-      .orderBy({ 'request.requestedAt': 'ASC', 'request.userId': 'ASC' })
-      .limit(limit + 1);
-    if (cursor !== undefined) {
-      query.andWhere(
-        '(request.requestedAt, request.userId) > (:time, :id)',
-        decodeCursor(cursor, timeCursorSchema),
-      );
-    }
-
-    const page = createPage(await query.getMany(), limit, request => ({
-      time: request.requestedAt,
-      id: request.userId,
-    }));
+      .where({ status: 'pending' });
+    const page = await findPageByTime(query, pageQuery, {
+      timeColumn: 'requestedAt',
+      idColumn: 'userId',
+      direction: 'ASC',
+    });
     return { ...page, items: page.items.map(toPendingVerification) };
   }
 

@@ -61,7 +61,7 @@ function ReportFormSheet({
     <Sheet
       isOpen={isOpen}
       title={`Report this ${target.kind}`}
-      subtitle="Only Homefelt’s moderators see who sent it."
+      subtitle="Only moderators see who reported it."
       onClose={onClose}
     >
       <Controller

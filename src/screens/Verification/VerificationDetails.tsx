@@ -15,10 +15,13 @@ import { formatDay } from '../../utils/formatTime';
 
 interface VerificationDetailsProps {
   state: VerificationState;
+  /** Rendered in the states that allow a request. */
+  noteField: ReactNode;
 }
 
 export default function VerificationDetails({
   state,
+  noteField,
 }: VerificationDetailsProps): ReactNode {
   const { id, profile } = useAccount();
 
@@ -34,7 +37,12 @@ export default function VerificationDetails({
 
   switch (state.status) {
     case 'none':
-      return renderNamePreview('How other players would see you');
+      return (
+        <>
+          {noteField}
+          {renderNamePreview('How other players would see you')}
+        </>
+      );
     case 'pending':
       return (
         <>
@@ -81,6 +89,7 @@ export default function VerificationDetails({
               message={state.rejectionReason}
             />
           )}
+          {noteField}
           <QuotedText label="Your last note" text={state.note} />
         </>
       );

@@ -74,19 +74,21 @@ export default function VerificationScreen(): ReactNode {
         {state => (
           <ScreenScrollView onRefresh={query.refetch}>
             <VerificationHero status={state.status} />
-            <VerificationDetails state={state} />
-            {canRequest && (
-              <FormTextField
-                control={form.control}
-                name="note"
-                label="Note for the reviewer"
-                placeholder="Who you are, where you play and who can vouch for you"
-                hint="Only Homefelt’s reviewers read it."
-                maxCount={MAX_VERIFICATION_NOTE_LENGTH}
-                error={error ? getErrorMessage(error) : undefined}
-                multiline
-              />
-            )}
+            <VerificationDetails
+              state={state}
+              noteField={
+                <FormTextField
+                  control={form.control}
+                  name="note"
+                  label="Note for the reviewer"
+                  placeholder="Who you are, where you play and who can vouch for you"
+                  hint="Only Homefelt’s reviewers read it."
+                  maxCount={MAX_VERIFICATION_NOTE_LENGTH}
+                  error={error ? getErrorMessage(error) : undefined}
+                  multiline
+                />
+              }
+            />
           </ScreenScrollView>
         )}
       </QueryView>
