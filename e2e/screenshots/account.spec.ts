@@ -1,5 +1,5 @@
 import { test } from '../support/screenshotFixtures';
-import { pressButton } from '../support/sessions';
+import { DEMO_OPEN_SESSION_LINK, pressButton } from '../support/sessions';
 
 test('settings', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player, link: 'settings' });
@@ -66,4 +66,27 @@ test('blocked list and deletion', async ({
   await pressButton(page, 'Delete for good');
   await page.getByLabel('Working').waitFor();
   await captureScreen('delete-submitting');
+});
+
+test('offline account controls', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.launchApp({ player, link: DEMO_OPEN_SESSION_LINK });
+  await page.getByRole('button', { name: /^Rebuy/ }).waitFor();
+  await phone.setAirplaneMode(true);
+  await pressButton(page, /^Rebuy/);
+  await phone.restartApp('settings');
+
+  await pressButton(page, 'Blocked players');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('blocked-error');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Who sees your money/);
+  await captureScreen('visibility-offline');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sign out');
+  await captureScreen('sign-out-unsent');
 });

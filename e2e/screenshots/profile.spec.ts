@@ -212,3 +212,16 @@ test('badges', async ({ phone, page, player, captureScreen }) => {
   await page.getByRole('dialog').waitFor();
   await captureScreen('badge-locked');
 });
+
+test('other player states', async ({ phone, page, player, captureScreen }) => {
+  const link = `players/${await findPlayerId(player, 'Maya')}`;
+  await phone.network.holdResponse('GET /users/:id');
+  await phone.launchApp({ player, link });
+  await page.getByRole('heading', { name: 'Profile' }).waitFor();
+  await captureScreen('other-loading');
+
+  await phone.network.failResponse('GET /users/:id');
+  await phone.restartApp(link);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('other-error');
+});

@@ -12,7 +12,7 @@ import { calculateDomain } from './chartScale';
 import { listLeagueBars } from './leagueBars';
 import { useChartWidth } from './useChartWidth';
 
-const BAR_HEIGHT = 8;
+const BAR_HEIGHT = 6;
 
 export default function LeagueNetChart({
   stats,
@@ -27,7 +27,7 @@ export default function LeagueNetChart({
     <ChartCard title="Results by league">
       <View className="flex-1 justify-around">
         {bars.map(({ key, name, net }) => (
-          <View key={key} accessible className="gap-1">
+          <View key={key} accessible className="gap-0.5">
             <View className="flex-row justify-between gap-3">
               <AppText variant="caption" numberOfLines={1} className="flex-1">
                 {name}

@@ -25,7 +25,7 @@ function MissingProfit({ profile }: { profile: PlayerProfile }): ReactNode {
         )}
         <AppText variant="caption">
           {isHidden
-            ? `${profile.displayName} doesn’t share money stats with you.`
+            ? 'Not shared with you.'
             : 'The graph starts with the first game night.'}
         </AppText>
       </View>
