@@ -26,7 +26,7 @@ export default function CenteredMessage({
       )}
     >
       {artwork}
-      <View className="max-w-[300px] gap-1">
+      <View className="max-w-[324px] gap-1">
         <AppText
           variant={isCompact ? 'heading' : 'cardTitle'}
           role="heading"

@@ -7,7 +7,10 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { SHEET_ANIMATION_MS } from './useSheetPresence';
@@ -32,6 +35,7 @@ export default function SheetPanel({
   children,
 }: SheetPanelProps): ReactNode {
   const safeArea = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const sheetRef = useRef<BottomSheet>(null);
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -83,7 +87,9 @@ export default function SheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={ANIMATION}
-        topInset={safeArea.top + spacing.gap}
+        topInset={safeArea.top}
+        // The library ignores a move to position 0, so the gap is not part of `topInset`.
+        maxDynamicContentSize={frame.height - safeArea.top - spacing.gap}
         enablePanDownToClose={canDragToClose}
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
