@@ -1,11 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, In, Not } from 'typeorm';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  timeCursorSchema,
-} from '../common/paging.js';
+import { findPageByTime, type Page } from '../common/paging.js';
 import { Membership } from '../memberships/membership.entity.js';
 import { toLeagueProfile } from './league-profile.schemas.js';
 import { League } from './league.entity.js';
@@ -26,7 +21,14 @@ export class PublicLeaguesService {
     userId: string,
     query: PublicLeagueQuery,
   ): Promise<Page<PublicLeague>> {
-    const page = await this.findLeagues(query);
+    const page = await findPageByTime(
+      this.dataSource
+        .createQueryBuilder(League, 'league')
+        .innerJoinAndSelect('league.city', 'city')
+        .where({ cityId: query.cityId, isPublic: true }),
+      query,
+      { timeColumn: 'createdAt', direction: 'DESC' },
+    );
     const summaries = await this.summarizeMemberships(userId, page.items);
 
     const items = page.items.map((league): PublicLeague => {
@@ -38,29 +40,6 @@ export class PublicLeaguesService {
       };
     });
     return { ...page, items };
-  }
-
-  private async findLeagues({
-    cityId,
-    cursor,
-    limit,
-  }: PublicLeagueQuery): Promise<Page<League>> {
-    const queryBuilder = this.dataSource
-      .createQueryBuilder(League, 'league')
-      .innerJoinAndSelect('league.city', 'city')
-      .where({ cityId, isPublic: true })
-      .orderBy({ 'league.createdAt': 'DESC', 'league.id': 'DESC' })
-      .limit(limit + 1);
-    if (cursor) {
-      queryBuilder.andWhere(
-        '(league.createdAt, league.id) < (:time, :id)',
-        decodeCursor(cursor, timeCursorSchema),
-      );
-    }
-    return createPage(await queryBuilder.getMany(), limit, league => ({
-      time: league.createdAt,
-      id: league.id,
-    }));
   }
 
   private summarizeMemberships(

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useChannel } from '../../realtime/useChannel';
 import type { LeagueSummary } from '../../store/api/generated/leagues';
+import { useListStandingsQuery } from '../../store/api/standingEndpoints';
 import { formatCount } from '../../utils/formatCount';
 import ProgressBar from '../Feedback/ProgressBar';
 import Card from '../Layout/Card';
@@ -16,6 +16,7 @@ import { toAvatar } from './leaguePlayers';
 import { formatOrdinal, formatSeasonDay } from './leagueText';
 import LeagueTitle from './LeagueTitle';
 import NetSparkline from './NetSparkline';
+import { useLeague } from './useLeague';
 
 interface LeagueCardProps {
   league: LeagueSummary;
@@ -48,7 +49,9 @@ function SeasonFigures({ league }: LeagueCardProps): ReactNode {
 export default function LeagueCard({ league }: LeagueCardProps): ReactNode {
   const navigation = useNavigation();
   const { season, pendingRequestCount } = league;
-  useChannel(`league:${league.id}`);
+  // Keeps League home's data current, so that it opens at once and without a signal.
+  useLeague(league.id);
+  useListStandingsQuery({ leagueId: league.id });
 
   return (
     <Card

@@ -77,7 +77,7 @@ export default function LeagueFormFields({
             <SwitchRow
               icon={Globe}
               title="Public league"
-              subtitle="Listed in Find a Table by city, never by address."
+              subtitle="Listed in Find a Table, by city only."
               className="py-1"
               value={field.value}
               onChange={field.onChange}

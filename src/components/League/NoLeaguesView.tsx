@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import ActionButton from '../Button/ActionButton';
 import EmptyView from '../Feedback/EmptyView';
 
@@ -20,18 +19,22 @@ export default function NoLeaguesView(): ReactNode {
         icon={Plus}
         onPress={() => navigation.navigate('CreateLeague')}
       />
-      <ActionButton
-        label="Join by code"
-        icon={Ticket}
-        variant="secondary"
-        onPress={() => navigation.navigate('JoinLeague')}
-      />
-      <ActionButton
-        label="Find a Table"
-        icon={MapPin}
-        variant="secondary"
-        onPress={() => navigation.navigate('FindTable')}
-      />
+      <View className="flex-row gap-3">
+        <ActionButton
+          label="Join by code"
+          variant="secondary"
+          size="compact"
+          className="flex-1"
+          onPress={() => navigation.navigate('JoinLeague')}
+        />
+        <ActionButton
+          label="Find a Table"
+          variant="secondary"
+          size="compact"
+          className="flex-1"
+          onPress={() => navigation.navigate('FindTable')}
+        />
+      </View>
     </EmptyView>
   );
 }

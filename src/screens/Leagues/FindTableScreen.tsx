@@ -56,7 +56,7 @@ export default function FindTableScreen({
               <EmptyView
                 icon={MapPin}
                 title={`No tables in ${city.name} yet`}
-                message="Try a city nearby, or start the first public league."
+                message="Try a city nearby, or start your own."
                 action={{
                   label: 'Create a league',
                   icon: Plus,

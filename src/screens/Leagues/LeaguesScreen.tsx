@@ -49,7 +49,7 @@ export default function LeaguesScreen(): ReactNode {
           <EmptyView
             icon={Hourglass}
             title="Almost at the table"
-            message="Your league appears here as soon as its commissioner lets you in."
+            message="Your league appears once you’re in."
           />
         }
       />
