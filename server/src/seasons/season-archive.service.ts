@@ -12,7 +12,6 @@ import { toCurrency } from '../leagues/currency.schemas.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import type { League } from '../leagues/league.entity.js';
 import { Session } from '../sessions/session.entity.js';
-import { selectChampions } from '../standings/rank-standings.js';
 import { StandingsQueryService } from '../standings/standings-query.service.js';
 import { Season } from './season.entity.js';
 import type {
@@ -56,7 +55,7 @@ export class SeasonArchiveService {
       take: limit + 1,
     });
     const page = createPage(seasons, limit, season => season.number);
-    return { ...page, items: await this.describeSeasons(league, page.items) };
+    return { ...page, items: await this.summarizeSeasons(league, page.items) };
   }
 
   async getArchivedSeason(
@@ -83,23 +82,25 @@ export class SeasonArchiveService {
         'That season isn’t in the archive.',
       );
     }
-    const [archivedSeason] = await this.describeSeasons(league, [season]);
-    return archivedSeason;
+    const [[summary], standingsBySeasonId] = await Promise.all([
+      this.summarizeSeasons(league, [season]),
+      this.standingsQuery.getStandingsBySeasonId(manager, [seasonId]),
+    ]);
+    return { ...summary, standings: standingsBySeasonId[seasonId] };
   }
 
-  private async describeSeasons(
+  private async summarizeSeasons(
     league: League,
     seasons: Season[],
-  ): Promise<ArchivedSeason[]> {
+  ): Promise<ArchivedSeasonSummary[]> {
     const { manager } = this.dataSource;
     const seasonIds = seasons.map(season => season.id);
-    const [standingsBySeasonId, sessionCounts] = await Promise.all([
-      this.standingsQuery.getStandingsBySeasonId(manager, seasonIds),
+    const [championsBySeasonId, sessionCounts] = await Promise.all([
+      this.standingsQuery.getChampionsBySeasonId(manager, seasonIds),
       this.countSessions(seasonIds),
     ]);
 
     return seasons.map(({ id, number, startDate, endDate }) => {
-      const standings = standingsBySeasonId[id];
       const counts = sessionCounts.find(({ seasonId }) => seasonId === id);
       return {
         id,
@@ -109,8 +110,7 @@ export class SeasonArchiveService {
         currency: toCurrency(league),
         sessionCount: counts?.lockedCount ?? 0,
         isProvisional: counts?.hasOpenSession ?? false,
-        champions: selectChampions(standings),
-        standings,
+        champions: championsBySeasonId[id],
       };
     });
   }

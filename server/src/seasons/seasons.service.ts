@@ -17,7 +17,6 @@ import { JobRunner } from '../jobs/job-runner.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
 import { getLocalDate, getStartOfDate } from '../leagues/league-time.js';
 import type { League } from '../leagues/league.entity.js';
-import { selectChampions } from '../standings/rank-standings.js';
 import { StandingsQueryService } from '../standings/standings-query.service.js';
 import { Season } from './season.entity.js';
 
@@ -154,10 +153,10 @@ export class SeasonsService implements OnModuleInit {
     manager: EntityManager,
     seasonIds: string[],
   ): Promise<void> {
-    const standingsBySeasonId =
-      await this.standingsQuery.getStandingsBySeasonId(manager, seasonIds);
-    const userIds = Object.values(standingsBySeasonId)
-      .flatMap(selectChampions)
+    const championsBySeasonId =
+      await this.standingsQuery.getChampionsBySeasonId(manager, seasonIds);
+    const userIds = Object.values(championsBySeasonId)
+      .flat()
       .flatMap(champion => champion.userId ?? []);
     await this.badges.awardDueBadges(manager, [...new Set(userIds)]);
   }

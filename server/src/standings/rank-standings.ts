@@ -32,10 +32,3 @@ export function rankStandings(rows: MembershipTotals[]): StandingResponse[] {
     )
     .map((standing, index) => ({ ...standing, rank: index + 1 }));
 }
-
-/** Everyone tied for the highest net of `rankedStandings`. */
-export function selectChampions(
-  rankedStandings: StandingResponse[],
-): StandingResponse[] {
-  return rankedStandings.filter(({ net }) => net === rankedStandings[0].net);
-}

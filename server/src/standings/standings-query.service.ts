@@ -9,6 +9,20 @@ import type { StandingResponse } from './standing.schemas.js';
 
 type SummedRow = Omit<MembershipTotals, 'membership' | 'net'> & { net: string };
 
+type StandingsBySeasonId = Record<string, StandingResponse[]>;
+
+function rankBySeasonId(
+  standings: Standing[],
+  seasonIds: string[],
+): StandingsBySeasonId {
+  return Object.fromEntries(
+    seasonIds.map(seasonId => [
+      seasonId,
+      rankStandings(standings.filter(row => row.seasonId === seasonId)),
+    ]),
+  );
+}
+
 @Injectable()
 export class StandingsQueryService {
   constructor(
@@ -72,16 +86,29 @@ export class StandingsQueryService {
   async getStandingsBySeasonId(
     manager: EntityManager,
     seasonIds: string[],
-  ): Promise<Record<string, StandingResponse[]>> {
+  ): Promise<StandingsBySeasonId> {
     const standings = await manager.find(Standing, {
       where: { seasonId: In(seasonIds) },
       relations: { membership: { user: true } },
     });
-    return Object.fromEntries(
-      seasonIds.map(seasonId => [
-        seasonId,
-        rankStandings(standings.filter(row => row.seasonId === seasonId)),
-      ]),
-    );
+    return rankBySeasonId(standings, seasonIds);
+  }
+
+  /** Everyone tied for the highest net in each of `seasonIds`. Checks no access. */
+  async getChampionsBySeasonId(
+    manager: EntityManager,
+    seasonIds: string[],
+  ): Promise<StandingsBySeasonId> {
+    const standings = await manager
+      .createQueryBuilder(Standing, 'standing')
+      .innerJoinAndSelect('standing.membership', 'membership')
+      .leftJoinAndSelect('membership.user', 'user')
+      .where({ seasonId: In(seasonIds) })
+      .andWhere(
+        `standing.net = (SELECT max(other.net) FROM standing AS other
+                         WHERE other."seasonId" = standing.seasonId)`,
+      )
+      .getMany();
+    return rankBySeasonId(standings, seasonIds);
   }
 }
