@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import FindTableScreen from '../../../src/screens/Leagues/FindTableScreen';
-import type { City } from '../../../src/store/api/generated/leagues';
 import { AUSTIN } from '../../fixtures/account';
 import { createJoinRequest, createPublicLeague } from '../../fixtures/leagues';
 import { FakeServer } from '../../support/FakeServer';

@@ -1,6 +1,6 @@
 import { LEAGUE_NAME_MAX_LENGTH } from '@homefelt/domain';
 import { z } from 'zod';
-import { cityIdSchema, citySchema } from '../cities/city.schemas.js';
+import { cityIdSchema } from '../cities/city.schemas.js';
 import { createTextSchema, idSchema } from '../common/common.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/paging.js';
 import { fishOfTheMonthSchema } from '../fish/fish.schemas.js';

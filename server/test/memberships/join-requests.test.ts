@@ -227,3 +227,24 @@ it('refuses to approve a withdrawn request', async () => {
 
   expect(body.code).toBe('JOIN_REQUEST_CLOSED');
 });
+
+it('lists the commissioner first, then approved members by name', async () => {
+  const league = await createTestLeague(server);
+  for (const displayName of ['Zoe', 'adam']) {
+    await addTestMember(
+      server,
+      league,
+      await createTestUser(server, { displayName }),
+    );
+  }
+
+  const { body } = await league.commissioner.api.get(
+    `/leagues/${league.id}/members`,
+  );
+
+  expect(body).toMatchObject([
+    { isCommissioner: true },
+    { displayName: 'adam' },
+    { displayName: 'Zoe' },
+  ]);
+});

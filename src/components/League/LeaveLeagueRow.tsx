@@ -2,11 +2,27 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { League } from '../../store/api/generated/leagues';
+import { useCloseLeagueMutation } from '../../store/api/leagueEndpoints';
 import { useEndMembershipMutation } from '../../store/api/memberEndpoints';
 import ListRow from '../Layout/ListRow';
 import MutationConfirmSheet from './MutationConfirmSheet';
 import { useReturnToLeagues } from './useReturnToLeagues';
 
+const LEAVE_TEXT = {
+  verb: 'Leave',
+  message:
+    'You lose its standings and chat, and must ask again to rejoin. Your results stay in your stats.',
+  confirmLabel: 'Leave',
+};
+
+const CLOSE_TEXT = {
+  verb: 'Close',
+  message:
+    'Nobody can open or join it again. Past results stay in players’ lifetime stats.',
+  confirmLabel: 'Close for good',
+};
+
+/** The only member has nobody to hand the league to, and so leaves by closing it. */
 export default function LeaveLeagueRow({
   league,
 }: {
@@ -15,27 +31,38 @@ export default function LeaveLeagueRow({
   const isOffline = useIsOffline();
   const returnToLeagues = useReturnToLeagues();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [endMembership, mutation] = useEndMembershipMutation();
+  const [endMembership, leaveMutation] = useEndMembershipMutation();
+  const [closeLeague, closeMutation] = useCloseLeagueMutation();
+
+  const isOnlyMember = league.memberCount === 1;
+  const mustHandOver = league.isCommissioner && !isOnlyMember;
+  const { verb, message, confirmLabel } = isOnlyMember
+    ? CLOSE_TEXT
+    : LEAVE_TEXT;
 
   return (
     <>
       <ListRow
         icon={LogOut}
         iconColor="loss"
-        title="Leave league"
+        title={`${verb} league`}
         titleColor="loss"
-        subtitle={league.isCommissioner ? 'Hand over your role first.' : null}
+        subtitle={mustHandOver && 'Hand over your role first.'}
         hasChevron={false}
-        isDisabled={isOffline || league.isCommissioner}
+        isDisabled={isOffline || mustHandOver}
         onPress={() => setIsConfirming(true)}
       />
       <MutationConfirmSheet
         isOpen={isConfirming}
-        title={`Leave ${league.name}?`}
-        message="You lose its standings and chat, and must ask again to rejoin. Your results stay in your stats."
-        confirmLabel="Leave"
-        mutation={mutation}
-        runMutation={() => endMembership({ membershipId: league.membershipId })}
+        title={`${verb} ${league.name}?`}
+        message={message}
+        confirmLabel={confirmLabel}
+        mutation={isOnlyMember ? closeMutation : leaveMutation}
+        runMutation={() =>
+          isOnlyMember
+            ? closeLeague({ leagueId: league.id })
+            : endMembership({ membershipId: league.membershipId })
+        }
         onSuccess={returnToLeagues}
         onClose={() => setIsConfirming(false)}
       />

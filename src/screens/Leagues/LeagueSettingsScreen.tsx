@@ -9,7 +9,6 @@ import ListRow from '../../components/Layout/ListRow';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
-import CloseLeagueRow from '../../components/League/CloseLeagueRow';
 import LeagueOverviewCard from '../../components/League/LeagueOverviewCard';
 import LeagueQueryView from '../../components/League/LeagueQueryView';
 import LeaveLeagueRow from '../../components/League/LeaveLeagueRow';
@@ -59,11 +58,7 @@ export default function LeagueSettingsScreen({
               <ExportResultsRow leagueId={leagueId} />
             </ListGroup>
             <ListGroup className="mt-2">
-              {league.memberCount === 1 ? (
-                <CloseLeagueRow league={league} />
-              ) : (
-                <LeaveLeagueRow league={league} />
-              )}
+              <LeaveLeagueRow league={league} />
             </ListGroup>
           </ScreenScrollView>
         )}
