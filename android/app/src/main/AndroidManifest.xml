@@ -5,35 +5,21 @@
   <uses-permission android:name="android.permission.CAMERA" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
 
-  <uses-permission
-    android:name="android.permission.ACCESS_NOTIFICATION_POLICY"
-    tools:node="remove" />
-  <uses-permission
-    android:name="android.permission.ACCESS_WIFI_STATE"
-    tools:node="remove" />
-  <uses-permission
-    android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS"
-    tools:node="remove" />
-  <uses-permission
-    android:name="android.permission.FOREGROUND_SERVICE"
-    tools:node="remove" />
-  <uses-permission
-    android:name="android.permission.SCHEDULE_EXACT_ALARM"
-    tools:node="remove" />
-  <uses-permission
-    android:name="android.permission.USE_BIOMETRIC"
-    tools:node="remove" />
-  <uses-permission
-    android:name="android.permission.USE_FINGERPRINT"
-    tools:node="remove" />
+  <!-- Libraries declare these for features that the app does not use. -->
+  <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
+  <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
+  <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+  <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
+  <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
-  <uses-feature
-    android:name="android.hardware.camera"
-    android:required="false" />
-  <uses-feature
-    android:name="android.hardware.camera.autofocus"
-    android:required="false" />
+  <!-- The CAMERA permission implies both features, but an invite code can also be typed. -->
+  <uses-feature android:name="android.hardware.camera" android:required="false" />
+  <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+  <!-- React Native's Gradle plugin sets usesCleartextTraffic to false in a release build. -->
+  <!-- React Navigation does not support the predictive back gesture. -->
   <application
     android:name=".MainApplication"
     android:label="@string/app_name"
