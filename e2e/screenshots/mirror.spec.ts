@@ -1,12 +1,25 @@
+import { SITUATION_KEYS } from '@homefelt/domain';
+import { createOwnMirror } from '../../__tests__/fixtures/bots';
 import type { FriendMirror } from '../../src/store/api/generated/mirrors';
+import { SMALL_DISPLAY } from '../support/displays';
+import type { Phone } from '../support/Phone';
+import { checkOrCall, playUntilResult } from '../support/play';
 import { test } from '../support/screenshotFixtures';
+
+/** Scrolls on the small display, which needs the larger offset. */
+async function scrollToTendencies(phone: Phone): Promise<void> {
+  await phone.setDisplay(SMALL_DISPLAY);
+  await phone.page
+    .getByText('How you play')
+    .evaluate(heading => heading.scrollIntoView());
+}
 
 test('trained mirror', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player, link: 'mirror' });
   await page.getByText('Gold mirror').waitFor();
   await captureScreen('mirror');
 
-  await page.getByText('Bet or raise').scrollIntoViewIfNeeded();
+  await scrollToTendencies(phone);
   await captureScreen('mirror-tendencies');
 
   await phone.setAirplaneMode(true);
@@ -22,7 +35,7 @@ test('new mirror', async ({ server, phone, page, captureScreen }) => {
   await page.getByText('Bronze mirror').waitFor();
   await captureScreen('mirror-empty');
 
-  await page.getByText('Start training').scrollIntoViewIfNeeded();
+  await scrollToTendencies(phone);
   await captureScreen('mirror-empty-tendencies');
 
   await phone.openLink('anti-mirror');
@@ -51,6 +64,43 @@ test('anti-mirror habits', async ({ phone, page, player, captureScreen }) => {
 
   await phone.setAirplaneMode(true);
   await captureScreen('anti-mirror-offline');
+});
+
+test('anti-mirror without habits', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.network.replaceResponse(
+    'GET /me/mirror',
+    createOwnMirror({ foldCount: 10, callCount: 10 }),
+  );
+  await phone.launchApp({ player, link: 'anti-mirror' });
+  await page.getByText('No leaks so far').waitFor();
+  await captureScreen('anti-mirror-no-habits');
+});
+
+test('attacked habits', async ({ phone, page, player, captureScreen }) => {
+  test.slow();
+  await page.clock.install();
+  const mirror = createOwnMirror();
+  const [foldingStats] = Object.values(mirror.situations);
+  const situations = Object.fromEntries(
+    SITUATION_KEYS.map(key => [key, foldingStats]),
+  );
+  await phone.network.replaceResponse('GET /me/mirror', {
+    ...mirror,
+    situations,
+  });
+  await phone.network.holdResponse('POST /training-matches');
+  await phone.launchApp({ player, link: 'anti-mirror' });
+  await page.getByRole('button', { name: 'Play the Anti-Mirror' }).click();
+  await playUntilResult(page, async () => {
+    await page.clock.fastForward('00:45');
+    await checkOrCall(page);
+  });
+  await captureScreen('attacked-habits');
 });
 
 for (const link of ['mirror', 'anti-mirror']) {

@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { type BotDials, getBotStyle } from '@homefelt/domain';
+import { getBotStyle } from '@homefelt/domain';
 import { DataSource } from 'typeorm';
 import { BadgesService } from '../../src/badges/badges.service.js';
 import type { SaveBotRequest } from '../../src/bots/bot.schemas.js';
 import { BotsService } from '../../src/bots/bots.service.js';
-import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/clock/durations.js';
+import { addMilliseconds, DAY_MS } from '../../src/clock/durations.js';
 import { MirrorsService } from '../../src/mirrors/mirrors.service.js';
-import { getRundownPeriod } from '../../src/rundowns/rundown-period.js';
-import { RundownSender } from '../../src/rundowns/rundown-sender.js';
-import { RundownsService } from '../../src/rundowns/rundowns.service.js';
-import {
-  DEMO_TIME_ZONE,
-  type DemoContext,
-  type DemoPlayerName,
-} from './demo-context.js';
+import { type DemoContext, type DemoPlayerName } from './demo-context.js';
 import { type DemoMirror, simulateDecisions } from './simulate-decisions.js';
 
 const SAVED_BOTS: SaveBotRequest[] = [
@@ -45,12 +38,6 @@ const MIRRORS: (DemoMirror & { name: DemoPlayerName })[] = [
   { name: 'Priya', handCount: 64, dials: getBotStyle('gambler').dials },
 ];
 
-const RUNDOWN_MATCHES = [
-  { isMirrorWin: true, handsPlayed: 24 },
-  { isMirrorWin: false, handsPlayed: 16 },
-  { isMirrorWin: true, handsPlayed: 21 },
-];
-
 async function seedMirrors({ app, userIds }: DemoContext): Promise<void> {
   await app.get(DataSource).transaction(async manager => {
     for (const mirror of MIRRORS) {
@@ -68,25 +55,6 @@ async function seedMirrors({ app, userIds }: DemoContext): Promise<void> {
   });
 }
 
-async function seedRundown({
-  app,
-  clock,
-  now,
-  userIds,
-}: DemoContext): Promise<void> {
-  const dueAt = getRundownPeriod(now, DEMO_TIME_ZONE).startsAt;
-  clock.setTime(addMilliseconds(dueAt, -10 * HOUR_MS));
-  await app.get(DataSource).transaction(async manager => {
-    for (const match of RUNDOWN_MATCHES) {
-      await app
-        .get(RundownsService)
-        .recordMirrorMatch(manager, { ownerId: userIds.RiverRat, ...match });
-    }
-  });
-  clock.setTime(dueAt);
-  await app.get(RundownSender).sendDueRundowns(dueAt);
-}
-
 export async function seedBots(context: DemoContext): Promise<void> {
   const { app, clock, now, userIds } = context;
   clock.setTime(addMilliseconds(now, -20 * DAY_MS));
@@ -94,5 +62,4 @@ export async function seedBots(context: DemoContext): Promise<void> {
     await app.get(BotsService).saveBot(userIds.RiverRat, randomUUID(), bot);
   }
   await seedMirrors(context);
-  await seedRundown(context);
 }

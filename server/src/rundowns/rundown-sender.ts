@@ -23,7 +23,7 @@ export class RundownSender implements OnModuleInit {
     );
   }
 
-  async sendDueRundowns(now: Date): Promise<void> {
+  private async sendDueRundowns(now: Date): Promise<void> {
     const rundowns = await this.dataSource.manager.find(Rundown, {
       where: { isSent: false, dueAt: LessThanOrEqual(now) },
       order: { dueAt: 'ASC' },

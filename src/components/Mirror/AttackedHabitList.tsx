@@ -1,5 +1,4 @@
-import type { Habit } from '@homefelt/domain';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { STRONGEST_BOT_STYLE, type Habit } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import Notice from '../Feedback/Notice';
 import ListGroup from '../Layout/ListGroup';
@@ -37,10 +36,8 @@ export default function AttackedHabitList({
   if (habits.length === 0) {
     return (
       <Notice
-        icon={ShieldCheck}
-        color="profit"
         title="No habits attacked"
-        message="The Anti-Mirror found no opening in this match."
+        message={`None came up in this match, so it played like ${STRONGEST_BOT_STYLE.name}.`}
       />
     );
   }

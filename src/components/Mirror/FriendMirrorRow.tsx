@@ -15,6 +15,8 @@ export default function FriendMirrorRow({
   mirror: FriendMirror;
 }): ReactNode {
   const navigation = useNavigation();
+  // A no-break space, so that a narrow row wraps before the count.
+  const hands = formatCount(handsTrained, 'hand').replace(' ', '\u00A0');
   return (
     <ListRow
       left={
@@ -30,7 +32,7 @@ export default function FriendMirrorRow({
       }
       subtitle={
         <AppText variant="caption" color={tierColors[tier]}>
-          {tier} · {formatCount(handsTrained, 'hand')}
+          {tier} · {hands}
         </AppText>
       }
       actions={

@@ -24,10 +24,10 @@ function describeNextRundown({
   upcoming,
 }: CurrentRundowns): string | null {
   if (upcoming !== null) {
-    return `${formatCount(upcoming.matchCount, 'new match', 'new matches')} for your next rundown at 9 AM.`;
+    return `${formatCount(upcoming.matchCount, 'new match', 'new matches')} in your next rundown.`;
   }
   return today === null
-    ? 'No matches to report. When friends play your mirror, you get the results at 9 AM.'
+    ? 'No matches to report. When friends play your mirror, you get the results at 9\u00A0AM.'
     : null;
 }
 

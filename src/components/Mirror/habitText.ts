@@ -1,27 +1,31 @@
 import {
   formatSituationKey,
   type Habit,
-  type PotOddsBucket,
   type Situation,
 } from '@homefelt/domain';
 
 export interface HabitText {
   title: string;
-  /** Distinguishes habits on the same street. */
   detail: string;
 }
-
-const SIZE_LABELS: Record<PotOddsBucket, string> = {
-  noBet: 'No bet',
-  small: 'Up to half the pot',
-  medium: 'Half pot to full pot',
-  large: 'Bigger than the pot',
-  allIn: 'For all the chips',
-};
 
 /** `share` is from 0 to 1. */
 export function formatPercent(share: number): string {
   return `${Math.round(share * 100)}%`;
+}
+
+function describeBets({ street, potOddsBucket }: Situation): string {
+  const bets = street === 'preflop' ? 'preflop raises' : `${street} bets`;
+  switch (potOddsBucket) {
+    case 'small':
+      return `small ${bets}`;
+    case 'large':
+      return `big ${bets}`;
+    case 'allIn':
+      return `${street} all-ins`;
+    default:
+      return bets;
+  }
 }
 
 function describeFolding(situation: Situation, percent: string): HabitText {
@@ -32,12 +36,12 @@ function describeFolding(situation: Situation, percent: string): HabitText {
       detail: 'Before the flop',
     };
   }
-  const { street, position, potOddsBucket } = situation;
-  const bets = street === 'preflop' ? 'preflop raises' : `${street} bets`;
-  const seat = position === 'button' ? 'on the button' : 'in the big blind';
   return {
-    title: `You fold ${percent} of ${bets}.`,
-    detail: `${SIZE_LABELS[potOddsBucket]}, ${seat}`,
+    title: `You fold ${percent} of ${describeBets(situation)}.`,
+    detail:
+      situation.position === 'button'
+        ? 'When you have the button'
+        : 'When you’re the big blind',
   };
 }
 
