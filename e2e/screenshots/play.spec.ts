@@ -99,7 +99,7 @@ test.describe('sending a challenge', () => {
     await page.getByRole('button', CHALLENGE_FRIEND_BUTTON).click();
   });
 
-  test('refused and offline', async ({ phone, page, captureScreen }) => {
+  test('refused', async ({ phone, page, captureScreen }) => {
     await phone.network.failResponse('POST /challenges', {
       status: 409,
       code: 'OPPONENT_BUSY',
@@ -107,6 +107,10 @@ test.describe('sending a challenge', () => {
     });
     await page.getByRole('button', { name: 'Challenge Theo' }).click();
     await captureScreen('challenge-friend-busy');
+  });
+
+  test('offline', async ({ phone, page, captureScreen }) => {
+    await page.getByRole('button', { name: 'Challenge Maya' }).waitFor();
 
     await phone.setAirplaneMode(true);
     await captureScreen('challenge-friend-offline');

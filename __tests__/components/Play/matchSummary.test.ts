@@ -1,5 +1,9 @@
 import { summarizeMatch } from '../../../src/components/Play/matchSummary';
-import { CHECKED_DOWN_ACTIONS, createHandView } from '../../fixtures/play';
+import {
+  CHECKED_DOWN_ACTIONS,
+  createHandView,
+  parseCards,
+} from '../../fixtures/play';
 
 const HANDS = [
   createHandView({ actions: [100, 'call', 'check', 100, 'fold'] }),
@@ -20,6 +24,17 @@ it('lists the viewer’s stack from the start of the match', () => {
 
 it('names the viewer’s strongest hand', () => {
   expect(summarizeMatch(HANDS).bestHand?.name).toBe('Two pair, aces and jacks');
+});
+
+it('lists the paired cards of the best hand before its kickers', () => {
+  const hand = createHandView({
+    holeCards: '2s Kd',
+    actions: CHECKED_DOWN_ACTIONS,
+  });
+
+  expect(summarizeMatch([hand]).bestHand?.cards).toEqual(
+    parseCards('2s 2c Ah Kd Js'),
+  );
 });
 
 it('has no best hand when no hand reached the flop', () => {

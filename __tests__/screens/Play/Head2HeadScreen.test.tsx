@@ -54,6 +54,17 @@ it('shows a friend coming online', async () => {
   expect(await screen.findByLabelText(/^Theo\. Online/)).toBeOnTheScreen();
 });
 
+it('keeps the records but hides the online status while offline', async () => {
+  const { server } = await renderRecords([
+    createFriendRecord('Maya', { isOnline: true }),
+  ]);
+  await screen.findByText('Online');
+
+  await act(async () => server.setReachable(false));
+
+  expect(await screen.findByLabelText(/^Maya\. Real/)).toBeOnTheScreen();
+});
+
 it('opens a friend’s profile', async () => {
   const { navigations } = await renderRecords();
 

@@ -24,8 +24,13 @@ const SPARKLE_PATH = 'M0-6Q1-1 6 0 1 1 0 6-1 1-6 0-1-1 0-6Z';
 const SPARKLES = [
   { transform: 'translate(30 36)', color: colors.highlight },
   { transform: 'translate(172 30) scale(0.7)', color: colors.brandText },
-  { transform: 'translate(102 12) scale(0.5)', color: colors.foreground },
+  { transform: 'translate(62 12) scale(0.5)', color: colors.foreground },
 ];
+const CARDS = [
+  { rank: 'A', suit: 'spades' },
+  { rank: 'K', suit: 'hearts' },
+  { rank: 'Q', suit: 'clubs' },
+] as const;
 const CHIPS = [
   { left: 30, top: 94, diameter: 24, color: colors.loss },
   { left: 142, top: 100, diameter: 20, color: colors.brand },
@@ -79,12 +84,12 @@ export default function EmptyIllustration({
           />
         ))}
       </Svg>
-      <View className="absolute" style={{ top: 26 * scale }}>
+      <View className="absolute" style={{ top: 22 * scale }}>
         <CardFan
-          cards={[null, null]}
-          cardWidth={48 * scale}
-          spreadDegrees={36}
-          overlapRatio={0.05}
+          cards={CARDS}
+          cardWidth={44 * scale}
+          spreadDegrees={22}
+          overlapRatio={0.45}
         />
       </View>
       {CHIPS.map(chip => (

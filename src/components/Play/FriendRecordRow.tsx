@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { FriendRecord } from '../../store/api/generated/head2head';
 import ListRow, { type ListRowProps } from '../Layout/ListRow';
 import PlayerAvatar from '../Player/PlayerAvatar';
@@ -13,21 +14,24 @@ const AVAILABILITY_COLORS = {
   offline: 'foregroundMuted',
 } as const;
 
-interface FriendRecordRowProps extends Pick<
-  ListRowProps,
-  'right' | 'actions' | 'accessibilityLabel'
-> {
+interface FriendRecordRowProps extends Pick<ListRowProps, 'right' | 'actions'> {
   record: FriendRecord;
+  /** What screen readers say for `right`. */
+  rightLabel?: string;
 }
 
 /** A friend with their live status. It opens their profile. */
 export default function FriendRecordRow({
   record,
+  rightLabel,
   ...rowProps
 }: FriendRecordRowProps): ReactNode {
   const navigation = useNavigation();
   const { friend, isOnline } = record;
   const availability = getAvailability(record);
+  // Without a connection, the cached status is stale.
+  const isStatusKnown = !useIsOffline();
+  const statusLabel = isStatusKnown && AVAILABILITY_LABELS[availability];
 
   return (
     <ListRow
@@ -35,17 +39,22 @@ export default function FriendRecordRow({
         <PlayerAvatar
           id={friend.id}
           name={friend.displayName}
-          isOnline={isOnline}
+          isOnline={isStatusKnown && isOnline}
         />
       }
       title={
         <PlayerName name={friend.displayName} isVerified={friend.verified} />
       }
       subtitle={
-        <AppText variant="caption" color={AVAILABILITY_COLORS[availability]}>
-          {AVAILABILITY_LABELS[availability]}
-        </AppText>
+        statusLabel && (
+          <AppText variant="caption" color={AVAILABILITY_COLORS[availability]}>
+            {statusLabel}
+          </AppText>
+        )
       }
+      accessibilityLabel={[friend.displayName, statusLabel, rightLabel]
+        .filter(Boolean)
+        .join('. ')}
       onPress={() =>
         navigation.navigate('PlayerProfile', { userId: friend.id })
       }

@@ -7,12 +7,7 @@ import type {
 import { getNetColor } from '../../theme/themeColor';
 import AppText from '../Text/AppText';
 import FriendRecordRow from './FriendRecordRow';
-import {
-  AVAILABILITY_LABELS,
-  describeWinLoss,
-  formatWinLoss,
-  getAvailability,
-} from './friendRecords';
+import { describeWinLoss, formatWinLoss } from './friendRecords';
 
 function RecordColumn({
   label,
@@ -40,17 +35,10 @@ export default function Head2HeadRow({
 }: {
   record: FriendRecord;
 }): ReactNode {
-  const accessibilityLabel = [
-    record.friend.displayName,
-    AVAILABILITY_LABELS[getAvailability(record)],
-    `Real: ${describeWinLoss(record.real)}`,
-    `Mirror: ${describeWinLoss(record.mirror)}`,
-  ].join('. ');
-
   return (
     <FriendRecordRow
       record={record}
-      accessibilityLabel={accessibilityLabel}
+      rightLabel={`Real: ${describeWinLoss(record.real)}. Mirror: ${describeWinLoss(record.mirror)}`}
       right={
         <View className="flex-row gap-2">
           <RecordColumn label="Real" record={record.real} />

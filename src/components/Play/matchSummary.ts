@@ -2,8 +2,10 @@ import {
   BOARD_CARD_COUNTS,
   evaluateCards,
   findBestHand,
+  getRankIndex,
   STARTING_STACK,
   type BestHand,
+  type Card,
   type HandView,
 } from '@homefelt/domain';
 
@@ -16,17 +18,27 @@ export interface MatchSummary {
   bestHand: BestHand | null;
 }
 
+/** Sets and pairs first, then by descending rank. */
+function sortForDisplay(cards: readonly Card[]): Card[] {
+  const countSameRank = (card: Card): number =>
+    cards.filter(other => getRankIndex(other) === getRankIndex(card)).length;
+  return [...cards].sort(
+    (first, second) =>
+      countSameRank(second) - countSameRank(first) || second - first,
+  );
+}
+
 function findBestHandOfMatch(hands: readonly HandView[]): BestHand | null {
   const strongestCards = hands
     .filter(hand => hand.boardCards.length >= BOARD_CARD_COUNTS.flop)
-    .map(hand =>
-      [...hand.holeCards, ...hand.boardCards].sort(
-        (first, second) => second - first,
-      ),
-    )
+    .map(hand => [...hand.holeCards, ...hand.boardCards])
     .sort((first, second) => evaluateCards(second) - evaluateCards(first))
     .at(0);
-  return strongestCards ? findBestHand(strongestCards) : null;
+  if (strongestCards === undefined) {
+    return null;
+  }
+  const bestHand = findBestHand(strongestCards);
+  return { ...bestHand, cards: sortForDisplay(bestHand.cards) };
 }
 
 export function summarizeMatch(hands: readonly HandView[]): MatchSummary {

@@ -15,14 +15,18 @@ export default function Anchored({
   point,
   children,
 }: AnchoredProps): ReactNode {
-  const position = { top: point.y - CONTAINER_HEIGHT / 2, left: point.x };
+  const position = {
+    top: point.y - CONTAINER_HEIGHT / 2,
+    // Insetting one side moves the centre by half of the inset.
+    left: Math.max(0, 2 * point.x),
+    right: Math.max(0, -2 * point.x),
+  };
   return <View style={[styles.container, position]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    width: '100%',
     height: CONTAINER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
 import DealtCard from './DealtCard';
@@ -12,8 +11,8 @@ import type { Point } from './tableLayout';
 
 const CARD_ROTATIONS = ['-5deg', '5deg'];
 const CARD_INTERVAL_MS = 140;
-/** The part of the way to the deck that folded cards slide while they fade. */
-const FOLD_TRAVEL_RATIO = 0.4;
+const FOLDED_OPACITY = 0.25;
+const FOLDED_SCALE = 0.85;
 
 interface HoleCardsProps {
   /** Null while they are face down. */
@@ -32,11 +31,9 @@ export default function HoleCards({
   isFolded,
   winningCards,
 }: HoleCardsProps): ReactNode {
-  const foldDistance = deckOffset.y * FOLD_TRAVEL_RATIO;
-  const foldProgress = useDerivedValue(() => withTiming(isFolded ? 1 : 0));
   const foldStyle = useAnimatedStyle(() => ({
-    opacity: 1 - foldProgress.value,
-    transform: [{ translateY: foldDistance * foldProgress.value }],
+    opacity: withTiming(isFolded ? FOLDED_OPACITY : 1),
+    transform: [{ scale: withTiming(isFolded ? FOLDED_SCALE : 1) }],
   }));
 
   return (

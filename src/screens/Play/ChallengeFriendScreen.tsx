@@ -91,7 +91,7 @@ export default function ChallengeFriendScreen(): ReactNode {
             empty={
               <NoFriendsView
                 icon={Swords}
-                message="Add a friend to challenge them to a five-minute match."
+                message="Add a friend, then challenge them to a quick match."
               />
             }
             onRefresh={recordsQuery.refetch}

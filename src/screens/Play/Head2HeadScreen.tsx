@@ -46,7 +46,7 @@ export default function Head2HeadScreen(): ReactNode {
             empty={
               <NoFriendsView
                 icon={Users}
-                message="Add a friend to start a lifetime record against them."
+                message="Add a friend to start a lifetime record."
               />
             }
             onRefresh={recordsQuery.refetch}

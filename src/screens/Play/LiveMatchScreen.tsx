@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import ErrorView from '../../components/Feedback/ErrorView';
-import LoadingView from '../../components/Feedback/LoadingView';
-import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import LeaveMatchGuard from '../../components/Play/LeaveMatchGuard';
 import LiveTable from '../../components/Play/LiveTable';
+import TableSkeleton from '../../components/Table/TableSkeleton';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { getErrorMessage } from '../../store/api/apiError';
 import {
@@ -15,13 +14,6 @@ import {
 } from '../../store/api/matchEndpoints';
 import { useAppDispatch } from '../../store/storeHooks';
 import { showErrorToast } from '../../utils/toasts';
-
-const SKELETON = (
-  <>
-    <SkeletonBlock height={380} radius={175} />
-    <SkeletonBlock height={52} radius={26} />
-  </>
-);
 
 export default function LiveMatchScreen({
   navigation,
@@ -64,7 +56,7 @@ export default function LiveMatchScreen({
             onRetry={matchQuery.refetch}
           />
         ) : (
-          <LoadingView>{SKELETON}</LoadingView>
+          <TableSkeleton />
         )}
       </ScreenLayout>
     );
