@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { LARGE_DISPLAY, SMALL_DISPLAY } from './displays';
+import { enlargeText } from './enlargeText';
 import { test as phoneTest, expect } from './fixtures';
 import { SCREENSHOT_DIRECTORY } from './paths';
 import type { Phone } from './Phone';
@@ -13,6 +14,8 @@ interface ScreenshotFixtures {
   phone: Phone;
   /** Saves `screenshots/<spec name>/<name>-<width>.png` for both displays. */
   captureScreen(name: string): Promise<void>;
+  /** As `captureScreen` for `<name>-large-text`, at the largest text size unless `fontScale` is given. */
+  captureLargeText(name: string, fontScale?: number): Promise<void>;
 }
 
 export const test = phoneTest.extend<ScreenshotFixtures>({
@@ -37,6 +40,13 @@ export const test = phoneTest.extend<ScreenshotFixtures>({
           path: path.join(SCREENSHOT_DIRECTORY, areaName, fileName),
         });
       }
+    }),
+
+  captureLargeText: ({ page, captureScreen }, provide) =>
+    provide(async (name, fontScale) => {
+      const restoreText = await enlargeText(page, fontScale);
+      await captureScreen(`${name}-large-text`);
+      await restoreText();
     }),
 });
 
