@@ -19,7 +19,7 @@ const NON_PRODUCTION_DIRECTORIES = ['dev', 'server', 'e2e', '__tests__'];
 const VIEW_DIRECTORIES = ['screens', 'components', 'hooks', 'navigation'];
 
 /** Forbids `files` to import from `directories` or from non-production code. */
-function restrictImports(files, directories) {
+function restrictImports(files, directories, extraPatterns = []) {
   const names = [...NON_PRODUCTION_DIRECTORIES, ...directories].join('|');
   const pattern = {
     regex: `^(\\.{1,2}/)+(${names})/`,
@@ -31,7 +31,7 @@ function restrictImports(files, directories) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: BARREL_IMPORTS, patterns: [pattern] },
+        { paths: BARREL_IMPORTS, patterns: [pattern, ...extraPatterns] },
       ],
     },
   };
@@ -92,7 +92,12 @@ module.exports = [
   },
   restrictImports(['index.js', 'App.tsx', 'src/**'], []),
   restrictImports(['src/{components,hooks}/**'], ['screens']),
-  restrictImports(['src/{store,offline,realtime}/**'], VIEW_DIRECTORIES),
+  restrictImports(['src/{store,offline,realtime}/**'], VIEW_DIRECTORIES, [
+    {
+      regex: '^react-native|/toasts$',
+      message: 'The nine-client simulation runs this layer in plain Node.',
+    },
+  ]),
   restrictImports(
     ['src/{services,theme,utils}/**'],
     [...VIEW_DIRECTORIES, 'store', 'offline', 'realtime'],
