@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type {
   League,
   LeagueSummary,
@@ -10,12 +9,6 @@ import { test } from '../support/screenshotFixtures';
 
 const LONG_LEAGUE_NAME = 'Wednesday Night Championship of the West';
 const LARGE_NET = 123_456_700;
-
-function scrollToFish(page: Page): Promise<void> {
-  return page
-    .getByTestId('fish-of-the-month')
-    .evaluate(card => card.scrollIntoView({ block: 'center' }));
-}
 
 test('leagues tab', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player });
@@ -89,7 +82,7 @@ test('league home', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('home');
 
   await page.getByRole('tab', { name: 'Dinners' }).click();
-  await scrollToFish(page);
+  await page.getByTestId('fish-of-the-month').scrollIntoViewIfNeeded();
   await captureScreen('home-dinners');
 
   await page.getByRole('button', { name: 'Invite players' }).click();
@@ -125,7 +118,7 @@ test('league home with extreme values', async ({
   await captureScreen('home-extreme');
 
   await phone.setAirplaneMode(true);
-  await scrollToFish(page);
+  await page.getByTestId('fish-of-the-month').scrollIntoViewIfNeeded();
   await captureScreen('home-offline-no-fish');
 });
 

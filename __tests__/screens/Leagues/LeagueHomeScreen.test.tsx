@@ -41,18 +41,36 @@ it.each([
   expect(navigations).toEqual([{ name, params: { leagueId: LEAGUE_ID } }]);
 });
 
-it('hides the league from a member who has just been removed', async () => {
-  const { server } = await renderHome();
-  server.refuse(LEAGUE_ROUTE, 404, 'No league found');
+describe('a member who is removed', () => {
+  const membershipEvent = { type: 'membership.updated', leagueId: LEAGUE_ID };
 
-  await act(async () =>
-    server.publish({ type: 'membership.updated', leagueId: LEAGUE_ID }),
-  );
+  async function removeViewer(server) {
+    server.refuse(LEAGUE_ROUTE, 404, 'No league found');
+    await act(async () => server.publish(membershipEvent));
+    await screen.findByText('You’re not in this league');
+  }
 
-  expect(
-    await screen.findByText('You’re not in this league'),
-  ).toBeOnTheScreen();
-  expect(screen.queryByText('Thursday Game')).not.toBeOnTheScreen();
+  it('no longer sees the league', async () => {
+    const { server } = await renderHome();
+
+    await removeViewer(server);
+
+    expect(screen.queryByText('Thursday Game')).not.toBeOnTheScreen();
+  });
+
+  it('subscribes again after rejoining', async () => {
+    const { server } = await renderHome();
+    await removeViewer(server);
+    server.reply(LEAGUE_ROUTE, createLeague());
+
+    await act(async () => server.publish(membershipEvent));
+    await screen.findByText('Day 37/100');
+
+    const { receivedFrames } = server.sockets[0];
+    expect(
+      receivedFrames.filter(frame => frame.type === 'subscribe'),
+    ).toHaveLength(2);
+  });
 });
 
 describe('the standings', () => {

@@ -6,10 +6,9 @@ import type { QueryResult } from '../Feedback/QueryView';
 
 /** Loads a league, and keeps everything cached about it current while the caller is mounted. */
 export function useLeague(leagueId: string): QueryResult<League> {
-  useChannel(`league:${leagueId}`);
   const query = useGetLeagueQuery({ leagueId });
-  // A 404 means that the user is no longer a member.
-  return hasErrorStatus(query.error, 404)
-    ? { ...query, data: undefined }
-    : query;
+  const isMember = !hasErrorStatus(query.error, 404);
+  // The server drops a removed member's subscription, so one who rejoins must subscribe again.
+  useChannel(isMember ? `league:${leagueId}` : null);
+  return isMember ? query : { ...query, data: undefined };
 }
