@@ -3,14 +3,14 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { League } from '../../store/api/generated/leagues';
 import { colors } from '../../theme/colors';
 import ProgressRing from '../Feedback/ProgressRing';
+import { useCopyInviteCode } from '../Invite/useCopyInviteCode';
 import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
 import { formatSeasonDay } from './leagueText';
-import { useCopyInviteCode } from './useCopyInviteCode';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 interface SeasonCardProps {
   league: League;

@@ -1,5 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
+import ReportQueue from '../../components/Admin/ReportQueue';
+import VerificationQueue from '../../components/Admin/VerificationQueue';
 import EmptyView from '../../components/Feedback/EmptyView';
 import SegmentedControl from '../../components/Input/SegmentedControl';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
@@ -7,8 +9,6 @@ import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
-import ReportQueue from './ReportQueue';
-import VerificationQueue from './VerificationQueue';
 
 const QUEUES = [
   { value: 'verifications', label: 'Verification' },

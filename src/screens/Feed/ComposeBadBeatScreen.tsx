@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import ActionButton from '../../components/Button/ActionButton';
+import SessionLinkField from '../../components/Feed/SessionLinkField';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import Notice from '../../components/Feedback/Notice';
 import FormTextField from '../../components/Input/FormTextField';
@@ -21,7 +22,6 @@ import { useCreateBadBeatMutation } from '../../store/api/feedEndpoints';
 import type { SessionLink } from '../../store/api/generated/feed';
 import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
 import { showSuccessToast } from '../../utils/toasts';
-import SessionLinkField from './SessionLinkField';
 
 const badBeatFormSchema = z.object({
   body: createTextFieldSchema({

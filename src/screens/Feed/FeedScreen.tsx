@@ -3,6 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
 import AuthorCardSkeleton from '../../components/Feed/AuthorCardSkeleton';
+import EmptyFeed from '../../components/Feed/EmptyFeed';
+import FeedCard from '../../components/Feed/FeedCard';
+import PostOptionsSheet from '../../components/Feed/PostOptionsSheet';
 import QueryView from '../../components/Feedback/QueryView';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
@@ -10,9 +13,6 @@ import TabHeader from '../../components/Layout/TabHeader';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useFeedPagesInfiniteQuery } from '../../store/api/feedEndpoints';
 import type { FeedItem } from '../../store/api/generated/feed';
-import EmptyFeed from './EmptyFeed';
-import FeedCard from './FeedCard';
-import PostOptionsSheet from './PostOptionsSheet';
 
 export default function FeedScreen(): ReactNode {
   const navigation = useNavigation();

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import DoneStep from '../../components/Import/DoneStep';
+import type { ImportSource } from '../../components/Import/importSource';
+import PasteStep from '../../components/Import/PasteStep';
+import PreviewSteps from '../../components/Import/PreviewSteps';
+import SourceStep from '../../components/Import/SourceStep';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
 import type { ScreenProps } from '../../navigation/rootStack';
 import type { HistoryImport } from '../../store/api/generated/imports';
-import DoneStep from './DoneStep';
-import type { ImportSource } from './importSource';
-import PasteStep from './PasteStep';
-import PreviewSteps from './PreviewSteps';
-import SourceStep from './SourceStep';
 
 // Steps are state rather than routes, because a file of 5 MB does not belong in route params.
 type Step =

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
 import Notice from '../../components/Feedback/Notice';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
-import LeagueFormLayout from '../../components/League/LeagueFormLayout';
+import LeagueFormLayout from '../../components/LeagueForm/LeagueFormLayout';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useCreateLeagueMutation } from '../../store/api/leagueEndpoints';

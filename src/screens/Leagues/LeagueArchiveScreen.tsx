@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import AllTimeStandings from '../../components/Archive/AllTimeStandings';
+import ArchivedSeasonList from '../../components/Archive/ArchivedSeasonList';
+import FishHistory from '../../components/Archive/FishHistory';
 import SegmentedControl from '../../components/Input/SegmentedControl';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
-import AllTimeStandings from '../../components/League/AllTimeStandings';
-import ArchivedSeasonList from '../../components/League/ArchivedSeasonList';
 import CardSkeletons from '../../components/League/CardSkeletons';
-import FishHistory from '../../components/League/FishHistory';
 import LeagueQueryView from '../../components/League/LeagueQueryView';
 import { useLeague } from '../../components/League/useLeague';
 import type { ScreenProps } from '../../navigation/rootStack';

@@ -9,12 +9,12 @@ import ListRow from '../../components/Layout/ListRow';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
-import LeagueOverviewCard from '../../components/League/LeagueOverviewCard';
 import LeagueQueryView from '../../components/League/LeagueQueryView';
-import LeaveLeagueRow from '../../components/League/LeaveLeagueRow';
-import PendingMemberList from '../../components/League/PendingMemberList';
-import PlayerSettings from '../../components/League/PlayerSettings';
 import { useLeague } from '../../components/League/useLeague';
+import LeagueOverviewCard from '../../components/LeagueSettings/LeagueOverviewCard';
+import LeaveLeagueRow from '../../components/LeagueSettings/LeaveLeagueRow';
+import PendingMemberList from '../../components/LeagueSettings/PendingMemberList';
+import PlayerSettings from '../../components/LeagueSettings/PlayerSettings';
 import SectionHeading from '../../components/Text/SectionHeading';
 import type { ScreenProps } from '../../navigation/rootStack';
 

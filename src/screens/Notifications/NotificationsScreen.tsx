@@ -7,6 +7,7 @@ import QueryView from '../../components/Feedback/QueryView';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
+import InboxRow from '../../components/Notifications/InboxRow';
 import NotificationBanner from '../../components/Notifications/NotificationBanner';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -22,7 +23,6 @@ import {
 import { formatInteger } from '../../utils/formatCount';
 import { MINUTE_MS } from '../../utils/formatTime';
 import { showErrorToast } from '../../utils/toasts';
-import InboxRow from './InboxRow';
 
 export default function NotificationsScreen({
   navigation,

@@ -14,6 +14,9 @@ import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import VerificationDetails from '../../components/Verification/VerificationDetails';
+import VerificationHero from '../../components/Verification/VerificationHero';
+import VerificationSkeleton from '../../components/Verification/VerificationSkeleton';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../store/api/apiError';
 import {
@@ -21,9 +24,6 @@ import {
   useRequestVerificationMutation,
 } from '../../store/api/verificationEndpoints';
 import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
-import VerificationDetails from './VerificationDetails';
-import VerificationHero from './VerificationHero';
-import VerificationSkeleton from './VerificationSkeleton';
 
 const noteFormSchema = z.object({
   note: createTextFieldSchema({

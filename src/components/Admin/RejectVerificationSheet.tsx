@@ -1,0 +1,68 @@
+import { MAX_REJECTION_REASON_LENGTH } from '@homefelt/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { getErrorMessage } from '../../store/api/apiError';
+import type { PendingVerification } from '../../store/api/generated/verification';
+import { useRejectVerificationMutation } from '../../store/api/verificationEndpoints';
+import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
+import { showSuccessToast } from '../../utils/toasts';
+import FormTextField from '../Input/FormTextField';
+import ConfirmSheet from '../Sheet/ConfirmSheet';
+
+const rejectionFormSchema = z.object({
+  reason: createTextFieldSchema({ maxLength: MAX_REJECTION_REASON_LENGTH }),
+});
+
+interface RejectVerificationSheetProps {
+  player: PendingVerification['player'];
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export default function RejectVerificationSheet({
+  player,
+  isOpen,
+  onClose,
+}: RejectVerificationSheetProps): ReactNode {
+  const [rejectVerification, { isLoading, error }] =
+    useRejectVerificationMutation();
+  const form = useForm({
+    resolver: zodResolver(rejectionFormSchema),
+    defaultValues: { reason: '' },
+  });
+
+  const handleConfirm = form.handleSubmit(async verificationRejection => {
+    const result = await rejectVerification({
+      userId: player.id,
+      verificationRejection,
+    });
+    if (!result.error) {
+      onClose();
+      showSuccessToast('Request rejected');
+    }
+  });
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title={`Reject ${player.displayName}?`}
+      message="They’ll be told, and can ask again."
+      confirmLabel="Reject request"
+      isSubmitting={isLoading}
+      error={error ? getErrorMessage(error) : undefined}
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Reason (optional)"
+        placeholder="What was missing?"
+        hint="The player sees this."
+        returnKeyType="done"
+      />
+    </ConfirmSheet>
+  );
+}

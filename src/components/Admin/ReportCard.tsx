@@ -1,0 +1,114 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { getErrorMessage } from '../../store/api/apiError';
+import type { OpenReport } from '../../store/api/generated/reports';
+import {
+  useDismissReportMutation,
+  useUpholdReportMutation,
+} from '../../store/api/reportEndpoints';
+import { showErrorToast, showSuccessToast } from '../../utils/toasts';
+import ActionButton from '../Button/ActionButton';
+import AuthorHeader from '../Feed/AuthorHeader';
+import ConnectionHint from '../Feedback/ConnectionHint';
+import Card from '../Layout/Card';
+import QuotedText from '../Moderation/QuotedText';
+import { REPORT_REASON_LABELS } from '../Moderation/reportReasons';
+import ConfirmSheet from '../Sheet/ConfirmSheet';
+import AppText from '../Text/AppText';
+import Pill from '../Text/Pill';
+import { REPORT_TARGET_LABELS } from './reportTargetLabels';
+
+const GENERATED_POST_TEXT = 'A recap, big win or achievement card.';
+
+interface ReportCardProps {
+  report: OpenReport;
+}
+
+export default function ReportCard({ report }: ReportCardProps): ReactNode {
+  const isOffline = useIsOffline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [dismissReport, dismissal] = useDismissReportMutation();
+  const [upholdReport, removal] = useUpholdReportMutation();
+  const labels = REPORT_TARGET_LABELS[report.target.kind];
+
+  const handleDismiss = async (): Promise<void> => {
+    const { error } = await dismissReport({ reportId: report.id });
+    if (error) {
+      showErrorToast(getErrorMessage(error));
+    } else {
+      showSuccessToast('Report dismissed');
+    }
+  };
+
+  const handleRemove = async (): Promise<void> => {
+    const { error } = await upholdReport({ reportId: report.id });
+    if (!error) {
+      setIsConfirming(false);
+      showSuccessToast(
+        `Done. ${report.reportedPlayer.displayName} has been told.`,
+      );
+    }
+  };
+
+  return (
+    <Card className="gap-3">
+      <AuthorHeader
+        author={report.reportedPlayer}
+        detail="Reported"
+        timestamp={report.createdAt}
+        tag={labels.tag}
+      />
+      <QuotedText
+        label={labels.quoteLabel}
+        text={report.reportedText || GENERATED_POST_TEXT}
+      />
+      <View accessible className="gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Pill
+            label={REPORT_REASON_LABELS[report.reason]}
+            icon={Flag}
+            color="loss"
+          />
+          <AppText variant="caption">
+            from {report.reporter.displayName}
+          </AppText>
+        </View>
+        {report.note !== '' && (
+          <AppText variant="caption">“{report.note}”</AppText>
+        )}
+      </View>
+      <ConnectionHint action="Reviewing" />
+      <View className="flex-row gap-3">
+        <ActionButton
+          label="Dismiss"
+          variant="secondary"
+          size="compact"
+          className="flex-1"
+          isDisabled={isOffline}
+          isSubmitting={dismissal.isLoading}
+          onPress={handleDismiss}
+        />
+        <ActionButton
+          label={labels.actionLabel}
+          variant="destructive"
+          size="compact"
+          className="flex-1"
+          isDisabled={isOffline || dismissal.isLoading}
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={`${labels.confirmLabel}?`}
+        message={labels.consequence}
+        confirmLabel={labels.confirmLabel}
+        isSubmitting={removal.isLoading}
+        error={removal.error ? getErrorMessage(removal.error) : undefined}
+        onConfirm={handleRemove}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import type { League } from '../../store/api/generated/leagues';
+import { useListAllTimeStandingsQuery } from '../../store/api/standingEndpoints';
+import EmptyView from '../Feedback/EmptyView';
+import QueryView from '../Feedback/QueryView';
+import ScreenScrollView from '../Layout/ScreenScrollView';
+import StandingsTable from '../Standings/StandingsTable';
+import SectionHeading from '../Text/SectionHeading';
+
+export default function AllTimeStandings({
+  league,
+}: {
+  league: League;
+}): ReactNode {
+  const standingsQuery = useListAllTimeStandingsQuery({ leagueId: league.id });
+  return (
+    <QueryView
+      query={standingsQuery}
+      errorTitle="Couldn’t load the all-time table"
+    >
+      {standings => (
+        <ScreenScrollView onRefresh={standingsQuery.refetch}>
+          {standings.length > 0 ? (
+            <>
+              <SectionHeading title="Every session so far" />
+              <StandingsTable
+                standings={standings}
+                currency={league.currency}
+              />
+            </>
+          ) : (
+            <EmptyView
+              icon={Trophy}
+              title="No results yet"
+              message="Every session that the league plays adds up here."
+            />
+          )}
+        </ScreenScrollView>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ArchivedSeasonSummary } from '../../store/api/generated/seasons';
+import { colors } from '../../theme/colors';
+import { formatCount } from '../../utils/formatCount';
+import HexMedal from '../Artwork/HexMedal';
+import Card from '../Layout/Card';
+import { toAvatar } from '../League/leaguePlayers';
+import {
+  formatSeasonDates,
+  getChampionTitle,
+  joinPlayerNames,
+} from '../League/leagueText';
+import AvatarStack from '../Player/AvatarStack';
+import AppText from '../Text/AppText';
+import NetText from '../Text/NetText';
+import Pill from '../Text/Pill';
+
+const MAX_AVATAR_COUNT = 2;
+
+interface ArchivedSeasonCardProps {
+  leagueId: string;
+  season: ArchivedSeasonSummary;
+}
+
+export default function ArchivedSeasonCard({
+  leagueId,
+  season,
+}: ArchivedSeasonCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { champions } = season;
+  const hasChampion = champions.length > 0;
+
+  return (
+    <Card
+      className="gap-3"
+      onPress={() =>
+        navigation.navigate('ArchivedSeason', { leagueId, seasonId: season.id })
+      }
+    >
+      <View className="flex-row items-center gap-3">
+        <HexMedal
+          icon={Trophy}
+          size={44}
+          color={hasChampion ? colors.highlight : colors.foregroundSubtle}
+        />
+        <View className="flex-1">
+          <AppText variant="cardTitle">{`Season ${season.number}`}</AppText>
+          <AppText variant="caption">{formatSeasonDates(season)}</AppText>
+        </View>
+        <ChevronRight size={18} color={colors.foregroundSubtle} />
+      </View>
+      {season.isProvisional && (
+        <Pill hasDot label="Provisional" color="info" className="self-start" />
+      )}
+      <View className="flex-row items-center gap-3 border-t border-divider pt-3">
+        {hasChampion ? (
+          <>
+            <AvatarStack
+              size={40}
+              players={champions.slice(0, MAX_AVATAR_COUNT).map(toAvatar)}
+            />
+            <View className="flex-1">
+              <AppText variant="caption" color="highlight">
+                {getChampionTitle(season)}
+              </AppText>
+              <AppText weight="bold" numberOfLines={1}>
+                {joinPlayerNames(champions)}
+              </AppText>
+            </View>
+            <View className="items-end">
+              <AppText variant="caption">
+                {formatCount(season.sessionCount, 'session')}
+              </AppText>
+              <NetText net={champions[0].net} currency={season.currency} />
+            </View>
+          </>
+        ) : (
+          <AppText color="foregroundMuted">No results</AppText>
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import Crown from 'lucide-react-native/icons/crown';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { LeaguePlayer } from '../../store/api/generated/leagues';
+import type { ArchivedSeasonSummary } from '../../store/api/generated/seasons';
+import { colors } from '../../theme/colors';
+import { toAvatar, useOpenProfile } from '../League/leaguePlayers';
+import { getChampionTitle, joinPlayerNames } from '../League/leagueText';
+import PlayerAvatar from '../Player/PlayerAvatar';
+import AppText from '../Text/AppText';
+import NetText from '../Text/NetText';
+
+const SINGLE_AVATAR_SIZE = 96;
+const SHARED_AVATAR_SIZE = 64;
+
+interface ChampionHeroProps {
+  /** Must have at least one champion. */
+  season: ArchivedSeasonSummary;
+}
+
+function ChampionAvatar({
+  champion,
+  size,
+}: {
+  champion: LeaguePlayer;
+  size: number;
+}): ReactNode {
+  const openProfile = useOpenProfile(champion);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${champion.displayName}’s profile`}
+      disabled={!openProfile}
+      className="active:opacity-70"
+      onPress={openProfile}
+    >
+      <PlayerAvatar {...toAvatar(champion)} size={size} ringColor="highlight" />
+      <View className="absolute -bottom-1 -right-1 h-8 w-8 items-center justify-center rounded-full border-2 border-background bg-highlight">
+        <Crown size={16} color={colors.background} fill={colors.background} />
+      </View>
+    </Pressable>
+  );
+}
+
+export default function ChampionHero({ season }: ChampionHeroProps): ReactNode {
+  const { champions, currency } = season;
+  const avatarSize =
+    champions.length === 1 ? SINGLE_AVATAR_SIZE : SHARED_AVATAR_SIZE;
+
+  return (
+    <View className="items-center pb-1">
+      <View className="mb-3 flex-row flex-wrap justify-center gap-3">
+        {champions.map(champion => (
+          <ChampionAvatar
+            key={champion.membershipId}
+            champion={champion}
+            size={avatarSize}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" weight="semibold" color="highlight">
+        {getChampionTitle(season)}
+      </AppText>
+      <View className="flex-row flex-wrap justify-center gap-x-2 self-stretch">
+        <AppText variant="title" className="shrink text-center">
+          {joinPlayerNames(champions)}
+        </AppText>
+        <NetText
+          variant="title"
+          weight="extrabold"
+          net={champions[0].net}
+          currency={currency}
+        />
+      </View>
+    </View>
+  );
+}

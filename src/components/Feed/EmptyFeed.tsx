@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import type { ReactNode } from 'react';
+import LinkButton from '../Button/LinkButton';
+import EmptyView from '../Feedback/EmptyView';
+
+export default function EmptyFeed(): ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <EmptyView
+      icon={Newspaper}
+      title="Quiet table"
+      message="Join a league to see its recaps, big wins and bad beats here."
+      action={{
+        label: 'Join a league',
+        onPress: () => navigation.navigate('JoinLeague'),
+      }}
+    >
+      <LinkButton
+        label="Find a Table near you"
+        textVariant="body"
+        onPress={() => navigation.navigate('FindTable')}
+      />
+    </EmptyView>
+  );
+}

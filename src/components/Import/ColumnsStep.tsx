@@ -1,0 +1,121 @@
+import { getColumnRolesError, IMPORT_COLUMN_ROLES } from '@homefelt/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+import type {
+  ImportColumn,
+  ImportColumnRole,
+} from '../../store/api/generated/imports';
+import ActionButton from '../Button/ActionButton';
+import Notice from '../Feedback/Notice';
+import OptionRow from '../Input/OptionRow';
+import ListGroup from '../Layout/ListGroup';
+import ListRow from '../Layout/ListRow';
+import PagedList from '../Layout/PagedList';
+import Sheet from '../Sheet/Sheet';
+import AppText from '../Text/AppText';
+import Pill from '../Text/Pill';
+import { assignColumnRole } from './columnRoles';
+import { COLUMN_ROLES, getColumnName } from './importLabels';
+import StepLayout from './StepLayout';
+
+interface ColumnsStepProps {
+  sourceName: string;
+  columns: ImportColumn[];
+  onSubmit(roles: ImportColumnRole[]): void;
+  onBack(): void;
+}
+
+export default function ColumnsStep({
+  sourceName,
+  columns,
+  onSubmit,
+  onBack,
+}: ColumnsStepProps): ReactNode {
+  const [roles, setRoles] = useState(columns.map(column => column.role));
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const rolesError = getColumnRolesError(roles);
+
+  const handleSelect = (columnIndex: number, role: ImportColumnRole): void => {
+    setRoles(assignColumnRole(roles, columnIndex, role));
+    setEditedIndex(null);
+  };
+
+  return (
+    <StepLayout
+      title="Columns"
+      subtitle={sourceName}
+      onBack={onBack}
+      footer={
+        <ActionButton
+          label="Continue"
+          isDisabled={rolesError !== null}
+          onPress={() => onSubmit(roles)}
+        />
+      }
+    >
+      <PagedList
+        isGrouped
+        data={columns}
+        header={
+          rolesError === null ? (
+            <Notice
+              icon={CircleCheck}
+              color="profit"
+              title="That’s enough to go on"
+              message="Tap a column to change how it is read."
+            />
+          ) : (
+            <Notice
+              color="highlight"
+              title="What’s in each column?"
+              message={rolesError}
+            />
+          )
+        }
+        renderItem={({ item: column, index }) => (
+          <ListRow
+            title={getColumnName(column, index)}
+            subtitle={
+              <AppText variant="caption" numberOfLines={1}>
+                {column.sampleCells.join(' · ') || 'Empty'}
+              </AppText>
+            }
+            right={
+              <Pill
+                label={COLUMN_ROLES[roles[index]].label}
+                color={
+                  roles[index] === 'ignored' ? 'foregroundMuted' : 'brandText'
+                }
+              />
+            }
+            hasChevron
+            onPress={() => setEditedIndex(index)}
+          />
+        )}
+      />
+      <Sheet
+        isOpen={editedIndex !== null}
+        title={
+          editedIndex === null
+            ? undefined
+            : `What’s in “${getColumnName(columns[editedIndex], editedIndex)}”?`
+        }
+        onClose={() => setEditedIndex(null)}
+      >
+        {editedIndex !== null && (
+          <ListGroup role="radiogroup">
+            {IMPORT_COLUMN_ROLES.map(role => (
+              <OptionRow
+                key={role}
+                title={COLUMN_ROLES[role].label}
+                subtitle={COLUMN_ROLES[role].hint}
+                isSelected={role === roles[editedIndex]}
+                onPress={() => handleSelect(editedIndex, role)}
+              />
+            ))}
+          </ListGroup>
+        )}
+      </Sheet>
+    </StepLayout>
+  );
+}

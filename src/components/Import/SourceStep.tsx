@@ -1,0 +1,128 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useServices } from '../../services/ServicesContext';
+import { useGetLatestImportQuery } from '../../store/api/importEndpoints';
+import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
+import HexMedal from '../Artwork/HexMedal';
+import ActionButton from '../Button/ActionButton';
+import ConnectionHint from '../Feedback/ConnectionHint';
+import Notice from '../Feedback/Notice';
+import QueryView from '../Feedback/QueryView';
+import SkeletonBlock from '../Feedback/SkeletonBlock';
+import Card from '../Layout/Card';
+import ScreenHeader from '../Layout/ScreenHeader';
+import ScreenLayout from '../Layout/ScreenLayout';
+import ScreenScrollView from '../Layout/ScreenScrollView';
+import AppText from '../Text/AppText';
+import SectionHeading from '../Text/SectionHeading';
+import FormatExamples from './FormatExamples';
+import { pickImportSource, type ImportSource } from './importSource';
+import LatestImportSection from './LatestImportSection';
+
+interface SourceStepProps {
+  leagueId: string;
+  onPick(source: ImportSource): void;
+  onPaste(): void;
+}
+
+const INTRODUCTION = (
+  <Card variant="hero" className="flex-row items-center gap-3">
+    <View className="flex-1 gap-1">
+      <AppText variant="cardTitle">Bring your history</AppText>
+      <AppText variant="caption">
+        Add past game nights to the standings. You get a preview first, and can
+        undo it.
+      </AppText>
+    </View>
+    <HexMedal icon={FileSpreadsheet} size={64} />
+  </Card>
+);
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={100} />
+    <SkeletonBlock height={22} width={160} />
+    <SkeletonBlock height={46} />
+    <SkeletonBlock height={216} />
+  </>
+);
+
+export default function SourceStep({
+  leagueId,
+  onPick,
+  onPaste,
+}: SourceStepProps): ReactNode {
+  const { filePicker } = useServices();
+  const isOffline = useIsOffline();
+  const { data: league } = useGetLeagueQuery({ leagueId });
+  const latestImportQuery = useGetLatestImportQuery({ leagueId });
+  const [isPicking, setIsPicking] = useState(false);
+  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+
+  const handleChooseFile = async (): Promise<void> => {
+    setIsPicking(true);
+    const outcome = await pickImportSource(filePicker);
+    setIsPicking(false);
+    setRefusalMessage(outcome.status === 'refused' ? outcome.message : null);
+    if (outcome.status === 'picked') {
+      onPick(outcome.source);
+    }
+  };
+
+  const footer = latestImportQuery.data && (
+    <>
+      {refusalMessage !== null && (
+        <View role="alert" aria-live="polite">
+          <Notice icon={TriangleAlert} color="loss" message={refusalMessage} />
+        </View>
+      )}
+      <ConnectionHint action="Importing" />
+      <View className="flex-row gap-3">
+        <ActionButton
+          label="Paste cells"
+          variant="secondary"
+          className="flex-1"
+          isDisabled={isOffline}
+          onPress={onPaste}
+        />
+        <ActionButton
+          label="Choose file"
+          className="flex-1"
+          isDisabled={isOffline}
+          isSubmitting={isPicking}
+          onPress={handleChooseFile}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title="Import history" subtitle={league?.name} />}
+      footer={footer}
+    >
+      <QueryView
+        query={latestImportQuery}
+        errorTitle="Couldn’t open imports"
+        skeleton={SKELETON}
+      >
+        {({ latestImport }) => (
+          <ScreenScrollView onRefresh={latestImportQuery.refetch}>
+            {INTRODUCTION}
+            {latestImport && (
+              <LatestImportSection
+                leagueId={leagueId}
+                latestImport={latestImport}
+              />
+            )}
+            <SectionHeading title="CSV files that work" />
+            <FormatExamples />
+          </ScreenScrollView>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,128 @@
+import { formatNet, type Currency } from '@homefelt/domain';
+import Crown from 'lucide-react-native/icons/crown';
+import Drumstick from 'lucide-react-native/icons/drumstick';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import type { Standing } from '../../store/api/generated/standings';
+import { colors } from '../../theme/colors';
+import { formatCount, formatInteger } from '../../utils/formatCount';
+import { formatHours, formatWinRate } from '../../utils/formatStats';
+import LeaguePlayerRow from '../League/LeaguePlayerRow';
+import { formatOrdinal } from '../League/leagueText';
+import AppText from '../Text/AppText';
+import NetText from '../Text/NetText';
+import type { StandingSortKey } from './standingSorts';
+
+interface StandingFiguresProps {
+  standing: Standing;
+  sortKey: StandingSortKey;
+  currency: Currency;
+}
+
+interface StandingRowProps extends StandingFiguresProps {
+  /** From 1, in the order of `sortKey`. */
+  position: number;
+  hasAvatar: boolean;
+}
+
+function Position({ position }: { position: number }): ReactNode {
+  return (
+    <View
+      role="img"
+      aria-label={formatOrdinal(position)}
+      className="min-w-5 items-center"
+    >
+      {position === 1 ? (
+        <Crown size={18} color={colors.highlight} fill={colors.highlight} />
+      ) : (
+        <AppText weight="semibold" color="foregroundMuted" isTabular>
+          {position}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function SortedFigure({
+  standing,
+  sortKey,
+  currency,
+}: StandingFiguresProps): ReactNode {
+  if (sortKey === 'net') {
+    return <NetText net={standing.net} currency={currency} />;
+  }
+  const figures = {
+    winRate: formatWinRate(standing.winRate),
+    hours: standing.hours === null ? '–' : formatHours(standing.hours),
+    dinnerCount: formatInteger(standing.dinnerCount),
+  };
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {sortKey === 'dinnerCount' && (
+        <Drumstick size={16} color={colors.highlight} />
+      )}
+      <AppText weight="bold" isTabular>
+        {figures[sortKey]}
+      </AppText>
+    </View>
+  );
+}
+
+function OtherFigures({
+  standing,
+  sortKey,
+  currency,
+}: StandingFiguresProps): ReactNode {
+  const { net, winRate, hours, dinnerCount, sessionCount } = standing;
+  const isNarrow = useIsNarrow();
+
+  if (sortKey !== 'net') {
+    return (
+      <AppText variant="caption" numberOfLines={1}>
+        {`${formatNet(net, currency)} · ${formatCount(sessionCount, 'session')}`}
+      </AppText>
+    );
+  }
+  const hoursText =
+    hours === null || isNarrow ? '' : ` · ${formatHours(hours)}`;
+  return (
+    <View className="flex-row items-center gap-1">
+      <AppText variant="caption" numberOfLines={1} className="shrink">
+        {`${formatWinRate(winRate)} wins${hoursText}`}
+      </AppText>
+      {dinnerCount > 0 && (
+        <View
+          role="img"
+          aria-label={formatCount(dinnerCount, 'dinner')}
+          className="flex-row items-center gap-1"
+        >
+          <AppText variant="caption">·</AppText>
+          <Drumstick size={13} color={colors.highlight} />
+          <AppText variant="caption">{dinnerCount}</AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export default function StandingRow({
+  position,
+  hasAvatar,
+  ...figuresProps
+}: StandingRowProps): ReactNode {
+  const { standing } = figuresProps;
+  const account = useAccount();
+  return (
+    <LeaguePlayerRow
+      testID="standing"
+      player={standing}
+      hasAvatar={hasAvatar}
+      isHighlighted={standing.userId === account.id}
+      left={<Position position={position} />}
+      subtitle={<OtherFigures {...figuresProps} />}
+      right={<SortedFigure {...figuresProps} />}
+    />
+  );
+}

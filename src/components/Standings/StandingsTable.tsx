@@ -1,0 +1,75 @@
+import { formatNet, type Currency } from '@homefelt/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import type { Standing } from '../../store/api/generated/standings';
+import { colors } from '../../theme/colors';
+import SegmentedControl from '../Input/SegmentedControl';
+import Card from '../Layout/Card';
+import StandingRow from './StandingRow';
+import {
+  orderStandings,
+  STANDING_SORTS,
+  type StandingSortKey,
+} from './standingSorts';
+
+const ROW_TRANSITION = LinearTransition.duration(260);
+/** On a narrow screen, a longer net takes the avatars' room rather than the names'. */
+const MAX_NET_LENGTH_WITH_AVATARS = 8;
+
+interface StandingsTableProps {
+  standings: Standing[];
+  currency: Currency;
+}
+
+export default function StandingsTable({
+  standings,
+  currency,
+}: StandingsTableProps): ReactNode {
+  const [sortKey, setSortKey] = useState<StandingSortKey>('net');
+  const isNarrow = useIsNarrow();
+  const hasLongNet = standings.some(
+    ({ net }) => formatNet(net, currency).length > MAX_NET_LENGTH_WITH_AVATARS,
+  );
+
+  return (
+    <>
+      <SegmentedControl
+        label="Sort standings"
+        options={STANDING_SORTS}
+        value={sortKey}
+        onChange={setSortKey}
+      />
+      <Card isPadded={false}>
+        {/* The margin hides the first row's divider. */}
+        <View className="-mt-px">
+          {orderStandings(standings, sortKey).map((standing, index) => (
+            <Animated.View
+              key={standing.membershipId}
+              layout={ROW_TRANSITION}
+              style={styles.row}
+            >
+              <StandingRow
+                standing={standing}
+                position={index + 1}
+                hasAvatar={!(isNarrow && hasLongNet)}
+                sortKey={sortKey}
+                currency={currency}
+              />
+            </Animated.View>
+          ))}
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Opaque, so that rows passing each other stay readable.
+  row: {
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+});
