@@ -29,8 +29,8 @@ export interface PhoneState {
   hasCamera: boolean;
   cameraPermission: PermissionStatus;
   notificationPermission: PermissionStatus;
-  /** The user's response to a system permission prompt. */
-  permissionResponse: 'granted' | 'denied';
+  /** The user's response to a system permission prompt. With null, the prompt stays open. */
+  permissionResponse: 'granted' | 'denied' | null;
   /** Newest first. */
   outputs: PhoneOutput[];
 }

@@ -7,8 +7,12 @@ export async function requestFakePermission(
   key: 'cameraPermission' | 'notificationPermission',
 ): Promise<PermissionStatus> {
   const state = phoneStore.getState();
-  if (state[key] === 'undetermined') {
-    phoneStore.updateState({ [key]: state.permissionResponse });
+  if (state[key] !== 'undetermined') {
+    return state[key];
   }
-  return phoneStore.getState()[key];
+  if (state.permissionResponse === null) {
+    return new Promise(() => {});
+  }
+  phoneStore.updateState({ [key]: state.permissionResponse });
+  return state.permissionResponse;
 }
