@@ -1,13 +1,15 @@
 import type { SavedBot } from '../../src/store/api/generated/bots';
 import { test } from '../support/screenshotFixtures';
 
-test('saved bots', async ({ phone, page, player, captureScreen }) => {
+test('saved bots', async ({ phone, page, player, captureScreen, captureLargeText }) => {
   await phone.launchApp({ player, link: 'bots' });
   await page.getByText('Uncle Ray').waitFor();
   await captureScreen('bots');
+  await captureLargeText('bots');
 
   await page.getByRole('button', { name: 'Edit Uncle Ray' }).click();
   await captureScreen('editor');
+  await captureLargeText('editor');
 
   await page.getByRole('button', { name: 'Delete bot' }).click();
   await captureScreen('editor-delete');
@@ -30,6 +32,10 @@ test('new bot', async ({ server, phone, page, captureScreen }) => {
 
   await phone.network.failResponse('PUT /bots/:id');
   await page.getByLabel('Bot name').fill('Uncle Ray');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen('editor-discard');
+
+  await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.getByRole('button', { name: 'Save bot' }).click();
   await captureScreen('editor-refused');
 

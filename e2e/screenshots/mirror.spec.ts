@@ -14,10 +14,11 @@ async function scrollToTendencies(phone: Phone): Promise<void> {
     .evaluate(heading => heading.scrollIntoView());
 }
 
-test('trained mirror', async ({ phone, page, player, captureScreen }) => {
+test('trained mirror', async ({ phone, page, player, captureScreen, captureLargeText }) => {
   await phone.launchApp({ player, link: 'mirror' });
   await page.getByText('Gold mirror').waitFor();
   await captureScreen('mirror');
+  await captureLargeText('mirror');
 
   await scrollToTendencies(phone);
   await captureScreen('mirror-tendencies');
@@ -57,10 +58,11 @@ test('top-tier mirror', async ({ server, phone, page, captureScreen }) => {
   await captureScreen('mirror-extreme');
 });
 
-test('anti-mirror habits', async ({ phone, page, player, captureScreen }) => {
+test('anti-mirror habits', async ({ phone, page, player, captureScreen, captureLargeText }) => {
   await phone.launchApp({ player, link: 'anti-mirror' });
   await page.getByText('What it knows').waitFor();
   await captureScreen('anti-mirror');
+  await captureLargeText('anti-mirror');
 
   await phone.setAirplaneMode(true);
   await captureScreen('anti-mirror-offline');

@@ -1,14 +1,16 @@
 import {
   createChallenge,
   createFriendRecord,
+  LONG_NAME_PLAYER,
   MAYA,
   VIEWER,
 } from '../../__tests__/fixtures/play';
-import { getCheckOrCallButton, playShortTrainingMatch } from '../support/play';
+import { getCheckOrCallButton } from '../support/play';
 import { test } from '../support/screenshotFixtures';
 
 const RECORDS_ENDPOINT = 'GET /head2head';
 const CHALLENGE_FRIEND_BUTTON = { name: /^Challenge friend/ };
+const HEAD2HEAD_BUTTON = { name: /^Head2Head/ };
 const RECORDS = [
   createFriendRecord('Maya', {
     friend: MAYA,
@@ -16,7 +18,7 @@ const RECORDS = [
     real: { winCount: 9, lossCount: 4 },
     mirror: { winCount: 3, lossCount: 6 },
   }),
-  createFriendRecord('Maximiliana Woodward', {
+  createFriendRecord(LONG_NAME_PLAYER.displayName, {
     isOnline: true,
     real: { winCount: 104, lossCount: 112 },
     mirror: { winCount: 48, lossCount: 21 },
@@ -30,17 +32,19 @@ const RECORDS = [
   createFriendRecord('BigSlick'),
 ];
 
-test('hub', async ({ phone, page, player, captureScreen }) => {
+test('hub', async ({ phone, page, player, captureScreen, captureLargeText }) => {
   await phone.network.replaceResponse(RECORDS_ENDPOINT, RECORDS);
   await phone.launchApp({ player, link: 'play' });
   await page.getByText('3 friends online').waitFor();
   await captureScreen('hub');
+  await captureLargeText('hub');
 
   await phone.setAirplaneMode(true);
   await captureScreen('hub-offline');
 
   await page.getByRole('button', { name: /^The Shark/ }).click();
   await captureScreen('bot-sheet');
+  await captureLargeText('bot-sheet');
 
   await page.getByRole('button', { name: 'Deal me in' }).click();
   await getCheckOrCallButton(page).waitFor();
@@ -50,7 +54,27 @@ test('hub', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('training-leave-sheet');
 });
 
-for (const state of ['content', 'empty', 'loading', 'error'] as const) {
+test('friend lists', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+  await phone.network.replaceResponse(RECORDS_ENDPOINT, RECORDS);
+  await phone.launchApp({ player, link: 'play' });
+  await page.getByRole('button', HEAD2HEAD_BUTTON).click();
+  await captureScreen('head2head');
+  await captureLargeText('head2head');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', CHALLENGE_FRIEND_BUTTON).click();
+  await captureScreen('challenge-friend');
+  await captureLargeText('challenge-friend');
+
+  await phone.setAirplaneMode(true);
+  await captureScreen('challenge-friend-offline');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', HEAD2HEAD_BUTTON).click();
+  await captureScreen('head2head-offline');
+});
+
+for (const state of ['empty', 'loading', 'error'] as const) {
   test(`friend lists ${state}`, async ({
     phone,
     page,
@@ -58,14 +82,16 @@ for (const state of ['content', 'empty', 'loading', 'error'] as const) {
     captureScreen,
   }) => {
     const interceptors = {
-      content: () => phone.network.replaceResponse(RECORDS_ENDPOINT, RECORDS),
       empty: () => phone.network.replaceResponse(RECORDS_ENDPOINT, []),
       loading: () => phone.network.holdResponse(RECORDS_ENDPOINT),
       error: () => phone.network.failResponse(RECORDS_ENDPOINT),
     };
     await interceptors[state]();
     await phone.launchApp({ player, link: 'play' });
-    await page.getByRole('button', { name: /^Head2Head/ }).click();
+    await page.getByRole('button', HEAD2HEAD_BUTTON).waitFor();
+    await captureScreen(`hub-${state}`);
+
+    await page.getByRole('button', HEAD2HEAD_BUTTON).click();
     await captureScreen(`head2head-${state}`);
 
     await page.getByRole('button', { name: 'Back' }).click();
@@ -73,24 +99,6 @@ for (const state of ['content', 'empty', 'loading', 'error'] as const) {
     await captureScreen(`challenge-friend-${state}`);
   });
 }
-
-test('Anti-Mirror result', async ({ phone, page, player, captureScreen }) => {
-  test.slow();
-  await phone.network.holdResponse('POST /training-matches');
-  await page.clock.install();
-  await phone.launchApp({ player, link: 'play' });
-  await page.getByRole('button', { name: /^Anti-Mirror/ }).click();
-  await page.getByRole('button', { name: 'Play the Anti-Mirror' }).click();
-  await playShortTrainingMatch(page);
-  await captureScreen('anti-mirror-result');
-});
-
-test('hub error', async ({ phone, page, player, captureScreen }) => {
-  await phone.network.failResponse(RECORDS_ENDPOINT);
-  await phone.launchApp({ player, link: 'play' });
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen('hub-error');
-});
 
 test.describe('sending a challenge', () => {
   test.beforeEach(async ({ phone, page, player }) => {
@@ -109,11 +117,23 @@ test.describe('sending a challenge', () => {
     await captureScreen('challenge-friend-busy');
   });
 
-  test('offline', async ({ phone, page, captureScreen }) => {
-    await page.getByRole('button', { name: 'Challenge Maya' }).waitFor();
+  test('slow', async ({ phone, page, captureScreen }) => {
+    await phone.network.holdResponse('POST /challenges');
+    await page.getByRole('button', { name: 'Challenge Maya' }).click();
+    await page.getByLabel('Working').waitFor();
+    await captureScreen('challenge-friend-submitting');
+  });
+
+  test('long name', async ({ phone, page, captureScreen, captureLargeText }) => {
+    const challenge = createChallenge({ opponent: LONG_NAME_PLAYER });
+    await phone.network.replaceResponse('POST /challenges', challenge);
+    await phone.network.replaceResponse('GET /challenges/:id', challenge);
+    await page.getByRole('button', { name: 'Challenge Maya' }).click();
+    await captureScreen('challenge-extreme');
+    await captureLargeText('challenge');
 
     await phone.setAirplaneMode(true);
-    await captureScreen('challenge-friend-offline');
+    await captureScreen('challenge-offline');
   });
 
   test('each status', async ({ phone, page, captureScreen }) => {
@@ -138,7 +158,7 @@ test.describe('sending a challenge', () => {
   });
 });
 
-test('incoming challenge', async ({ phone, page, player, captureScreen }) => {
+test('incoming challenge', async ({ phone, page, player, captureScreen, captureLargeText }) => {
   await phone.network.replaceResponse('GET /challenges', [
     createChallenge({
       challenger: MAYA,
@@ -148,4 +168,5 @@ test('incoming challenge', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player });
   await page.getByRole('button', { name: 'Accept' }).waitFor();
   await captureScreen('challenge-incoming');
+  await captureLargeText('challenge-incoming');
 });

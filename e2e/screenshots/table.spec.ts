@@ -4,9 +4,10 @@ import {
   createHandView,
   createLiveMatch,
   createSeatView,
-  MAYA,
+  LONG_NAME_PLAYER,
   type HandOptions,
 } from '../../__tests__/fixtures/play';
+import { TABLE_MAX_FONT_SCALE } from '../../src/components/Table/tableLayout';
 import type {
   HandView,
   LiveMatch,
@@ -14,7 +15,6 @@ import type {
 import type { Phone } from '../support/Phone';
 import { test } from '../support/screenshotFixtures';
 
-const LONG_NAME_OPPONENT = { ...MAYA, displayName: 'Maximiliana Woodward' };
 const FACING_TURN_BET: HandOptions = {
   stacks: [1080, 920],
   smallBlind: 20,
@@ -29,7 +29,6 @@ const OVERTIME_HAND: HandOptions = {
 };
 
 const TABLE_STATES: Record<string, () => Partial<LiveMatch>> = {
-  turn: () => ({ view: createSeatView(FACING_TURN_BET) }),
   waiting: () => ({
     view: createSeatView({ buttonSeatIndex: 1, actions: [60, 180] }),
     turnDeadlineAt: createDeadline(24_000),
@@ -59,7 +58,7 @@ const TABLE_STATES: Record<string, () => Partial<LiveMatch>> = {
     opponentForfeitsAt: createDeadline(17_000),
   }),
   extreme: () => ({
-    opponent: LONG_NAME_OPPONENT,
+    opponent: LONG_NAME_PLAYER,
     view: createSeatView({
       holeCards: 'Td Th',
       opponentHoleCards: 'Qd Qh',
@@ -74,7 +73,7 @@ const TABLE_STATES: Record<string, () => Partial<LiveMatch>> = {
 const RESULT_STATES: Record<string, Partial<LiveMatch>> = {
   won: { outcome: { winnerSeatIndex: 0, reason: 'bust' } },
   lost: {
-    opponent: LONG_NAME_OPPONENT,
+    opponent: LONG_NAME_PLAYER,
     kind: 'mirror',
     outcome: { winnerSeatIndex: 1, reason: 'overtime' },
   },
@@ -124,6 +123,19 @@ for (const [name, createOverrides] of Object.entries(TABLE_STATES)) {
   });
 }
 
+test('table turn', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+  await serveMatch(phone, { view: createSeatView(FACING_TURN_BET) });
+  await phone.network.holdResponse('POST /matches/match/actions');
+  await phone.launchApp({ player });
+  await page.getByText('Two pair, aces and jacks').waitFor();
+  await captureScreen('turn');
+  await captureLargeText('turn', TABLE_MAX_FONT_SCALE);
+
+  await page.getByRole('button', { name: 'Call 80' }).click();
+  await page.getByText('Sending your move…').waitFor();
+  await captureScreen('submitting');
+});
+
 test('table overtime', async ({ phone, page, player, captureScreen }) => {
   await serveMatch(phone, { view: createSeatView(OVERTIME_HAND) });
   await phone.launchApp({ player });
@@ -169,12 +181,33 @@ for (const [name, overrides] of Object.entries(RESULT_STATES)) {
   });
 }
 
-test('hand review', async ({ phone, page, player, captureScreen }) => {
+test('result without its hands', async ({ phone, page, player, captureScreen }) => {
+  await serveMatch(phone, RESULT_STATES.won);
+  await phone.network.holdResponse('GET /matches/match/hands');
+  await phone.launchApp({ player });
+  await page.getByRole('button', { name: 'Rematch' }).waitFor();
+  await captureScreen('result-loading');
+
+  await phone.network.failResponse('GET /matches/match/hands');
+  await phone.restartApp();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('result-error');
+});
+
+test('hand review', async ({ phone, page, player, captureScreen, captureLargeText }) => {
   await serveMatch(phone, RESULT_STATES.won);
   await phone.launchApp({ player });
+  await page.getByRole('button', { name: 'Review hands' }).waitFor();
+  await captureLargeText('result');
+
   await page.getByRole('button', { name: 'Review hands' }).click();
   await captureScreen('review');
 
   await page.getByRole('button', { name: 'Hand 1' }).click();
   await captureScreen('review-expanded');
+  await captureLargeText('review');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await phone.setAirplaneMode(true);
+  await captureScreen('result-offline');
 });

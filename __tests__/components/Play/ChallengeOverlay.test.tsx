@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import ChallengeButton from '../../../src/components/Play/ChallengeButton';
 import ChallengeOverlay from '../../../src/components/Play/ChallengeOverlay';
+import MirrorMatchButton from '../../../src/components/Play/MirrorMatchButton';
 import { createChallenge, MAYA, VIEWER } from '../../fixtures/play';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
@@ -113,6 +115,32 @@ it('resumes a live match after a restart', async () => {
   });
 
   const { navigations } = await renderScreen(ChallengeOverlay, { server });
+
+  await waitFor(() => expect(navigations).toEqual([MATCH_NAVIGATION]));
+});
+
+it.each([
+  ['Challenge', 'POST /challenges'],
+  ['Play mirror', 'POST /mirror-matches'],
+])('opens the unfinished match that blocks "%s"', async (label, route) => {
+  const { server, navigations } = await renderScreen(
+    () => (
+      <>
+        <ChallengeButton opponentId="maya" label="Challenge" />
+        <MirrorMatchButton ownerId="maya" label="Play mirror" />
+        <ChallengeOverlay />
+      </>
+    ),
+    { server: createServer([]) },
+  );
+  await waitFor(() =>
+    expect(server.getRequests('GET /matches/current')).not.toEqual([]),
+  );
+  server
+    .reply('GET /matches/current', { matchId: 'match' })
+    .refuse(route, 409, 'Finish your current match first.');
+
+  await pressButton(label);
 
   await waitFor(() => expect(navigations).toEqual([MATCH_NAVIGATION]));
 });

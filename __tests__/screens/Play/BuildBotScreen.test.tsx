@@ -47,7 +47,7 @@ it('saves the edits and goes back', async () => {
 
 it.each([
   ['  ', 'Give your bot a name.'],
-  ['x'.repeat(21), 'Use up to 20 characters.'],
+  ['x'.repeat(21), 'Use at most 20 characters.'],
 ])('explains why the name "%s" is not valid', async (name, expectedMessage) => {
   await renderEditor();
   await typeName(name);

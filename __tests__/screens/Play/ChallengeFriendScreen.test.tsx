@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import ChallengeFriendScreen from '../../../src/screens/Play/ChallengeFriendScreen';
+import { FRIEND_POLLING_INTERVAL_MS } from '../../../src/screens/Play/usePolledFriendRecords';
 import { createChallenge, createFriendRecord } from '../../fixtures/play';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
@@ -13,6 +14,8 @@ function renderFriends(
     .reply('POST /challenges', createChallenge());
   return renderScreen(ChallengeFriendScreen, { server });
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('lists online friends, then busy ones, then offline ones', async () => {
   await renderFriends([
@@ -28,6 +31,18 @@ it('lists online friends, then busy ones, then offline ones', async () => {
     'Maya',
     'Abe',
   ]);
+});
+
+it('shows that a friend has finished their match', async () => {
+  jest.useFakeTimers();
+  const record = createFriendRecord('Maya', { isOnline: true });
+  const { server } = await renderFriends([{ ...record, isInMatch: true }]);
+  await screen.findByText('In a match');
+  server.reply('GET /head2head', [record]);
+
+  await act(() => jest.advanceTimersByTimeAsync(FRIEND_POLLING_INTERVAL_MS));
+
+  expect(await screen.findByText('Online')).toBeOnTheScreen();
 });
 
 it('opens the waiting screen after sending a challenge', async () => {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import LiveMatchScreen from '../../../src/screens/Play/LiveMatchScreen';
 import type { LiveMatch } from '../../../src/store/api/generated/matches';
+import { cacheCurrentMatchId, matchEndpoints } from '../../../src/store/api/matchEndpoints';
 import { serverTimeOffsetMeasured } from '../../../src/store/slices/connectionSlice';
 import {
   createChallenge,
@@ -17,6 +18,8 @@ import { renderScreen } from '../../support/renderScreen';
 const MATCH_ROUTE = 'GET /matches/match';
 const ACTION_ROUTE = 'POST /matches/match/actions';
 const LEAVE_ROUTE = 'POST /matches/match/leave';
+const HANDS_ROUTE = 'GET /matches/match/hands';
+const HANDS = [createHandView({ actions: ['fold'] })];
 const OPPONENT_LEFT = { winnerSeatIndex: 0, reason: 'left' } as const;
 
 function renderWithServer(server: FakeServer) {
@@ -30,9 +33,7 @@ async function renderMatch(overrides?: Partial<LiveMatch>) {
   const rendered = await renderWithServer(
     new FakeServer()
       .reply(MATCH_ROUTE, createLiveMatch(overrides))
-      .reply('GET /matches/match/hands', [
-        createHandView({ actions: ['fold'] }),
-      ]),
+      .reply(HANDS_ROUTE, HANDS),
   );
   await screen.findByText('Blinds 10/20');
   return rendered;
@@ -61,6 +62,26 @@ it('says that the match failed to load', async () => {
 
   expect(await screen.findByText('Couldn’t load the match')).toBeOnTheScreen();
 });
+
+it.each([
+  { currentMatchId: 'match', expectedMatchId: null },
+  { currentMatchId: 'rematch', expectedMatchId: 'rematch' },
+])(
+  'changes the current match from $currentMatchId to $expectedMatchId when it closes',
+  async ({ currentMatchId, expectedMatchId }) => {
+    const { store } = await renderWithServer(
+      new FakeServer().hold(MATCH_ROUTE),
+    );
+    await act(async () => store.dispatch(cacheCurrentMatchId(currentMatchId)));
+
+    await pressButton('Back');
+
+    const { data } = matchEndpoints.endpoints.getCurrentMatch.select()(
+      store.getState(),
+    );
+    expect(data).toEqual({ matchId: expectedMatchId });
+  },
+);
 
 describe('actions', () => {
   it('sends an action with its hand number and action index', async () => {
@@ -235,6 +256,23 @@ describe('ending', () => {
     });
   });
 
+  it('returns from the result to the previous screen', async () => {
+    const { hasGoneBack } = await renderMatch({ outcome: OPPONENT_LEFT });
+
+    await pressButton('Close result');
+
+    expect(hasGoneBack()).toBe(true);
+  });
+
+  it('says that the hands failed to load', async () => {
+    const { server } = await renderMatch();
+    server.refuse(HANDS_ROUTE, 500, 'Try again.');
+
+    await publishMatch(server, { revision: 2, outcome: OPPONENT_LEFT });
+
+    expect(screen.getByText('Couldn’t load the hands')).toBeOnTheScreen();
+  });
+
   it('opens the hand review', async () => {
     const { navigations } = await renderMatch({ outcome: OPPONENT_LEFT });
 
@@ -242,8 +280,8 @@ describe('ending', () => {
 
     expect(navigations).toEqual([
       {
-        name: 'LiveMatchReview',
-        params: { matchId: 'match', opponentName: 'Maya' },
+        name: 'HandReview',
+        params: { hands: HANDS, opponentName: 'Maya' },
       },
     ]);
   });

@@ -1,14 +1,15 @@
+import type { Suit } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { artworkColors, artworkShadows } from '../../theme/artwork';
 import { getCardFrame } from './cardMetrics';
-import { SUIT_PATHS, type SuitName } from './suitPaths';
+import { SUIT_PATHS } from './suitPaths';
 
 export interface CardFace {
   /** As printed: `2` to `10`, `J`, `Q`, `K` or `A`. */
   rank: string;
-  suit: SuitName;
+  suit: Suit;
 }
 
 interface PlayingCardProps extends CardFace {

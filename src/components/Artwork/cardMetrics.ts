@@ -1,5 +1,4 @@
-export const CARD_HEIGHT_RATIO = 1.4;
-
+const CARD_HEIGHT_RATIO = 1.4;
 const CORNER_RADIUS_RATIO = 0.14;
 
 interface CardFrame {

@@ -1,7 +1,7 @@
-export type SuitName = 'clubs' | 'diamonds' | 'hearts' | 'spades';
+import type { Suit } from '@homefelt/domain';
 
 /** Each path is centred in a 100 by 100 view box. */
-export const SUIT_PATHS: Record<SuitName, string> = {
+export const SUIT_PATHS: Record<Suit, string> = {
   clubs:
     'M50 3a22 22 0 0 1 18 34.7A22 22 0 1 1 54.5 69c1 13 5 21 13.5 28H32c8.5-7 12.5-15 13.5-28A22 22 0 1 1 32 37.7 22 22 0 0 1 50 3Z',
   diamonds: 'M50 1Q67 28 89 50 67 72 50 99 33 72 11 50 33 28 50 1Z',

@@ -7,18 +7,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { SaveBotRequest } from '../../store/api/generated/bots';
+import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
 
 const NEW_BOT: SaveBotRequest = { name: '', dials: DEFAULT_DIALS };
 
 const botFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Give your bot a name.')
-    .refine(
-      name => [...name].length <= BOT_NAME_MAX_LENGTH,
-      `Use up to ${BOT_NAME_MAX_LENGTH} characters.`,
-    ),
+  name: createTextFieldSchema({
+ minLength: 1, maxLength: BOT_NAME_MAX_LENGTH, tooShortMessage: 'Give your bot a name.' }),
   dials: z.custom<BotDials>(),
 });
 

@@ -9,12 +9,13 @@ import { colors } from '../../theme/colors';
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import Card from '../Layout/Card';
 import type { Stat } from '../Layout/StatStrip';
+import { formatWinLoss } from '../Play/friendRecords';
 import AppText from '../Text/AppText';
 
 function listStats(rundown: RundownSummary): Stat[] {
   return [
     { label: 'Matches', value: formatInteger(rundown.matchCount) },
-    { label: 'Record', value: `${rundown.winCount}–${rundown.lossCount}` },
+    { label: 'Record', value: formatWinLoss(rundown) },
     { label: 'Hands', value: formatInteger(rundown.handCount) },
   ];
 }

@@ -1,13 +1,13 @@
 import {
   ACTION_KINDS,
   type ActionKind,
-  type Street,
   type StreetTendency,
 } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors, type ColorName } from '../../theme/colors';
 import { formatCount } from '../../utils/formatCount';
+import { STREET_LABELS } from '../Table/tableText';
 import AppText from '../Text/AppText';
 import { formatPercent } from './habitText';
 
@@ -18,13 +18,6 @@ export const ACTION_LEGEND: Record<
   fold: { label: 'Fold', color: 'foregroundSubtle' },
   call: { label: 'Check or call', color: 'brandText' },
   raise: { label: 'Bet or raise', color: 'highlight' },
-};
-
-const STREET_LABELS: Record<Street, string> = {
-  preflop: 'Preflop',
-  flop: 'Flop',
-  turn: 'Turn',
-  river: 'River',
 };
 
 export default function TendencyRow({

@@ -1,4 +1,4 @@
-import { calculateDifficulty, type BotStyle } from '@homefelt/domain';
+import { calculateDifficulty, DIAL_MAX, MAX_DIFFICULTY, type BotStyle } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import HexMedal from '../Artwork/HexMedal';
@@ -14,10 +14,10 @@ export default function BotStyleDetails({
 }): ReactNode {
   const medal = BOT_MEDALS[botStyle.id];
   const traits = [
-    { label: 'Tightness', progress: botStyle.dials.tight / 100 },
-    { label: 'Aggression', progress: botStyle.dials.aggr / 100 },
-    { label: 'Bluffing', progress: botStyle.dials.bluff / 100 },
-    { label: 'Difficulty', progress: calculateDifficulty(botStyle.dials) / 10 },
+    { label: 'Tightness', progress: botStyle.dials.tight / DIAL_MAX },
+    { label: 'Aggression', progress: botStyle.dials.aggr / DIAL_MAX },
+    { label: 'Bluffing', progress: botStyle.dials.bluff / DIAL_MAX },
+    { label: 'Difficulty', progress: calculateDifficulty(botStyle.dials) / MAX_DIFFICULTY },
   ];
 
   return (

@@ -1,9 +1,5 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useExitGuard } from '../../hooks/useExitGuard';
 import ConfirmSheet from '../Sheet/ConfirmSheet';
 
 interface LeaveMatchGuardProps {
@@ -21,26 +17,16 @@ export default function LeaveMatchGuard({
   onLeave,
   ...sheetProps
 }: LeaveMatchGuardProps): ReactNode {
-  const navigation = useNavigation();
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(isMatchInProgress, ({ data }) => setExitAction(data.action));
-
-  const closeScreen = (): void => {
-    setExitAction(null);
-    if (exitAction !== null) {
-      navigation.dispatch(exitAction);
-    }
-  };
+  const { isConfirming, confirmExit, cancelExit } = useExitGuard(isMatchInProgress);
 
   return (
     <ConfirmSheet
-      isOpen={isMatchInProgress && exitAction !== null}
+      isOpen={isConfirming}
       title="Leave the match?"
       confirmLabel="Leave"
       cancelLabel="Keep playing"
-      onConfirm={() => onLeave(closeScreen)}
-      onClose={() => setExitAction(null)}
+      onConfirm={() => onLeave(confirmExit)}
+      onClose={cancelExit}
       {...sheetProps}
     />
   );

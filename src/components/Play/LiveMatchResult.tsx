@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type {
   LiveMatch,
@@ -24,7 +23,6 @@ export default function LiveMatchResult({
   match,
   outcome,
 }: LiveMatchResultProps): ReactNode {
-  const navigation = useNavigation();
   const handsQuery = useListMatchHandsQuery({ matchId: match.id });
   const opponent = getLiveOpponent(match);
 
@@ -61,17 +59,7 @@ export default function LiveMatchResult({
           </>
         }
       >
-        {hands => (
-          <MatchStats
-            hands={hands}
-            onReview={() =>
-              navigation.navigate('LiveMatchReview', {
-                matchId: match.id,
-                opponentName: opponent.name,
-              })
-            }
-          />
-        )}
+        {hands => <MatchStats hands={hands} opponentName={opponent.name} />}
       </QueryView>
       <ConnectionHint action="A rematch" />
     </MatchResultView>

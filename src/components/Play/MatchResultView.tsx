@@ -2,11 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { colors } from '../../theme/colors';
 import ActionButton from '../Button/ActionButton';
+import IconButton from '../Button/IconButton';
 import ScreenLayout from '../Layout/ScreenLayout';
 import ScreenScrollView from '../Layout/ScreenScrollView';
 import type { TablePlayer } from '../Table/tablePlayer';
@@ -21,6 +23,9 @@ const MEDALS = {
   lost: { icon: Flag, color: colors.brandText },
   void: { icon: WifiOff, color: colors.foregroundSubtle },
 };
+
+/** A longer title takes three lines on a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 interface MatchResultViewProps {
   outcome: OutcomeSummary;
@@ -47,6 +52,12 @@ export default function MatchResultView({
     }
   }, [haptics, outcome.kind]);
 
+  // A match can start from any screen, such as a live session or the bot editor.
+  const header = (
+    <View className="px-5 py-1">
+      <IconButton icon={X} label="Close result" onPress={navigation.goBack} />
+    </View>
+  );
   const footer = (
     <View className="flex-row gap-3">
       <View className="flex-1">
@@ -63,15 +74,15 @@ export default function MatchResultView({
   );
 
   return (
-    <ScreenLayout glowColor={medal.color} footer={footer}>
+    <ScreenLayout glowColor={medal.color} header={header} footer={footer}>
       <ScreenScrollView>
-        <View className="grow justify-center pb-2 pt-8">
+        <View className="grow justify-center pb-2 pt-3">
           <View className="mb-3 flex-row items-center gap-2">
             <Contender player={viewer} isWinner={outcome.kind === 'won'} />
             <OutcomeMedal {...medal} />
             <Contender player={opponent} isWinner={outcome.kind === 'lost'} />
           </View>
-          <AppText variant="title" role="heading" className="text-center">
+          <AppText variant={outcome.title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'title'} role="heading" className="text-center">
             {outcome.title}
           </AppText>
           <AppText color="foregroundMuted" className="text-center">

@@ -1,4 +1,5 @@
 import type { HandView } from '@homefelt/domain';
+import { useNavigation } from '@react-navigation/native';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,13 +16,14 @@ import StackChart from './StackChart';
 interface MatchStatsProps {
   /** The completed hands. */
   hands: readonly HandView[];
-  onReview(): void;
+  opponentName: string;
 }
 
 export default function MatchStats({
   hands,
-  onReview,
+  opponentName,
 }: MatchStatsProps): ReactNode {
+  const navigation = useNavigation();
   if (hands.length === 0) {
     return null;
   }
@@ -60,7 +62,7 @@ export default function MatchStats({
           icon={ListOrdered}
           title="Review hands"
           subtitle="Every card and every bet"
-          onPress={onReview}
+          onPress={() => navigation.navigate('HandReview', { hands, opponentName })}
         />
       </ListGroup>
     </>

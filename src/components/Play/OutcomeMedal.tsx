@@ -37,4 +37,5 @@ export default function OutcomeMedal({
   );
 }
 
-const styles = StyleSheet.create({ glow: { inset: -32 } });
+// The scroll view clips at its top edge, so the glow must have faded by then.
+const styles = StyleSheet.create({ glow: { inset: -20 } });

@@ -4,8 +4,8 @@ import {
   type ActionRecord,
   type Card,
   type HandView,
-  type Street,
 } from '@homefelt/domain';
+import { STREET_LABELS } from '../Table/tableText';
 
 export interface StreetReview {
   name: string;
@@ -13,13 +13,6 @@ export interface StreetReview {
   cards: Card[];
   actions: ActionRecord[];
 }
-
-const STREET_NAMES: Record<Street, string> = {
-  preflop: 'Preflop',
-  flop: 'Flop',
-  turn: 'Turn',
-  river: 'River',
-};
 
 /** The streets that were dealt, those of an all-in run-out included. */
 export function listStreetReviews(hand: HandView): StreetReview[] {
@@ -30,7 +23,7 @@ export function listStreetReviews(hand: HandView): StreetReview[] {
     const previousCardCount =
       index === 0 ? 0 : BOARD_CARD_COUNTS[STREETS[index - 1]];
     return {
-      name: STREET_NAMES[street],
+      name: STREET_LABELS[street],
       cards: hand.boardCards.slice(
         previousCardCount,
         BOARD_CARD_COUNTS[street],

@@ -43,7 +43,6 @@ export default function BetSizePicker({
         value={raiseTo}
         minValue={range.minRaiseTo}
         maxValue={range.maxRaiseTo}
-
         onChange={value => onChange({ kind: 'slider', value })}
       />
     </>

@@ -40,8 +40,10 @@ export default function PotLabel({
 
   const isViewerWinner = hand.result.winnerSeatIndex === hand.seatIndex;
   const color = isViewerWinner ? 'profit' : 'foreground';
+  const { subject, predicate } = describeHandWinner(hand, hand.result, opponentName);
   return (
     <View
+      accessible
       className={clsx(
         PILL_CLASS,
         'bg-background/80',
@@ -49,16 +51,11 @@ export default function PotLabel({
       )}
     >
       <PokerChip size={22} />
-      <TableLabel
-        variant="heading"
-        color={color}
-
-        className="shrink"
-      >
-        {describeHandWinner(hand, hand.result, opponentName)}
+      <TableLabel variant="heading" color={color} className="-mr-0.5 shrink">
+        {subject}
       </TableLabel>
       <TableLabel variant="heading" color={color} className="shrink-0">
-        {formatInteger(hand.result.pot)}
+        {predicate}
       </TableLabel>
     </View>
   );

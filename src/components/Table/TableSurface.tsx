@@ -104,7 +104,6 @@ export default function TableSurface({
         {frame.transfers.map(({ kind, seatIndex }) => (
           <MovingChips
             key={`${frameIndex}-${seatIndex}`}
-
             {...getChipPath(kind, getSeatLayout(seatIndex), layout.pot)}
           />
         ))}

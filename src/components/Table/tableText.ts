@@ -5,9 +5,17 @@ import {
   type ClockStatus,
   type HandResult,
   type HandView,
+  type Street,
 } from '@homefelt/domain';
 import { formatInteger } from '../../utils/formatCount';
 import { formatClock, SECOND_MS } from '../../utils/formatTime';
+
+export const STREET_LABELS: Record<Street, string> = {
+  preflop: 'Preflop',
+  flop: 'Flop',
+  turn: 'Turn',
+  river: 'River',
+};
 
 const ACTION_WORDS: Record<
   ActionRecord['type'],
@@ -46,18 +54,18 @@ export function describeAction(
   return appendAmount(`${playerName} ${words.thirdPerson}`, amount);
 }
 
-/** "You win", "Maya wins" or "You split", to precede the size of the pot. */
+/** "Maya" and "wins 480", separate so that a label can truncate the name alone. */
 export function describeHandWinner(
   hand: HandView,
-  result: HandResult,
+  { winnerSeatIndex, pot }: HandResult,
   opponentName: string,
-): string {
-  if (result.winnerSeatIndex === null) {
-    return 'You split';
+): { subject: string; predicate: string } {
+  if (winnerSeatIndex === null) {
+    return { subject: 'You', predicate: appendAmount('split', pot) };
   }
-  return result.winnerSeatIndex === hand.seatIndex
-    ? 'You win'
-    : `${opponentName} wins`;
+  return winnerSeatIndex === hand.seatIndex
+    ? { subject: 'You', predicate: appendAmount('win', pot) }
+    : { subject: opponentName, predicate: appendAmount('wins', pot) };
 }
 
 /** The name of the winning hand, or who folded. */
@@ -81,8 +89,8 @@ export function describeHandResult(
   opponentName: string,
 ): string {
   const ending = describeHandEnding(hand, result, opponentName);
-  const winner = describeHandWinner(hand, result, opponentName);
-  return `${ending}. ${winner} ${formatInteger(result.pot)}.`;
+  const { subject, predicate } = describeHandWinner(hand, result, opponentName);
+  return `${ending}. ${subject} ${predicate}.`;
 }
 
 /** "20/40" */

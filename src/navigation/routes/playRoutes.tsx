@@ -1,11 +1,10 @@
 import type { BotDials, BotStyleId, HandView } from '@homefelt/domain';
 import ChallengeFriendScreen from '../../screens/Play/ChallengeFriendScreen';
+import HandReviewScreen from '../../screens/Play/HandReviewScreen';
 import Head2HeadScreen from '../../screens/Play/Head2HeadScreen';
-import LiveMatchReviewScreen from '../../screens/Play/LiveMatchReviewScreen';
 import LiveMatchScreen from '../../screens/Play/LiveMatchScreen';
 import SentChallengeScreen from '../../screens/Play/SentChallengeScreen';
 import TrainingMatchScreen from '../../screens/Play/TrainingMatchScreen';
-import TrainingReviewScreen from '../../screens/Play/TrainingReviewScreen';
 import { RootStack } from '../rootStack';
 
 export type TrainingOpponent =
@@ -18,9 +17,8 @@ export type PlayParamList = {
   SentChallenge: { challengeId: string };
   Head2Head: undefined;
   LiveMatch: { matchId: string };
-  LiveMatchReview: { matchId: string; opponentName: string };
   TrainingMatch: { opponent: TrainingOpponent };
-  TrainingReview: { hands: HandView[]; opponentName: string };
+  HandReview: { hands: readonly HandView[]; opponentName: string };
 };
 
 export const playPaths = { Head2Head: 'head2head' };
@@ -42,14 +40,10 @@ export const playRoutes = (
       options={TABLE_OPTIONS}
     />
     <RootStack.Screen
-      name="LiveMatchReview"
-      component={LiveMatchReviewScreen}
-    />
-    <RootStack.Screen
       name="TrainingMatch"
       component={TrainingMatchScreen}
       options={TABLE_OPTIONS}
     />
-    <RootStack.Screen name="TrainingReview" component={TrainingReviewScreen} />
+    <RootStack.Screen name="HandReview" component={HandReviewScreen} />
   </RootStack.Group>
 );

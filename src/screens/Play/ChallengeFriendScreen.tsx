@@ -18,7 +18,7 @@ import {
 import MatchRules from '../../components/Play/MatchRules';
 import NoFriendsView from '../../components/Play/NoFriendsView';
 import type { FriendRecord } from '../../store/api/generated/head2head';
-import { useListFriendRecordsQuery } from '../../store/api/head2headEndpoints';
+import { usePolledFriendRecords } from './usePolledFriendRecords';
 
 const SKELETON = (
   <>
@@ -48,7 +48,7 @@ function renderFriend({ item: record }: { item: FriendRecord }): ReactElement {
 }
 
 export default function ChallengeFriendScreen(): ReactNode {
-  const recordsQuery = useListFriendRecordsQuery();
+  const recordsQuery = usePolledFriendRecords();
 
   return (
     <ScreenLayout

@@ -10,7 +10,7 @@ import Head2HeadRow from '../../components/Play/Head2HeadRow';
 import LifetimeRecordCard from '../../components/Play/LifetimeRecordCard';
 import NoFriendsView from '../../components/Play/NoFriendsView';
 import SectionHeading from '../../components/Text/SectionHeading';
-import { useListFriendRecordsQuery } from '../../store/api/head2headEndpoints';
+import { usePolledFriendRecords } from './usePolledFriendRecords';
 
 const SKELETON = (
   <>
@@ -20,7 +20,7 @@ const SKELETON = (
 );
 
 export default function Head2HeadScreen(): ReactNode {
-  const recordsQuery = useListFriendRecordsQuery();
+  const recordsQuery = usePolledFriendRecords();
 
   return (
     <ScreenLayout header={<ScreenHeader title="Head2Head" />}>

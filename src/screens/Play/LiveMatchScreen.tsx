@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import ErrorView from '../../components/Feedback/ErrorView';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
@@ -8,7 +8,7 @@ import TableSkeleton from '../../components/Table/TableSkeleton';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { getErrorMessage } from '../../store/api/apiError';
 import {
-  cacheCurrentMatchId,
+  clearCurrentMatchId,
   useGetMatchQuery,
   useLeaveMatchMutation,
 } from '../../store/api/matchEndpoints';
@@ -16,7 +16,6 @@ import { useAppDispatch } from '../../store/storeHooks';
 import { showErrorToast } from '../../utils/toasts';
 
 export default function LiveMatchScreen({
-  navigation,
   route,
 }: ScreenProps<'LiveMatch'>): ReactNode {
   const { matchId } = route.params;
@@ -25,13 +24,11 @@ export default function LiveMatchScreen({
   const [leaveMatch, { isLoading: isLeaving }] = useLeaveMatchMutation();
   const match = matchQuery.data;
 
-  // If the server still runs the match, the next connection reports it as new and reopens it.
-  const forgetMatch = (): void => dispatch(cacheCurrentMatchId(null));
-
-  const handleBack = (): void => {
-    forgetMatch();
-    navigation.goBack();
-  };
+  // Lets `useOpenCurrentMatch` reopen a match whose screen closed before it ended.
+  useEffect(
+    () => () => dispatch(clearCurrentMatchId(matchId)),
+    [dispatch, matchId],
+  );
 
   // The screen also closes after a failure: a player without a connection must be able to leave.
   const handleLeave = async (closeScreen: () => void): Promise<void> => {
@@ -39,14 +36,13 @@ export default function LiveMatchScreen({
     if (error) {
       showErrorToast(getErrorMessage(error));
     }
-    forgetMatch();
     closeScreen();
   };
 
   if (match === undefined) {
     return (
       <ScreenLayout
-        header={<ScreenHeader title="Heads-up match" onBack={handleBack} />}
+        header={<ScreenHeader title="Heads-up match" />}
       >
         {matchQuery.error ? (
           <ErrorView

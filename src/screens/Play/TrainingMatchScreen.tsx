@@ -2,7 +2,6 @@ import {
   getHandHistory,
   getSeatView,
   UNTRAINED_MIRROR_PROFILE,
-  type MatchResult,
 } from '@homefelt/domain';
 import { useMemo, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
@@ -42,32 +41,24 @@ export default function TrainingMatchScreen({
     closeScreen();
   };
 
-  const renderResult = (result: MatchResult): ReactNode => {
-    const hands = getHandHistory(match, VIEWER_SEAT_INDEX);
-    return (
-      <MatchResultView
-        outcome={summarizeOutcome(result, VIEWER_SEAT_INDEX, bot.name)}
-        opponent={bot}
-        rematchButton={
-          <ActionButton
-            label="Rematch"
-            onPress={() => navigation.replace('TrainingMatch', { opponent })}
-          />
-        }
-      >
-        {isAntiMirror && <AttackedHabitList habits={state.attackedHabits} />}
-        <MatchStats
-          hands={hands}
-          onReview={() =>
-            navigation.navigate('TrainingReview', {
-              hands,
-              opponentName: bot.name,
-            })
-          }
+  const resultView = match.result && (
+    <MatchResultView
+      outcome={summarizeOutcome(match.result, VIEWER_SEAT_INDEX, bot.name)}
+      opponent={bot}
+      rematchButton={
+        <ActionButton
+          label="Rematch"
+          onPress={() => navigation.replace('TrainingMatch', { opponent })}
         />
-      </MatchResultView>
-    );
-  };
+      }
+    >
+      {isAntiMirror && <AttackedHabitList habits={state.attackedHabits} />}
+      <MatchStats
+        hands={getHandHistory(match, VIEWER_SEAT_INDEX)}
+        opponentName={bot.name}
+      />
+    </MatchResultView>
+  );
 
   return (
     <>
@@ -75,7 +66,7 @@ export default function TrainingMatchScreen({
         view={view}
         viewer={viewer}
         opponent={bot}
-        resultView={match.result && renderResult(match.result)}
+        resultView={resultView}
         onAction={submitAction}
         onLeave={navigation.goBack}
       />

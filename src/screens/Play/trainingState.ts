@@ -18,7 +18,7 @@ import {
 import type { TrainingMatch } from '../../store/api/generated/training';
 
 export const VIEWER_SEAT_INDEX = 0;
-export const BOT_SEAT_INDEX = 1;
+const BOT_SEAT_INDEX = 1;
 
 const BOT_DELAY_MS = 900;
 /** The table first has to deal the street's cards. */

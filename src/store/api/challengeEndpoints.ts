@@ -10,11 +10,11 @@ export const challengeEndpoints = generatedApi.enhanceEndpoints({
     },
     listChallenges: { providesTags: ['Challenges'] },
     acceptChallenge: {
-      invalidatesTags: (_challenge, error) => (error ? ['Challenges'] : []),
+      invalidatesTags: (_challenge, error) => (error ? ['Challenges', 'Match'] : []),
     },
-    // A refusal means that the friend is busy or no longer a friend.
+    // A refusal means that either player is in a match, or that they are no longer friends.
     createChallenge: {
-      invalidatesTags: (_challenge, error) => (error ? ['Head2Head'] : []),
+      invalidatesTags: (_challenge, error) => (error ? ['Head2Head', 'Match'] : []),
     },
   },
 });

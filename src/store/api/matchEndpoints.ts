@@ -7,15 +7,35 @@ function selectNewerMatch(cached: LiveMatch, received: LiveMatch): LiveMatch {
 }
 
 export const matchEndpoints = generatedApi.enhanceEndpoints({
-  endpoints: { getMatch: { merge: selectNewerMatch } },
+  endpoints: {
+    getCurrentMatch: { providesTags: ['Match'] },
+    getMatch: { merge: selectNewerMatch },
+    // After a lost response or a refusal, the viewer may have a match that the app does not know.
+    startMirrorMatch: {
+      invalidatesTags: (_match, error) => (error ? ['Match'] : []),
+    },
+  },
 });
 
-export function cacheCurrentMatchId(matchId: string | null): AppThunk {
+export function cacheCurrentMatchId(matchId: string): AppThunk {
   return dispatch => {
     dispatch(
       matchEndpoints.util.upsertQueryEntries([
         { endpointName: 'getCurrentMatch', arg: undefined, value: { matchId } },
       ]),
+    );
+  };
+}
+
+/** If the server still runs `matchId`, the next fetch reports it as new. */
+export function clearCurrentMatchId(matchId: string): AppThunk {
+  return dispatch => {
+    dispatch(
+      matchEndpoints.util.updateQueryData(
+        'getCurrentMatch',
+        undefined,
+        cached => (cached.matchId === matchId ? { matchId: null } : cached),
+      ),
     );
   };
 }

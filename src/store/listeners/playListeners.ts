@@ -1,3 +1,4 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { TrainingDraft } from '../../offline/TrainingDraft';
 import { matchEvent } from '../../realtime/realtimeActions';
 import { cacheChallenge, challengeEndpoints } from '../api/challengeEndpoints';
@@ -18,6 +19,16 @@ import {
   writeRemoved,
 } from '../slices/writeQueueSlice';
 
+const isChallengeResponse = isAnyOf(
+  challengeEndpoints.endpoints.acceptChallenge.matchFulfilled,
+  challengeEndpoints.endpoints.cancelChallenge.matchFulfilled,
+  challengeEndpoints.endpoints.createChallenge.matchFulfilled,
+  challengeEndpoints.endpoints.declineChallenge.matchFulfilled,
+);
+const isMatchResponse = isAnyOf(
+  matchEndpoints.endpoints.leaveMatch.matchFulfilled,
+  matchEndpoints.endpoints.submitMatchAction.matchFulfilled,
+);
 const isChallengeEvent = matchEvent('challenge.updated');
 const isMatchEvent = matchEvent('match.action');
 const isPresenceEvent = matchEvent('presence.changed');
@@ -37,23 +48,10 @@ function handleMatch(match: LiveMatch, dispatch: AppDispatch): void {
 }
 
 function addChallengeListeners(startListening: StartListening): void {
-  const {
-    acceptChallenge,
-    cancelChallenge,
-    createChallenge,
-    declineChallenge,
-  } = challengeEndpoints.endpoints;
-  for (const endpoint of [
-    acceptChallenge,
-    cancelChallenge,
-    createChallenge,
-    declineChallenge,
-  ]) {
-    startListening({
-      matcher: endpoint.matchFulfilled,
-      effect: ({ payload }, { dispatch }) => handleChallenge(payload, dispatch),
-    });
-  }
+  startListening({
+    matcher: isChallengeResponse,
+    effect: ({ payload }, { dispatch }) => handleChallenge(payload, dispatch),
+  });
   startListening({
     matcher: isChallengeEvent,
     effect: ({ payload }, { dispatch }) =>
@@ -62,20 +60,16 @@ function addChallengeListeners(startListening: StartListening): void {
 }
 
 function addMatchListeners(startListening: StartListening): void {
-  const { leaveMatch, startMirrorMatch, submitMatchAction } =
-    matchEndpoints.endpoints;
-  for (const endpoint of [leaveMatch, submitMatchAction]) {
-    startListening({
-      matcher: endpoint.matchFulfilled,
-      effect: ({ payload }, { dispatch }) => handleMatch(payload, dispatch),
-    });
-  }
+  startListening({
+    matcher: isMatchResponse,
+    effect: ({ payload }, { dispatch }) => handleMatch(payload, dispatch),
+  });
   startListening({
     matcher: isMatchEvent,
     effect: ({ payload }, { dispatch }) => handleMatch(payload.match, dispatch),
   });
   startListening({
-    matcher: startMirrorMatch.matchFulfilled,
+    matcher: matchEndpoints.endpoints.startMirrorMatch.matchFulfilled,
     effect: ({ payload: match }, { dispatch }) => {
       dispatch(cacheMatch(match));
       dispatch(cacheCurrentMatchId(match.id));

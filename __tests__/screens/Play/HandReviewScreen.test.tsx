@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import TrainingReviewScreen from '../../../src/screens/Play/TrainingReviewScreen';
+import HandReviewScreen from '../../../src/screens/Play/HandReviewScreen';
 import { createHandView, type HandOptions } from '../../fixtures/play';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
 
 function renderReview(options: HandOptions) {
-  return renderScreen(TrainingReviewScreen, {
+  return renderScreen(HandReviewScreen, {
     params: { hands: [createHandView(options)], opponentName: 'The Rock' },
   });
 }
