@@ -6,6 +6,7 @@ import AccountLoadingScreen from '../screens/Auth/AccountLoadingScreen';
 import ProfileSetupScreen from '../screens/Auth/ProfileSetupScreen';
 import { useGetAccountQuery } from '../store/api/accountEndpoints';
 import HomeTabs from './HomeTabs';
+import { preventScreenReordering } from './preventScreenReordering';
 import { RootStack, STACK_SCREEN_OPTIONS } from './rootStack';
 import { botRoutes } from './routes/botRoutes';
 import { chatRoutes } from './routes/chatRoutes';
@@ -27,7 +28,10 @@ export default function SignedInNavigator(): ReactNode {
 
   return (
     <>
-      <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <RootStack.Navigator
+        screenOptions={STACK_SCREEN_OPTIONS}
+        UNSTABLE_router={preventScreenReordering}
+      >
         {hasProfile ? (
           <>
             <RootStack.Screen name="Home" component={HomeTabs} />
