@@ -1,3 +1,6 @@
+// `toLocaleString` would construct a formatter on each call, which is slow on Hermes.
+const hoursFormat = new Intl.NumberFormat('en-US');
+
 /** "58%" for a `winRate` of 0.58. */
 export function formatWinRate(winRate: number): string {
   return `${Math.round(winRate * 100)}%`;
@@ -5,5 +8,5 @@ export function formatWinRate(winRate: number): string {
 
 /** "21.5 h" */
 export function formatHours(hours: number): string {
-  return `${hours.toLocaleString('en-US')} h`;
+  return `${hoursFormat.format(hours)} h`;
 }

@@ -62,6 +62,23 @@ describe('an unbalanced table', () => {
     expect(screen.queryByText('Balance the table')).toBeNull();
   });
 
+  it('returns from a cash-out whose buy-in another phone deletes', async () => {
+    const { server } = await openEndSheet(
+      createSessionServer([['Maya', 'buyin', 2000]]),
+    );
+    await pressButton('Cash out Maya');
+    const entry = createEntry(1, [
+      'Maya',
+      'buyin',
+      2000,
+      { revision: 2, deleted: true },
+    ]);
+
+    await act(async () => server.publish({ type: 'entry.updated', entry }));
+
+    expect(await screen.findByText('Discard this session?')).toBeOnTheScreen();
+  });
+
   it('lists the possible duplicates', async () => {
     const duplicate: EntrySpec = [
       'Maya',

@@ -6,7 +6,7 @@ import {
   listMissingCashOuts,
   type Participant,
 } from '@homefelt/domain';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
   findParticipant,
   getPlayer,
@@ -105,6 +105,14 @@ export default function CashOutSheet({
     topSheet?.kind === 'cashOut'
       ? findParticipant(session, topSheet.membershipId)
       : undefined;
+  const hasLostParticipant = topSheet?.kind === 'cashOut' && !participant;
+
+  // Another phone can delete the participant's only buy-in.
+  useEffect(() => {
+    if (hasLostParticipant) {
+      popSheet();
+    }
+  }, [hasLostParticipant, popSheet]);
 
   return (
     <Sheet

@@ -20,7 +20,10 @@ export default function EndSheet({
 
   const handleDiscarded = (): void => {
     showInfoToast('Session discarded');
-    navigation.goBack();
+    // The reply can arrive after the user has left, when `goBack` would close another screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   return (

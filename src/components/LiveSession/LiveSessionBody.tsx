@@ -1,13 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import ActionButton from '../Button/ActionButton';
 import EmptyView from '../Feedback/EmptyView';
 import ScreenScrollView from '../Layout/ScreenScrollView';
 import RefusedWriteList from '../Session/RefusedWriteList';
+import CommissionerButtons from './CommissionerButtons';
 import LatestEntryLine from './LatestEntryLine';
 import ParticipantTable from './ParticipantTable';
 import TableTotalCard from './TableTotalCard';
@@ -24,7 +20,6 @@ export default function LiveSessionBody({
   onRefresh,
 }: LiveSessionBodyProps): ReactNode {
   const { pushSheet } = sheets;
-  const isNarrow = useIsNarrow();
   useRefusalAlert(session.id);
 
   return (
@@ -39,33 +34,11 @@ export default function LiveSessionBody({
       ) : (
         <>
           <TableTotalCard session={session} />
-          <ParticipantTable
-            session={session}
-            onSelect={membershipId =>
-              pushSheet({ kind: 'player', membershipId })
-            }
-          />
+          <ParticipantTable session={session} onOpenSheet={pushSheet} />
         </>
       )}
       {session.isCommissioner && (
-        <View className="flex-row flex-wrap gap-2.5">
-          <ActionButton
-            label="Add player"
-            icon={isNarrow ? undefined : UserPlus}
-            variant="secondary"
-            size="compact"
-            className="min-w-[42%] max-w-full grow"
-            onPress={() => pushSheet({ kind: 'addPlayer' })}
-          />
-          <ActionButton
-            label="End session"
-            icon={isNarrow ? undefined : Lock}
-            variant="secondary"
-            size="compact"
-            className="min-w-[42%] max-w-full grow"
-            onPress={() => pushSheet({ kind: 'end' })}
-          />
-        </View>
+        <CommissionerButtons onOpenSheet={pushSheet} />
       )}
       <LatestEntryLine session={session} />
     </ScreenScrollView>

@@ -1,34 +1,41 @@
-import type { Participant } from '@homefelt/domain';
+import type { Currency, Participant } from '@homefelt/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { getPlayer, type LiveSession } from '../../store/ledger/liveSession';
+import type { SessionPlayer } from '../../store/api/generated/entries';
 import PlayerName from '../Player/PlayerName';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
 import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
 import ChangeFlash from './ChangeFlash';
 import { describeStatus, listFigures } from './participantText';
+import type { SessionSheet } from './useSheetStack';
 import type { TableLayout } from './useTableLayout';
 
-interface ParticipantRowProps {
-  session: LiveSession;
-  participant: Participant;
+interface StatusLineProps {
+  statusText: string;
+  hasPendingEntry: boolean;
+  hasPossibleDuplicate: boolean;
+}
+
+/** The participant's fields are separate props, so that an entry re-renders only its own row. */
+interface ParticipantRowProps extends Participant {
+  player: SessionPlayer;
+  currency: Currency;
   layout: TableLayout;
+  hasPendingEntry: boolean;
+  hasPossibleDuplicate: boolean;
   /** The participant joined while the table was on screen. */
   isNew: boolean;
-  onPress(): void;
+  onOpenSheet(sheet: SessionSheet): void;
 }
 
 function StatusLine({
-  session,
-  participant,
-}: Pick<ParticipantRowProps, 'session' | 'participant'>): ReactNode {
-  const { membershipId } = participant;
-  const isOwnEntry = (entry: { membershipId: string }): boolean =>
-    entry.membershipId === membershipId;
-
-  if (session.entries.some(entry => entry.isPending && isOwnEntry(entry))) {
+  statusText,
+  hasPendingEntry,
+  hasPossibleDuplicate,
+}: StatusLineProps): ReactNode {
+  if (hasPendingEntry) {
     return (
       <Pill
         label="pending"
@@ -38,37 +45,39 @@ function StatusLine({
       />
     );
   }
-  if (session.possibleDuplicates.some(isOwnEntry)) {
+  if (hasPossibleDuplicate) {
     return (
       <AppText variant="caption" color="highlight">
         Possible duplicate
       </AppText>
     );
   }
-  const isGuest = getPlayer(session, membershipId).kind === 'guest';
   return (
     <AppText variant="caption" numberOfLines={1}>
-      {isGuest ? 'Guest' : describeStatus(participant)}
+      {statusText}
     </AppText>
   );
 }
 
-export default function ParticipantRow({
-  session,
-  participant,
+function ParticipantRow({
+  player,
+  currency,
   layout,
+  hasPendingEntry,
+  hasPossibleDuplicate,
   isNew,
-  onPress,
+  onOpenSheet,
+  ...participant
 }: ParticipantRowProps): ReactNode {
-  const player = getPlayer(session, participant.membershipId);
-  const figures = listFigures(participant, session.currency);
+  const { membershipId } = participant;
+  const figures = listFigures(participant, currency);
 
   return (
     <Pressable
       role="button"
       accessibilityHint="Shows this player’s entries"
-      testID={`participant-${participant.membershipId}`}
-      onPress={() => onPress()}
+      testID={`participant-${membershipId}`}
+      onPress={() => onOpenSheet({ kind: 'player', membershipId })}
       className="min-h-[58px] justify-center px-3.5 py-1.5 active:bg-cardRaised"
     >
       <ChangeFlash
@@ -83,7 +92,13 @@ export default function ParticipantRow({
           {layout.hasAvatars && <SessionPlayerAvatar player={player} />}
           <View className="flex-1">
             <PlayerName name={player.displayName} />
-            <StatusLine session={session} participant={participant} />
+            <StatusLine
+              statusText={
+                player.kind === 'guest' ? 'Guest' : describeStatus(participant)
+              }
+              hasPendingEntry={hasPendingEntry}
+              hasPossibleDuplicate={hasPossibleDuplicate}
+            />
           </View>
         </View>
         <View className="ml-auto max-w-full flex-row">
@@ -112,3 +127,5 @@ export default function ParticipantRow({
     </Pressable>
   );
 }
+
+export default memo(ParticipantRow);

@@ -1,25 +1,32 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { LiveSession } from '../../store/ledger/liveSession';
+import { getPlayer, type LiveSession } from '../../store/ledger/liveSession';
 import ListGroup from '../Layout/ListGroup';
 import AppText from '../Text/AppText';
 import ParticipantRow from './ParticipantRow';
+import type { SessionSheet } from './useSheetStack';
 import { COLUMN_LABELS, useTableLayout } from './useTableLayout';
 
 interface ParticipantTableProps {
   session: LiveSession;
-  onSelect(membershipId: string): void;
+  onOpenSheet(sheet: SessionSheet): void;
+}
+
+function listMembershipIds(items: { membershipId: string }[]): string[] {
+  return items.map(({ membershipId }) => membershipId);
 }
 
 export default function ParticipantTable({
   session,
-  onSelect,
+  onOpenSheet,
 }: ParticipantTableProps): ReactNode {
   const { participants, viewerMembershipId } = session;
   const layout = useTableLayout(session);
-  const [initialIds] = useState(
-    participants.map(({ membershipId }) => membershipId),
+  const [initialIds] = useState(listMembershipIds(participants));
+  const pendingIds = listMembershipIds(
+    session.entries.filter(entry => entry.isPending),
   );
+  const duplicateIds = listMembershipIds(session.possibleDuplicates);
 
   // The others keep their order of arrival, so that no row moves under a finger.
   const orderedParticipants = [
@@ -57,11 +64,14 @@ export default function ParticipantTable({
       {orderedParticipants.map(participant => (
         <ParticipantRow
           key={participant.membershipId}
-          session={session}
-          participant={participant}
+          {...participant}
+          player={getPlayer(session, participant.membershipId)}
+          currency={session.currency}
           layout={layout}
+          hasPendingEntry={pendingIds.includes(participant.membershipId)}
+          hasPossibleDuplicate={duplicateIds.includes(participant.membershipId)}
           isNew={!initialIds.includes(participant.membershipId)}
-          onPress={() => onSelect(participant.membershipId)}
+          onOpenSheet={onOpenSheet}
         />
       ))}
     </ListGroup>

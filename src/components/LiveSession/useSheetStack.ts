@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Entry } from '../../store/api/generated/entries';
 import type { LiveSession } from '../../store/ledger/liveSession';
 
@@ -23,10 +23,19 @@ export interface SessionSheetProps {
 
 export function useSheetStack(): SheetStack {
   const [stack, setStack] = useState<SessionSheet[]>([]);
-  // Each update starts from this render's `stack`, so a double tap applies once.
+  // Each update is idempotent, so a double tap applies once.
+  const pushSheet = useCallback(
+    (sheet: SessionSheet) =>
+      setStack(sheets => [
+        ...sheets.filter(({ kind }) => kind !== sheet.kind),
+        sheet,
+      ]),
+    [],
+  );
+
   return {
     topSheet: stack.at(-1),
-    pushSheet: sheet => setStack([...stack, sheet]),
+    pushSheet,
     replaceSheet: sheet => setStack([...stack.slice(0, -1), sheet]),
     popSheet: () => setStack(stack.slice(0, -1)),
     closeAllSheets: () => setStack([]),

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { LiveSession } from '../../store/ledger/liveSession';
 import { fontSizes, spacing } from '../../theme/metrics';
@@ -27,22 +28,12 @@ export interface TableLayout {
 }
 
 /** Sizes each column for its longest figure. As room runs out, the gaps narrow and the avatars go. */
-export function useTableLayout({
-  participants,
-  currency,
-}: LiveSession): TableLayout {
-  const { width, fontScale } = useWindowDimensions();
+function calculateTableLayout(
+  figureLengths: number[],
+  windowWidth: number,
+  fontScale: number,
+): TableLayout {
   const textScale = Math.min(fontScale, MAX_FONT_SCALE);
-  const rows = participants.map(participant =>
-    listFigures(participant, currency),
-  );
-  const figureLengths = COLUMN_LABELS.map((_label, index) =>
-    Math.max(
-      MIN_FIGURE_LENGTH,
-      ...rows.map(figures => figures[index].value.length),
-    ),
-  );
-
   const figureVariant =
     Math.max(...figureLengths) > MAX_BODY_FIGURE_LENGTH ? 'caption' : 'body';
   const characterWidth =
@@ -54,7 +45,7 @@ export function useTableLayout({
     (sum, figureWidth) => sum + figureWidth,
     2 * ROW_INSET + AVATAR_WIDTH + minPlayerWidth,
   );
-  const availableGap = (width - usedWidth) / COLUMN_LABELS.length;
+  const availableGap = (windowWidth - usedWidth) / COLUMN_LABELS.length;
   const columnGap =
     availableGap >= MAX_COLUMN_GAP ? MAX_COLUMN_GAP : MIN_COLUMN_GAP;
 
@@ -64,4 +55,26 @@ export function useTableLayout({
     figureVariant,
     columnWidths: figureWidths.map(figureWidth => figureWidth + columnGap),
   };
+}
+
+export function useTableLayout({
+  participants,
+  currency,
+}: LiveSession): TableLayout {
+  const { width, fontScale } = useWindowDimensions();
+  const rows = participants.map(participant =>
+    listFigures(participant, currency),
+  );
+  const [inLength, outLength, netLength] = COLUMN_LABELS.map((_label, index) =>
+    Math.max(
+      MIN_FIGURE_LENGTH,
+      ...rows.map(figures => figures[index].value.length),
+    ),
+  );
+
+  return useMemo(
+    () =>
+      calculateTableLayout([inLength, outLength, netLength], width, fontScale),
+    [inLength, outLength, netLength, width, fontScale],
+  );
 }

@@ -1,7 +1,7 @@
 import { formatMoney } from '@homefelt/domain';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { League } from '../../store/api/generated/leagues';
 import ActionButton from '../Button/ActionButton';
 import Sheet from '../Sheet/Sheet';
@@ -10,11 +10,7 @@ import RefusedWriteList from './RefusedWriteList';
 import StartSessionForm from './StartSessionForm';
 
 /** The league's open session, or the commissioner's button that starts one. */
-export default function LiveSessionBanner({
-  league,
-}: {
-  league: League;
-}): ReactNode {
+function LiveSessionBanner({ league }: { league: League }): ReactNode {
   const navigation = useNavigation();
   const [isStartSheetOpen, setIsStartSheetOpen] = useState(false);
   const { openSessionId } = league;
@@ -51,3 +47,5 @@ export default function LiveSessionBanner({
     </>
   );
 }
+
+export default memo(LiveSessionBanner);

@@ -1,6 +1,7 @@
 import { calculateTotals, formatMoney } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLiveSession } from '../../hooks/useLiveSession';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { LiveSession } from '../../store/ledger/liveSession';
@@ -15,15 +16,16 @@ interface OpenSessionCardProps {
   onPress(): void;
 }
 
-function summarizeSession(session: LiveSession, nowMs: number): string {
+/** A narrow card has no room for the duration. */
+const NARROW_FIGURE_COUNT = 2;
+
+function listFigures(session: LiveSession, nowMs: number): string[] {
   const { buyInTotal } = calculateTotals(session.entries);
   return [
     formatCount(session.participants.length, 'player'),
     `${formatMoney(buyInTotal, session.currency)} bought in`,
     formatDuration(nowMs - Date.parse(session.startedAt)),
-  ]
-    .map(preventLineBreaks)
-    .join(' · ');
+  ].map(preventLineBreaks);
 }
 
 export default function OpenSessionCard({
@@ -33,14 +35,19 @@ export default function OpenSessionCard({
   // This also caches the session, so that it opens without a connection.
   const { data: session } = useLiveSession(sessionId);
   const nowMs = useServerTime(MINUTE_MS);
+  const isNarrow = useIsNarrow();
+  const figures = session
+    ? listFigures(session, nowMs)
+    : ['Open the live session'];
+  const visibleFigures = isNarrow
+    ? figures.slice(0, NARROW_FIGURE_COUNT)
+    : figures;
 
   return (
     <Card accentColor="profit" isPadded={false}>
       <ListRow
         title="Game on"
-        subtitle={
-          session ? summarizeSession(session, nowMs) : 'Open the live session'
-        }
+        subtitle={visibleFigures.join(' · ')}
         left={
           <View className="h-4 w-4 items-center justify-center rounded-full bg-profit/20">
             <View className="h-2 w-2 rounded-full bg-profit" />

@@ -1,7 +1,7 @@
 import { formatImbalance } from '@homefelt/domain';
 import { useNavigation } from '@react-navigation/native';
 import Drumstick from 'lucide-react-native/icons/drumstick';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SessionSummary } from '../../store/api/generated/sessions';
 import { colors } from '../../theme/colors';
@@ -24,11 +24,7 @@ function summarizeSession(session: SessionSummary): string {
     .join(' · ');
 }
 
-export default function SessionRow({
-  session,
-}: {
-  session: SessionSummary;
-}): ReactNode {
+function SessionRow({ session }: { session: SessionSummary }): ReactNode {
   const navigation = useNavigation();
   const { localDate, viewerNet } = session;
 
@@ -69,3 +65,5 @@ export default function SessionRow({
     />
   );
 }
+
+export default memo(SessionRow);

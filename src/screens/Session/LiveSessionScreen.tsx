@@ -10,13 +10,12 @@ import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import EntryButtons from '../../components/LiveSession/EntryButtons';
 import LiveSessionBody from '../../components/LiveSession/LiveSessionBody';
-import SessionClock from '../../components/LiveSession/SessionClock';
+import LiveSessionHeader from '../../components/LiveSession/LiveSessionHeader';
 import SessionSheets from '../../components/LiveSession/SessionSheets';
 import { useSheetStack } from '../../components/LiveSession/useSheetStack';
 import { useLiveSession } from '../../hooks/useLiveSession';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { hasErrorStatus } from '../../store/api/apiError';
-import { formatTimeOfDay } from '../../utils/formatTime';
 
 function SessionNotFoundView({ onBack }: { onBack(): void }): ReactNode {
   return (
@@ -59,11 +58,14 @@ export default function LiveSessionScreen({
     <ScreenLayout
       glowColor="profit"
       header={
-        <ScreenHeader
-          title={query.data?.leagueName ?? 'Live session'}
-          subtitle={session && `Started ${formatTimeOfDay(session.startedAt)}`}
-          right={session && <SessionClock startedAt={session.startedAt} />}
-        />
+        session ? (
+          <LiveSessionHeader
+            leagueName={session.leagueName}
+            startedAt={session.startedAt}
+          />
+        ) : (
+          <ScreenHeader title="Live session" />
+        )
       }
       footer={
         session && (

@@ -1,0 +1,40 @@
+import { memo, type ReactNode } from 'react';
+import { useServerTime } from '../../hooks/useServerTime';
+import {
+  formatClock,
+  formatTimeOfDay,
+  SECOND_MS,
+} from '../../utils/formatTime';
+import ScreenHeader from '../Layout/ScreenHeader';
+import Pill from '../Text/Pill';
+
+interface LiveSessionHeaderProps {
+  leagueName: string;
+  startedAt: string;
+}
+
+function SessionClock({ startedAt }: { startedAt: string }): ReactNode {
+  const nowMs = useServerTime(SECOND_MS);
+  return (
+    <Pill
+      hasDot
+      color="profit"
+      label={formatClock(nowMs - Date.parse(startedAt))}
+    />
+  );
+}
+
+function LiveSessionHeader({
+  leagueName,
+  startedAt,
+}: LiveSessionHeaderProps): ReactNode {
+  return (
+    <ScreenHeader
+      title={leagueName}
+      subtitle={`Started ${formatTimeOfDay(startedAt)}`}
+      right={<SessionClock startedAt={startedAt} />}
+    />
+  );
+}
+
+export default memo(LiveSessionHeader);
