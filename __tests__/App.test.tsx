@@ -26,7 +26,8 @@ function createAuthServer(account = createAccount()) {
       token: VIEWER_CREDENTIALS.authToken,
       userId: VIEWER_ID,
     })
-    .reply('GET /me', account);
+    .reply('GET /me', account)
+    .hold('GET /leagues/league/messages');
 }
 
 async function renderSignedOutApp(
@@ -147,26 +148,60 @@ it.each([
   expect(services.crashReporter.recordError).not.toHaveBeenCalled();
 });
 
-it('signs out on a revoked token and keeps only the unsent writes', async () => {
-  const server = new FakeServer()
-    .refuse('GET /me', 401, 'Sign in again.')
-    .hold('POST /sessions/first/entries');
-  const services = createFakeServices(server);
-  await services.storage.setItem(
-    `queue:${VIEWER_ID}`,
-    JSON.stringify(storedQueueVersion1),
-  );
-  await services.storage.setItem(
-    `cache:${VIEWER_ID}`,
-    '{"version":1,"entries":[]}',
-  );
+describe('a revoked token', () => {
+  function createRevokedServices() {
+    return createFakeServices(
+      new FakeServer()
+        .refuse('GET /me', 401, 'Sign in again.')
+        .hold('POST /sessions/first/entries'),
+    );
+  }
 
-  await renderSignedInApp(services);
+  async function renderUntilSignedOut(services) {
+    await renderSignedInApp(services);
+    await screen.findByLabelText('Email');
+  }
 
-  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
-  expect(await services.tokenStore.load()).toBeNull();
-  expect([...services.storage.values]).toEqual([
-    [`queue:${VIEWER_ID}`, JSON.stringify(storedQueueVersion1)],
-  ]);
-  expect(services.notifications.cancelAll).toHaveBeenCalled();
+  it('is erased from the token store', async () => {
+    const services = createRevokedServices();
+
+    await renderUntilSignedOut(services);
+
+    expect(await services.tokenStore.load()).toBeNull();
+  });
+
+  it('cancels the scheduled notifications', async () => {
+    const services = createRevokedServices();
+
+    await renderUntilSignedOut(services);
+
+    expect(services.notifications.cancelAll).toHaveBeenCalled();
+  });
+
+  it('leaves only the unsent writes in storage', async () => {
+    const services = createRevokedServices();
+    const queueText = JSON.stringify(storedQueueVersion1);
+    await services.storage.setItem(`queue:${VIEWER_ID}`, queueText);
+    await services.storage.setItem(
+      `cache:${VIEWER_ID}`,
+      '{"version":1,"entries":[]}',
+    );
+
+    await renderUntilSignedOut(services);
+
+    expect([...services.storage.values]).toEqual([
+      [`queue:${VIEWER_ID}`, queueText],
+    ]);
+  });
+
+  it('leads to sign-in even if the token store fails', async () => {
+    const services = createRevokedServices();
+    jest
+      .spyOn(services.tokenStore, 'clear')
+      .mockRejectedValue(new Error('Keychain is unavailable'));
+
+    await renderSignedInApp(services);
+
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
 });

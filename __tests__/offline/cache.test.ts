@@ -1,6 +1,7 @@
 import { CACHE_SAVE_DELAY_MS } from '../../src/offline/CacheStorage';
 import { OFFLINE_ENDPOINT_NAMES } from '../../src/offline/offlineEndpoints';
 import { MAX_CACHE_LENGTH } from '../../src/offline/serializeCache';
+import { chatEndpoints } from '../../src/store/api/chatEndpoints';
 import { leagueEndpoints } from '../../src/store/api/leagueEndpoints';
 import { serverApi } from '../../src/store/api/serverApi';
 import { selectQueuedWrites } from '../../src/store/slices/writeQueueSlice';
@@ -53,6 +54,40 @@ it('keeps an invalidated league that no screen shows', async () => {
   runtime.store.dispatch(serverApi.util.invalidateTags(['League']));
 
   expect(readLeague(runtime, 'league')).toEqual({ id: 'league' });
+});
+
+it('keeps only the first page of an invalidated list that no screen shows', async () => {
+  const { store } = await startTestRuntime(
+    createFakeServices(new FakeServer()),
+  );
+  const arg = { leagueId: 'league' };
+  const pages = [
+    { items: [], nextCursor: 'older' },
+    { items: [], nextCursor: null },
+  ];
+  await store.dispatch(
+    chatEndpoints.util.upsertQueryData('messagePages', arg, {
+      pages,
+      pageParams: [undefined, 'older'],
+    }),
+  );
+
+  store.dispatch(serverApi.util.invalidateTags(['Messages']));
+
+  const { data } = chatEndpoints.endpoints.messagePages.select(arg)(
+    store.getState(),
+  );
+  expect(data.pages).toEqual([pages[0]]);
+});
+
+it('writes nothing when no offline response has changed', async () => {
+  const { services, runtime } = await fetchLeagues([{ id: 'league' }]);
+  const setItem = jest.spyOn(services.storage, 'setItem');
+
+  runtime.store.dispatch(leagueEndpoints.endpoints.listCurrencies.initiate());
+  await jest.advanceTimersByTimeAsync(2 * CACHE_SAVE_DELAY_MS);
+
+  expect(setItem).not.toHaveBeenCalled();
 });
 
 it('gives a second user none of the first user’s cache', async () => {

@@ -1,4 +1,5 @@
 import { enqueueWrite } from '../../src/offline/enqueueWrite';
+import { HEARTBEAT_INTERVAL_MS } from '../../src/realtime/RealtimeClient';
 import { selectQueuedWrites } from '../../src/store/slices/writeQueueSlice';
 import { VIEWER_ID } from '../fixtures/account';
 import storedQueueVersion1 from '../fixtures/storedQueueVersion1.json';
@@ -230,4 +231,27 @@ it('sets an unreadable queue aside instead of overwriting it', async () => {
   expect(await services.storage.getItem(`unreadableQueue:${VIEWER_ID}`)).toBe(
     '{"version":1,"wri',
   );
+});
+
+it('keeps nothing in the store about a sent write', async () => {
+  const { runtime } = await startPhone(
+    new FakeServer().reply(ROUTE, replyWithEntry),
+  );
+
+  await enqueueEntry(runtime);
+
+  expect(runtime.store.getState().serverApi.mutations).toEqual({});
+});
+
+it('sends no heartbeat in answer to the one that ends the offline state', async () => {
+  const server = new FakeServer().handle(ROUTE, () => null);
+  const { runtime } = await startPhone(server);
+  await enqueueEntry(runtime);
+
+  await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS);
+
+  expect(server.sockets[0].receivedFrames).toMatchObject([
+    { type: 'authenticate' },
+    { type: 'heartbeat' },
+  ]);
 });

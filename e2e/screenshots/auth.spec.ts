@@ -5,14 +5,22 @@ async function requestCode(page, email) {
   await page.getByRole('button', { name: 'Email me a code' }).click();
 }
 
-test('welcome and sign-in', async ({ phone, page, captureScreen }) => {
+test('welcome and sign-in', async ({
+  phone,
+  page,
+  captureLargeText,
+  captureScreen,
+}) => {
   await phone.launchApp();
+  await page.getByRole('button', { name: 'Skip' }).waitFor();
+  await captureLargeText('welcome');
   for (const [index, name] of ['Next', 'Next', 'Get started'].entries()) {
     await page.getByRole('button', { name }).waitFor();
     await captureScreen(`welcome-${index + 1}`);
     await page.getByRole('button', { name }).click();
   }
   await captureScreen('sign-in');
+  await captureLargeText('sign-in');
 
   await requestCode(page, 'maya@');
   await captureScreen('sign-in-refused');
@@ -28,13 +36,20 @@ test('welcome and sign-in', async ({ phone, page, captureScreen }) => {
   await captureScreen('sign-in-submitting');
 });
 
-test('code and profile', async ({ server, phone, page, captureScreen }) => {
+test('code and profile', async ({
+  server,
+  phone,
+  page,
+  captureLargeText,
+  captureScreen,
+}) => {
   const email = 'maximiliana.featherstonehaugh@homefelt.test';
   await phone.launchApp();
   await page.getByRole('button', { name: 'Skip' }).click();
   await requestCode(page, email);
   await page.getByLabel('Sign-in code').fill('048');
   await captureScreen('code');
+  await captureLargeText('code');
 
   await page.getByLabel('Sign-in code').fill('000000');
   await page.getByText('Code not valid').waitFor();
@@ -43,10 +58,16 @@ test('code and profile', async ({ server, phone, page, captureScreen }) => {
   await page.getByLabel('Sign-in code').fill(await server.getSignInCode(email));
   await page.getByLabel('Display name').waitFor();
   await captureScreen('profile-setup');
+  await captureLargeText('profile-setup');
 
   await page.getByLabel('Display name').fill('Maya');
   await page.getByRole('button', { name: 'Home city' }).click();
   await captureScreen('city-search');
+  await phone.network.failResponse('GET /cities');
+  await page.getByLabel('Search cities').fill('z');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('city-search-error');
+  await phone.network.restoreResponses();
   await page.getByLabel('Search cities').fill('zzzz');
   await page.getByText('No city found').waitFor();
   await captureScreen('city-search-empty');

@@ -14,9 +14,16 @@ async function sendText(page, text) {
   await page.getByRole('button', { name: 'Send' }).click();
 }
 
-test('chat', async ({ phone, page, player, captureScreen }) => {
+test('chat', async ({
+  phone,
+  page,
+  player,
+  captureLargeText,
+  captureScreen,
+}) => {
   await openChat(phone, player);
   await captureScreen('chat');
+  await captureLargeText('chat');
 
   await phone.setAirplaneMode(true);
   await sendText(page, 'No signal down here');

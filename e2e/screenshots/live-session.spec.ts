@@ -63,15 +63,18 @@ test('table and entry sheets', async ({
   phone,
   page,
   player,
+  captureLargeText,
   captureScreen,
 }) => {
   await phone.launchApp({ player, link });
   await page.getByText('Still on the table').waitFor();
   await captureScreen('table');
+  await captureLargeText('table');
 
   await pressButton(page, 'Cash out');
   await page.getByLabel('Chip count').fill('86,40');
   await captureScreen('cash-out');
+  await captureLargeText('cash-out');
   await page.getByLabel('Chip count').fill('1.240');
   await pressSheetButton(page, 'Cash out');
   await captureScreen('cash-out-invalid');
@@ -79,6 +82,7 @@ test('table and entry sheets', async ({
 
   await pressButton(page, /^BigSlick/);
   await captureScreen('player');
+  await captureLargeText('player');
   await pressSheetButton(page, 'Edit Buy-in $20');
   await captureScreen('edit-entry');
   await closeSheet(page);

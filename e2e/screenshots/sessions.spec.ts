@@ -1,6 +1,8 @@
 import {
   createEntryHistory,
+  createSessionPlayer,
   createSessionRecap,
+  createSessionSummary,
   GUEST_NAME,
 } from '../../__tests__/fixtures/sessions';
 import type { EntryHistory } from '../../src/store/api/generated/entries';
@@ -54,14 +56,22 @@ for (const [name, { title, link, endpoint }] of Object.entries(SCREENS)) {
   });
 }
 
-test('sessions and a recap', async ({ phone, page, player, captureScreen }) => {
+test('sessions and a recap', async ({
+  phone,
+  page,
+  player,
+  captureLargeText,
+  captureScreen,
+}) => {
   await phone.launchApp({ player, link: SCREENS.sessions.link });
   const latestSession = page.getByRole('button', { name: /Your net/ }).first();
   await latestSession.waitFor();
   await captureScreen('sessions');
+  await captureLargeText('sessions');
   await latestSession.click();
   await page.getByText('Winner winner').waitFor();
   await captureScreen('recap');
+  await captureLargeText('recap');
   await phone.setAirplaneMode(true);
   await page
     .getByRole('button', { name: /All entries/ })
@@ -86,6 +96,32 @@ test('first session', async ({ phone, page, player, captureScreen }) => {
     await page.getByRole('checkbox', { name }).click();
   }
   await captureScreen('start');
+  await phone.setAirplaneMode(true);
+  await captureScreen('start-offline');
+});
+
+test('extreme sessions', async ({ phone, page, player, captureScreen }) => {
+  const winners = [createSessionPlayer('A Wolfeschlegelstein')];
+  await phone.network.replaceResponse(SCREENS.sessions.endpoint, {
+    items: [
+      createSessionSummary({
+        winners,
+        playerCount: 12,
+        viewerNet: -123_456_700,
+      }),
+      createSessionSummary({
+        id: 'imported',
+        isImported: true,
+        imbalance: 150,
+        viewerNet: null,
+      }),
+    ],
+    nextCursor: null,
+  });
+  await phone.launchApp({ player, link: SCREENS.sessions.link });
+  await page.getByText('Sat out').waitFor();
+  await phone.setAirplaneMode(true);
+  await captureScreen('sessions-extreme-offline');
 });
 
 test('imported recap', async ({ phone, page, player, captureScreen }) => {
@@ -117,7 +153,13 @@ test('extreme recap', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('recap-extreme');
 });
 
-test('history', async ({ phone, page, player, captureScreen }) => {
+test('history', async ({
+  phone,
+  page,
+  player,
+  captureLargeText,
+  captureScreen,
+}) => {
   const createdAt = new Date().toISOString();
   const corrections = createEntryHistory([
     {
@@ -141,6 +183,7 @@ test('history', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player, link: SCREENS.history.link });
   await page.getByText('Maya cashed out $65').waitFor();
   await captureScreen('history');
+  await captureLargeText('history');
 });
 
 test('empty history', async ({ phone, page, player, captureScreen }) => {
@@ -153,10 +196,17 @@ test('empty history', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('history-empty');
 });
 
-test('guests', async ({ phone, page, player, captureScreen }) => {
+test('guests', async ({
+  phone,
+  page,
+  player,
+  captureLargeText,
+  captureScreen,
+}) => {
   await phone.launchApp({ player, link: SCREENS.guests.link });
   await page.getByRole('button', { name: `Link ${GUEST_NAME}` }).waitFor();
   await captureScreen('guests');
+  await captureLargeText('guests');
   await pressButton(page, `Link ${GUEST_NAME}`);
   // The server refuses this link, so the demo data does not change.
   await page.getByRole('radio', { name: 'RiverRat' }).click();

@@ -63,12 +63,13 @@ export function useAuthState(): { state: AuthState; auth: Auth } {
         runtime?.stop();
         // Not awaited: signing out also works without a connection.
         runtime?.store.dispatch(authEndpoints.endpoints.signOut.initiate());
+        // The runtime has stopped, so a failure here must still lead to sign-in.
         await Promise.all([
           services.tokenStore.clear(),
           services.notifications.cancelAll(),
           runtime?.cacheStorage.clear(),
           options?.shouldDiscardWrites && runtime?.queueStorage.clear(),
-        ]);
+        ]).catch(error => services.crashReporter.recordError(error));
         services.crashReporter.setUserId(null);
         setState({ status: 'signedOut', hasSeenWelcome: true });
       },

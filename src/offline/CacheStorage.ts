@@ -1,7 +1,13 @@
+import { shallowEqual } from 'react-redux';
 import type { DeviceServices } from '../services/deviceServices';
 import { serverApi } from '../store/api/serverApi';
 import type { AppStore } from '../store/createStore';
-import { parseCache, serializeCache } from './serializeCache';
+import {
+  listOfflineQueries,
+  parseCache,
+  serializeCache,
+  type CachedQuery,
+} from './serializeCache';
 import { StoredValue } from './StoredValue';
 
 export const CACHE_SAVE_DELAY_MS = 300;
@@ -9,6 +15,7 @@ export const CACHE_SAVE_DELAY_MS = 300;
 /** Keeps a copy of one user's offline responses on the phone. */
 export class CacheStorage {
   private readonly storedValue: StoredValue;
+  private savedQueries: CachedQuery[] = [];
   private saveTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -40,9 +47,13 @@ export class CacheStorage {
     this.saveTimer = undefined;
   }
 
-  save(): Promise<void> {
+  save(): void {
     this.cancelSave();
-    return this.storedValue.write(serializeCache(this.store.getState()));
+    const queries = listOfflineQueries(this.store.getState());
+    if (!shallowEqual(queries, this.savedQueries)) {
+      this.savedQueries = queries;
+      this.storedValue.write(serializeCache(queries));
+    }
   }
 
   clear(): Promise<void> {

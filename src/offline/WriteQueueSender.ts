@@ -71,6 +71,7 @@ export class WriteQueueSender {
       this.failureCounts.delete(orderingKey);
       this.store.dispatch(writeRemoved(id));
     } else if (isRefusal(error)) {
+      this.failureCounts.delete(orderingKey);
       this.store.dispatch(writeRefused({ id, message: error.message }));
     } else if (this.isRunning) {
       this.scheduleRetry(orderingKey);

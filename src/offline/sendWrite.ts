@@ -32,6 +32,9 @@ export type Write =
   | { kind: 'setMessageLike'; args: SetMessageLikeApiArg }
   | { kind: 'uploadTrainingMatch'; args: UploadTrainingMatchApiArg };
 
+/** A tracked mutation stays in the store until it is reset. */
+const UNTRACKED = { track: false };
+
 export function sendWrite(
   write: QueuedWrite,
   dispatch: AppDispatch,
@@ -43,27 +46,42 @@ export function sendWrite(
         wasQueuedOffline: write.wasOffline,
       };
       return dispatch(
-        entriesApi.endpoints.createEntry.initiate({
-          ...write.args,
-          createEntryRequest,
-        }),
+        entriesApi.endpoints.createEntry.initiate(
+          { ...write.args, createEntryRequest },
+          UNTRACKED,
+        ),
       );
     }
     case 'editEntry':
-      return dispatch(entriesApi.endpoints.editEntry.initiate(write.args));
+      return dispatch(
+        entriesApi.endpoints.editEntry.initiate(write.args, UNTRACKED),
+      );
     case 'deleteEntry':
-      return dispatch(entriesApi.endpoints.deleteEntry.initiate(write.args));
+      return dispatch(
+        entriesApi.endpoints.deleteEntry.initiate(write.args, UNTRACKED),
+      );
     case 'createGuest':
-      return dispatch(guestsApi.endpoints.createGuest.initiate(write.args));
+      return dispatch(
+        guestsApi.endpoints.createGuest.initiate(write.args, UNTRACKED),
+      );
     case 'createMessage':
-      return dispatch(chatApi.endpoints.createMessage.initiate(write.args));
+      return dispatch(
+        chatApi.endpoints.createMessage.initiate(write.args, UNTRACKED),
+      );
     case 'deleteMessage':
-      return dispatch(chatApi.endpoints.deleteMessage.initiate(write.args));
+      return dispatch(
+        chatApi.endpoints.deleteMessage.initiate(write.args, UNTRACKED),
+      );
     case 'setMessageLike':
-      return dispatch(chatApi.endpoints.setMessageLike.initiate(write.args));
+      return dispatch(
+        chatApi.endpoints.setMessageLike.initiate(write.args, UNTRACKED),
+      );
     case 'uploadTrainingMatch':
       return dispatch(
-        trainingApi.endpoints.uploadTrainingMatch.initiate(write.args),
+        trainingApi.endpoints.uploadTrainingMatch.initiate(
+          write.args,
+          UNTRACKED,
+        ),
       );
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { RootState } from '../store/createStore';
+import { keepFirstPage } from './keepFirstPage';
 import { OFFLINE_ENDPOINT_NAMES } from './offlineEndpoints';
 
 const CACHE_FORMAT_VERSION = 1;
@@ -17,46 +18,35 @@ const storedCacheSchema = z.object({
   entries: z.array(cacheEntrySchema),
 });
 
-const pagedDataSchema = z.object({
-  pages: z.array(z.unknown()),
-  pageParams: z.array(z.unknown()),
-});
+export type CachedQuery = NonNullable<
+  RootState['serverApi']['queries'][string]
+>;
 
-function keepFirstPage(data: unknown): unknown {
-  const pagedData = pagedDataSchema.safeParse(data).data;
-  if (pagedData === undefined) {
-    return data;
-  }
-  return {
-    pages: pagedData.pages.slice(0, 1),
-    pageParams: pagedData.pageParams.slice(0, 1),
-  };
-}
-
-/** The most recently fetched offline responses that fit in `MAX_CACHE_LENGTH`. */
-export function serializeCache(state: RootState): string {
-  const queries = Object.values(state.serverApi.queries)
+/** Most recently fetched first. */
+export function listOfflineQueries(state: RootState): CachedQuery[] {
+  return Object.values(state.serverApi.queries)
     .filter(query => query !== undefined)
     .filter(query => OFFLINE_ENDPOINT_NAMES.has(query.endpointName))
     .filter(query => query.data !== undefined)
     .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0));
+}
 
-  const entries: unknown[] = [];
-  const storedCache = { version: CACHE_FORMAT_VERSION, entries };
-  let remainingLength = MAX_CACHE_LENGTH - JSON.stringify(storedCache).length;
+/** Serializes those of `queries` that fit in `MAX_CACHE_LENGTH`, preferring the earlier ones. */
+export function serializeCache(queries: CachedQuery[]): string {
+  const entryTexts: string[] = [];
+  let remainingLength = MAX_CACHE_LENGTH;
   for (const { endpointName, originalArgs, data } of queries) {
-    const entry = {
+    const entryText = JSON.stringify({
       endpointName,
       arg: originalArgs,
       value: keepFirstPage(data),
-    };
-    const entryLength = JSON.stringify(entry).length + ','.length;
-    if (entryLength <= remainingLength) {
-      entries.push(entry);
-      remainingLength -= entryLength;
+    });
+    if (entryText.length <= remainingLength) {
+      entryTexts.push(entryText);
+      remainingLength -= entryText.length;
     }
   }
-  return JSON.stringify(storedCache);
+  return `{"version":${CACHE_FORMAT_VERSION},"entries":[${entryTexts.join()}]}`;
 }
 
 /** Throws if `text` is not the output of `serializeCache`. */

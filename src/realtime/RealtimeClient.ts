@@ -54,11 +54,16 @@ export class RealtimeClient {
     socket?.close();
   }
 
-  /** Ends a retry delay early, or checks that the open socket still answers. */
-  verifyConnection(): void {
+  /** Ends a retry delay early. */
+  retryNow(): void {
     if (this.socket === null) {
       this.connect();
-    } else if (this.isAuthenticated) {
+    }
+  }
+
+  /** Checks that the open socket still answers. */
+  verifyConnection(): void {
+    if (this.isAuthenticated) {
       this.sendHeartbeat();
     }
   }

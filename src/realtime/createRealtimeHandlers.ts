@@ -8,9 +8,9 @@ import {
   socketDisconnected,
 } from '../store/slices/connectionSlice';
 import {
-  channelRefused,
   channelSubscribed,
   eventReceived,
+  subscriptionChanged,
 } from './realtimeActions';
 import type { RealtimeHandlers } from './RealtimeClient';
 
@@ -35,9 +35,10 @@ export function createRealtimeHandlers(
         break;
       case 'subscribed':
         dispatch(channelSubscribed(frame.channel));
+        dispatch(subscriptionChanged(frame.channel));
         break;
       case 'refused':
-        dispatch(channelRefused(frame.channel));
+        dispatch(subscriptionChanged(frame.channel));
         break;
       case 'event':
         dispatch(eventReceived(frame.event));

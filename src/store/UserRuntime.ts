@@ -102,6 +102,7 @@ export class UserRuntime {
   // The phone's network state is a hint: requests are attempted whatever it says.
   private handleConnectivityChange(isConnected: boolean): void {
     if (isConnected) {
+      this.realtimeClient.verifyConnection();
       this.retryNow();
     } else {
       this.store.dispatch(reachabilityChanged(false));
@@ -119,7 +120,7 @@ export class UserRuntime {
   }
 
   private retryNow(): void {
-    this.realtimeClient.verifyConnection();
+    this.realtimeClient.retryNow();
     this.queueSender.retryNow();
   }
 }

@@ -59,7 +59,7 @@ it('keeps the code and offers a retry when the server is unreachable', async () 
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('123456');
 });
 
-it('holds back the resend at first', async () => {
+it('disables the resend at first', async () => {
   await renderScreen(EnterCodeScreen, { params });
 
   expect(screen.getByRole('button', { name: /Resend code in/ })).toBeDisabled();

@@ -33,7 +33,7 @@ it('refuses a malformed email without a request', async () => {
   expect(server.getRequests('POST /auth/request')).toEqual([]);
 });
 
-it('disables the button while the request is on its way', async () => {
+it('disables the button while the request is pending', async () => {
   await renderScreen(SignInScreen, {
     server: new FakeServer().hold('POST /auth/request'),
   });

@@ -91,6 +91,48 @@ it('reports the newest message as read', async () => {
   );
 });
 
+it('leaves a message unread while the app is in the background', async () => {
+  const { server, services } = await renderLoadedChat();
+  await act(async () => services.lifecycle.emit(false));
+  const message = createMessage({ id: 'live', sequence: 2, text: 'Parking' });
+
+  await act(async () => server.publish({ type: 'message.created', message }));
+
+  await screen.findByText('Parking');
+  expect(server.getRequests(`PUT ${PATH}/live/read`)).toEqual([]);
+});
+
+it('closes the chat when the user loses access', async () => {
+  const { server } = await renderLoadedChat();
+  server.refuse(`GET ${PATH}`, 404, 'No league found');
+
+  await act(async () =>
+    server.sockets[0].deliverFrame({
+      type: 'refused',
+      channel: 'league:league',
+    }),
+  );
+
+  expect(
+    await screen.findByText('You’re not in this league'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+});
+
+it('reloads a chat that failed to load once a message is saved', async () => {
+  const message = createMessage({ author: viewer, text: 'Deal me in' });
+  const server = new FakeServer()
+    .refuse(`GET ${PATH}`, 500, 'Try again.')
+    .reply(`POST ${PATH}`, message);
+  await renderChat(server);
+  await screen.findByText('Couldn’t load the chat');
+  server.reply(`GET ${PATH}`, { items: [message], nextCursor: null });
+
+  await sendText('Deal me in');
+
+  expect(await screen.findByLabelText(/You: Deal me in, \d/)).toBeOnTheScreen();
+});
+
 it('shows a message that arrives live', async () => {
   const { server } = await renderLoadedChat();
   const message = createMessage({
@@ -210,4 +252,13 @@ it('offers a report, not a deletion, for another member’s message', async () =
 
   expect(await screen.findByText('Report message')).toBeOnTheScreen();
   expect(screen.queryByText('Delete message')).not.toBeOnTheScreen();
+});
+
+it('copies a message’s text', async () => {
+  const { services } = await renderLoadedChat();
+
+  await performAction('options');
+  await pressButton('Copy text');
+
+  expect(services.clipboard.setText).toHaveBeenCalledWith('Bringing tacos');
 });

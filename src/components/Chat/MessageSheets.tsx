@@ -66,18 +66,20 @@ export default function MessageSheets({
           {message?.text}
         </AppText>
         <ListGroup>
-          <ListRow
-            icon={Coins}
-            iconColor="highlight"
-            title={
-              message?.likedByUserIds.includes(viewerId)
-                ? 'Remove like'
-                : 'Like'
-            }
-            subtitle="Or double-tap the message"
-            hasChevron={false}
-            onPress={() => runAndClose(onToggleLike)}
-          />
+          {!message?.write?.refusalMessage && (
+            <ListRow
+              icon={Coins}
+              iconColor="highlight"
+              title={
+                message?.likedByUserIds.includes(viewerId)
+                  ? 'Remove like'
+                  : 'Like'
+              }
+              subtitle="Or double-tap the message"
+              hasChevron={false}
+              onPress={() => runAndClose(onToggleLike)}
+            />
+          )}
           <ListRow
             icon={Copy}
             title="Copy text"

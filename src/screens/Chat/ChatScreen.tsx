@@ -11,15 +11,16 @@ import MessageRow from '../../components/Chat/MessageRow';
 import MessageSheets from '../../components/Chat/MessageSheets';
 import MessagesSkeleton from '../../components/Chat/MessagesSkeleton';
 import EmptyView from '../../components/Feedback/EmptyView';
-import QueryView from '../../components/Feedback/QueryView';
 import RefusedWriteNotice from '../../components/Feedback/RefusedWriteNotice';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import LeagueQueryView from '../../components/League/LeagueQueryView';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useChannel } from '../../realtime/useChannel';
+import { hasErrorStatus } from '../../store/api/apiError';
 import { useMessagePagesInfiniteQuery } from '../../store/api/chatEndpoints';
 import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
 import { formatCount } from '../../utils/formatCount';
@@ -34,6 +35,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const { id: viewerId } = useAccount();
   const { data: league } = useGetLeagueQuery({ leagueId });
   const pagesQuery = useMessagePagesInfiniteQuery({ leagueId });
+  const isMember = !hasErrorStatus(pagesQuery.error, 404);
   const chat = useChat(leagueId, pagesQuery.data?.pages);
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(
@@ -61,13 +63,13 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
           description={describeChatWrite(chat.refusedWrite)}
         />
       )}
-      <MessageComposer onSend={handleSend} />
+      {isMember && <MessageComposer onSend={handleSend} />}
     </>
   );
 
   return (
     <ScreenLayout header={header} footer={footer} glowColor={null}>
-      {chat.messages.length > 0 ? (
+      {isMember && chat.messages.length > 0 ? (
         <PagedList
           ref={listRef}
           inverted
@@ -88,7 +90,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
           )}
         />
       ) : (
-        <QueryView
+        <LeagueQueryView
           query={pagesQuery}
           errorTitle="Couldn’t load the chat"
           skeleton={<MessagesSkeleton />}
@@ -102,7 +104,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
               />
             </ScreenScrollView>
           )}
-        </QueryView>
+        </LeagueQueryView>
       )}
       <MessageSheets
         message={selectedMessage}

@@ -5,11 +5,12 @@ import { useState, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
 import EmptyView from '../../components/Feedback/EmptyView';
 import Notice from '../../components/Feedback/Notice';
-import QueryView from '../../components/Feedback/QueryView';
 import ListRow from '../../components/Layout/ListRow';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
+import LeagueQueryView from '../../components/League/LeagueQueryView';
+import { useLeague } from '../../components/League/useLeague';
 import LinkGuestForm from '../../components/Session/LinkGuestForm';
 import SessionPlayerAvatar from '../../components/Session/SessionPlayerAvatar';
 import Sheet from '../../components/Sheet/Sheet';
@@ -17,7 +18,6 @@ import type { ScreenProps } from '../../navigation/rootStack';
 import type { Guest } from '../../store/api/generated/guests';
 import type { League } from '../../store/api/generated/leagues';
 import { useListGuestsQuery } from '../../store/api/guestEndpoints';
-import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
 import { formatCount } from '../../utils/formatCount';
 
 interface GuestRowProps {
@@ -58,7 +58,7 @@ export default function GuestsScreen({
   route,
 }: ScreenProps<'Guests'>): ReactNode {
   const { leagueId } = route.params;
-  const { data: league } = useGetLeagueQuery({ leagueId });
+  const { data: league } = useLeague(leagueId);
   const query = useListGuestsQuery({ leagueId });
   const [guestToLink, setGuestToLink] = useState<Guest>();
   const handleCloseSheet = (): void => setGuestToLink(undefined);
@@ -67,7 +67,7 @@ export default function GuestsScreen({
     <ScreenLayout
       header={<ScreenHeader title="Guests" subtitle={league?.name} />}
     >
-      <QueryView query={query} errorTitle="Couldn’t load the guests">
+      <LeagueQueryView query={query} errorTitle="Couldn’t load the guests">
         {guests => (
           <PagedList
             isGrouped
@@ -95,7 +95,7 @@ export default function GuestsScreen({
             }
           />
         )}
-      </QueryView>
+      </LeagueQueryView>
       <Sheet
         isOpen={guestToLink !== undefined}
         title={guestToLink && `Who is ${guestToLink.displayName}?`}

@@ -1,27 +1,35 @@
 import type { ReactNode } from 'react';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
+import LeagueQueryView from '../../components/League/LeagueQueryView';
+import { useLeague } from '../../components/League/useLeague';
 import LiveSessionBanner from '../../components/Session/LiveSessionBanner';
 import SessionList from '../../components/Session/SessionList';
 import type { ScreenProps } from '../../navigation/rootStack';
-import { useChannel } from '../../realtime/useChannel';
-import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
 
 export default function SessionsScreen({
   route,
 }: ScreenProps<'Sessions'>): ReactNode {
   const { leagueId } = route.params;
-  const { data: league } = useGetLeagueQuery({ leagueId });
-  useChannel(`league:${leagueId}`);
+  const leagueQuery = useLeague(leagueId);
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title="Sessions" subtitle={league?.name} />}
+      header={
+        <ScreenHeader title="Sessions" subtitle={leagueQuery.data?.name} />
+      }
     >
-      <SessionList
-        leagueId={leagueId}
-        header={league && <LiveSessionBanner league={league} />}
-      />
+      <LeagueQueryView
+        query={leagueQuery}
+        errorTitle="Couldn’t load the sessions"
+      >
+        {league => (
+          <SessionList
+            leagueId={leagueId}
+            header={<LiveSessionBanner league={league} />}
+          />
+        )}
+      </LeagueQueryView>
     </ScreenLayout>
   );
 }

@@ -1,9 +1,11 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import axios, { type AxiosResponse } from 'axios';
 import { z } from 'zod';
+import type { RootState } from '../createStore';
 import {
   authTokenRejected,
   reachabilityChanged,
+  selectIsOffline,
 } from '../slices/connectionSlice';
 import type { StoreDependencies } from '../storeDependencies';
 import {
@@ -66,13 +68,16 @@ async function fetchResponse(
 
 export async function sendApiRequest(
   request: ApiRequest,
-  { dispatch, extra }: BaseQueryApi,
+  { dispatch, extra, getState }: BaseQueryApi,
 ): Promise<ApiResult> {
   const dependencies = extra as StoreDependencies;
   const response = await fetchResponse(request, dependencies);
-  dispatch(reachabilityChanged(response !== null));
+  const isOffline = response === null;
+  if (isOffline !== selectIsOffline(getState() as RootState)) {
+    dispatch(reachabilityChanged(!isOffline));
+  }
 
-  if (response === null) {
+  if (isOffline) {
     return { error: NO_RESPONSE_ERROR };
   }
   if (response.status < 400) {

@@ -1,4 +1,4 @@
-import { channelSubscribed, matchEvent } from '../../realtime/realtimeActions';
+import { matchEvent, matchSubscription } from '../../realtime/realtimeActions';
 import { applyChatEvent, type ChatEvent } from '../api/applyChatEvent';
 import { chatEndpoints } from '../api/chatEndpoints';
 import type { AppThunk, StartListening } from '../createStore';
@@ -10,6 +10,7 @@ const isChatEvent = matchEvent(
   'message.liked',
   'message.deleted',
 );
+const isLeagueSubscription = matchSubscription('league');
 
 function updateChatCache(event: ChatEvent): AppThunk {
   return (dispatch, getState) => {
@@ -21,8 +22,9 @@ function updateChatCache(event: ChatEvent): AppThunk {
       ),
     );
 
-    // A response already on its way would overwrite the update.
-    if (endpoints.messagePages.select({ leagueId })(getState()).isLoading) {
+    // A running request would overwrite the update, and a failed one may have left no page to update.
+    const query = endpoints.messagePages.select({ leagueId })(getState());
+    if (query.isLoading || query.isError) {
       dispatch(util.invalidateTags([{ type: 'Messages', id: leagueId }]));
     } else if (event.type !== 'message.liked') {
       dispatch(util.invalidateTags([{ type: 'UnreadMessages', id: leagueId }]));
@@ -73,12 +75,9 @@ export function addChatListeners(startListening: StartListening): void {
   });
 
   startListening({
-    actionCreator: channelSubscribed,
-    effect: ({ payload: channel }, { dispatch }) => {
-      const [kind, id] = channel.split(':');
-      if (kind === 'league') {
-        dispatch(util.invalidateTags([{ type: 'Messages', id }]));
-      }
+    matcher: isLeagueSubscription,
+    effect: ({ payload: { id } }, { dispatch }) => {
+      dispatch(util.invalidateTags([{ type: 'Messages', id }]));
     },
   });
 }

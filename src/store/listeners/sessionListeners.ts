@@ -1,8 +1,4 @@
-import {
-  channelRefused,
-  channelSubscribed,
-  matchEvent,
-} from '../../realtime/realtimeActions';
+import { matchEvent, matchSubscription } from '../../realtime/realtimeActions';
 import { entryEndpoints } from '../api/entryEndpoints';
 import { guestEndpoints } from '../api/guestEndpoints';
 import { serverApi } from '../api/serverApi';
@@ -17,6 +13,7 @@ import {
 
 const isEntryEvent = matchEvent('entry.created', 'entry.updated');
 const isLockEvent = matchEvent('session.locked');
+const isSessionSubscription = matchSubscription('session');
 
 function addReplyListeners(startListening: StartListening): void {
   const { createEntry, editEntry, deleteEntry, balanceSession } =
@@ -63,18 +60,10 @@ function addRealtimeListeners(startListening: StartListening): void {
       dispatch(serverApi.util.invalidateTags(['Session', 'SessionList']));
     },
   });
-
-  for (const actionCreator of [channelSubscribed, channelRefused]) {
-    startListening({
-      actionCreator,
-      effect: ({ payload: channel }, { dispatch }) => {
-        const [channelKind, sessionId] = channel.split(':');
-        if (channelKind === 'session') {
-          dispatch(refetchLedger(sessionId));
-        }
-      },
-    });
-  }
+  startListening({
+    matcher: isSessionSubscription,
+    effect: ({ payload }, { dispatch }) => dispatch(refetchLedger(payload.id)),
+  });
 }
 
 export function addSessionListeners(startListening: StartListening): void {
