@@ -1,8 +1,8 @@
-const AVATAR_PALETTES = [
+export const AVATAR_PALETTES = [
   { start: '#E0317F', end: '#7A1526', text: '#FF8AC0' },
   { start: '#8035DD', end: '#64177A', text: '#C79BFF' },
-  { start: '#1FB58C', end: '#11606B', text: '#6EEBC4' },
-  { start: '#D07F26', end: '#6B6114', text: '#FFBE78' },
+  { start: '#17A47E', end: '#11606B', text: '#6EEBC4' },
+  { start: '#C77722', end: '#6B6114', text: '#FFBE78' },
   { start: '#2E9BDD', end: '#172A78', text: '#7FCFFF' },
   { start: '#4553E8', end: '#33177F', text: '#A3ACFF' },
   { start: '#EB6428', end: '#85300F', text: '#FFA27A' },

@@ -14,6 +14,7 @@ export const colors = {
   heroEnd: '#12071F',
   foreground: '#FFFFFF',
   foregroundMuted: '#A79BB8',
+  /** Its contrast on `heroStart` is below 4.5. Text on a hero card uses `foregroundMuted`. */
   foregroundSubtle: '#8F80A8',
   highlight: '#FFB444',
   profit: '#34D98B',
