@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
 import ActionButton from '../../../src/components/Button/ActionButton';
@@ -67,4 +67,49 @@ it('resets its content when it reopens', async () => {
   await pressButton('Open');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+it('closes when another screen opens above its own', async () => {
+  const handleClose = jest.fn();
+  function LinkingScreen({ navigation }) {
+    return (
+      <Sheet isOpen onClose={handleClose}>
+        <ActionButton
+          label="Push"
+          onPress={() => navigation.push('Previous')}
+        />
+      </Sheet>
+    );
+  }
+  await renderScreen(LinkingScreen);
+
+  await pressButton('Push');
+
+  expect(handleClose).toHaveBeenCalledTimes(1);
+});
+
+describe('the screen behind it', () => {
+  function isHiddenFromTalkBack(text: string): boolean {
+    return screen
+      .UNSAFE_queryAllByProps({
+        importantForAccessibility: 'no-hide-descendants',
+      })
+      .some(view =>
+        within(view).queryByText(text, { includeHiddenElements: true }),
+      );
+  }
+
+  it('is hidden from TalkBack while it is open', async () => {
+    await renderScreen(SheetScreen);
+
+    expect(isHiddenFromTalkBack('Open')).toBe(true);
+  });
+
+  it('returns to TalkBack when it closes', async () => {
+    await renderScreen(SheetScreen);
+
+    await pressButton('Close sheet');
+
+    expect(isHiddenFromTalkBack('Open')).toBe(false);
+  });
 });

@@ -19,11 +19,12 @@ export default function ProgressBar({
   className,
 }: ProgressBarProps): ReactNode {
   const percent = Math.min(Math.max(progress, 0), 1) * 100;
+  const hasLabel = accessibilityLabel !== undefined;
   return (
     <View
-      accessible
+      accessible={hasLabel}
       role="progressbar"
-      aria-hidden={accessibilityLabel === undefined}
+      aria-hidden={!hasLabel}
       aria-label={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={100}

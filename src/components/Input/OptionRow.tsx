@@ -7,9 +7,10 @@ import ListRow, { type ListRowProps } from '../Layout/ListRow';
 
 interface OptionRowProps extends Pick<
   ListRowProps,
-  'subtitle' | 'icon' | 'iconColor' | 'left' | 'isDisabled' | 'className'
+  'icon' | 'iconColor' | 'left' | 'isDisabled' | 'className'
 > {
   title: string;
+  subtitle?: string;
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress(): void;
@@ -26,6 +27,7 @@ export default function OptionRow({
       {...rowProps}
       role={role}
       accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       isChecked={isSelected}
       right={
         <View

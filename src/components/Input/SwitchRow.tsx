@@ -12,9 +12,10 @@ const TIMING = { duration: 160 };
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'subtitle' | 'icon' | 'iconColor' | 'isDisabled' | 'className'
+  'icon' | 'iconColor' | 'isDisabled' | 'className'
 > {
   title: string;
+  subtitle?: string;
   value: boolean;
   onChange(value: boolean): void;
 }
@@ -37,6 +38,7 @@ export default function SwitchRow({
       {...rowProps}
       role="switch"
       accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       isChecked={value}
       onPress={() => onChange(!value)}
       right={

@@ -1,27 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  useContext,
-  useState,
-  type ComponentType,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '../../theme/colors';
 import { sizes } from '../../theme/metrics';
 import { IsInSheetContext } from '../Sheet/IsInSheetContext';
+import SheetTextInput, { type InputProps } from '../Sheet/SheetTextInput';
 import AppText, { MAX_FONT_SCALE } from '../Text/AppText';
 import FieldFooter, { type CharacterCounter } from './FieldFooter';
-
-interface InputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
-}
-
-// A sheet moves above the keyboard only for its own input component, which
-// forwards a `TextInput` ref but declares gesture-handler's type for it.
-const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
 
 export interface TextFieldProps extends InputProps {
   label: string;

@@ -32,6 +32,7 @@ export interface ListRowProps {
   isChecked?: boolean;
   /** Defaults to the row's text. */
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   className?: string;
   testID?: string;
 }
@@ -52,6 +53,7 @@ export default function ListRow({
   role = 'button',
   isChecked,
   accessibilityLabel,
+  accessibilityHint,
   className,
   testID,
 }: ListRowProps): ReactNode {
@@ -92,6 +94,7 @@ export default function ListRow({
         <Pressable
           role={role}
           aria-label={accessibilityLabel}
+          accessibilityHint={accessibilityHint}
           aria-checked={isChecked}
           disabled={isDisabled}
           onPress={() => onPress()}

@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import SheetContent from './SheetContent';
@@ -7,7 +8,7 @@ import { useSheetPresence } from './useSheetPresence';
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called on a drag down, a press outside the sheet and Android's back button. */
+  /** Called on a drag down, a press outside the sheet, Android's back button and the screen's blur. */
   onClose(): void;
   title?: string;
   subtitle?: string;
@@ -25,7 +26,15 @@ export default function Sheet({
   canDragToClose = true,
   children,
 }: SheetProps): ReactNode {
+  const navigation = useNavigation();
   const { isMounted, panelKey } = useSheetPresence(isOpen);
+
+  // A link or an accepted challenge can open another screen, which the sheet would cover.
+  useEffect(
+    () =>
+      isOpen ? navigation.addListener('blur', () => onClose()) : undefined,
+    [isOpen, navigation, onClose],
+  );
 
   // Runs before the portal mounts any content, so it never blurs an `autoFocus` field.
   useEffect(() => {

@@ -1,5 +1,13 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -13,12 +21,26 @@ import {
 } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import { RegisterSheetContext } from './RegisterSheetContext';
 import { SHEET_ANIMATION_MS } from './useSheetPresence';
 
 const ANIMATION = {
   duration: SHEET_ANIMATION_MS,
   easing: Easing.out(Easing.cubic),
 };
+
+// Screen readers announce the library's own background and handle as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-10 rounded-full bg-outlineStrong" />
+    </View>
+  );
+}
 
 interface SheetPanelProps {
   isOpen: boolean;
@@ -36,6 +58,7 @@ export default function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const safeArea = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const registerSheet = useContext(RegisterSheetContext);
   const sheetRef = useRef<BottomSheet>(null);
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -45,6 +68,11 @@ export default function SheetPanel({
   useEffect(() => {
     backdropOpacity.set(withTiming(isOpen ? 1 : 0, ANIMATION));
   }, [backdropOpacity, isOpen]);
+
+  useEffect(
+    () => (isOpen ? registerSheet?.() : undefined),
+    [isOpen, registerSheet],
+  );
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -93,8 +121,8 @@ export default function SheetPanel({
         enablePanDownToClose={canDragToClose}
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         onClose={isOpen ? onClose : undefined}
       >
         {children}
@@ -112,10 +140,9 @@ const styles = StyleSheet.create({
     marginBottom: -1,
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: 0,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
     backgroundColor: colors.heroEnd,
+    pointerEvents: 'none',
   },
-  handle: { width: 40, backgroundColor: colors.outlineStrong },
 });

@@ -59,6 +59,7 @@ export default function AppText({
         { color: resolveColor(color) },
         isDisplay && styles.display,
         isTabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...textProps}
@@ -69,4 +70,7 @@ export default function AppText({
 const styles = StyleSheet.create({
   display: { letterSpacing: -0.5 },
   tabular: { fontVariant: ['tabular-nums'] },
+  // A fixed `lineHeight` does not shrink with the font. When pixel rounding
+  // leaves the frame below it, no size fits and iOS draws the text at 4 pt.
+  fitted: { lineHeight: undefined },
 });
