@@ -86,6 +86,7 @@ export function createFakeServices(network: Network) {
     },
     clipboard: { setText: jest.fn() },
     haptics: { trigger: jest.fn() },
+    display: { keepAwake: jest.fn(() => jest.fn()) },
     codeScanner: {
       hasCamera: jest.fn().mockReturnValue(true),
       getPermission: jest.fn().mockReturnValue('granted'),

@@ -62,6 +62,7 @@ export function createBrowserServices(phoneStore: PhoneStore): DeviceServices {
       setText: text => phoneStore.recordOutput({ kind: 'copiedText', text }),
     },
     haptics: { trigger: () => {} },
+    display: { keepAwake: () => () => {} },
     filePicker: { pickFile: pickBrowserFile },
   };
 }

@@ -106,6 +106,11 @@ export interface Haptics {
   trigger(effect: HapticEffect): void;
 }
 
+export interface Display {
+  /** Stops the phone from locking until the returned function is called. */
+  keepAwake(): Unsubscribe;
+}
+
 export interface CodeCameraProps {
   onScan(text: string): void;
 }
@@ -143,6 +148,7 @@ export interface DeviceServices {
   shareSheet: ShareSheet;
   clipboard: Clipboard;
   haptics: Haptics;
+  display: Display;
   codeScanner: CodeScanner;
   filePicker: FilePicker;
 }

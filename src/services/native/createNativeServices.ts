@@ -6,6 +6,7 @@ import { createCodeScanner } from './codeScanner';
 import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { deepLinks } from './deepLinks';
+import { createDisplay } from './display';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
@@ -32,6 +33,7 @@ export function createNativeServices(): DeviceServices {
     shareSheet,
     clipboard,
     haptics,
+    display: createDisplay(),
     codeScanner: createCodeScanner(),
     filePicker,
   };
