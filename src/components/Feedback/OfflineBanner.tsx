@@ -1,11 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { colors } from '../../theme/colors';
 import AppText from '../Text/AppText';
 
-export default function OfflineBanner(): ReactNode {
+function OfflineBanner(): ReactNode {
   const isOffline = useIsOffline();
   if (!isOffline) {
     return null;
@@ -22,3 +22,5 @@ export default function OfflineBanner(): ReactNode {
     </View>
   );
 }
+
+export default memo(OfflineBanner);

@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { resolveColor, type ThemeColor } from '../../theme/themeColor';
@@ -9,11 +9,9 @@ interface GradientFillProps {
 }
 
 /** Fills its parent from the top left to the bottom right, behind its siblings. */
-export default function GradientFill({
-  startColor,
-  endColor,
-}: GradientFillProps): ReactNode {
+function GradientFill({ startColor, endColor }: GradientFillProps): ReactNode {
   const gradientId = useId();
+  // Yoga resolves an absolute view's percentages against its parent's content box, hence the wrapper.
   return (
     <View aria-hidden className="absolute bottom-0 left-0 right-0 top-0 -z-10">
       <Svg
@@ -33,3 +31,5 @@ export default function GradientFill({
     </View>
   );
 }
+
+export default memo(GradientFill);

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTint, resolveColor, type ThemeColor } from '../../theme/themeColor';
 
@@ -9,7 +9,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export default function IconTile({
+function IconTile({
   icon: Icon,
   color = 'brandText',
   size = 40,
@@ -28,3 +28,5 @@ export default function IconTile({
     </View>
   );
 }
+
+export default memo(IconTile);

@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { resolveColor, type ThemeColor } from '../../theme/themeColor';
@@ -7,11 +7,7 @@ import { resolveColor, type ThemeColor } from '../../theme/themeColor';
 const BRAND_OPACITY = 0.3;
 const ACCENT_OPACITY = 0.17;
 
-export default function ScreenGlow({
-  color,
-}: {
-  color: ThemeColor;
-}): ReactNode {
+function ScreenGlow({ color }: { color: ThemeColor }): ReactNode {
   const gradientId = useId();
   const stopColor = resolveColor(color);
   const opacity = color === 'brand' ? BRAND_OPACITY : ACCENT_OPACITY;
@@ -46,3 +42,5 @@ export default function ScreenGlow({
     </View>
   );
 }
+
+export default memo(ScreenGlow);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getAvatarPalette } from '../../theme/avatarPalettes';
 import { resolveColor, type ThemeColor } from '../../theme/themeColor';
@@ -19,7 +19,7 @@ interface PlayerAvatarProps {
 }
 
 /** Decorative: the text beside it gives the name and the online status. */
-export default function PlayerAvatar({
+function PlayerAvatar({
   id,
   name,
   size = 36,
@@ -30,9 +30,28 @@ export default function PlayerAvatar({
   const diameter = ringColor ? size - 2 * RING_INSET : size;
   const [initial = ''] = name.trim();
 
-  return (
+  const circle = (
     <View
       aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full"
+      style={{ width: diameter, height: diameter }}
+    >
+      <GradientFill startColor={palette.start} endColor={palette.end} />
+      <AppText
+        weight="bold"
+        allowFontScaling={false}
+        style={{ fontSize: diameter * 0.42, lineHeight: diameter * 0.56 }}
+      >
+        {initial.toUpperCase()}
+      </AppText>
+    </View>
+  );
+  if (!ringColor && !isOnline) {
+    return circle;
+  }
+
+  return (
+    <View
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >
@@ -42,22 +61,12 @@ export default function PlayerAvatar({
           style={{ borderColor: resolveColor(ringColor) }}
         />
       )}
-      <View
-        className="items-center justify-center overflow-hidden rounded-full"
-        style={{ width: diameter, height: diameter }}
-      >
-        <GradientFill startColor={palette.start} endColor={palette.end} />
-        <AppText
-          weight="bold"
-          allowFontScaling={false}
-          style={{ fontSize: diameter * 0.42, lineHeight: diameter * 0.56 }}
-        >
-          {initial.toUpperCase()}
-        </AppText>
-      </View>
+      {circle}
       {isOnline && (
         <View className="absolute -bottom-px -right-px h-3.5 w-3.5 rounded-full border-2 border-card bg-profit" />
       )}
     </View>
   );
 }
+
+export default memo(PlayerAvatar);

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { fontSizes } from '../../theme/metrics';
 import type { ThemeColor } from '../../theme/themeColor';
@@ -18,7 +18,7 @@ interface PlayerNameProps {
   className?: string;
 }
 
-export default function PlayerName({
+function PlayerName({
   name,
   isVerified = false,
   isViewer = false,
@@ -45,3 +45,5 @@ export default function PlayerName({
     </View>
   );
 }
+
+export default memo(PlayerName);

@@ -1,9 +1,5 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useExitGuard } from '../../hooks/useExitGuard';
 import ConfirmSheet from './ConfirmSheet';
 
 interface DiscardGuardProps {
@@ -17,31 +13,18 @@ export default function DiscardGuard({
   hasUnsavedChanges,
   message = 'What you entered here won’t be saved.',
 }: DiscardGuardProps): ReactNode {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-
-  const handleDiscard = (): void => {
-    setBlockedAction(null);
-    if (blockedAction) {
-      navigation.dispatch(blockedAction);
-    }
-  };
+  const { isConfirming, confirmExit, cancelExit } =
+    useExitGuard(hasUnsavedChanges);
 
   return (
     <ConfirmSheet
-      isOpen={blockedAction !== null}
+      isOpen={isConfirming}
       title="Discard changes?"
       message={message}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={handleDiscard}
-      onClose={() => setBlockedAction(null)}
+      onConfirm={confirmExit}
+      onClose={cancelExit}
     />
   );
 }

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTint, resolveColor, type ThemeColor } from '../../theme/themeColor';
 import AppText from './AppText';
@@ -13,7 +13,7 @@ interface PillProps {
   className?: string;
 }
 
-export default function Pill({
+function Pill({
   label,
   color = 'foregroundMuted',
   icon: Icon,
@@ -47,3 +47,5 @@ export default function Pill({
     </View>
   );
 }
+
+export default memo(Pill);
