@@ -2,10 +2,17 @@ import type { RelatedPlayerPage } from '../../src/store/api/generated/friends';
 import { test } from '../support/screenshotFixtures';
 import { pressButton } from '../support/sessions';
 
-test('friends', async ({ phone, page, player, captureScreen }) => {
+test('friends', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player, link: 'friends' });
   await page.getByText('Your friends').waitFor();
   await captureScreen('list');
+  await captureLargeText('list');
 
   await page
     .getByText('From your leagues')

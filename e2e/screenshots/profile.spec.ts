@@ -60,10 +60,17 @@ async function scrollToEnd(page: Page): Promise<void> {
     .evaluate(element => element.scrollIntoView());
 }
 
-test('own profile', async ({ phone, page, player, captureScreen }) => {
+test('own profile', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player, link: 'profile' });
   await page.getByText('Lifetime profit').waitFor();
   await captureScreen('own');
+  await captureLargeText('own');
 
   await page.getByLabel('Profit graph').click();
   await captureScreen('graph-touched');
@@ -120,7 +127,13 @@ test('short histories', async ({ server, phone, page, captureScreen }) => {
   await captureScreen('own-one-session');
 });
 
-test('extreme profile', async ({ phone, page, player, captureScreen }) => {
+test('extreme profile', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   const id = await findPlayerId(player, 'Maya');
   await phone.network.editResponse<PlayerProfile>(
     'GET /users/:id',
@@ -146,6 +159,7 @@ test('extreme profile', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player, link: `players/${id}` });
   await page.getByLabel('Profit graph').click();
   await captureScreen('extreme');
+  await captureLargeText('extreme');
 
   await scrollToEnd(page);
   await captureScreen('extreme-monthly');
@@ -180,6 +194,13 @@ test('other players', async ({ phone, page, player, captureScreen }) => {
   await pressButton(page, 'More options');
   await pressButton(page, 'Block player');
   await captureScreen('block');
+
+  await phone.network.failResponse('PUT /blocks/:id');
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await captureScreen('block-refused');
+  await pressButton(page, 'Cancel');
+  await phone.setAirplaneMode(true);
+  await captureScreen('friend-offline');
 });
 
 test('blocked player', async ({ server, phone, page, captureScreen }) => {
@@ -191,7 +212,13 @@ test('blocked player', async ({ server, phone, page, captureScreen }) => {
   await captureScreen('blocked');
 });
 
-test('badges', async ({ phone, page, player, captureScreen }) => {
+test('badges', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.network.holdResponse('GET /users/:id/badges');
   await phone.launchApp({ player, link: 'badges' });
   await page.getByRole('heading', { name: 'Badges' }).waitFor();
@@ -205,9 +232,11 @@ test('badges', async ({ phone, page, player, captureScreen }) => {
   await phone.network.restoreResponses();
   await pressButton(page, 'Retry');
   await captureScreen('badges');
+  await captureLargeText('badges');
 
   await pressButton(page, 'Felt Mileage');
   await captureScreen('badge-earned');
+  await captureLargeText('badge-earned');
   await phone.restartApp('badges?badgeCode=theHaul');
   await page.getByRole('dialog').waitFor();
   await captureScreen('badge-locked');

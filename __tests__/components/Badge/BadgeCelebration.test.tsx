@@ -67,12 +67,16 @@ it('shows the next badge after a press', async () => {
   expect(screen.getByText('Heater')).toBeOnTheScreen();
 });
 
-it('waits until the user has left a heads-up table', async () => {
+it('stays hidden at a heads-up table', async () => {
   await earnBadges([FELT_MILEAGE], MatchWithCelebration);
-  const nameAtTable = screen.queryByText('Felt Mileage');
+
+  expect(screen.queryByText('Felt Mileage')).not.toBeOnTheScreen();
+});
+
+it('appears once the user has left a heads-up table', async () => {
+  await earnBadges([FELT_MILEAGE], MatchWithCelebration);
 
   await pressButton('Leave');
 
-  expect(nameAtTable).toBeNull();
   expect(screen.getByText('Felt Mileage')).toBeOnTheScreen();
 });

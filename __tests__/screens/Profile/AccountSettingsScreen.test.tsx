@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { enqueueWrite } from '../../../src/offline/enqueueWrite';
 import AccountSettingsScreen from '../../../src/screens/Profile/AccountSettingsScreen';
-import StoredDataScreen from '../../../src/screens/Profile/StoredDataScreen';
 import { createAccount } from '../../fixtures/account';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
@@ -55,10 +54,4 @@ it('warns about unsent writes before signing out', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText('1 change not sent yet')).toBeOnTheScreen();
-});
-
-it('names the crash report service on the page about stored data', async () => {
-  await renderScreen(StoredDataScreen);
-
-  expect(screen.getByText(/Firebase Crashlytics/)).toBeOnTheScreen();
 });

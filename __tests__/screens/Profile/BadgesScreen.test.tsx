@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import BadgesScreen from '../../../src/screens/Profile/BadgesScreen';
+import { profileEndpoints } from '../../../src/store/api/profileEndpoints';
 import { VIEWER_ID } from '../../fixtures/account';
-import { createPlayerBadge } from '../../fixtures/players';
+import { createPlayerBadge, createPlayerProfile } from '../../fixtures/players';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
@@ -71,4 +72,20 @@ it('shows another player’s badges', async () => {
   });
 
   expect(await screen.findByText('62 of 100')).toBeOnTheScreen();
+});
+
+it('names the player whose profile opened it', async () => {
+  const server = new FakeServer()
+    .reply('GET /users/maya', createPlayerProfile())
+    .reply('GET /users/maya/badges', BADGES);
+  const params = { userId: 'maya' };
+  const { store } = await renderScreen(BadgesScreen, { server, params });
+
+  await act(async () => {
+    store.dispatch(
+      profileEndpoints.endpoints.getPlayerProfile.initiate(params),
+    );
+  });
+
+  expect(await screen.findByText('Maya')).toBeOnTheScreen();
 });

@@ -36,6 +36,8 @@ export const profileRoutes = (
       name="PlayerProfile"
       component={PlayerProfileScreen}
       getId={({ params }) => params.userId}
+      // From iOS 26 a swipe anywhere goes back, which would cancel a drag across the charts.
+      options={{ fullScreenGestureEnabled: false }}
     />
     <RootStack.Screen name="Friends" component={FriendsScreen} />
     <RootStack.Screen

@@ -9,7 +9,10 @@ import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
-import { useListPlayerBadgesQuery } from '../../store/api/profileEndpoints';
+import {
+  profileEndpoints,
+  useListPlayerBadgesQuery,
+} from '../../store/api/profileEndpoints';
 
 export default function BadgesScreen({
   navigation,
@@ -18,11 +21,15 @@ export default function BadgesScreen({
   const account = useAccount();
   const { userId = account.id, badgeCode } = route.params ?? {};
   const query = useListPlayerBadgesQuery({ userId });
+  const { data: cachedProfile } =
+    profileEndpoints.endpoints.getPlayerProfile.useQueryState({ userId });
 
   return (
     <ScreenLayout
       glowColor="highlight"
-      header={<ScreenHeader title="Badges" />}
+      header={
+        <ScreenHeader title="Badges" subtitle={cachedProfile?.displayName} />
+      }
     >
       <QueryView
         query={query}

@@ -1,3 +1,4 @@
+import { MAX_DISPLAY_NAME_LENGTH } from '@homefelt/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import QueryView from '../../components/Feedback/QueryView';
@@ -18,6 +19,7 @@ export default function FriendsScreen(): ReactNode {
       <SearchField
         ref={searchFieldRef}
         label="Search players by name"
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
         value={searchText}
         onChangeText={setSearchText}
         className="px-5 pb-3"
