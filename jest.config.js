@@ -1,3 +1,12 @@
+const { availableParallelism } = require('node:os');
+
+// Each worker keeps about 1 GB of transformed modules.
+const MAX_WORKER_COUNT = 4;
+
+// Workers inherit the time zone. The start time is a Thursday, 19:00 in it.
+process.env.TZ = 'America/Chicago';
+const TEST_START_TIME = '2027-01-15T01:00:00Z';
+
 // Packages that ship only ES modules or untranspiled source.
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@gorhom',
@@ -31,6 +40,22 @@ module.exports = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+  ],
+  fakeTimers: { now: Date.parse(TEST_START_TIME) },
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // Reading a global through the sandbox is slow, and React reads these for each element.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Reflect',
+    'Set',
+    'String',
+    'Symbol',
+    'WeakMap',
   ],
   // With an empty cache, a file's first test also transforms React Native.
   testTimeout: 120_000,

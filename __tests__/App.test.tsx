@@ -17,8 +17,6 @@ import { createFakeServices } from './support/createFakeServices';
 import { FakeServer } from './support/FakeServer';
 import { pressButton } from './support/pressButton';
 
-jest.useFakeTimers();
-
 function createAuthServer(account = createAccount()) {
   return new FakeServer()
     .reply('POST /auth/request')

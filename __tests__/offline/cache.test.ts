@@ -13,8 +13,6 @@ import { startTestRuntime } from '../support/startTestRuntime';
 
 const { getLeague } = leagueEndpoints.endpoints;
 
-jest.useFakeTimers();
-
 async function fetchLeagues(leagues) {
   const server = new FakeServer();
   const services = createFakeServices(server);

@@ -10,8 +10,6 @@ import { startTestRuntime } from '../support/startTestRuntime';
 const ROUTE = 'POST /sessions/first/entries';
 const LONGER_THAN_ANY_RETRY_DELAY_MS = 6000;
 
-jest.useFakeTimers();
-
 function replyWithEntry({ body }) {
   return { ...body, sessionId: 'first', revision: 1 };
 }

@@ -7,7 +7,6 @@ import { FakeServer } from '../support/FakeServer';
 
 const FIRST_RETRY_DELAY_MS = 500;
 
-jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 async function connectClient() {

@@ -12,6 +12,14 @@ jest.mock(
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });
 
+// Time passes only while a test waits, so no result depends on the date or on the machine's speed.
+jest.useFakeTimers();
+const startTimeMs = Date.now();
+beforeEach(() => jest.setSystemTime(startTimeMs));
+
+// React captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 // The test renderer has no native views, so every sheet's scroll view lacks a handle.
 const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
 const printWarning = console.warn;

@@ -41,9 +41,6 @@ async function earnBadges(badges = [FELT_MILEAGE], Screen = BadgeCelebration) {
   return services;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('marks a new badge with its name and a haptic', async () => {
   const { haptics } = await earnBadges();
 

@@ -1,9 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import ActionButton from '../../../src/components/Button/ActionButton';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('ignores presses as soon as it is submitting', () => {
   const handlePress = jest.fn();
   render(<ActionButton label="Save" isSubmitting onPress={handlePress} />);

@@ -32,9 +32,6 @@ async function renderTable(options?: HandOptions) {
   return { onAction, haptics: services.haptics };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('controls', () => {
   it.each([
     { button: 'Fold', expectedAction: { type: 'fold' } },

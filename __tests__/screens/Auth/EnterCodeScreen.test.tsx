@@ -16,8 +16,6 @@ function enterCode(text) {
   return fireEventAsync.changeText(screen.getByLabelText('Sign-in code'), text);
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('signs in as soon as the code is complete', async () => {
   const server = new FakeServer().reply('POST /auth/verify', {
     token: 'token',
@@ -66,7 +64,6 @@ it('disables the resend at first', async () => {
 });
 
 it('resends the code after the interval', async () => {
-  jest.useFakeTimers();
   const server = new FakeServer().reply('POST /auth/request');
   await renderScreen(EnterCodeScreen, { params, server });
   await act(() =>

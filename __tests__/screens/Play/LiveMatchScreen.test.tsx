@@ -46,9 +46,6 @@ async function publishMatch(server: FakeServer, overrides: Partial<LiveMatch>) {
   await advanceTime(2000);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('shows a skeleton while the match loads', async () => {
   await renderWithServer(new FakeServer().hold(MATCH_ROUTE));
 

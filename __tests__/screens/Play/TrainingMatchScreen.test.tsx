@@ -53,9 +53,6 @@ async function playToResult() {
   }
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it.each<[string, TrainingOpponent]>([
   ['The Station', STATION],
   [
