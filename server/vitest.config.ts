@@ -1,32 +1,17 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-const sharedOptions = {
-  // Each file has its own database and application, so a worker can load the modules once.
-  isolate: false,
-  testTimeout: 60_000,
-  hookTimeout: 60_000,
-};
+// A worker holds up to 22 connections, and PostgreSQL allows 100 by default.
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   test: {
+    include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
-    projects: [
-      {
-        test: {
-          ...sharedOptions,
-          name: 'features',
-          include: ['test/**/*.test.ts'],
-          exclude: ['test/faults/**'],
-        },
-      },
-      {
-        test: {
-          ...sharedOptions,
-          name: 'faults',
-          include: ['test/faults/*.test.ts'],
-          globalSetup: 'test/faults/support/global-setup.ts',
-        },
-      },
-    ],
+    // Each file has its own database and application, so a worker can load the modules once.
+    isolate: false,
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
   },
 });

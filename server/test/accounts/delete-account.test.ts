@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { BOT_STYLES } from '@homefelt/domain';
 import { expect, it } from 'vitest';
-import { MirrorProfile } from '../../src/mirrors/mirror-profile.entity.js';
 import { createTestMessage } from '../support/chat-factories.js';
+import { createTestBadBeat } from '../support/feed-factories.js';
 import {
   createTestBlock,
   createTestFriendship,
@@ -10,9 +10,11 @@ import {
 import { createTestHistory } from '../support/history-factories.js';
 import { createTestLeague } from '../support/league-factories.js';
 import { startTestMatch } from '../support/match-factories.js';
+import { sendReport } from '../support/report-factories.js';
 import { playTestSession } from '../support/session-factories.js';
 import { startTestServer } from '../support/test-server.js';
 import { connectTestSocket } from '../support/test-socket.js';
+import { uploadTestTraining } from '../support/training-factories.js';
 import {
   createTestAccount,
   createTestUser,
@@ -52,31 +54,17 @@ async function createActivePlayer(): Promise<TestUser> {
   await createTestFriendship(player, opponent);
   await createTestBlock(player, await createTestUser(server));
   await createTestMessage(league, player);
-  await player.api
-    .post('/feed/bad-beats')
-    .send({ id: randomUUID(), body: 'Lost with aces.' })
-    .expect(204);
+  await createTestBadBeat(player);
   await player.api
     .post('/me/verification')
     .send({ note: 'I host the Thursday game.' })
     .expect(200);
-  await opponent.api
-    .post('/reports')
-    .send({
-      target: { kind: 'player', id: player.id },
-      reason: 'spam',
-      note: '',
-    })
-    .expect(204);
+  await sendReport(opponent, { kind: 'player', id: player.id }).expect(204);
   await player.api
     .put(`/bots/${randomUUID()}`)
     .send({ name: 'Uncle Ray', dials: BOT_STYLES[0].dials })
     .expect(200);
-  await server.manager.insert(MirrorProfile, {
-    userId: player.id,
-    handsTrained: 1,
-    situations: {},
-  });
+  await uploadTestTraining(player);
   await startTestMatch(server, [player, opponent]);
   await player.api
     .put(`/leagues/${league.id}/commissioner`)

@@ -13,7 +13,13 @@ import {
 
 const MAX_REPORTED_LENGTH = 300;
 
-const server = await startTestServer();
+// A rate-limited request would pass without reaching its handler.
+const server = await startTestServer({
+  config: {
+    userRequestsPerMinute: Number.MAX_SAFE_INTEGER,
+    addressRequestsPerMinute: Number.MAX_SAFE_INTEGER,
+  },
+});
 const reader = await createPopulatedUser(server);
 const stranger = await createPopulatedUser(server);
 const admin = await createTestAdmin(server);

@@ -19,14 +19,14 @@ describe('the limit per user', () => {
   });
 
   it('does not affect another user at the same address', async () => {
-    const [user, neighbour] = [
+    const [user, otherUser] = [
       await createTestUser(server),
       await createTestUser(server),
     ];
     await user.api.get('/me');
     await user.api.get('/me');
 
-    const response = await neighbour.api.get('/me');
+    const response = await otherUser.api.get('/me');
 
     expect(response.status).toBe(200);
   });

@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { ChallengeExpiryService } from '../../src/challenges/challenge-expiry.service.js';
-import { createTestBlock } from '../support/friend-factories.js';
 import {
   addTestFriend,
-  createTestChallenge,
+  createTestBlock,
   createTestFriends,
+} from '../support/friend-factories.js';
+import {
+  createTestChallenge,
   getLiveMatch,
   sendChallenge,
   startTestMatch,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import {
   createTestMessage,
@@ -71,7 +72,7 @@ it.each([
 
 it('stores and publishes a message sent twice at once only once', async () => {
   const { league, author, readerSocket } = await createTestChat();
-  const id = crypto.randomUUID();
+  const id = randomUUID();
 
   await Promise.all([
     createTestMessage(league, author, { id }),

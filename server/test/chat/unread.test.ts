@@ -4,6 +4,8 @@ import { createTestBlock } from '../support/friend-factories.js';
 import {
   addTestMember,
   createTestLeague,
+  type TestLeague,
+  type TestMember,
 } from '../support/league-factories.js';
 import { startTestServer } from '../support/test-server.js';
 
@@ -17,7 +19,10 @@ async function createUnreadChat() {
   return { league, reader, firstMessage, lastMessage };
 }
 
-async function countUnread(league, reader) {
+async function getUnreadCount(
+  league: TestLeague,
+  reader: TestMember,
+): Promise<number> {
   const { body } = await reader.api
     .get(`/leagues/${league.id}/messages/unread`)
     .expect(200);
@@ -29,7 +34,7 @@ it('counts only the messages of other members', async () => {
 
   await createTestMessage(league, reader);
 
-  expect(await countUnread(league, reader)).toBe(2);
+  expect(await getUnreadCount(league, reader)).toBe(2);
 });
 
 it('counts the messages after the last one read', async () => {
@@ -37,7 +42,7 @@ it('counts the messages after the last one read', async () => {
 
   await reader.api.put(`${firstMessage.path}/read`).expect(204);
 
-  expect(await countUnread(league, reader)).toBe(1);
+  expect(await getUnreadCount(league, reader)).toBe(1);
 });
 
 it('ignores a read report for an earlier message', async () => {
@@ -47,7 +52,7 @@ it('ignores a read report for an earlier message', async () => {
 
   await reader.api.put(`${firstMessage.path}/read`).expect(204);
 
-  expect(await countUnread(league, reader)).toBe(0);
+  expect(await getUnreadCount(league, reader)).toBe(0);
 });
 
 it('does not count a blocked member’s messages', async () => {
@@ -55,5 +60,5 @@ it('does not count a blocked member’s messages', async () => {
 
   await createTestBlock(reader, league.commissioner);
 
-  expect(await countUnread(league, reader)).toBe(0);
+  expect(await getUnreadCount(league, reader)).toBe(0);
 });

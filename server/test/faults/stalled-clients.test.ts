@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { getUserChannel } from '../../src/events/channels.js';
 import { EventPublisher } from '../../src/events/event-publisher.js';
 import { createTestEvent } from '../support/event-factories.js';
-import { createTestFriends } from '../support/match-factories.js';
+import { createTestFriends } from '../support/friend-factories.js';
 import {
   connectTestSocket,
   openAnonymousSocket,

@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import type { FriendRecord } from '../../src/head2head/head2head.schemas.js';
-import { createTestFriendRequest } from '../support/friend-factories.js';
 import {
   addTestFriend,
-  advanceMatchTime,
+  createTestFriendRequest,
   createTestFriends,
+} from '../support/friend-factories.js';
+import {
+  advanceMatchTime,
   leaveTestMatch,
   startTestMatch,
   startTestMirrorMatch,

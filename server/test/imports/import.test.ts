@@ -17,7 +17,7 @@ import {
 } from '../support/league-factories.js';
 import { startTestServer } from '../support/test-server.js';
 
-const server = await startTestServer();
+const server = await startTestServer({ config: { logLevel: 'fatal' } });
 
 /** The league's date at `TEST_START_TIME`, and so the first day of its season. */
 const TODAY = '2026-01-15';
@@ -106,7 +106,10 @@ describe('import', () => {
     await server.runJobs();
 
     const { body } = await league.commissioner.api.get(`/leagues/${league.id}`);
-    expect(body.fishOfTheMonth?.players ?? []).toEqual([]);
+    expect(body.fishOfTheMonth).toMatchObject({
+      month: '2026-01',
+      players: [],
+    });
   });
 
   it('stores nothing when a later step fails', async () => {

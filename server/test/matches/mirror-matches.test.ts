@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   addTestFriend,
-  advanceMatchTime,
   createTestFriends,
+} from '../support/friend-factories.js';
+import {
+  advanceMatchTime,
   getLiveMatch,
   playAction,
   startTestMatch,

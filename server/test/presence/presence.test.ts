@@ -4,8 +4,10 @@ import { MINUTE_MS } from '../../src/clock/durations.js';
 import { OpenSocket } from '../../src/presence/open-socket.entity.js';
 import { PresenceService } from '../../src/presence/presence.service.js';
 import { TEST_START_TIME } from '../support/fake-clock.js';
-import { createTestFriendRequest } from '../support/friend-factories.js';
-import { createTestFriends } from '../support/match-factories.js';
+import {
+  createTestFriendRequest,
+  createTestFriends,
+} from '../support/friend-factories.js';
 import { startTestServer } from '../support/test-server.js';
 import { connectTestSocket } from '../support/test-socket.js';
 import { createTestUser } from '../support/user-factories.js';

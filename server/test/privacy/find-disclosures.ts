@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import type { OpenAPIObject } from '@nestjs/swagger';
+import { formatPath, OPERATIONS } from '../api/support/operations.js';
 import type { TestSocket } from '../support/test-socket.js';
 import { CITY_IDS, type TestUser } from '../support/user-factories.js';
 
-const openApi: OpenAPIObject = JSON.parse(
-  readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
-);
-
 /** Read from the API description, so that a new route is searched without a change here. */
-const GET_PATHS = Object.keys(openApi.paths).filter(
-  path => openApi.paths[path].get && path !== '/ws',
+const GET_OPERATIONS = OPERATIONS.filter(
+  ({ method, path }) => method === 'get' && path !== '/ws',
 );
 
 /** The required query parameters of all GET routes. Generated display names start with "Player". */
@@ -23,19 +18,19 @@ export async function searchResponses(
   pattern: RegExp,
 ): Promise<Set<string>> {
   const sources = new Set<string>();
-  for (const path of GET_PATHS) {
-    const url = path.replaceAll(
-      /{(\w+)}/g,
-      (_match, name) => pathParameters[name] ?? randomUUID(),
+  for (const operation of GET_OPERATIONS) {
+    const url = formatPath(
+      operation,
+      name => pathParameters[name] ?? randomUUID(),
     );
     const { status, text } = await viewer.api.get(url).query(QUERY);
     if (status === 400 || status >= 500) {
       throw new Error(
-        `GET ${path} answered ${status} and was not searched: ${text}`,
+        `${operation.name} answered ${status} and was not searched: ${text}`,
       );
     }
     if (pattern.test(text)) {
-      sources.add(`/${path.split('/')[1]}`);
+      sources.add(`/${operation.path.split('/')[1]}`);
     }
   }
   return sources;

@@ -1,8 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { Membership } from '../../src/memberships/membership.entity.js';
 import { Session } from '../../src/sessions/session.entity.js';
 import type { StatVisibility } from '../../src/users/user.entity.js';
+import {
+  createTestBadBeat,
+  listFeedItems,
+  postTestRecap,
+} from '../support/feed-factories.js';
 import {
   createTestFriendRequest,
   createTestFriendship,
@@ -14,6 +18,7 @@ import {
   removeTestMember,
   type TestLeague,
 } from '../support/league-factories.js';
+import { sendReport } from '../support/report-factories.js';
 import {
   lockTestSession,
   startTestSession,
@@ -45,7 +50,7 @@ type Role =
 
 const PROFILE = '/users';
 const FEED = '/feed';
-const LEAGUE_BOOKS = ['/leagues', '/sessions', 'session events', FEED];
+const LEAGUE_SOURCES = ['/leagues', '/sessions', 'session events', FEED];
 
 const EXPECTED_SOURCES: [Role, StatVisibility, string[]][] = [
   ['stranger', 'everyone', [PROFILE]],
@@ -60,9 +65,9 @@ const EXPECTED_SOURCES: [Role, StatVisibility, string[]][] = [
   ['pending member', 'everyone', [PROFILE]],
   ['pending member', 'friends', []],
   ['pending member', 'me', []],
-  ['active member', 'everyone', [PROFILE, ...LEAGUE_BOOKS]],
-  ['active member', 'friends', LEAGUE_BOOKS],
-  ['active member', 'me', LEAGUE_BOOKS],
+  ['active member', 'everyone', [PROFILE, ...LEAGUE_SOURCES]],
+  ['active member', 'friends', LEAGUE_SOURCES],
+  ['active member', 'me', LEAGUE_SOURCES],
   ['removed member', 'everyone', [PROFILE]],
   ['removed member', 'friends', []],
   ['removed member', 'me', []],
@@ -105,21 +110,11 @@ async function playPublicizedWin(session: TestSession): Promise<void> {
       net: 4_000_000 - NET,
     },
   ]);
-  await winner.api
-    .put(`/feed/recaps/${session.id}`)
-    .send({ isPosted: true })
-    .expect(204);
-  await winner.api
-    .post('/feed/bad-beats')
-    .send({ id: randomUUID(), body: 'Lost with aces.', sessionId: session.id })
-    .expect(204);
+  await postTestRecap(winner, session.id);
+  await createTestBadBeat(winner, { sessionId: session.id });
 
-  const feed = await loser.api.get('/feed').expect(200);
-  for (const { id } of feed.body.items) {
-    await loser.api
-      .post('/reports')
-      .send({ target: { kind: 'post', id }, reason: 'spam', note: '' })
-      .expect(204);
+  for (const { id } of await listFeedItems(loser)) {
+    await sendReport(loser, { kind: 'post', id }).expect(204);
   }
 }
 

@@ -17,24 +17,15 @@ import {
   createTestLeague,
 } from '../support/league-factories.js';
 import { listInbox } from '../support/notification-factories.js';
+import { sendReport } from '../support/report-factories.js';
 import { playTestSession } from '../support/session-factories.js';
 import { startTestServer } from '../support/test-server.js';
-import {
-  createTestAdmin,
-  createTestUser,
-  type TestUser,
-} from '../support/user-factories.js';
+import { createTestAdmin, createTestUser } from '../support/user-factories.js';
 
 const server = await startTestServer();
 const admin = await createTestAdmin(server);
 
 beforeEach(() => server.manager.deleteAll(Report));
-
-function sendReport(reporter: TestUser, target: ReportTarget): Test {
-  return reporter.api
-    .post('/reports')
-    .send({ target, reason: 'spam', note: '' });
-}
 
 async function listOpenReports(): Promise<OpenReport[]> {
   const { body } = await admin.api.get('/admin/reports').expect(200);

@@ -1,4 +1,5 @@
-import type { TestUser } from './user-factories.js';
+import type { TestServer } from './test-server.js';
+import { createTestUser, type TestUser } from './user-factories.js';
 
 export async function createTestFriendRequest(
   requester: TestUser,
@@ -22,4 +23,21 @@ export async function createTestBlock(
   blockedUser: TestUser,
 ): Promise<void> {
   await blocker.api.put(`/blocks/${blockedUser.id}`).expect(204);
+}
+
+export async function createTestFriends(
+  server: TestServer,
+): Promise<[TestUser, TestUser]> {
+  const user = await createTestUser(server);
+  return [user, await addTestFriend(server, user)];
+}
+
+export async function addTestFriend(
+  server: TestServer,
+  user: TestUser,
+  displayName?: string,
+): Promise<TestUser> {
+  const friend = await createTestUser(server, { displayName });
+  await createTestFriendship(user, friend);
+  return friend;
 }

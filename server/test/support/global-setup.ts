@@ -1,3 +1,4 @@
+import { execSync } from 'node:child_process';
 import type { MigrationInterface } from 'typeorm';
 import type { TestProject } from 'vitest/node';
 import {
@@ -23,17 +24,27 @@ const migrationModules = import.meta.glob<MigrationModule>(
   { eager: true },
 );
 
-/** Migrates the template database that each test file clones. Returns the teardown. */
-export default async function createTemplateDatabase(
-  project: TestProject,
-): Promise<() => Promise<void>> {
-  const templateUrl = generateTestDatabaseUrl();
-  await exitUnlessPostgresAnswers(templateUrl);
+async function createTemplateDatabase(templateUrl: string): Promise<void> {
   await createDatabaseIfMissing(templateUrl);
   await runMigrations({
     ...createDataSourceOptions(templateUrl),
     migrations: Object.values(migrationModules).flatMap(Object.values),
   });
+}
+
+/** The fault tests run the production build. `npm run typecheck` reports type errors. */
+function buildServer(): void {
+  execSync('npm run --silent build -- --noCheck', { stdio: 'inherit' });
+}
+
+/** Provides the template database that each test file clones. Returns the teardown. */
+export default async function prepareTestRun(
+  project: TestProject,
+): Promise<() => Promise<void>> {
+  const templateUrl = generateTestDatabaseUrl();
+  await exitUnlessPostgresAnswers(templateUrl);
+  buildServer();
+  await createTemplateDatabase(templateUrl);
   project.provide('templateDatabaseUrl', templateUrl);
   return () => dropDatabase(templateUrl);
 }

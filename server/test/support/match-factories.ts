@@ -13,10 +13,10 @@ import type {
   LiveMatch,
   MatchActionRequest,
 } from '../../src/matches/match.schemas.js';
-import { createTestFriendship } from './friend-factories.js';
+import { createTestFriends } from './friend-factories.js';
 import type { TestServer } from './test-server.js';
 import { connectTestSocket, type TestSocket } from './test-socket.js';
-import { createTestUser, type TestUser } from './user-factories.js';
+import { type TestUser } from './user-factories.js';
 
 export interface TestPlayer extends TestUser {
   matchId: string;
@@ -41,23 +41,6 @@ export const SPLIT_POT: TestDeal = {
 
 export function parseCards(text: string): number[] {
   return text.split(' ').map(parseCard);
-}
-
-export async function createTestFriends(
-  server: TestServer,
-): Promise<[TestUser, TestUser]> {
-  const user = await createTestUser(server);
-  return [user, await addTestFriend(server, user)];
-}
-
-export async function addTestFriend(
-  server: TestServer,
-  user: TestUser,
-  displayName?: string,
-): Promise<TestUser> {
-  const friend = await createTestUser(server, { displayName });
-  await createTestFriendship(user, friend);
-  return friend;
 }
 
 export function sendChallenge(

@@ -1,4 +1,4 @@
-import openApiDocument from '../../../openapi.json' with { type: 'json' };
+import { readFileSync } from 'node:fs';
 import type { AccessLevel } from '../../../src/auth/access.decorators.js';
 
 export interface JsonSchema {
@@ -38,18 +38,20 @@ export interface Operation {
   inputSchemas: Record<string, JsonSchema>;
 }
 
-const paths: Record<
-  string,
-  Record<string, OperationObject>
-> = openApiDocument.paths;
-const componentSchemas: Record<string, JsonSchema> =
-  openApiDocument.components.schemas;
+interface OpenApiDocument {
+  paths: Record<string, Record<string, OperationObject>>;
+  components: { schemas: Record<string, JsonSchema> };
+}
+
+const { paths, components }: OpenApiDocument = JSON.parse(
+  readFileSync(new URL('../../../openapi.json', import.meta.url), 'utf8'),
+);
 
 /** Follows references, and returns each alternative of a union. */
 export function resolveSchema(schema: JsonSchema): JsonSchema[] {
   if (schema.$ref) {
     return resolveSchema(
-      componentSchemas[schema.$ref.replace('#/components/schemas/', '')],
+      components.schemas[schema.$ref.replace('#/components/schemas/', '')],
     );
   }
   const alternatives = schema.oneOf ?? schema.anyOf ?? schema.allOf;

@@ -12,6 +12,7 @@ import {
   createTestChallenge,
   createTestMirrorMatch,
 } from '../../support/match-factories.js';
+import { sendReport } from '../../support/report-factories.js';
 import {
   createTestEntry,
   createTestGuest,
@@ -38,14 +39,7 @@ export async function createPopulatedUser(
   const { league, session, commissioner, member } =
     await createTestTable(server);
   await createTestFriendship(commissioner, member);
-  await commissioner.api
-    .post('/reports')
-    .send({
-      target: { kind: 'player', id: member.id },
-      reason: 'spam',
-      note: '',
-    })
-    .expect(204);
+  await sendReport(commissioner, { kind: 'player', id: member.id }).expect(204);
   const entry = await createTestEntry(session, member);
   await createTestEntry(session, member, { type: 'cashout' });
   const guest = await createTestGuest(league);

@@ -107,6 +107,7 @@ describe('table', () => {
           return error instanceof ApiException;
         }
       }),
+      { seed: 1 },
     );
   });
 });
