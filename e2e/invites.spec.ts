@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { createLeague } from './support/leagues';
+import { signInWithEmail } from './support/signIn';
 
 function getWaitingHeading(page: Page) {
   return page.getByRole('heading', { name: 'Waiting for commissioner' });
@@ -40,11 +41,7 @@ test('resumes a link after sign-in', async ({ server, openPhone }) => {
   const { email } = await server.createPlayer();
   const { page } = await openPhone({ link: `join/${inviteCode}` });
 
-  await page.getByRole('button', { name: 'Skip' }).click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
-  await page.getByText('Check your email').waitFor();
-  await page.getByLabel('Sign-in code').fill(await server.getSignInCode(email));
+  await signInWithEmail(page, server, email);
 
   await expect(getWaitingHeading(page)).toBeVisible();
 });

@@ -30,8 +30,9 @@ test('opens a player’s money to strangers when they choose Everyone', async ({
   await page.getByRole('radio', { name: 'Everyone' }).click();
 
   await expect(page.getByRole('radio', { name: 'Everyone' })).toBeChecked();
-  const profile = await stranger.api.get<PlayerProfile>(`/users/${player.id}`);
-  expect(profile.money).toMatchObject([{ net: 1500 }]);
+  await expect
+    .poll(() => stranger.api.get<PlayerProfile>(`/users/${player.id}`))
+    .toMatchObject({ money: [{ net: 1500 }] });
 });
 
 test('turns to the next chart on a swipe', async ({ server, openPhone }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { signInWithEmail } from './support/signIn';
 
 test('signs a new player in with the emailed code', async ({
   server,
@@ -7,11 +8,7 @@ test('signs a new player in with the emailed code', async ({
   const email = 'newcomer@homefelt.test';
   const { page } = await openPhone();
 
-  await page.getByRole('button', { name: 'Skip' }).click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
-  await page.getByText('Check your email').waitFor();
-  await page.getByLabel('Sign-in code').fill(await server.getSignInCode(email));
+  await signInWithEmail(page, server, email);
   await page.getByLabel('Display name').fill('Newcomer');
   await page.getByRole('button', { name: 'Home city' }).click();
   await page.getByLabel('Search cities').fill('austin');

@@ -1,5 +1,8 @@
 import { expect, test } from '../support/fixtures';
 
+// On the real clock, midnight could end day 1 during a test.
+test.beforeEach(({ server }) => server.setClock('2026-03-12T19:00:00-05:00'));
+
 test('opens a new league on day 1 with empty standings and an invite code', async ({
   server,
   openPhone,

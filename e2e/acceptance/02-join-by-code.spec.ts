@@ -1,6 +1,9 @@
 import { expect, test } from '../support/fixtures';
 import { createLeague, requestSeat } from '../support/leagues';
 
+// On the real clock, midnight could end day 1 during a test.
+test.beforeEach(({ server }) => server.setClock('2026-03-12T19:00:00-05:00'));
+
 test('shows an entered code as pending to the player and the commissioner', async ({
   server,
   openPhone,
