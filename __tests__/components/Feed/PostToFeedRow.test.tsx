@@ -43,7 +43,9 @@ it('moves back and says why when the server refuses', async () => {
   await pressSwitch();
 
   expect(await screen.findByText('Try again later.')).toBeOnTheScreen();
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(
+    await screen.findByRole('switch', { disabled: false }),
+  ).not.toBeChecked();
 });
 
 it('offers another try when its state fails to load', async () => {

@@ -15,8 +15,6 @@ function renderFriends(
   return renderScreen(ChallengeFriendScreen, { server });
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('lists online friends, then busy ones, then offline ones', async () => {
   await renderFriends([
     createFriendRecord('Abe'),
@@ -34,7 +32,6 @@ it('lists online friends, then busy ones, then offline ones', async () => {
 });
 
 it('shows that a friend has finished their match', async () => {
-  jest.useFakeTimers();
   const record = createFriendRecord('Maya', { isOnline: true });
   const { server } = await renderFriends([{ ...record, isInMatch: true }]);
   await screen.findByText('In a match');

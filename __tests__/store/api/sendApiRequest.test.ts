@@ -7,8 +7,6 @@ import { createFakeServices } from '../../support/createFakeServices';
 
 const { getAccount } = accountEndpoints.endpoints;
 
-jest.useFakeTimers();
-
 function fetchUntilAborted({ signal }) {
   return new Promise((_resolve, reject) =>
     signal.addEventListener('abort', () => reject(signal.reason)),
