@@ -27,11 +27,18 @@ function toExtremePost(post: FeedItem): FeedItem {
   };
 }
 
-test('feed and its sheets', async ({ phone, page, player, captureScreen }) => {
+test('feed and its sheets', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player, link: 'feed' });
   const otherOptions = page.getByLabel('Options for Theo’s post').first();
   await otherOptions.waitFor();
   await captureScreen('feed');
+  await captureLargeText('feed');
 
   await otherOptions.click();
   await captureScreen('post-options');
@@ -39,6 +46,7 @@ test('feed and its sheets', async ({ phone, page, player, captureScreen }) => {
   await page.getByRole('button', { name: 'Report post' }).click();
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await captureScreen('report');
+  await captureLargeText('report');
 
   await phone.restartApp('feed');
   await page.getByLabel('Options for RiverRat’s post').first().click();
@@ -80,11 +88,18 @@ test('feed extremes', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('feed-offline');
 });
 
-test('bad beat composer', async ({ phone, page, player, captureScreen }) => {
+test('bad beat composer', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player, link: 'feed/new' });
   const postButton = page.getByRole('button', { name: 'Post to feed' });
   await postButton.waitFor();
   await captureScreen('compose');
+  await captureLargeText('compose');
 
   await page
     .getByLabel('What happened?')

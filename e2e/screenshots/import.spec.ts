@@ -46,6 +46,7 @@ test('import source states', async ({
   player,
   link,
   captureScreen,
+  captureLargeText,
 }) => {
   await phone.network.holdResponse(LATEST_ENDPOINT);
   await phone.launchApp({ player, link });
@@ -61,6 +62,7 @@ test('import source states', async ({
   await pressButton(page, 'Retry');
   await page.getByRole('tab', { name: 'Grid' }).click();
   await captureScreen('source');
+  await captureLargeText('source');
 
   await page.getByRole('tab', { name: 'Poker Now' }).click();
   await phone.setAirplaneMode(true);
@@ -79,6 +81,7 @@ test('import columns and questions', async ({
   player,
   link,
   captureScreen,
+  captureLargeText,
 }) => {
   await phone.launchApp({ player, link });
   await pressButton(page, 'Paste cells');
@@ -101,10 +104,12 @@ test('import columns and questions', async ({
   await pressButton(page, 'Took');
   await page.getByRole('radio', { name: 'Cash-out' }).click();
   await captureScreen('columns');
+  await captureLargeText('columns');
 
   await pressButton(page, 'Continue');
   await page.getByRole('radio', { name: 'March 6' }).click();
   await captureScreen('question-date-order');
+  await captureLargeText('question-date-order');
   await pressButton(page, 'Continue');
   await page.getByRole('radio', { name: '2025' }).click();
   await captureScreen('question-year');
@@ -143,12 +148,14 @@ test('import preview and undo', async ({
   player,
   link,
   captureScreen,
+  captureLargeText,
 }) => {
   const lines = createGridLines(player.displayName);
   await phone.launchApp({ player, link });
   await pickCsvFile(phone, 'Poker 2025.csv', lines);
   await page.getByText('2 warnings').waitFor();
   await captureScreen('preview-players');
+  await captureLargeText('preview-players');
 
   await pressButton(page, 'Gus P');
   await captureScreen('match-sheet');
@@ -164,6 +171,7 @@ test('import preview and undo', async ({
   await pressButton(page, 'Import 4 sessions');
   await page.getByText('It’s in the books').waitFor();
   await captureScreen('done');
+  await captureLargeText('done');
 
   await pressButton(page, 'Import another file');
   await pickCsvFile(phone, 'Poker 2025 copy.csv', lines.slice(0, 4));

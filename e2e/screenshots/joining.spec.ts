@@ -7,6 +7,7 @@ test('joining with the camera', async ({
   page,
   player,
   captureScreen,
+  captureLargeText,
 }) => {
   await phone.launchApp({
     player,
@@ -15,6 +16,7 @@ test('joining with the camera', async ({
   });
   await page.getByRole('button', { name: 'Join by code' }).click();
   await captureScreen('join');
+  await captureLargeText('join');
 
   await page.getByRole('button', { name: 'Use camera' }).click();
   await captureScreen('join-scanning');
@@ -50,7 +52,13 @@ test('joining offline without a camera', async ({
   await captureScreen('join-no-camera-offline');
 });
 
-test('a join request', async ({ server, phone, page, captureScreen }) => {
+test('a join request', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+  captureLargeText,
+}) => {
   const league = await createLeague(await server.createPlayer());
   const player = await requestSeat(league, await server.createPlayer());
   const { api } = league.commissioner;
@@ -61,8 +69,18 @@ test('a join request', async ({ server, phone, page, captureScreen }) => {
   await requestRow.waitFor();
   await captureScreen('request-in-list');
 
+  await phone.network.failResponse('GET /join-requests/:id');
   await requestRow.click();
+  await captureScreen('request-error');
+
+  await phone.network.restoreResponses();
+  await page.getByRole('button', { name: 'Retry' }).click();
   await captureScreen('request-waiting');
+  await captureLargeText('request-waiting');
+
+  await page.getByRole('button', { name: 'Withdraw request' }).click();
+  await captureScreen('request-withdraw');
+  await page.getByRole('button', { name: 'Keep waiting' }).click();
 
   await api.post(`/memberships/${player.membershipId}/decline`);
   await page.getByRole('heading', { name: 'No seat this time' }).waitFor();
@@ -74,7 +92,49 @@ test('a join request', async ({ server, phone, page, captureScreen }) => {
   await captureScreen('request-approved');
 });
 
-test('Find a Table', async ({ phone, page, player, captureScreen }) => {
+test('a join request loading', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+}) => {
+  await phone.network.holdResponse('GET /join-requests/:id');
+  await phone.launchApp({ player: await server.signInDemoPlayer('Jonah') });
+  await page.getByRole('button', { name: 'Waiting for commissioner' }).click();
+  await captureScreen('request-loading');
+});
+
+test('Find a Table offline with extreme values', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.network.editResponse<PublicLeaguePage>(
+    'GET /public-leagues',
+    ({ items }) => ({
+      items: items.map(league => ({
+        ...league,
+        name: 'Wednesday Night Championship of the West',
+        buyIn: 1_000_000,
+        memberCount: 120,
+      })),
+      nextCursor: null,
+    }),
+  );
+  await phone.launchApp({ player, link: 'find-a-table' });
+  await page.getByText('120 members').first().waitFor();
+  await phone.setAirplaneMode(true);
+  await captureScreen('find-extreme-offline');
+});
+
+test('Find a Table', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.network.editResponse<PublicLeaguePage>(
     'GET /public-leagues',
     leaguePage => ({
@@ -87,6 +147,7 @@ test('Find a Table', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player, link: 'find-a-table' });
   await page.getByText('Requested').waitFor();
   await captureScreen('find');
+  await captureLargeText('find');
 
   await page.getByRole('button', { name: 'City: Austin' }).click();
   await page.getByLabel('Search cities').fill('Denver');

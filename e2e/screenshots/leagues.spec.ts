@@ -1,19 +1,39 @@
+import type { Page } from '@playwright/test';
 import type {
   League,
+  LeaguePlayer,
   LeagueSummary,
 } from '../../src/store/api/generated/leagues';
-import type { ArchivedSeason } from '../../src/store/api/generated/seasons';
+import type {
+  ArchivedSeason,
+  ArchivedSeasonPage,
+} from '../../src/store/api/generated/seasons';
 import type { Standing } from '../../src/store/api/generated/standings';
 import { createLeague, findLeague } from '../support/leagues';
+import type { Endpoint } from '../support/PhoneNetwork';
 import { test } from '../support/screenshotFixtures';
 
 const LONG_LEAGUE_NAME = 'Wednesday Night Championship of the West';
+const LONG_PLAYER_NAME = 'Maximilian Wolfeboro';
 const LARGE_NET = 123_456_700;
 
-test('leagues tab', async ({ phone, page, player, captureScreen }) => {
+function scrollToFish(page: Page): Promise<void> {
+  return page
+    .getByTestId('fish-of-the-month')
+    .evaluate(card => card.scrollIntoView());
+}
+
+test('leagues tab', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player });
   await page.getByText('Thursday Game').waitFor();
   await captureScreen('list');
+  await captureLargeText('list');
 
   await phone.setAirplaneMode(true);
   await page.getByText('You’re offline').waitFor();
@@ -47,13 +67,21 @@ test('leagues tab with extreme values', async ({
   await captureScreen('list-extreme');
 });
 
-test('creating a league', async ({ server, phone, page, captureScreen }) => {
+test('creating a league', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player: await server.createPlayer() });
   await page.getByText('No leagues yet').waitFor();
   await captureScreen('list-empty');
+  await captureLargeText('list-empty');
 
   await page.getByRole('button', { name: 'Create a league' }).click();
   await captureScreen('create');
+  await captureLargeText('create');
 
   const submitButton = page.getByRole('button', { name: 'Create league' });
   await submitButton.click();
@@ -69,24 +97,40 @@ test('creating a league', async ({ server, phone, page, captureScreen }) => {
   await submitButton.click();
   await captureScreen('create-refused');
 
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen('create-discard');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await phone.setAirplaneMode(true);
+  await captureScreen('create-offline');
+  await phone.setAirplaneMode(false);
+
   await phone.network.holdResponse('POST /leagues');
   await submitButton.click();
   await page.getByLabel('Working').waitFor();
   await captureScreen('create-submitting');
 });
 
-test('league home', async ({ phone, page, player, captureScreen }) => {
+test('league home', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   const league = await findLeague(player);
   await phone.launchApp({ player, link: `leagues/${league.id}` });
   await page.getByRole('tab', { name: 'Money' }).waitFor();
   await captureScreen('home');
+  await captureLargeText('home');
 
   await page.getByRole('tab', { name: 'Dinners' }).click();
-  await page.getByTestId('fish-of-the-month').scrollIntoViewIfNeeded();
+  await scrollToFish(page);
   await captureScreen('home-dinners');
 
   await page.getByRole('button', { name: 'Invite players' }).click();
   await captureScreen('home-invite');
+  await captureLargeText('home-invite');
 });
 
 test('league home with extreme values', async ({
@@ -108,7 +152,7 @@ test('league home with extreme values', async ({
       [...standings, ...standings].map((standing, index) => ({
         ...standing,
         membershipId: String(index),
-        displayName: 'Maximilian Wolfeboro',
+        displayName: LONG_PLAYER_NAME,
         rank: index + 1,
         net: index < standings.length ? LARGE_NET : -LARGE_NET,
       })),
@@ -118,7 +162,7 @@ test('league home with extreme values', async ({
   await captureScreen('home-extreme');
 
   await phone.setAirplaneMode(true);
-  await page.getByTestId('fish-of-the-month').scrollIntoViewIfNeeded();
+  await scrollToFish(page);
   await captureScreen('home-offline-no-fish');
 });
 
@@ -159,7 +203,13 @@ test('a league of other players', async ({
   await captureScreen('home-not-a-member');
 });
 
-test('archive', async ({ phone, page, player, captureScreen }) => {
+test('archive', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   const league = await findLeague(player);
   await phone.launchApp({ player, link: `leagues/${league.id}/archive` });
   await page.getByRole('tab', { name: 'All-time' }).click();
@@ -168,8 +218,10 @@ test('archive', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('archive-fish');
   await page.getByRole('tab', { name: 'Seasons' }).click();
   await captureScreen('archive');
+  await captureLargeText('archive');
   await page.getByRole('button', { name: 'Season 3' }).click();
   await captureScreen('archive-season');
+  await captureLargeText('archive-season');
 });
 
 test('a provisional season with tied leaders', async ({
@@ -192,11 +244,77 @@ test('a provisional season with tied leaders', async ({
   await captureScreen('archive-season-provisional');
 });
 
+test('archive with extreme values', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  const league = await findLeague(player);
+  await phone.network.editResponse<ArchivedSeasonPage>(
+    'GET /leagues/:id/seasons',
+    ({ items: [latest, previous] }) => {
+      const champion = {
+        ...latest.champions[0],
+        displayName: LONG_PLAYER_NAME,
+        net: LARGE_NET,
+      };
+      return {
+        items: [
+          { ...latest, isProvisional: true, champions: [champion] },
+          { ...previous, champions: [] },
+        ],
+        nextCursor: null,
+      };
+    },
+  );
+  await phone.network.editResponse<ArchivedSeason>(
+    'GET /leagues/:id/seasons/:seasonId',
+    season => ({ ...season, champions: [], standings: [] }),
+  );
+  await phone.launchApp({ player, link: `leagues/${league.id}/archive` });
+  await page.getByText('Provisional').waitFor();
+  await captureScreen('archive-extreme');
+
+  await page.getByRole('button', { name: 'Season 2' }).click();
+  await captureScreen('archive-season-empty');
+});
+
+test('settings with extreme values', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  const { id } = await findLeague(player);
+  await phone.network.editResponse<League>('GET /leagues/:id', league => ({
+    ...league,
+    name: LONG_LEAGUE_NAME,
+    buyIn: 1_000_000,
+  }));
+  for (const listName of ['members', 'pending-members']) {
+    await phone.network.editResponse<LeaguePlayer[]>(
+      `GET /leagues/:id/${listName}`,
+      members =>
+        members.map(member => ({ ...member, displayName: LONG_PLAYER_NAME })),
+    );
+  }
+  await phone.launchApp({ player, link: `leagues/${id}/settings` });
+  await page.getByRole('button', { name: 'Approve' }).waitFor();
+  await captureScreen('settings-extreme');
+
+  await page.getByRole('button', { name: 'Members' }).click();
+  await page.getByText('Commissioner').waitFor();
+  await phone.setAirplaneMode(true);
+  await captureScreen('members-extreme-offline');
+});
+
 test('settings of a commissioner', async ({
   phone,
   page,
   player,
   captureScreen,
+  captureLargeText,
 }) => {
   const league = await findLeague(player);
   const pressButton = (name: string) =>
@@ -204,6 +322,7 @@ test('settings of a commissioner', async ({
   await phone.launchApp({ player, link: `leagues/${league.id}/settings` });
   await page.getByRole('button', { name: 'Approve Jonah' }).waitFor();
   await captureScreen('settings');
+  await captureLargeText('settings');
 
   await pressButton('Replace invite code');
   await captureScreen('settings-replace-code');
@@ -215,6 +334,7 @@ test('settings of a commissioner', async ({
 
   await pressButton('Members');
   await captureScreen('members');
+  await captureLargeText('members');
   await pressButton('Remove BigSlick');
   await captureScreen('members-remove');
   await pressButton('Cancel');
@@ -222,6 +342,7 @@ test('settings of a commissioner', async ({
 
   await pressButton('Hand over the league');
   await captureScreen('hand-over');
+  await captureLargeText('hand-over');
   await pressButton('Choose Maya');
   await captureScreen('hand-over-confirm');
 });
@@ -241,7 +362,15 @@ test('settings of a member', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('settings-offline');
 });
 
-const QUERY_SCREENS = [
+interface QueryScreen {
+  name: string;
+  endpoint: Endpoint;
+  link: string;
+  /** Opens a screen that has no link of its own. */
+  buttonName?: string;
+}
+
+const QUERY_SCREENS: QueryScreen[] = [
   { name: 'list', endpoint: 'GET /leagues', link: 'leagues' },
   { name: 'home', endpoint: 'GET /leagues/:id', link: 'leagues/:id' },
   {
@@ -255,9 +384,27 @@ const QUERY_SCREENS = [
     link: 'leagues/:id/archive',
   },
   { name: 'find', endpoint: 'GET /public-leagues', link: 'find-a-table' },
-] as const;
+  {
+    name: 'members',
+    endpoint: 'GET /leagues/:id/members',
+    link: 'leagues/:id/settings',
+    buttonName: 'Members',
+  },
+  {
+    name: 'hand-over',
+    endpoint: 'GET /leagues/:id/members',
+    link: 'leagues/:id/settings',
+    buttonName: 'Hand over the league',
+  },
+  {
+    name: 'archive-season',
+    endpoint: 'GET /leagues/:id/seasons/:seasonId',
+    link: 'leagues/:id/archive',
+    buttonName: 'Season 3',
+  },
+];
 
-for (const { name, endpoint, link } of QUERY_SCREENS) {
+for (const { name, endpoint, link, buttonName } of QUERY_SCREENS) {
   test(`${name} loading and error`, async ({
     phone,
     page,
@@ -265,13 +412,20 @@ for (const { name, endpoint, link } of QUERY_SCREENS) {
     captureScreen,
   }) => {
     const screenLink = link.replace(':id', (await findLeague(player)).id);
+    const openScreen = async (): Promise<void> => {
+      if (buttonName) {
+        await page.getByRole('button', { name: buttonName }).click();
+      }
+    };
     await phone.network.holdResponse(endpoint);
     await phone.launchApp({ player, link: screenLink });
+    await openScreen();
     await page.getByLabel('Loading').filter({ visible: true }).waitFor();
     await captureScreen(`${name}-loading`);
 
     await phone.network.failResponse(endpoint);
     await phone.restartApp(screenLink);
+    await openScreen();
     await page.getByRole('button', { name: 'Retry' }).waitFor();
     await captureScreen(`${name}-error`);
   });

@@ -1,3 +1,4 @@
+import type { OpenReportPage } from '../../src/store/api/generated/reports';
 import type { VerificationState } from '../../src/store/api/generated/verification';
 import { test } from '../support/screenshotFixtures';
 
@@ -15,7 +16,13 @@ const REQUESTED_STATES: VerificationState[] = [
   },
 ];
 
-test('verification', async ({ phone, page, player, captureScreen }) => {
+test('verification', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   const heading = page.getByRole('heading', {
     name: 'Verification',
     exact: true,
@@ -23,6 +30,7 @@ test('verification', async ({ phone, page, player, captureScreen }) => {
   await phone.launchApp({ player, link: 'verification' });
   await heading.waitFor();
   await captureScreen('verification');
+  await captureLargeText('verification');
 
   await page.getByRole('button', { name: 'Request the gold check' }).click();
   await phone.setAirplaneMode(true);
@@ -62,7 +70,13 @@ for (const [link, endpoint] of [
   });
 }
 
-test('admin queues', async ({ server, phone, page, captureScreen }) => {
+test('admin queues', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({
     player: await server.signInDemoPlayer('Admin'),
     link: 'admin',
@@ -76,6 +90,7 @@ test('admin queues', async ({ server, phone, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('tab', { name: 'Reports' }).click();
   await captureScreen('admin-reports');
+  await captureLargeText('admin-reports');
 
   await page.getByRole('button', { name: 'Remove' }).first().click();
   await captureScreen('admin-remove');
@@ -83,6 +98,35 @@ test('admin queues', async ({ server, phone, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   await phone.setAirplaneMode(true);
   await captureScreen('admin-offline');
+});
+
+test('a report with extreme values', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+}) => {
+  const displayName = 'Maximilian Wolfeboro';
+  await phone.network.editResponse<OpenReportPage>(
+    'GET /admin/reports',
+    ({ items }) => ({
+      items: items
+        .filter(report => report.target.kind === 'player')
+        .map(report => ({
+          ...report,
+          reportedText: displayName,
+          reportedPlayer: { ...report.reportedPlayer, displayName },
+          reporter: { ...report.reporter, displayName },
+        })),
+      nextCursor: null,
+    }),
+  );
+  await phone.launchApp({
+    player: await server.signInDemoPlayer('Admin'),
+    link: 'admin',
+  });
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await captureScreen('admin-extreme');
 });
 
 test('empty admin queues', async ({ server, phone, page, captureScreen }) => {

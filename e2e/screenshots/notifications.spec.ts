@@ -1,6 +1,12 @@
 import { test } from '../support/screenshotFixtures';
 
-test('notification list', async ({ phone, page, player, captureScreen }) => {
+test('notification list', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player, link: 'notifications' });
   await page.getByLabel('Mark all as read').waitFor();
   await captureScreen('list');
@@ -9,6 +15,7 @@ test('notification list', async ({ phone, page, player, captureScreen }) => {
   await phone.restartApp('notifications');
   await page.getByLabel('Mark all as read').waitFor();
   await captureScreen('permission-denied');
+  await captureLargeText('permission-denied');
 
   await phone.setAirplaneMode(true);
   await captureScreen('offline');

@@ -21,17 +21,25 @@ async function typeStory(story = 'Aces cracked.') {
   );
 }
 
-it('posts the story and goes back', async () => {
-  const server = new FakeServer().reply(POST_ROUTE);
-  const { hasGoneBack } = await renderScreen(ComposeBadBeatScreen, { server });
+it('sends the story', async () => {
+  const { server } = await renderScreen(ComposeBadBeatScreen);
   await typeStory('Set over set.');
 
   await pressButton('Post to feed');
 
-  await waitFor(() => expect(hasGoneBack()).toBe(true));
   expect(server.getRequests(POST_ROUTE)).toMatchObject([
     { body: { body: 'Set over set.' } },
   ]);
+});
+
+it('goes back after posting', async () => {
+  const server = new FakeServer().reply(POST_ROUTE);
+  const { hasGoneBack } = await renderScreen(ComposeBadBeatScreen, { server });
+  await typeStory();
+
+  await pressButton('Post to feed');
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
 });
 
 it('sends the linked session', async () => {

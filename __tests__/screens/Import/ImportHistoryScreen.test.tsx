@@ -109,18 +109,25 @@ describe('choosing a source', () => {
 });
 
 describe('importing', () => {
-  it('sends the file and shows what was added', async () => {
+  it('sends the file', async () => {
     const { server } = await renderWithPickedFile();
 
     await pressButton('Import 1 session');
 
-    expect(await screen.findByLabelText('Results: 80')).toBeOnTheScreen();
     expect(server.getRequests(IMPORT_ROUTE)).toMatchObject([
       { body: { fileName: 'history.csv', text: FILE_TEXT } },
     ]);
   });
 
-  it('shows a failure and retries with the same id', async () => {
+  it('shows what was added', async () => {
+    await renderWithPickedFile();
+
+    await pressButton('Import 1 session');
+
+    expect(await screen.findByLabelText('Results: 80')).toBeOnTheScreen();
+  });
+
+  it('retries a failed import with the same id', async () => {
     const { server } = await renderWithPickedFile(
       createImportServer().refuse(IMPORT_ROUTE, 503, 'Try again soon.'),
     );

@@ -155,7 +155,10 @@ describe('import preview', () => {
     expect(screen.getByText('Off by 0.50')).toBeOnTheScreen();
   });
 
-  it('names the row of a warning, and counts those not listed', async () => {
+  it.each([
+    ['names the row of a warning', 'Row 7'],
+    ['counts the warnings that are not listed', 'And 2 more'],
+  ])('%s', async (_description, expectedText) => {
     const warnings = [
       { rowNumber: 7, message: 'Not a date.', isLeftOut: true },
     ];
@@ -163,8 +166,7 @@ describe('import preview', () => {
 
     await pressButton(/Some results are left out/);
 
-    expect(screen.getByText('Row 7')).toBeOnTheScreen();
-    expect(screen.getByText('And 2 more')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it.each([
@@ -229,6 +231,18 @@ describe('import names', () => {
     expect(
       await screen.findByRole('button', { name: 'Import 1 session' }),
     ).toBeDisabled();
+  });
+
+  it('asks before matched names are lost to a failed preview', async () => {
+    const { server } = await renderPreview();
+    await pressButton(/Ana/);
+    server.refuse(PREVIEW_ROUTE, 500, 'Something broke.');
+    await selectOption('Maya');
+    await screen.findByText('Something broke.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave this import?')).toBeOnTheScreen();
   });
 
   it('asks before matched names are lost', async () => {

@@ -19,6 +19,11 @@ async function renderWaitingRequest() {
   return view;
 }
 
+async function withdrawRequest() {
+  await pressButton('Withdraw request');
+  await pressButton('Withdraw');
+}
+
 function publishAnswer(server) {
   return act(async () =>
     server.publish({ type: 'membership.updated', leagueId: LEAGUE_ID }),
@@ -46,11 +51,11 @@ it('says when the request is declined', async () => {
   expect(await screen.findByText('No seat this time')).toBeOnTheScreen();
 });
 
-it('goes back after withdrawing', async () => {
+it('goes back after a confirmed withdrawal', async () => {
   const { server, hasGoneBack } = await renderWaitingRequest();
   server.reply(WITHDRAW_ROUTE);
 
-  await pressButton('Withdraw request');
+  await withdrawRequest();
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
 });
@@ -59,7 +64,7 @@ it('shows why a withdrawal is refused', async () => {
   const { server } = await renderWaitingRequest();
   server.refuse(WITHDRAW_ROUTE, 409, 'No longer waiting.');
 
-  await pressButton('Withdraw request');
+  await withdrawRequest();
 
   expect(await screen.findByText('No longer waiting.')).toBeOnTheScreen();
 });

@@ -92,3 +92,11 @@ it.each([
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
+
+it('offers the commissioner an import while the all-time table is empty', async () => {
+  const { navigations } = await renderArchive({ section: 'allTime' });
+
+  await pressButton('Import history');
+
+  expect(navigations).toMatchObject([{ name: 'ImportHistory' }]);
+});

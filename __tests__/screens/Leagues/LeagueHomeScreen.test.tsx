@@ -95,6 +95,18 @@ describe('the standings', () => {
     );
   });
 
+  it('reveal the players after the 25th on request', async () => {
+    const standings = Array.from({ length: 26 }, (_, index) =>
+      createStanding(`Player ${index + 1}`, { rank: index + 1 }),
+    );
+    await renderHome({ standings });
+    expect(await screen.findAllByTestId('standing')).toHaveLength(25);
+
+    fireEvent.press(screen.getByText('Show more players'));
+
+    expect(screen.getByText('Player 26')).toBeOnTheScreen();
+  });
+
   it('mark a guest', async () => {
     await renderHome({
       standings: [createStanding('Ray', { kind: 'guest', userId: null })],

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import LeagueMembersScreen from '../../../src/screens/Leagues/LeagueMembersScreen';
 import {
   createLeague,
@@ -67,6 +67,30 @@ it('shows why a removal is refused', async () => {
   await pressButton('Remove Maya');
 
   await pressButton('Remove from league');
+
+  expect(await screen.findByText('Commissioner only.')).toBeOnTheScreen();
+});
+
+it('shows a refusal that arrives after the confirmation is dismissed', async () => {
+  const { server } = await renderMembers();
+  let sendResponse;
+  server.handle(
+    REMOVE_ROUTE,
+    () =>
+      new Promise(resolve => {
+        sendResponse = resolve;
+      }),
+  );
+  await pressButton('Remove Maya');
+  await pressButton('Remove from league');
+  await pressButton('Close sheet');
+
+  await act(async () =>
+    sendResponse({
+      status: 403,
+      data: { code: 'refused', message: 'Commissioner only.' },
+    }),
+  );
 
   expect(await screen.findByText('Commissioner only.')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../store/api/apiError';
 import type { PendingVerification } from '../../store/api/generated/verification';
 import { useRejectVerificationMutation } from '../../store/api/verificationEndpoints';
 import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
-import { showSuccessToast } from '../../utils/toasts';
+import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import FormTextField from '../Input/FormTextField';
 import ConfirmSheet from '../Sheet/ConfirmSheet';
 
@@ -26,22 +26,23 @@ export default function RejectVerificationSheet({
   isOpen,
   onClose,
 }: RejectVerificationSheetProps): ReactNode {
-  const [rejectVerification, { isLoading, error }] =
-    useRejectVerificationMutation();
+  const [rejectVerification, { isLoading }] = useRejectVerificationMutation();
   const form = useForm({
     resolver: zodResolver(rejectionFormSchema),
     defaultValues: { reason: '' },
   });
 
   const handleConfirm = form.handleSubmit(async verificationRejection => {
-    const result = await rejectVerification({
+    const { error } = await rejectVerification({
       userId: player.id,
       verificationRejection,
     });
-    if (!result.error) {
-      onClose();
-      showSuccessToast('Request rejected');
+    if (error) {
+      showErrorToast(getErrorMessage(error));
+      return;
     }
+    onClose();
+    showSuccessToast('Request rejected');
   });
 
   return (
@@ -51,7 +52,7 @@ export default function RejectVerificationSheet({
       message="They’ll be told, and can ask again."
       confirmLabel="Reject request"
       isSubmitting={isLoading}
-      error={error ? getErrorMessage(error) : undefined}
+
       onConfirm={handleConfirm}
       onClose={onClose}
     >
@@ -61,7 +62,7 @@ export default function RejectVerificationSheet({
         label="Reason (optional)"
         placeholder="What was missing?"
         hint="The player sees this."
-        returnKeyType="done"
+        enterKeyHint="done"
       />
     </ConfirmSheet>
   );

@@ -15,7 +15,7 @@ import ConnectionHint from '../Feedback/ConnectionHint';
 import Card from '../Layout/Card';
 import QuotedText from '../Moderation/QuotedText';
 import { REPORT_REASON_LABELS } from '../Moderation/reportReasons';
-import ConfirmSheet from '../Sheet/ConfirmSheet';
+import MutationConfirmSheet from '../Sheet/MutationConfirmSheet';
 import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
 import { REPORT_TARGET_LABELS } from './reportTargetLabels';
@@ -30,7 +30,7 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const [dismissReport, dismissal] = useDismissReportMutation();
-  const [upholdReport, removal] = useUpholdReportMutation();
+  const [upholdReport] = useUpholdReportMutation();
   const labels = REPORT_TARGET_LABELS[report.target.kind];
 
   const handleDismiss = async (): Promise<void> => {
@@ -39,16 +39,6 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
       showErrorToast(getErrorMessage(error));
     } else {
       showSuccessToast('Report dismissed');
-    }
-  };
-
-  const handleRemove = async (): Promise<void> => {
-    const { error } = await upholdReport({ reportId: report.id });
-    if (!error) {
-      setIsConfirming(false);
-      showSuccessToast(
-        `Done. ${report.reportedPlayer.displayName} has been told.`,
-      );
     }
   };
 
@@ -99,14 +89,17 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
           onPress={() => setIsConfirming(true)}
         />
       </View>
-      <ConfirmSheet
+      <MutationConfirmSheet
         isOpen={isConfirming}
         title={`${labels.confirmLabel}?`}
         message={labels.consequence}
         confirmLabel={labels.confirmLabel}
-        isSubmitting={removal.isLoading}
-        error={removal.error ? getErrorMessage(removal.error) : undefined}
-        onConfirm={handleRemove}
+        runMutation={() => upholdReport({ reportId: report.id })}
+        onSuccess={() =>
+          showSuccessToast(
+            `Done. ${report.reportedPlayer.displayName} has been told.`,
+          )
+        }
         onClose={() => setIsConfirming(false)}
       />
     </Card>

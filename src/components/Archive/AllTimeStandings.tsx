@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import type { League } from '../../store/api/generated/leagues';
@@ -13,7 +14,13 @@ export default function AllTimeStandings({
 }: {
   league: League;
 }): ReactNode {
+  const navigation = useNavigation();
   const standingsQuery = useListAllTimeStandingsQuery({ leagueId: league.id });
+  const importAction = {
+    label: 'Import history',
+    onPress: () =>
+      navigation.navigate('ImportHistory', { leagueId: league.id }),
+  };
   return (
     <QueryView
       query={standingsQuery}
@@ -34,6 +41,7 @@ export default function AllTimeStandings({
               icon={Trophy}
               title="No results yet"
               message="Every session that the league plays adds up here."
+              action={league.isCommissioner ? importAction : undefined}
             />
           )}
         </ScreenScrollView>

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { PlayerSummary } from '../../store/api/generated/feed';
 import type { ThemeColor } from '../../theme/themeColor';
@@ -12,9 +13,6 @@ import PlayerAvatar from '../Player/PlayerAvatar';
 import PlayerName from '../Player/PlayerName';
 import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
-
-/** Below this width, at the user's text size, a pill leaves no room for the name. */
-const MIN_WIDTH_FOR_PILL = 350;
 
 export interface AuthorHeaderTag {
   label: string;
@@ -40,9 +38,8 @@ export default function AuthorHeader({
   className,
 }: AuthorHeaderProps): ReactNode {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const age = formatAge(timestamp, useServerTime(MINUTE_MS));
-  const hasRoomForPill = width / fontScale >= MIN_WIDTH_FOR_PILL;
 
   return (
     <Pressable
@@ -63,8 +60,8 @@ export default function AuthorHeader({
       <View className="flex-1">
         <View className="flex-row items-center justify-between gap-2">
           <PlayerName name={author.displayName} isVerified={author.verified} />
-          {tag && hasRoomForPill && <Pill {...tag} />}
-          {tag && !hasRoomForPill && (
+          {tag && !isNarrow && <Pill {...tag} />}
+          {tag && isNarrow && (
             <IconTile icon={tag.icon} color={tag.color} size={24} />
           )}
         </View>

@@ -11,7 +11,7 @@ export default function EmptyFeed(): ReactNode {
     <EmptyView
       icon={Newspaper}
       title="Quiet table"
-      message="Join a league to see its recaps, big wins and bad beats here."
+      message="Recaps, big wins and bad beats from your leagues and friends show up here."
       action={{
         label: 'Join a league',
         onPress: () => navigation.navigate('JoinLeague'),

@@ -2,18 +2,18 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useDeleteFeedPostMutation } from '../../store/api/feedEndpoints';
 import type { FeedItem } from '../../store/api/generated/feed';
+import { showSuccessToast } from '../../utils/toasts';
+import ConnectionHint from '../Feedback/ConnectionHint';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
 import ReportSheet from '../Moderation/ReportSheet';
 import BlockPlayerSheet from '../Player/BlockPlayerSheet';
+import MutationConfirmSheet from '../Sheet/MutationConfirmSheet';
 import Sheet from '../Sheet/Sheet';
-import DeletePostSheet from './DeletePostSheet';
 
-interface PostAction {
-  kind: 'delete' | 'report' | 'block';
-  post: FeedItem;
-}
+type PostAction = 'delete' | 'report' | 'block';
 
 interface PostOptionsSheetProps {
   /** Null closes the sheet. */
@@ -27,9 +27,13 @@ export default function PostOptionsSheet({
   onClose,
 }: PostOptionsSheetProps): ReactNode {
   const [action, setAction] = useState<PostAction | null>(null);
+  // Outlasts `post`, which is cleared when the menu closes.
+  const [actionPost, setActionPost] = useState<FeedItem | null>(null);
+  const [deletePost] = useDeleteFeedPostMutation();
 
-  const handleSelect = (kind: PostAction['kind']): void => {
-    setAction(post && { kind, post });
+  const handleSelect = (selectedAction: PostAction): void => {
+    setAction(selectedAction);
+    setActionPost(post);
     onClose();
   };
   const handleActionClose = (): void => setAction(null);
@@ -67,22 +71,31 @@ export default function PostOptionsSheet({
           </ListGroup>
         )}
       </Sheet>
-      <DeletePostSheet
-        postId={action?.kind === 'delete' ? action.post.id : null}
-        onClose={handleActionClose}
-      />
-      <ReportSheet
-        target={
-          action?.kind === 'report'
-            ? { kind: 'post', id: action.post.id }
-            : null
-        }
-        onClose={handleActionClose}
-      />
-      <BlockPlayerSheet
-        player={action?.kind === 'block' ? action.post.author : null}
-        onClose={handleActionClose}
-      />
+      {actionPost && (
+        <>
+          <MutationConfirmSheet
+            isOpen={action === 'delete'}
+            title="Delete this post?"
+            message="It disappears from everyone’s feed. Your results and badges stay as they are."
+            confirmLabel="Delete"
+            runMutation={() => deletePost({ postId: actionPost.id })}
+            onSuccess={() => showSuccessToast('Post deleted')}
+            onClose={handleActionClose}
+          >
+            <ConnectionHint action="Deleting" />
+          </MutationConfirmSheet>
+          <ReportSheet
+            target={
+              action === 'report' ? { kind: 'post', id: actionPost.id } : null
+            }
+            onClose={handleActionClose}
+          />
+          <BlockPlayerSheet
+            player={action === 'block' ? actionPost.author : null}
+            onClose={handleActionClose}
+          />
+        </>
+      )}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import Link from 'lucide-react-native/icons/link';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import type { SessionLink } from '../../store/api/generated/feed';
 import { formatDay } from '../../utils/formatTime';
 import IconButton from '../Button/IconButton';
@@ -21,11 +20,6 @@ export default function SessionLinkField({
 }: SessionLinkFieldProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const handlePress = (): void => {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  };
-
   const handleSelect = (selectedSession: SessionLink): void => {
     onChange(selectedSession);
     setIsPickerOpen(false);
@@ -43,7 +37,7 @@ export default function SessionLinkField({
               : 'Link a session'
           }
           subtitle={session?.leagueName ?? 'Optional'}
-          onPress={handlePress}
+          onPress={() => setIsPickerOpen(true)}
           actions={
             session && (
               <IconButton

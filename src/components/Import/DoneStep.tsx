@@ -48,7 +48,7 @@ export default function DoneStep({
         <ActionButton
           label="See all-time standings"
           onPress={() =>
-            navigation.replace('LeagueArchive', {
+            navigation.popTo('LeagueArchive', {
               leagueId,
               section: 'allTime',
             })
@@ -90,7 +90,8 @@ export default function DoneStep({
       </ScreenScrollView>
       <UndoImportSheet
         leagueId={leagueId}
-        historyImport={isConfirmingUndo ? historyImport : null}
+        historyImport={historyImport}
+        isOpen={isConfirmingUndo}
         onClose={() => setIsConfirmingUndo(false)}
         onUndone={onRestart}
       />

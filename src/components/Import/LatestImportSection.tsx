@@ -22,7 +22,13 @@ export default function LatestImportSection({
 }: LatestImportSectionProps): ReactNode {
   const isOffline = useIsOffline();
   // A refetch can change `latestImport` under the open sheet, which must keep its subject.
-  const [importToUndo, setImportToUndo] = useState<HistoryImport | null>(null);
+  const [importToUndo, setImportToUndo] = useState(latestImport);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const handleUndo = (): void => {
+    setImportToUndo(latestImport);
+    setIsConfirming(true);
+  };
 
   return (
     <>
@@ -40,7 +46,7 @@ export default function LatestImportSection({
               variant="secondary"
               size="compact"
               isDisabled={isOffline}
-              onPress={() => setImportToUndo(latestImport)}
+              onPress={handleUndo}
             />
           }
         />
@@ -48,7 +54,8 @@ export default function LatestImportSection({
       <UndoImportSheet
         leagueId={leagueId}
         historyImport={importToUndo}
-        onClose={() => setImportToUndo(null)}
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

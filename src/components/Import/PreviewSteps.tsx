@@ -17,6 +17,8 @@ import ReviewStep from './ReviewStep';
 interface PreviewStepsProps {
   leagueId: string;
   source: ImportSource;
+  options: ImportOptions;
+  onOptionsChange(options: ImportOptions): void;
   onImported(historyImport: HistoryImport): void;
   onBack(): void;
 }
@@ -25,10 +27,11 @@ interface PreviewStepsProps {
 export default function PreviewSteps({
   leagueId,
   source,
+  options,
+  onOptionsChange,
   onImported,
   onBack,
 }: PreviewStepsProps): ReactNode {
-  const [options, setOptions] = useState<ImportOptions>({});
   const [editedSetting, setEditedSetting] = useState<ReadingSetting | null>(
     null,
   );
@@ -46,7 +49,7 @@ export default function PreviewSteps({
   const isStale = currentData === undefined;
 
   const handleChange = (changes: ImportOptions): void => {
-    setOptions({ ...options, ...changes });
+    onOptionsChange({ ...options, ...changes });
     setEditedSetting(null);
   };
 

@@ -6,7 +6,6 @@ import type {
   PlayerAssignment,
 } from '../../store/api/generated/imports';
 import ActionButton from '../Button/ActionButton';
-import ConfirmSheet from '../Sheet/ConfirmSheet';
 import Sheet from '../Sheet/Sheet';
 import { getSourceName } from './importLabels';
 import { getChangeSourceLabel, type ImportSource } from './importSource';
@@ -39,7 +38,6 @@ export default function ReviewStep({
   onBack,
 }: ReviewStepProps): ReactNode {
   const [selectedName, setSelectedName] = useState<string | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const selectedPlayer = summary.players.find(
     player => player.name === selectedName,
   );
@@ -54,9 +52,7 @@ export default function ReviewStep({
     <StepLayout
       title="Preview"
       subtitle={getSourceName(source.fileName)}
-      onBack={
-        assignments.length > 0 ? () => setIsConfirmingDiscard(true) : onBack
-      }
+      onBack={onBack}
       footer={
         hasNewSessions ? (
           importButton
@@ -92,15 +88,6 @@ export default function ReviewStep({
           />
         )}
       </Sheet>
-      <ConfirmSheet
-        isOpen={isConfirmingDiscard}
-        title="Leave this import?"
-        message="Nothing has been saved yet, and the names you matched will be lost."
-        confirmLabel="Leave"
-        cancelLabel="Keep going"
-        onConfirm={onBack}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
     </StepLayout>
   );
 }

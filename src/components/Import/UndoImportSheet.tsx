@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../store/api/apiError';
 import type { HistoryImport } from '../../store/api/generated/imports';
 import { useUndoImportMutation } from '../../store/api/importEndpoints';
 import { formatCount } from '../../utils/formatCount';
 import { showSuccessToast } from '../../utils/toasts';
-import ConfirmSheet from '../Sheet/ConfirmSheet';
+import MutationConfirmSheet from '../Sheet/MutationConfirmSheet';
 
 interface UndoImportSheetProps {
   leagueId: string;
-  /** The sheet is open while this is not null. */
-  historyImport: HistoryImport | null;
+  historyImport: HistoryImport;
+  isOpen: boolean;
   onClose(): void;
   onUndone?(): void;
 }
@@ -17,40 +16,28 @@ interface UndoImportSheetProps {
 export default function UndoImportSheet({
   leagueId,
   historyImport,
+  isOpen,
   onClose,
   onUndone,
 }: UndoImportSheetProps): ReactNode {
-  const [undoImport, { isLoading, error, reset }] = useUndoImportMutation();
-  const sessions = formatCount(historyImport?.sessionCount ?? 0, 'session');
+  const [undoImport] = useUndoImportMutation();
+  const sessions = formatCount(historyImport.sessionCount, 'session');
 
-  const handleClose = (): void => {
-    reset();
-    onClose();
-  };
-
-  const handleConfirm = async (): Promise<void> => {
-    if (historyImport === null) {
-      return;
-    }
-    const reply = await undoImport({ leagueId, importId: historyImport.id });
-    if (!reply.error) {
-      showSuccessToast('Import undone');
-      onClose();
-      onUndone?.();
-    }
+  const handleSuccess = (): void => {
+    showSuccessToast('Import undone');
+    onUndone?.();
   };
 
   return (
-    <ConfirmSheet
-      isOpen={historyImport !== null}
+    <MutationConfirmSheet
+      isOpen={isOpen}
       title="Undo this import?"
       message={`This takes ${sessions} out of the standings and everyone’s stats. Guests it added go too, unless they’ve played since.`}
       confirmLabel={`Remove ${sessions}`}
       cancelLabel="Keep the import"
-      isSubmitting={isLoading}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={handleConfirm}
-      onClose={handleClose}
+      runMutation={() => undoImport({ leagueId, importId: historyImport.id })}
+      onSuccess={handleSuccess}
+      onClose={onClose}
     />
   );
 }

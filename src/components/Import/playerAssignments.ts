@@ -67,13 +67,14 @@ export function assignToTarget(
 /** The name that `player` is shown under stays. Each other one becomes its own guest. */
 export function separateNames(player: ImportPlayer): PlayerAssignment[] {
   const shownName = player.name.toLowerCase();
-  const namesake =
+  const shownFilePlayer =
     player.filePlayers.find(({ names }) =>
       names.some(name => name.toLowerCase() === shownName),
     ) ?? player.filePlayers[0];
   return player.filePlayers
     .filter(
-      filePlayer => player.leaguePlayer === null || filePlayer !== namesake,
+      filePlayer =>
+        player.leaguePlayer === null || filePlayer !== shownFilePlayer,
     )
     .map(({ playerKey, guestName }) => ({ playerKey, guestName }));
 }

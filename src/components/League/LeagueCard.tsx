@@ -1,10 +1,9 @@
 import { SEASON_LENGTH_DAYS } from '@homefelt/domain';
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LeagueSummary } from '../../store/api/generated/leagues';
-import { useListStandingsQuery } from '../../store/api/standingEndpoints';
 import { formatCount } from '../../utils/formatCount';
 import ProgressBar from '../Feedback/ProgressBar';
 import Card from '../Layout/Card';
@@ -16,7 +15,7 @@ import { toAvatar } from './leaguePlayers';
 import { formatOrdinal, formatSeasonDay } from './leagueText';
 import LeagueTitle from './LeagueTitle';
 import NetSparkline from './NetSparkline';
-import { useLeague } from './useLeague';
+import { usePreloadLeague } from './usePreloadLeague';
 
 interface LeagueCardProps {
   league: LeagueSummary;
@@ -33,11 +32,11 @@ function SeasonFigures({ league }: LeagueCardProps): ReactNode {
   const { rank, playerCount, net, netTrend } = league.viewerStanding;
   return (
     <View className="flex-row items-center gap-3">
-      <View className="min-w-[28%] grow">
+      <View className="min-w-[31%]">
         <AppText variant="heading">{`${formatOrdinal(rank)} of ${playerCount}`}</AppText>
         <AppText variant="caption">Your rank</AppText>
       </View>
-      <View className="min-w-[28%] grow">
+      <View className="grow">
         <NetText variant="heading" net={net} currency={league.currency} />
         <AppText variant="caption">This season</AppText>
       </View>
@@ -46,12 +45,10 @@ function SeasonFigures({ league }: LeagueCardProps): ReactNode {
   );
 }
 
-export default function LeagueCard({ league }: LeagueCardProps): ReactNode {
+function LeagueCard({ league }: LeagueCardProps): ReactNode {
   const navigation = useNavigation();
   const { season, pendingRequestCount } = league;
-  // Keeps League home's data current, so that it opens at once and without a signal.
-  useLeague(league.id);
-  useListStandingsQuery({ leagueId: league.id });
+  usePreloadLeague(league.id);
 
   return (
     <Card
@@ -93,3 +90,5 @@ export default function LeagueCard({ league }: LeagueCardProps): ReactNode {
     </Card>
   );
 }
+
+export default memo(LeagueCard);

@@ -31,8 +31,8 @@ export default function LeaveLeagueRow({
   const isOffline = useIsOffline();
   const returnToLeagues = useReturnToLeagues();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [endMembership, leaveMutation] = useEndMembershipMutation();
-  const [closeLeague, closeMutation] = useCloseLeagueMutation();
+  const [endMembership] = useEndMembershipMutation();
+  const [closeLeague] = useCloseLeagueMutation();
 
   const isOnlyMember = league.memberCount === 1;
   const mustHandOver = league.isCommissioner && !isOnlyMember;
@@ -57,7 +57,7 @@ export default function LeaveLeagueRow({
         title={`${verb} ${league.name}?`}
         message={message}
         confirmLabel={confirmLabel}
-        mutation={isOnlyMember ? closeMutation : leaveMutation}
+
         runMutation={() =>
           isOnlyMember
             ? closeLeague({ leagueId: league.id })

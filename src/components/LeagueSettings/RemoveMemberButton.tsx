@@ -14,7 +14,7 @@ export default function RemoveMemberButton({
 }): ReactNode {
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [endMembership, mutation] = useEndMembershipMutation();
+  const [endMembership] = useEndMembershipMutation();
 
   return (
     <>
@@ -31,7 +31,7 @@ export default function RemoveMemberButton({
         title={`Remove ${displayName}?`}
         message="They lose access at once and must ask again to rejoin. Their results stay in the standings."
         confirmLabel="Remove from league"
-        mutation={mutation}
+
         runMutation={() => endMembership({ membershipId })}
         onSuccess={() => showSuccessToast(`${displayName} was removed`)}
         onClose={() => setIsConfirming(false)}

@@ -14,7 +14,7 @@ export default function ReplaceCodeRow({
 }): ReactNode {
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [replaceInviteCode, mutation] = useReplaceInviteCodeMutation();
+  const [replaceInviteCode] = useReplaceInviteCodeMutation();
 
   return (
     <>
@@ -29,7 +29,7 @@ export default function ReplaceCodeRow({
         title="Replace the invite code?"
         message={`${league.inviteCode} stops working, along with its link and QR code. Members and waiting requests stay.`}
         confirmLabel="Replace code"
-        mutation={mutation}
+
         runMutation={() => replaceInviteCode({ leagueId: league.id })}
         onSuccess={() => showSuccessToast('The league has a new invite code')}
         onClose={() => setIsConfirming(false)}

@@ -22,7 +22,7 @@ export default function SuccessorRow({
   const { membershipId, displayName } = member;
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [handOverLeague, mutation] = useHandOverLeagueMutation();
+  const [handOverLeague] = useHandOverLeagueMutation();
 
   const handleSuccess = (): void => {
     showSuccessToast(`${displayName} is now the commissioner`);
@@ -49,7 +49,7 @@ export default function SuccessorRow({
         title={`Make ${displayName} the commissioner?`}
         message="You become a regular member. Only they can give the role back."
         confirmLabel="Hand over"
-        mutation={mutation}
+
         runMutation={() =>
           handOverLeague({ leagueId, handOverRequest: { membershipId } })
         }

@@ -88,7 +88,7 @@ function ReportFormSheet({
         name="note"
         label="Details (optional)"
         placeholder="What should we know?"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <ErrorText message={error ? getErrorMessage(error) : undefined} />
       <ConnectionHint action="Reporting" />

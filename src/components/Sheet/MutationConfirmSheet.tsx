@@ -1,45 +1,54 @@
-import type { ReactNode } from 'react';
+import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { getErrorMessage } from '../../store/api/apiError';
+import { showErrorToast } from '../../utils/toasts';
 import ConfirmSheet from './ConfirmSheet';
 
-interface MutationConfirmSheetProps {
-  isOpen: boolean;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  /** The state that the mutation's hook returns. */
-  mutation: { isLoading: boolean; error?: unknown; reset(): void };
+interface MutationConfirmSheetProps extends Omit<
+  ComponentProps<typeof ConfirmSheet>,
+  'isSubmitting' | 'error' | 'onConfirm'
+> {
   runMutation(): Promise<{ error?: unknown }>;
   onSuccess(): void;
-  onClose(): void;
 }
 
-/** A `ConfirmSheet` that shows its mutation's progress and refusal, and closes on success. */
+/** A `ConfirmSheet` that runs a mutation, shows its progress and refusal, and closes on success. */
 export default function MutationConfirmSheet({
-  mutation,
   runMutation,
   onSuccess,
   onClose,
   ...sheetProps
 }: MutationConfirmSheetProps): ReactNode {
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const wasDismissedRef = useRef(false);
+
   const handleClose = (): void => {
-    mutation.reset();
+    wasDismissedRef.current = true;
+    setErrorMessage(undefined);
     onClose();
   };
 
   const handleConfirm = async (): Promise<void> => {
+    wasDismissedRef.current = false;
+    setErrorMessage(undefined);
+    setIsSubmitting(true);
     const { error } = await runMutation();
+    setIsSubmitting(false);
     if (!error) {
-      handleClose();
+      onClose();
       onSuccess();
+    } else if (wasDismissedRef.current) {
+      showErrorToast(getErrorMessage(error));
+    } else {
+      setErrorMessage(getErrorMessage(error));
     }
   };
 
   return (
     <ConfirmSheet
       {...sheetProps}
-      isSubmitting={mutation.isLoading}
-      error={mutation.error ? getErrorMessage(mutation.error) : undefined}
+      isSubmitting={isSubmitting}
+      error={errorMessage}
       onConfirm={handleConfirm}
       onClose={handleClose}
     />

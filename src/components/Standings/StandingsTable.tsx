@@ -1,10 +1,11 @@
 import { formatNet, type Currency } from '@homefelt/domain';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Standing } from '../../store/api/generated/standings';
 import { colors } from '../../theme/colors';
+import LinkButton from '../Button/LinkButton';
 import SegmentedControl from '../Input/SegmentedControl';
 import Card from '../Layout/Card';
 import StandingRow from './StandingRow';
@@ -18,17 +19,22 @@ const ROW_TRANSITION = LinearTransition.duration(260);
 /** On a narrow screen, a longer net takes the avatars' room rather than the names'. */
 const MAX_NET_LENGTH_WITH_AVATARS = 8;
 
+/** The table is not virtualized, and an import can add a thousand players. */
+const ROWS_PER_PAGE = 25;
+
 interface StandingsTableProps {
   standings: Standing[];
   currency: Currency;
 }
 
-export default function StandingsTable({
+function StandingsTable({
   standings,
   currency,
 }: StandingsTableProps): ReactNode {
   const [sortKey, setSortKey] = useState<StandingSortKey>('net');
+  const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
   const isNarrow = useIsNarrow();
+  const rows = orderStandings(standings, sortKey).slice(0, rowCount);
   const hasLongNet = standings.some(
     ({ net }) => formatNet(net, currency).length > MAX_NET_LENGTH_WITH_AVATARS,
   );
@@ -44,7 +50,7 @@ export default function StandingsTable({
       <Card isPadded={false}>
         {/* The margin hides the first row's divider. */}
         <View className="-mt-px">
-          {orderStandings(standings, sortKey).map((standing, index) => (
+          {rows.map((standing, index) => (
             <Animated.View
               key={standing.membershipId}
               layout={ROW_TRANSITION}
@@ -61,9 +67,17 @@ export default function StandingsTable({
           ))}
         </View>
       </Card>
+      {rowCount < standings.length && (
+        <LinkButton
+          label="Show more players"
+          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+        />
+      )}
     </>
   );
 }
+
+export default memo(StandingsTable);
 
 const styles = StyleSheet.create({
   // Opaque, so that rows passing each other stay readable.

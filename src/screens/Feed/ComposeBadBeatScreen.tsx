@@ -1,5 +1,6 @@
 import { MAX_BAD_BEAT_LENGTH } from '@homefelt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -35,6 +36,7 @@ export default function ComposeBadBeatScreen({
   navigation,
 }: ScreenProps<'ComposeBadBeat'>): ReactNode {
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
   // One id for the screen's lifetime, so that a retry after a lost response posts once.
   const [id] = useState(() => createUuid());
   const [session, setSession] = useState<SessionLink | null>(null);
@@ -47,11 +49,11 @@ export default function ComposeBadBeatScreen({
 
   // Runs after the render in which `DiscardGuard` stops blocking.
   useEffect(() => {
-    if (isSuccess) {
+    if (isSuccess && isFocused) {
       showSuccessToast('Posted. Our condolences.');
       navigation.goBack();
     }
-  }, [isSuccess, navigation]);
+  }, [isSuccess, isFocused, navigation]);
 
   const handlePost = form.handleSubmit(({ body }) =>
     createBadBeat({

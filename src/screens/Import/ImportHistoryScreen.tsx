@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import DoneStep from '../../components/Import/DoneStep';
+import ImportDraft from '../../components/Import/ImportDraft';
 import type { ImportSource } from '../../components/Import/importSource';
 import PasteStep from '../../components/Import/PasteStep';
-import PreviewSteps from '../../components/Import/PreviewSteps';
 import SourceStep from '../../components/Import/SourceStep';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
 import type { ScreenProps } from '../../navigation/rootStack';
@@ -57,11 +57,13 @@ export default function ImportHistoryScreen({
       );
     case 'preview':
       return (
-        <PreviewSteps
+        <ImportDraft
           leagueId={leagueId}
           source={step.source}
           onImported={handleImported}
-          onBack={step.source.fileName === null ? handlePaste : handleRestart}
+          onDiscard={
+            step.source.fileName === null ? handlePaste : handleRestart
+          }
         />
       );
     case 'done':

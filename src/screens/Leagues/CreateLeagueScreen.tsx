@@ -19,6 +19,13 @@ export default function CreateLeagueScreen({
   const [leagueId] = useState(() => createUuid());
   const [createLeague] = useCreateLeagueMutation();
 
+  const handleSaved = (): void => {
+    // `replace` applies to the top screen, which is another one if the user has gone back.
+    if (navigation.isFocused()) {
+      navigation.replace('LeagueHome', { leagueId });
+    }
+  };
+
   return (
     <LeagueFormLayout
       header={<ScreenHeader title="New league" />}
@@ -35,7 +42,7 @@ export default function CreateLeagueScreen({
           createLeagueRequest: { ...fields, id: leagueId },
         }).unwrap()
       }
-      onSaved={() => navigation.replace('LeagueHome', { leagueId })}
+      onSaved={handleSaved}
     >
       <Notice
         icon={CalendarDays}

@@ -23,6 +23,12 @@ export default function HandOverLeagueScreen({
   const league = useLeague(leagueId).data;
   const membersQuery = useListMembersQuery({ leagueId });
 
+  const handleHandedOver = (): void => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
   return (
     <ScreenLayout
       header={<ScreenHeader title="New commissioner" subtitle={league?.name} />}
@@ -40,9 +46,10 @@ export default function HandOverLeagueScreen({
               <SuccessorRow
                 leagueId={leagueId}
                 member={item}
-                onHandedOver={navigation.goBack}
+                onHandedOver={handleHandedOver}
               />
             )}
+            onRefresh={membersQuery.refetch}
             header={
               <>
                 <Notice

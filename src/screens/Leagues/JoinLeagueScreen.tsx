@@ -12,6 +12,7 @@ import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { getErrorMessage } from '../../store/api/apiError';
+import type { JoinRequest } from '../../store/api/generated/joinRequests';
 import { useCreateJoinRequestMutation } from '../../store/api/joinRequestEndpoints';
 import { colors } from '../../theme/colors';
 import { fontSizes, spacing } from '../../theme/metrics';
@@ -29,6 +30,18 @@ export default function JoinLeagueScreen({
   const handleChangeText = (text: string): void => {
     setCodeText(parseInviteCode(text) ?? text);
     setErrorMessage(undefined);
+  };
+
+  const openJoinRequest = ({
+    status,
+    league,
+    membershipId,
+  }: JoinRequest): void => {
+    if (status === 'active') {
+      navigation.replace('LeagueHome', { leagueId: league.id });
+    } else {
+      navigation.replace('JoinRequest', { membershipId });
+    }
   };
 
   const requestSeat = async (text: string): Promise<void> => {
@@ -49,12 +62,8 @@ export default function JoinLeagueScreen({
     });
     if (!joinRequest) {
       setErrorMessage(getErrorMessage(error));
-    } else if (joinRequest.status === 'active') {
-      navigation.replace('LeagueHome', { leagueId: joinRequest.league.id });
-    } else {
-      navigation.replace('JoinRequest', {
-        membershipId: joinRequest.membershipId,
-      });
+    } else if (navigation.isFocused()) {
+      openJoinRequest(joinRequest);
     }
   };
 
@@ -89,6 +98,7 @@ export default function JoinLeagueScreen({
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
+          keyboardType="ascii-capable"
           enterKeyHint="go"
           style={codeText !== '' && styles.code}
           value={codeText}

@@ -1,7 +1,7 @@
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import EmptyView from '../../components/Feedback/EmptyView';
@@ -12,31 +12,33 @@ import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import LeagueTitle from '../../components/League/LeagueTitle';
+import MutationConfirmSheet from '../../components/Sheet/MutationConfirmSheet';
 import Pill from '../../components/Text/Pill';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/rootStack';
-import { getErrorMessage, hasErrorStatus } from '../../store/api/apiError';
+import { hasErrorStatus } from '../../store/api/apiError';
 import type { LeagueProfile } from '../../store/api/generated/joinRequests';
 import {
   useGetJoinRequestQuery,
   useWithdrawJoinRequestMutation,
 } from '../../store/api/joinRequestEndpoints';
-import { showErrorToast, showInfoToast } from '../../utils/toasts';
+import { showInfoToast } from '../../utils/toasts';
 
 const HEADER = <ScreenHeader title="Join request" />;
 
 interface WaitingViewProps {
   league: LeagueProfile;
-  isWithdrawing: boolean;
-  onWithdraw(): void;
+  withdrawRequest(): Promise<{ error?: unknown }>;
+  onWithdrawn(): void;
 }
 
 function WaitingView({
   league,
-  isWithdrawing,
-  onWithdraw,
+  withdrawRequest,
+  onWithdrawn,
 }: WaitingViewProps): ReactNode {
   const isOffline = useIsOffline();
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <ScreenLayout
       header={HEADER}
@@ -47,8 +49,7 @@ function WaitingView({
             label="Withdraw request"
             variant="secondary"
             isDisabled={isOffline}
-            isSubmitting={isWithdrawing}
-            onPress={onWithdraw}
+            onPress={() => setIsConfirming(true)}
           />
         </>
       }
@@ -64,6 +65,16 @@ function WaitingView({
           message="No need to stay here. The league appears in your list as soon as they let you in."
         />
       </ScreenScrollView>
+      <MutationConfirmSheet
+        isOpen={isConfirming}
+        title="Withdraw your request?"
+        message={`To join ${league.name} later, you’ll need to ask again.`}
+        confirmLabel="Withdraw"
+        cancelLabel="Keep waiting"
+        runMutation={withdrawRequest}
+        onSuccess={onWithdrawn}
+        onClose={() => setIsConfirming(false)}
+      />
     </ScreenLayout>
   );
 }
@@ -79,12 +90,7 @@ export default function JoinRequestScreen({
   const isWithdrawing = withdrawal.isLoading || withdrawal.isSuccess;
   const isDeclined = hasErrorStatus(requestQuery.error, 404) && !isWithdrawing;
 
-  const handleWithdraw = async (): Promise<void> => {
-    const { error } = await withdrawJoinRequest({ membershipId });
-    if (error) {
-      showErrorToast(getErrorMessage(error));
-      return;
-    }
+  const handleWithdrawn = (): void => {
     showInfoToast('Request withdrawn');
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -95,8 +101,8 @@ export default function JoinRequestScreen({
     return (
       <WaitingView
         league={requestQuery.data.league}
-        isWithdrawing={isWithdrawing}
-        onWithdraw={handleWithdraw}
+        withdrawRequest={() => withdrawJoinRequest({ membershipId })}
+        onWithdrawn={handleWithdrawn}
       />
     );
   }

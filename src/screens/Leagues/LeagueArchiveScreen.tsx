@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import AllTimeStandings from '../../components/Archive/AllTimeStandings';
 import ArchivedSeasonList from '../../components/Archive/ArchivedSeasonList';
 import FishHistory from '../../components/Archive/FishHistory';
@@ -17,10 +17,11 @@ const SECTIONS = [
 ] as const;
 
 export default function LeagueArchiveScreen({
+  navigation,
   route,
 }: ScreenProps<'LeagueArchive'>): ReactNode {
-  const leagueQuery = useLeague(route.params.leagueId);
-  const [section, setSection] = useState(route.params.section ?? 'seasons');
+  const { leagueId, section = 'seasons' } = route.params;
+  const leagueQuery = useLeague(leagueId);
 
   return (
     <ScreenLayout
@@ -40,7 +41,7 @@ export default function LeagueArchiveScreen({
               options={SECTIONS}
               value={section}
               className="mx-5 mb-3"
-              onChange={setSection}
+              onChange={value => navigation.setParams({ section: value })}
             />
             {section === 'seasons' && <ArchivedSeasonList league={league} />}
             {section === 'allTime' && <AllTimeStandings league={league} />}

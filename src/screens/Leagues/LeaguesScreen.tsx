@@ -13,9 +13,19 @@ import JoinRequestList from '../../components/League/JoinRequestList';
 import LeagueCard from '../../components/League/LeagueCard';
 import NoLeaguesView from '../../components/League/NoLeaguesView';
 import NotificationBell from '../../components/Notifications/NotificationBell';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { LeagueSummary } from '../../store/api/generated/leagues';
 import { useListJoinRequestsQuery } from '../../store/api/joinRequestEndpoints';
 import { useListLeaguesQuery } from '../../store/api/leagueEndpoints';
+
+const ERROR_TITLE = 'Couldn’t load your leagues';
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={71} />
+    <CardSkeletons height={172} />
+  </>
+);
 
 export default function LeaguesScreen(): ReactNode {
   const leaguesQuery = useListLeaguesQuery();
@@ -24,12 +34,21 @@ export default function LeaguesScreen(): ReactNode {
 
   const handleRefresh = (): Promise<unknown> =>
     Promise.all([leaguesQuery.refetch(), joinRequestsQuery.refetch()]);
+  // No event marks the start of a new day of a season.
+  useRefetchOnFocus(leaguesQuery.refetch);
 
   const renderLeagues = (leagues: LeagueSummary[]): ReactNode => {
     if (leagues.length === 0 && joinRequests.length === 0) {
       return (
         <ScreenScrollView onRefresh={handleRefresh}>
-          <NoLeaguesView />
+          <QueryView
+            isInline
+            query={joinRequestsQuery}
+            errorTitle={ERROR_TITLE}
+            skeleton={SKELETON}
+          >
+            {() => <NoLeaguesView />}
+          </QueryView>
         </ScreenScrollView>
       );
     }
@@ -62,13 +81,8 @@ export default function LeaguesScreen(): ReactNode {
     >
       <QueryView
         query={leaguesQuery}
-        errorTitle="Couldn’t load your leagues"
-        skeleton={
-          <>
-            <SkeletonBlock height={71} />
-            <CardSkeletons height={172} />
-          </>
-        }
+        errorTitle={ERROR_TITLE}
+        skeleton={SKELETON}
       >
         {renderLeagues}
       </QueryView>

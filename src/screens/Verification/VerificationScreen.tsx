@@ -3,7 +3,7 @@ import {
   MIN_VERIFICATION_NOTE_LENGTH,
 } from '@homefelt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import ActionButton from '../../components/Button/ActionButton';
@@ -43,6 +43,13 @@ export default function VerificationScreen(): ReactNode {
   });
   const canRequest =
     query.data?.status === 'none' || query.data?.status === 'rejected';
+
+  // A sent note must not return as a draft when the request is rejected.
+  useEffect(() => {
+    if (!canRequest) {
+      form.reset();
+    }
+  }, [canRequest, form]);
 
   const handleRequest = form.handleSubmit(verificationNote =>
     requestVerification({ verificationNote }),

@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import AuthorCardSkeleton from '../Feed/AuthorCardSkeleton';
+import EmptyView from '../Feedback/EmptyView';
+import QueryView, { type QueryResult } from '../Feedback/QueryView';
+import type { Paging } from '../Layout/NextPageStatus';
+import PagedList from '../Layout/PagedList';
+
+interface ReviewQueueProps<Item> {
+  query: QueryResult<{ pages: { items: Item[] }[] }> & Paging;
+  errorTitle: string;
+  emptyState: { icon: LucideIcon; title: string; message: string };
+  getKey(item: Item): string;
+  renderCard(item: Item): ReactElement;
+}
+
+export default function ReviewQueue<Item>({
+  query,
+  errorTitle,
+  emptyState,
+  getKey,
+  renderCard,
+}: ReviewQueueProps<Item>): ReactNode {
+  return (
+    <QueryView
+      query={query}
+      errorTitle={errorTitle}
+      skeleton={<AuthorCardSkeleton />}
+    >
+      {({ pages }) => (
+        <PagedList
+          data={pages.flatMap(page => page.items)}
+          keyExtractor={getKey}
+          renderItem={({ item }) => renderCard(item)}
+          paging={query}
+          onRefresh={query.refetch}
+          empty={
+            <EmptyView
+              {...emptyState}
+              action={{
+                label: 'Check again',
+                variant: 'secondary',
+                isSubmitting: query.isFetching,
+                onPress: query.refetch,
+              }}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
