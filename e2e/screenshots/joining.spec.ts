@@ -25,6 +25,18 @@ test('joining with the camera', async ({
   await captureScreen('join-unrelated-code');
 });
 
+test('joining while the camera prompt is open', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.launchApp({ player, permissionResponse: null });
+  await page.getByRole('button', { name: 'Join by code' }).click();
+  await page.getByRole('button', { name: 'Use camera' }).click();
+  await captureScreen('join-asking');
+});
+
 test('joining with the camera denied', async ({
   phone,
   page,
@@ -98,8 +110,10 @@ test('a join request loading', async ({
   page,
   captureScreen,
 }) => {
+  const league = await createLeague(await server.createPlayer());
+  const player = await requestSeat(league, await server.createPlayer());
   await phone.network.holdResponse('GET /join-requests/:id');
-  await phone.launchApp({ player: await server.signInDemoPlayer('Jonah') });
+  await phone.launchApp({ player });
   await page.getByRole('button', { name: 'Waiting for commissioner' }).click();
   await captureScreen('request-loading');
 });

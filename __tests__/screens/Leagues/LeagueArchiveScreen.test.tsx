@@ -31,11 +31,11 @@ function renderArchive({
 }
 
 it.each([
-  ['its champion', {}, /ChampionMaya/],
+  ['its champion', {}, /Champion.*Maya/],
   [
     'only a leader while it is provisional',
     { isProvisional: true },
-    /Provisional.*In the leadMaya/,
+    /Provisional.*In the lead.*Maya/,
   ],
   ['no champion when nobody played', { champions: [] }, /No results/],
 ])('lists a season with %s', async (_description, overrides, expectedText) => {

@@ -64,18 +64,20 @@ export default function ArchivedSeasonCard({
               players={champions.slice(0, MAX_AVATAR_COUNT).map(toAvatar)}
             />
             <View className="flex-1">
-              <AppText variant="caption" color="highlight">
-                {getChampionTitle(season)}
-              </AppText>
-              <AppText weight="bold" numberOfLines={1}>
-                {joinPlayerNames(champions)}
-              </AppText>
-            </View>
-            <View className="items-end">
-              <AppText variant="caption">
-                {formatCount(season.sessionCount, 'session')}
-              </AppText>
-              <NetText net={champions[0].net} currency={season.currency} />
+              <View className="flex-row flex-wrap justify-between gap-x-2">
+                <AppText variant="caption" color="highlight">
+                  {getChampionTitle(season)}
+                </AppText>
+                <AppText variant="caption">
+                  {formatCount(season.sessionCount, 'session')}
+                </AppText>
+              </View>
+              <View className="flex-row gap-2">
+                <AppText weight="bold" numberOfLines={1} className="flex-1">
+                  {joinPlayerNames(champions)}
+                </AppText>
+                <NetText net={champions[0].net} currency={season.currency} />
+              </View>
             </View>
           </>
         ) : (

@@ -65,7 +65,7 @@ export default function PostOptionsSheet({
               icon={Ban}
               iconColor="loss"
               title={`Block ${post.author.displayName}`}
-              subtitle="Hide their posts and messages"
+              subtitle="Hide their posts and chat"
               onPress={() => handleSelect('block')}
             />
           </ListGroup>

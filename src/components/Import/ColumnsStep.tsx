@@ -61,8 +61,8 @@ export default function ColumnsStep({
             <Notice
               icon={CircleCheck}
               color="profit"
-              title="That’s enough to go on"
-              message="Tap a column to change how it is read."
+              title="Ready to continue"
+              message="Tap a column to change it."
             />
           ) : (
             <Notice

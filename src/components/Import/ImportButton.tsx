@@ -9,9 +9,9 @@ import type {
 } from '../../store/api/generated/imports';
 import { useCreateImportMutation } from '../../store/api/importEndpoints';
 import { formatCount } from '../../utils/formatCount';
-import { showErrorToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
 import ConnectionHint from '../Feedback/ConnectionHint';
+import ErrorText from '../Text/ErrorText';
 import type { ImportSource } from './importSource';
 
 interface ImportButtonProps {
@@ -33,7 +33,7 @@ export default function ImportButton({
 }: ImportButtonProps): ReactNode {
   const { haptics } = useServices();
   const isOffline = useIsOffline();
-  const [createImport, { isLoading }] = useCreateImportMutation();
+  const [createImport, { isLoading, error }] = useCreateImportMutation();
   // A retry after a timeout sends the same id, and so receives the stored import.
   const [importId] = useState(() => createUuid());
 
@@ -42,16 +42,18 @@ export default function ImportButton({
       leagueId,
       createImportRequest: { id: importId, ...source, options },
     });
-    if (reply.data === undefined) {
-      showErrorToast(getErrorMessage(reply.error));
-      return;
+    if (reply.data) {
+      haptics.trigger('success');
+      onImported(reply.data);
     }
-    haptics.trigger('success');
-    onImported(reply.data);
   };
 
   return (
     <>
+      <ErrorText
+        message={error ? getErrorMessage(error) : undefined}
+        className="text-center"
+      />
       <ConnectionHint action="Importing" />
       <ActionButton
         label={`Import ${formatCount(sessionCount, 'session')}`}

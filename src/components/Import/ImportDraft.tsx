@@ -35,7 +35,7 @@ export default function ImportDraft({
       <ConfirmSheet
         isOpen={isConfirming}
         title="Leave this import?"
-        message="Nothing has been saved yet, and the names and columns you matched will be lost."
+        message="Nothing is saved yet. The names and columns you matched will be lost."
         confirmLabel="Leave"
         cancelLabel="Keep going"
         onConfirm={onDiscard}

@@ -1,5 +1,5 @@
 import Fish from 'lucide-react-native/icons/fish';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { League } from '../../store/api/generated/leagues';
 import { formatWithPattern } from '../../utils/formatTime';
 import Card from '../Layout/Card';
@@ -10,7 +10,7 @@ interface FishCardProps {
   league: League;
 }
 
-export default function FishCard({
+function FishCard({
   league: { fishOfTheMonth, currency },
 }: FishCardProps): ReactNode {
   return (
@@ -33,3 +33,5 @@ export default function FishCard({
     </Card>
   );
 }
+
+export default memo(FishCard);

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { LeagueSummary } from '../../store/api/generated/leagues';
 import { formatCount } from '../../utils/formatCount';
 import ProgressBar from '../Feedback/ProgressBar';
@@ -31,12 +32,12 @@ function SeasonFigures({ league }: LeagueCardProps): ReactNode {
   }
   const { rank, playerCount, net, netTrend } = league.viewerStanding;
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-x-3">
       <View className="min-w-[31%]">
         <AppText variant="heading">{`${formatOrdinal(rank)} of ${playerCount}`}</AppText>
         <AppText variant="caption">Your rank</AppText>
       </View>
-      <View className="grow">
+      <View>
         <NetText variant="heading" net={net} currency={league.currency} />
         <AppText variant="caption">This season</AppText>
       </View>
@@ -48,7 +49,17 @@ function SeasonFigures({ league }: LeagueCardProps): ReactNode {
 function LeagueCard({ league }: LeagueCardProps): ReactNode {
   const navigation = useNavigation();
   const { season, pendingRequestCount } = league;
+  const isNarrow = useIsNarrow();
   usePreloadLeague(league.id);
+
+  const requestPill = pendingRequestCount > 0 && (
+    <Pill
+      icon={UserPlus}
+      color="highlight"
+      className="self-start"
+      label={formatCount(pendingRequestCount, 'request')}
+    />
+  );
 
   return (
     <Card
@@ -64,18 +75,12 @@ function LeagueCard({ league }: LeagueCardProps): ReactNode {
           <AvatarStack players={league.otherMembers.map(toAvatar)} />
         )}
       </View>
+      {isNarrow && requestPill}
       <SeasonFigures league={league} />
       <View className="gap-1.5">
         <View className="flex-row items-center gap-2">
           <AppText variant="caption">{`Season ${season.number}`}</AppText>
-          {pendingRequestCount > 0 && (
-            <Pill
-              icon={UserPlus}
-              color="highlight"
-              className="shrink"
-              label={formatCount(pendingRequestCount, 'request')}
-            />
-          )}
+          {!isNarrow && requestPill}
           <AppText
             variant="caption"
             weight="bold"

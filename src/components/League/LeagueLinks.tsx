@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import History from 'lucide-react-native/icons/history';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useCountUnreadMessagesQuery } from '../../store/api/chatEndpoints';
 import { colors } from '../../theme/colors';
@@ -19,7 +19,7 @@ interface LeagueLinksProps {
   leagueId: string;
 }
 
-export default function LeagueLinks({ leagueId }: LeagueLinksProps): ReactNode {
+function LeagueLinks({ leagueId }: LeagueLinksProps): ReactNode {
   const navigation = useNavigation();
   const unreadCount =
     useCountUnreadMessagesQuery({ leagueId }).data?.count ?? 0;
@@ -49,3 +49,5 @@ export default function LeagueLinks({ leagueId }: LeagueLinksProps): ReactNode {
     </View>
   );
 }
+
+export default memo(LeagueLinks);

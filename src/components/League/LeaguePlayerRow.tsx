@@ -10,12 +10,14 @@ import { toAvatar, useOpenProfile } from './leaguePlayers';
 interface LeaguePlayerRowProps extends Omit<ListRowProps, 'title' | 'onPress'> {
   player: LeaguePlayer;
   hasAvatar?: boolean;
+  hasViewerPill?: boolean;
 }
 
 /** A `ListRow` with a player's avatar and name, which opens their profile. `left` precedes the avatar. */
 export default function LeaguePlayerRow({
   player,
   hasAvatar = true,
+  hasViewerPill = true,
   left,
   ...rowProps
 }: LeaguePlayerRowProps): ReactNode {
@@ -34,7 +36,7 @@ export default function LeaguePlayerRow({
         <PlayerName
           name={player.displayName}
           isVerified={player.verified}
-          isViewer={player.userId === account.id}
+          isViewer={hasViewerPill && player.userId === account.id}
           isGuest={player.kind === 'guest'}
         />
       }

@@ -17,6 +17,8 @@ import {
 } from '../Chart/chartScale';
 
 const WIDTH = 92;
+/** With less room in its row, the line wraps to the next one. */
+const MIN_WIDTH = 40;
 const HEIGHT = 40;
 const DOT_RADIUS = 4;
 const X_RANGE: Interval = [1, WIDTH - DOT_RADIUS];
@@ -40,7 +42,7 @@ export default function NetSparkline({ nets }: NetSparklineProps): ReactNode {
   const areaPoints = `${X_RANGE[0]},${HEIGHT} ${linePoints} ${X_RANGE[1]},${HEIGHT}`;
 
   return (
-    <View aria-hidden className="shrink" style={styles.frame}>
+    <View aria-hidden className="ml-auto grow" style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -68,4 +70,6 @@ export default function NetSparkline({ nets }: NetSparklineProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ frame: { width: WIDTH, height: HEIGHT } });
+const styles = StyleSheet.create({
+  frame: { width: MIN_WIDTH, maxWidth: WIDTH, height: HEIGHT },
+});

@@ -1,7 +1,7 @@
 import { SEASON_LENGTH_DAYS } from '@homefelt/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { League } from '../../store/api/generated/leagues';
@@ -16,7 +16,7 @@ interface SeasonCardProps {
   league: League;
 }
 
-export default function SeasonCard({
+function SeasonCard({
   league: { season, inviteCode },
 }: SeasonCardProps): ReactNode {
   const copyInviteCode = useCopyInviteCode(inviteCode);
@@ -63,3 +63,5 @@ export default function SeasonCard({
     </Card>
   );
 }
+
+export default memo(SeasonCard);

@@ -2,6 +2,7 @@ import type { Currency } from '@homefelt/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import PickerField from '../Input/PickerField';
 import Sheet from '../Sheet/Sheet';
 import CurrencySearch from './CurrencySearch';
@@ -18,6 +19,7 @@ export default function CurrencyField({
   isLocked,
   onChange,
 }: CurrencyFieldProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const [isSearching, setIsSearching] = useState(false);
 
   const handleSelect = ({ code, exponent }: Currency): void => {
@@ -29,7 +31,7 @@ export default function CurrencyField({
     <View className="flex-1">
       <PickerField
         label="Currency"
-        icon={Banknote}
+        icon={isNarrow ? undefined : Banknote}
         text={value.code}
         hint={isLocked ? 'Fixed after a session.' : undefined}
         isDisabled={isLocked}

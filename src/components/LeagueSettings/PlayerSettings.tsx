@@ -27,10 +27,9 @@ export default function PlayerSettings({
       <SectionHeading title="Players" />
       <ListGroup>
         <ListRow
-          hasChevron
           icon={QrCode}
-          title="Invite"
-          right={
+          title="Invite players"
+          subtitle={
             <AppText
               weight="bold"
               color="highlight"

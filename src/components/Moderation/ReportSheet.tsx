@@ -87,7 +87,8 @@ function ReportFormSheet({
         control={form.control}
         name="note"
         label="Details (optional)"
-        placeholder="What should we know?"
+        isLabelHidden
+        placeholder="Details (optional)"
         enterKeyHint="done"
       />
       <ErrorText message={error ? getErrorMessage(error) : undefined} />

@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import LinkButton from '../Button/LinkButton';
 import Card from '../Layout/Card';
 import ListRow from '../Layout/ListRow';
@@ -7,6 +8,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 
 /** Renders nothing while notifications are allowed. */
 export default function NotificationBanner(): ReactNode {
+  const isNarrow = useIsNarrow();
   const { status, enableNotifications } = useNotificationPermission();
   if (status === null || status === 'granted') {
     return null;
@@ -15,7 +17,7 @@ export default function NotificationBanner(): ReactNode {
   return (
     <Card accentColor="highlight" isPadded={false} className="py-1">
       <ListRow
-        icon={BellOff}
+        icon={isNarrow ? undefined : BellOff}
         iconColor="highlight"
         title="Notifications are off"
         subtitle="Know when a game starts."

@@ -1,10 +1,9 @@
 import { formatNet, type Currency } from '@homefelt/domain';
 import Crown from 'lucide-react-native/icons/crown';
 import Drumstick from 'lucide-react-native/icons/drumstick';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Standing } from '../../store/api/generated/standings';
 import { colors } from '../../theme/colors';
 import { formatCount, formatInteger } from '../../utils/formatCount';
@@ -19,6 +18,7 @@ interface StandingFiguresProps {
   standing: Standing;
   sortKey: StandingSortKey;
   currency: Currency;
+  isNarrow: boolean;
 }
 
 interface StandingRowProps extends StandingFiguresProps {
@@ -74,10 +74,9 @@ function OtherFigures({
   standing,
   sortKey,
   currency,
+  isNarrow,
 }: StandingFiguresProps): ReactNode {
   const { net, winRate, hours, dinnerCount, sessionCount } = standing;
-  const isNarrow = useIsNarrow();
-
   if (sortKey !== 'net') {
     return (
       <AppText variant="caption" numberOfLines={1}>
@@ -88,7 +87,7 @@ function OtherFigures({
   const hoursText =
     hours === null || isNarrow ? '' : ` · ${formatHours(hours)}`;
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row flex-wrap items-center gap-x-1">
       <AppText variant="caption" numberOfLines={1} className="shrink">
         {`${formatWinRate(winRate)} wins${hoursText}`}
       </AppText>
@@ -107,18 +106,19 @@ function OtherFigures({
   );
 }
 
-export default function StandingRow({
+function StandingRow({
   position,
   hasAvatar,
   ...figuresProps
 }: StandingRowProps): ReactNode {
-  const { standing } = figuresProps;
+  const { standing, isNarrow } = figuresProps;
   const account = useAccount();
   return (
     <LeaguePlayerRow
       testID="standing"
       player={standing}
       hasAvatar={hasAvatar}
+      hasViewerPill={!isNarrow}
       isHighlighted={standing.userId === account.id}
       left={<Position position={position} />}
       subtitle={<OtherFigures {...figuresProps} />}
@@ -126,3 +126,5 @@ export default function StandingRow({
     />
   );
 }
+
+export default memo(StandingRow);

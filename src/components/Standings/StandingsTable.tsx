@@ -1,5 +1,5 @@
 import { formatNet, type Currency } from '@homefelt/domain';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -21,6 +21,8 @@ const MAX_NET_LENGTH_WITH_AVATARS = 8;
 
 /** The table is not virtualized, and an import can add a thousand players. */
 const ROWS_PER_PAGE = 25;
+/** The first frame draws only the rows that fit on the screen. */
+const INITIAL_ROW_COUNT = 6;
 
 interface StandingsTableProps {
   standings: Standing[];
@@ -34,7 +36,8 @@ function StandingsTable({
   const [sortKey, setSortKey] = useState<StandingSortKey>('net');
   const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
   const isNarrow = useIsNarrow();
-  const rows = orderStandings(standings, sortKey).slice(0, rowCount);
+  const drawnRowCount = useDeferredValue(rowCount, INITIAL_ROW_COUNT);
+  const rows = orderStandings(standings, sortKey).slice(0, drawnRowCount);
   const hasLongNet = standings.some(
     ({ net }) => formatNet(net, currency).length > MAX_NET_LENGTH_WITH_AVATARS,
   );
@@ -59,6 +62,7 @@ function StandingsTable({
               <StandingRow
                 standing={standing}
                 position={index + 1}
+                isNarrow={isNarrow}
                 hasAvatar={!(isNarrow && hasLongNet)}
                 sortKey={sortKey}
                 currency={currency}

@@ -39,9 +39,7 @@ export default function AdminScreen({
   }
   return (
     <ScreenLayout
-      header={
-        <ScreenHeader title="Admin" subtitle="Review queues, oldest first" />
-      }
+      header={<ScreenHeader title="Admin" subtitle="Oldest first" />}
     >
       <SegmentedControl<QueueName>
         label="Queue"

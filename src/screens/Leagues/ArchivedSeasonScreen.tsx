@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import ChampionHero from '../../components/Archive/ChampionHero';
 import EmptyView from '../../components/Feedback/EmptyView';
 import Notice from '../../components/Feedback/Notice';
@@ -97,7 +98,13 @@ export default function ArchivedSeasonScreen({
         errorTitle="Couldn’t load the season"
         skeleton={
           <>
-            <SkeletonBlock height={166} />
+            <View className="items-center gap-3 pb-4">
+              <SkeletonBlock width={96} height={96} radius={48} />
+              <SkeletonBlock width={70} height={12} />
+              <SkeletonBlock width={200} height={30} />
+            </View>
+            <SkeletonBlock width={120} height={22} />
+            <SkeletonBlock height={46} />
             <SkeletonRows />
           </>
         }

@@ -113,7 +113,7 @@ export default function JoinRequestScreen({
           <EmptyView
             icon={DoorClosed}
             title="No seat this time"
-            message="The commissioner declined your request. You can ask again, or look for another game."
+            message="The commissioner declined your request. Ask again, or find another game."
             action={{
               label: 'Find a Table',
               onPress: () => navigation.replace('FindTable'),

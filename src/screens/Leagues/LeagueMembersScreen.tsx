@@ -25,7 +25,7 @@ function describeMember({ isCommissioner, joinedAt }: Member): ReactNode {
       </AppText>
     );
   }
-  return `Joined ${formatWithPattern(joinedAt, 'MMMM yyyy')}`;
+  return `Joined ${formatWithPattern(joinedAt, 'MMM yyyy')}`;
 }
 
 export default function LeagueMembersScreen({

@@ -40,7 +40,13 @@ export default function LeagueSettingsScreen({
         {league => (
           <ScreenScrollView onRefresh={leagueQuery.refetch}>
             <LeagueOverviewCard league={league} />
-            <ConnectionHint action="Changing the league" />
+            <ConnectionHint
+              action={
+                league.isCommissioner
+                  ? 'Changing the league'
+                  : 'Leaving the league'
+              }
+            />
             {league.isCommissioner && <PendingMemberList leagueId={leagueId} />}
             <PlayerSettings league={league} />
             <SectionHeading title="History" />

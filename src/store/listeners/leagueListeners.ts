@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { channelSubscribed, matchEvent } from '../../realtime/realtimeActions';
+import { matchEvent, matchSubscription } from '../../realtime/realtimeActions';
 import { joinRequestEndpoints } from '../api/joinRequestEndpoints';
 import { leagueEndpoints } from '../api/leagueEndpoints';
 import { listLeagueTags } from '../api/leagueTags';
@@ -7,6 +7,7 @@ import { serverApi } from '../api/serverApi';
 import type { StartListening } from '../createStore';
 
 const isLeagueEvent = matchEvent('league.updated', 'membership.updated');
+const isLeagueSubscription = matchSubscription('league');
 
 const isLeagueSaved = isAnyOf(
   leagueEndpoints.endpoints.createLeague.matchFulfilled,
@@ -25,12 +26,9 @@ export function addLeagueListeners(startListening: StartListening): void {
 
   // A change between a screen's request and its subscription sends this phone no event.
   startListening({
-    actionCreator: channelSubscribed,
-    effect: ({ payload: channel }, { dispatch }) => {
-      const [channelKind, leagueId] = channel.split(':');
-      if (channelKind === 'league') {
-        dispatch(serverApi.util.invalidateTags(listLeagueTags(leagueId)));
-      }
+    matcher: isLeagueSubscription,
+    effect: ({ payload }, { dispatch }) => {
+      dispatch(serverApi.util.invalidateTags(listLeagueTags(payload.id)));
     },
   });
 
