@@ -50,7 +50,9 @@ describe.each([[['Home', 'Guarded']], [['Home', 'Guarded', 'Top']]])(
           </NavigationContainer>,
         );
 
-        await act(async () => navigationRef.dispatch(StackActions.popTo('Home')));
+        await act(async () =>
+          navigationRef.dispatch(StackActions.popTo('Home')),
+        );
         await pressButton(button);
 
         expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRouteName);

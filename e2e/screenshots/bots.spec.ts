@@ -1,7 +1,13 @@
 import type { SavedBot } from '../../src/store/api/generated/bots';
 import { test } from '../support/screenshotFixtures';
 
-test('saved bots', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+test('saved bots', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player, link: 'bots' });
   await page.getByText('Uncle Ray').waitFor();
   await captureScreen('bots');

@@ -14,7 +14,13 @@ async function scrollToTendencies(phone: Phone): Promise<void> {
     .evaluate(heading => heading.scrollIntoView());
 }
 
-test('trained mirror', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+test('trained mirror', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player, link: 'mirror' });
   await page.getByText('Gold mirror').waitFor();
   await captureScreen('mirror');
@@ -58,7 +64,13 @@ test('top-tier mirror', async ({ server, phone, page, captureScreen }) => {
   await captureScreen('mirror-extreme');
 });
 
-test('anti-mirror habits', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+test('anti-mirror habits', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.launchApp({ player, link: 'anti-mirror' });
   await page.getByText('What it knows').waitFor();
   await captureScreen('anti-mirror');

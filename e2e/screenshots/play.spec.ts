@@ -32,7 +32,13 @@ const RECORDS = [
   createFriendRecord('BigSlick'),
 ];
 
-test('hub', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+test('hub', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.network.replaceResponse(RECORDS_ENDPOINT, RECORDS);
   await phone.launchApp({ player, link: 'play' });
   await page.getByText('3 friends online').waitFor();
@@ -54,7 +60,13 @@ test('hub', async ({ phone, page, player, captureScreen, captureLargeText }) => 
   await captureScreen('training-leave-sheet');
 });
 
-test('friend lists', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+test('friend lists', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.network.replaceResponse(RECORDS_ENDPOINT, RECORDS);
   await phone.launchApp({ player, link: 'play' });
   await page.getByRole('button', HEAD2HEAD_BUTTON).click();
@@ -124,7 +136,12 @@ test.describe('sending a challenge', () => {
     await captureScreen('challenge-friend-submitting');
   });
 
-  test('long name', async ({ phone, page, captureScreen, captureLargeText }) => {
+  test('long name', async ({
+    phone,
+    page,
+    captureScreen,
+    captureLargeText,
+  }) => {
     const challenge = createChallenge({ opponent: LONG_NAME_PLAYER });
     await phone.network.replaceResponse('POST /challenges', challenge);
     await phone.network.replaceResponse('GET /challenges/:id', challenge);
@@ -158,7 +175,13 @@ test.describe('sending a challenge', () => {
   });
 });
 
-test('incoming challenge', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+test('incoming challenge', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.network.replaceResponse('GET /challenges', [
     createChallenge({
       challenger: MAYA,

@@ -123,7 +123,13 @@ for (const [name, createOverrides] of Object.entries(TABLE_STATES)) {
   });
 }
 
-test('table turn', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+test('table turn', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await serveMatch(phone, { view: createSeatView(FACING_TURN_BET) });
   await phone.network.holdResponse('POST /matches/match/actions');
   await phone.launchApp({ player });
@@ -181,7 +187,12 @@ for (const [name, overrides] of Object.entries(RESULT_STATES)) {
   });
 }
 
-test('result without its hands', async ({ phone, page, player, captureScreen }) => {
+test('result without its hands', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
   await serveMatch(phone, RESULT_STATES.won);
   await phone.network.holdResponse('GET /matches/match/hands');
   await phone.launchApp({ player });
@@ -194,7 +205,13 @@ test('result without its hands', async ({ phone, page, player, captureScreen }) 
   await captureScreen('result-error');
 });
 
-test('hand review', async ({ phone, page, player, captureScreen, captureLargeText }) => {
+test('hand review', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await serveMatch(phone, RESULT_STATES.won);
   await phone.launchApp({ player });
   await page.getByRole('button', { name: 'Review hands' }).waitFor();

@@ -1,7 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import LiveMatchScreen from '../../../src/screens/Play/LiveMatchScreen';
 import type { LiveMatch } from '../../../src/store/api/generated/matches';
-import { cacheCurrentMatchId, matchEndpoints } from '../../../src/store/api/matchEndpoints';
+import {
+  cacheCurrentMatchId,
+  matchEndpoints,
+} from '../../../src/store/api/matchEndpoints';
 import { serverTimeOffsetMeasured } from '../../../src/store/slices/connectionSlice';
 import {
   createChallenge,
@@ -259,6 +262,14 @@ describe('ending', () => {
     await pressButton('Close result');
 
     expect(hasGoneBack()).toBe(true);
+  });
+
+  it('returns from the result to the Play hub', async () => {
+    const { navigations } = await renderMatch({ outcome: OPPONENT_LEFT });
+
+    await pressButton('Done');
+
+    expect(navigations).toEqual([{ name: 'Home', params: { screen: 'Play' } }]);
   });
 
   it('says that the hands failed to load', async () => {

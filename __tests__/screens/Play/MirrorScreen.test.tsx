@@ -114,12 +114,12 @@ it('reveals the mirrors after the first four on request', async () => {
   expect(screen.getByText('Eve')).toBeOnTheScreen();
 });
 
-it('offers to find friends when there are none', async () => {
+it('offers to add friends when there are none', async () => {
   const { navigations } = await renderMirror(
     createMirrorServer().reply('GET /mirrors', []),
   );
 
-  await pressButton('Find friends');
+  await pressButton('Add friends');
 
   expect(navigations).toEqual([{ name: 'Friends' }]);
 });

@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { artworkColors, artworkShadows } from '../../theme/artwork';
@@ -10,7 +10,7 @@ interface CardBackProps {
   width: number;
 }
 
-export default function CardBack({ width }: CardBackProps): ReactNode {
+function CardBack({ width }: CardBackProps): ReactNode {
   const gradientId = useId();
 
   return (
@@ -50,6 +50,8 @@ export default function CardBack({ width }: CardBackProps): ReactNode {
     </View>
   );
 }
+
+export default memo(CardBack);
 
 const styles = StyleSheet.create({
   card: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../theme/colors';
 import PokerChip from './PokerChip';
@@ -13,7 +13,7 @@ interface ChipRowProps {
 const DEFAULT_CHIP_COLORS = [colors.loss, colors.highlight, colors.brand];
 const OVERLAP_RATIO = 0.32;
 
-export default function ChipRow({
+function ChipRow({
   size = 44,
   chipColors = DEFAULT_CHIP_COLORS,
 }: ChipRowProps): ReactNode {
@@ -29,3 +29,5 @@ export default function ChipRow({
     </View>
   );
 }
+
+export default memo(ChipRow);

@@ -1,5 +1,5 @@
 import type { Suit } from '@homefelt/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { artworkColors, artworkShadows } from '../../theme/artwork';
@@ -23,11 +23,7 @@ const SPOKEN_RANKS: Record<string, string> = {
   A: 'Ace',
 };
 
-export default function PlayingCard({
-  rank,
-  suit,
-  width,
-}: PlayingCardProps): ReactNode {
+function PlayingCard({ rank, suit, width }: PlayingCardProps): ReactNode {
   const isRed = suit === 'hearts' || suit === 'diamonds';
   const color = isRed ? artworkColors.redSuit : artworkColors.blackSuit;
   const rankStyle = {
@@ -59,6 +55,8 @@ export default function PlayingCard({
     </View>
   );
 }
+
+export default memo(PlayingCard);
 
 const styles = StyleSheet.create({
   card: {

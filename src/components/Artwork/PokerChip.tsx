@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Circle } from 'react-native-svg';
 import { artworkColors } from '../../theme/artwork';
 import { colors } from '../../theme/colors';
@@ -17,7 +17,7 @@ const EDGE_RADIUS = 50 - EDGE_WIDTH / 2;
 const EDGE_GAP_LENGTH =
   (2 * Math.PI * EDGE_RADIUS) / EDGE_MARK_COUNT - EDGE_MARK_LENGTH;
 
-export default function PokerChip({
+function PokerChip({
   size,
   color = colors.highlight,
   children,
@@ -48,3 +48,5 @@ export default function PokerChip({
     </Svg>
   );
 }
+
+export default memo(PokerChip);

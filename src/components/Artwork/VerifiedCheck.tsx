@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme/colors';
@@ -10,9 +10,7 @@ interface VerifiedCheckProps {
 /** Two rounded squares at these angles form the eight-pointed seal. */
 const SEAL_ROTATION_DEGREES = [0, 45];
 
-export default function VerifiedCheck({
-  size = 16,
-}: VerifiedCheckProps): ReactNode {
+function VerifiedCheck({ size = 16 }: VerifiedCheckProps): ReactNode {
   return (
     <View accessible role="img" aria-label="Verified">
       <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -40,3 +38,5 @@ export default function VerifiedCheck({
     </View>
   );
 }
+
+export default memo(VerifiedCheck);

@@ -13,7 +13,10 @@ const NEW_BOT: SaveBotRequest = { name: '', dials: DEFAULT_DIALS };
 
 const botFormSchema = z.object({
   name: createTextFieldSchema({
- minLength: 1, maxLength: BOT_NAME_MAX_LENGTH, tooShortMessage: 'Give your bot a name.' }),
+    minLength: 1,
+    maxLength: BOT_NAME_MAX_LENGTH,
+    tooShortMessage: 'Give your bot a name.',
+  }),
   dials: z.custom<BotDials>(),
 });
 

@@ -27,9 +27,9 @@ export default function FriendMirrorList({
           isCompact
           icon={Users}
           title="No mirrors to play yet"
-          message="Add a friend and take on their mirror, even while they sleep."
+          message="Take on a friend’s mirror, even while they sleep."
           action={{
-            label: 'Find friends',
+            label: 'Add friends',
             onPress: () => navigation.navigate('Friends'),
           }}
         />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { FriendMirror } from '../../store/api/generated/mirrors';
 import { tierColors } from '../../theme/tierColors';
 import { formatCount } from '../../utils/formatCount';
@@ -15,8 +16,7 @@ export default function FriendMirrorRow({
   mirror: FriendMirror;
 }): ReactNode {
   const navigation = useNavigation();
-  // A no-break space, so that a narrow row wraps before the count.
-  const hands = formatCount(handsTrained, 'hand').replace(' ', '\u00A0');
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       left={
@@ -32,7 +32,7 @@ export default function FriendMirrorRow({
       }
       subtitle={
         <AppText variant="caption" color={tierColors[tier]}>
-          {tier} · {hands}
+          {isNarrow ? tier : `${tier} · ${formatCount(handsTrained, 'hand')}`}
         </AppText>
       }
       actions={

@@ -20,12 +20,17 @@ export const ACTION_LEGEND: Record<
   raise: { label: 'Bet or raise', color: 'highlight' },
 };
 
+/** A smaller share rounds to 0%. */
+const MIN_VISIBLE_SHARE = 0.005;
+
 export default function TendencyRow({
   tendency: { street, decisionCount, freq },
 }: {
   tendency: StreetTendency;
 }): ReactNode {
-  const usedKinds = ACTION_KINDS.filter(kind => freq[kind] > 0);
+  const usedKinds = ACTION_KINDS.filter(
+    kind => freq[kind] >= MIN_VISIBLE_SHARE,
+  );
   const decisions = formatCount(decisionCount, 'decision');
   const shares = usedKinds.map(
     kind => `${ACTION_LEGEND[kind].label} ${formatPercent(freq[kind])}`,

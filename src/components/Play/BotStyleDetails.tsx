@@ -1,4 +1,9 @@
-import { calculateDifficulty, DIAL_MAX, MAX_DIFFICULTY, type BotStyle } from '@homefelt/domain';
+import {
+  calculateDifficulty,
+  DIAL_MAX,
+  MAX_DIFFICULTY,
+  type BotStyle,
+} from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import HexMedal from '../Artwork/HexMedal';
@@ -17,25 +22,30 @@ export default function BotStyleDetails({
     { label: 'Tightness', progress: botStyle.dials.tight / DIAL_MAX },
     { label: 'Aggression', progress: botStyle.dials.aggr / DIAL_MAX },
     { label: 'Bluffing', progress: botStyle.dials.bluff / DIAL_MAX },
-    { label: 'Difficulty', progress: calculateDifficulty(botStyle.dials) / MAX_DIFFICULTY },
+    {
+      label: 'Difficulty',
+      progress: calculateDifficulty(botStyle.dials) / MAX_DIFFICULTY,
+    },
   ];
 
   return (
-    <Card accentColor={medal.color} className="flex-row items-center gap-4">
+    <Card accentColor={medal.color} className="flex-row items-center gap-3">
       <HexMedal {...medal} size={72} />
-      <View className="flex-1 gap-1.5">
+      <View aria-hidden className="gap-1.5">
+        {traits.map(({ label }) => (
+          <AppText key={label} variant="caption">
+            {label}
+          </AppText>
+        ))}
+      </View>
+      <View className="flex-1 justify-around gap-1.5 self-stretch">
         {traits.map(({ label, progress }) => (
-          <View key={label} className="flex-row items-center gap-2">
-            <AppText aria-hidden variant="caption" className="min-w-[72px]">
-              {label}
-            </AppText>
-            <ProgressBar
-              progress={progress}
-              color={medal.color}
-              accessibilityLabel={label}
-              className="flex-1"
-            />
-          </View>
+          <ProgressBar
+            key={label}
+            progress={progress}
+            color={medal.color}
+            accessibilityLabel={label}
+          />
         ))}
       </View>
     </Card>

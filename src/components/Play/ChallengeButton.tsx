@@ -31,8 +31,10 @@ export default function ChallengeButton({
     }
     // A crossed challenge is accepted at once, and `useOpenCurrentMatch` opens its match.
     if (challenge?.status === 'pending') {
+      // `replace` acts on the top screen, which may have changed during the request.
+      const actionName = navigation.isFocused() ? transition : 'push';
       navigation.dispatch(
-        StackActions[transition]('SentChallenge', {
+        StackActions[actionName]('SentChallenge', {
           challengeId: challenge.id,
         }),
       );

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Swords from 'lucide-react-native/icons/swords';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -25,41 +26,45 @@ export default function ChallengeHero({
   isOffline,
   onPress,
 }: ChallengeHeroProps): ReactNode {
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_WINDOW_WIDTH;
 
   return (
-    <Card
-      variant="hero"
-      isPadded={false}
-      className="flex-row items-center gap-1 py-5 pl-5 pr-4"
-    >
-      <View className="flex-1 items-start">
+    <Card variant="hero" isPadded={false} className="items-start p-5">
+      <View className={clsx('absolute right-4', isWide ? 'top-8' : 'top-12')}>
+        <CardFan
+          cards={POCKET_QUEENS}
+          cardWidth={isWide ? 72 : 46}
+          spreadDegrees={20}
+          overlapRatio={0.38}
+        />
+      </View>
+      <View
+        className={clsx(
+          'mb-3.5 gap-1 self-stretch',
+          isWide ? 'mr-32' : 'mr-20',
+        )}
+      >
         <AppText variant="cardTitle" role="heading">
           Challenge friend
         </AppText>
-        <AppText variant="caption" className="mb-3.5 mt-1 max-w-[170px]">
+        <AppText variant="caption">
           Five minutes, rising blinds, sudden death.
         </AppText>
-        {isOffline ? (
-          <View className="min-h-11 justify-center">
-            <Pill icon={WifiOff} label="Needs a connection" color="highlight" />
-          </View>
-        ) : (
-          <ActionButton
-            label={buttonLabel}
-            accessibilityLabel={`Challenge friend: ${buttonLabel}`}
-            icon={isWide ? Swords : undefined}
-            size="compact"
-            onPress={onPress}
-          />
-        )}
       </View>
-      <CardFan
-        cards={POCKET_QUEENS}
-        cardWidth={isWide ? 72 : 46}
-        spreadDegrees={20}
-        overlapRatio={0.38}
-      />
+      {isOffline ? (
+        <View className="min-h-11 justify-center">
+          <Pill icon={WifiOff} label="Needs a connection" color="highlight" />
+        </View>
+      ) : (
+        <ActionButton
+          label={buttonLabel}
+          accessibilityLabel={`Challenge friend: ${buttonLabel}`}
+          icon={isWide ? Swords : undefined}
+          size="compact"
+          onPress={onPress}
+        />
+      )}
     </Card>
   );
 }

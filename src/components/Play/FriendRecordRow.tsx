@@ -14,16 +14,19 @@ const AVAILABILITY_COLORS = {
   offline: 'foregroundMuted',
 } as const;
 
-interface FriendRecordRowProps extends Pick<ListRowProps, 'right' | 'actions'> {
+interface FriendRecordRowProps extends Pick<
+  ListRowProps,
+  'subtitle' | 'right' | 'actions'
+> {
   record: FriendRecord;
-  /** What screen readers say for `right`. */
-  rightLabel?: string;
+  /** What screen readers say after the name and status. */
+  detailLabel?: string;
 }
 
 /** A friend with their live status. It opens their profile. */
 export default function FriendRecordRow({
   record,
-  rightLabel,
+  detailLabel,
   ...rowProps
 }: FriendRecordRowProps): ReactNode {
   const navigation = useNavigation();
@@ -52,12 +55,13 @@ export default function FriendRecordRow({
           </AppText>
         )
       }
-      accessibilityLabel={[friend.displayName, statusLabel, rightLabel]
+      accessibilityLabel={[friend.displayName, statusLabel, detailLabel]
         .filter(Boolean)
         .join('. ')}
       onPress={() =>
         navigation.navigate('PlayerProfile', { userId: friend.id })
       }
+      hasChevron={false}
       {...rowProps}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type {
   FriendRecord,
   WinLossRecord,
@@ -9,15 +10,23 @@ import AppText from '../Text/AppText';
 import FriendRecordRow from './FriendRecordRow';
 import { describeWinLoss, formatWinLoss } from './friendRecords';
 
-function RecordColumn({
-  label,
-  record,
-}: {
+interface RecordFigureProps {
   label: string;
   record: WinLossRecord;
-}): ReactNode {
+  isInline: boolean;
+}
+
+function RecordFigure({
+  label,
+  record,
+  isInline,
+}: RecordFigureProps): ReactNode {
   return (
-    <View className="min-w-11 items-center">
+    <View
+      className={
+        isInline ? 'flex-row items-baseline gap-1' : 'min-w-11 items-center'
+      }
+    >
       <AppText
         weight="bold"
         color={getNetColor(record.winCount - record.lossCount)}
@@ -30,21 +39,25 @@ function RecordColumn({
   );
 }
 
+/** In a narrow row the figures replace the status text, which the avatar's dot repeats. */
 export default function Head2HeadRow({
   record,
 }: {
   record: FriendRecord;
 }): ReactNode {
+  const isNarrow = useIsNarrow();
+  const figures = (
+    <View className="flex-row flex-wrap gap-x-3">
+      <RecordFigure label="Real" record={record.real} isInline={isNarrow} />
+      <RecordFigure label="Mirror" record={record.mirror} isInline={isNarrow} />
+    </View>
+  );
+
   return (
     <FriendRecordRow
       record={record}
-      rightLabel={`Real: ${describeWinLoss(record.real)}. Mirror: ${describeWinLoss(record.mirror)}`}
-      right={
-        <View className="flex-row gap-2">
-          <RecordColumn label="Real" record={record.real} />
-          <RecordColumn label="Mirror" record={record.mirror} />
-        </View>
-      }
+      detailLabel={`Real: ${describeWinLoss(record.real)}. Mirror: ${describeWinLoss(record.mirror)}`}
+      {...(isNarrow ? { subtitle: figures } : { right: figures })}
     />
   );
 }

@@ -1,4 +1,3 @@
-import Swords from 'lucide-react-native/icons/swords';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
@@ -73,7 +72,6 @@ export default function IncomingChallengeSheet(): ReactNode {
             />
             <ActionButton
               label="Accept"
-              icon={Swords}
               isSubmitting={isAccepting}
               className="flex-1"
               onPress={() => handleAccept(challenge.id)}

@@ -17,7 +17,8 @@ export default function LeaveMatchGuard({
   onLeave,
   ...sheetProps
 }: LeaveMatchGuardProps): ReactNode {
-  const { isConfirming, confirmExit, cancelExit } = useExitGuard(isMatchInProgress);
+  const { isConfirming, confirmExit, cancelExit } =
+    useExitGuard(isMatchInProgress);
 
   return (
     <ConfirmSheet

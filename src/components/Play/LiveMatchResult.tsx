@@ -46,6 +46,7 @@ export default function LiveMatchResult({
       )}
       opponent={opponent}
       rematchButton={rematchButton}
+      rematchHint={<ConnectionHint action="A rematch" />}
     >
       <QueryView
         query={handsQuery}
@@ -61,7 +62,6 @@ export default function LiveMatchResult({
       >
         {hands => <MatchStats hands={hands} opponentName={opponent.name} />}
       </QueryView>
-      <ConnectionHint action="A rematch" />
     </MatchResultView>
   );
 }

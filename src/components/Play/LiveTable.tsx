@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useIsSlow } from '../../hooks/useIsSlow';
 import { getErrorMessage } from '../../store/api/apiError';
 import type { LiveMatch } from '../../store/api/generated/matches';
 import { useSubmitMatchActionMutation } from '../../store/api/matchEndpoints';
@@ -41,7 +40,6 @@ export default function LiveTable({ match }: { match: LiveMatch }): ReactNode {
     submission.isLoading &&
     submittedTurn?.handNumber === turn.handNumber &&
     submittedTurn.actionIndex === turn.actionIndex;
-  const isSubmissionSlow = useIsSlow(isSubmitting);
 
   const handleAction = async (action: PlayerAction): Promise<void> => {
     const { error } = await submitAction({
@@ -60,15 +58,6 @@ export default function LiveTable({ match }: { match: LiveMatch }): ReactNode {
           icon={RefreshCw}
           color="info"
           message="Reconnecting… Keep the app open."
-        />
-      );
-    }
-    if (isSubmissionSlow) {
-      return (
-        <TableBanner
-          icon={RefreshCw}
-          color="info"
-          message="Sending your move…"
         />
       );
     }
@@ -95,7 +84,7 @@ export default function LiveTable({ match }: { match: LiveMatch }): ReactNode {
             }
       }
       banner={renderBanner()}
-      isDisabled={isSubmitting}
+      isSubmitting={isSubmitting}
       resultView={
         outcome && <LiveMatchResult match={match} outcome={outcome} />
       }

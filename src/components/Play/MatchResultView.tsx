@@ -31,6 +31,7 @@ interface MatchResultViewProps {
   outcome: OutcomeSummary;
   opponent: TablePlayer;
   rematchButton: ReactNode;
+  rematchHint?: ReactNode;
   /** Cards below the outcome. */
   children: ReactNode;
 }
@@ -39,6 +40,7 @@ export default function MatchResultView({
   outcome,
   opponent,
   rematchButton,
+  rematchHint,
   children,
 }: MatchResultViewProps): ReactNode {
   const navigation = useNavigation();
@@ -54,23 +56,28 @@ export default function MatchResultView({
 
   // A match can start from any screen, such as a live session or the bot editor.
   const header = (
-    <View className="px-5 py-1">
+    <View className="px-5 pb-2 pt-1.5">
       <IconButton icon={X} label="Close result" onPress={navigation.goBack} />
     </View>
   );
   const footer = (
-    <View className="flex-row gap-3">
-      <View className="flex-1">
-        <ActionButton
-          label="Back to Play"
-          variant="secondary"
-          onPress={() =>
-            navigation.dispatch(StackActions.popTo('Home', { screen: 'Play' }))
-          }
-        />
+    <>
+      {rematchHint}
+      <View className="flex-row gap-3">
+        <View className="flex-[2]">
+          <ActionButton
+            label="Done"
+            variant="secondary"
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.popTo('Home', { screen: 'Play' }),
+              )
+            }
+          />
+        </View>
+        <View className="flex-[3]">{rematchButton}</View>
       </View>
-      <View className="flex-1">{rematchButton}</View>
-    </View>
+    </>
   );
 
   return (
@@ -82,7 +89,15 @@ export default function MatchResultView({
             <OutcomeMedal {...medal} />
             <Contender player={opponent} isWinner={outcome.kind === 'lost'} />
           </View>
-          <AppText variant={outcome.title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'title'} role="heading" className="text-center">
+          <AppText
+            variant={
+              outcome.title.length > MAX_LARGE_TITLE_LENGTH
+                ? 'cardTitle'
+                : 'title'
+            }
+            role="heading"
+            className="text-center"
+          >
             {outcome.title}
           </AppText>
           <AppText color="foregroundMuted" className="text-center">

@@ -62,7 +62,9 @@ export default function MatchStats({
           icon={ListOrdered}
           title="Review hands"
           subtitle="Every card and every bet"
-          onPress={() => navigation.navigate('HandReview', { hands, opponentName })}
+          onPress={() =>
+            navigation.navigate('HandReview', { hands, opponentName })
+          }
         />
       </ListGroup>
     </>

@@ -27,7 +27,12 @@ export default function ModeCard({
       onPress={onPress}
     >
       <IconTile icon={icon} color={color} />
-      <AppText weight="bold" className="mt-2.5">
+      <AppText
+        weight="bold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="mt-2.5"
+      >
         {title}
       </AppText>
       <AppText variant="caption">{subtitle}</AppText>

@@ -2,7 +2,6 @@ import type { Card } from '@homefelt/domain';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -11,9 +10,9 @@ import Animated, {
 import CardBack from '../Artwork/CardBack';
 import FaceUpCard from './FaceUpCard';
 import type { CardEmphasis } from './showdown';
+import SlideIn from './SlideIn';
 import type { Point } from './tableLayout';
 
-const SLIDE_DURATION_MS = 260;
 const FLIP_DURATION_MS = 260;
 /** The flip starts just before the slide ends. */
 const FLIP_DELAY_MS = 160;
@@ -28,7 +27,6 @@ interface DealtCardProps {
   delayMs: number;
 }
 
-/** Reanimated skips each animation when the system asks for reduced motion. */
 export default function DealtCard({
   card,
   width,
@@ -36,31 +34,18 @@ export default function DealtCard({
   origin,
   delayMs,
 }: DealtCardProps): ReactNode {
-  const slideProgress = useSharedValue(0);
   const flipProgress = useSharedValue(0);
   const isFaceUp = card !== null;
-  const { x: originX, y: originY } = origin;
-
-  useEffect(() => {
-    const slide = withTiming(1, {
-      duration: SLIDE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-    });
-    slideProgress.value = withDelay(delayMs, slide);
-  }, [slideProgress, delayMs]);
 
   useEffect(() => {
     const flip = withTiming(isFaceUp ? 1 : 0, { duration: FLIP_DURATION_MS });
     flipProgress.value = withDelay(delayMs + FLIP_DELAY_MS, flip);
   }, [flipProgress, isFaceUp, delayMs]);
 
-  const motionStyle = useAnimatedStyle(() => {
+  const flipStyle = useAnimatedStyle(() => {
     const flipAngle = flipProgress.value * Math.PI;
     return {
-      opacity: slideProgress.value,
       transform: [
-        { translateX: originX * (1 - slideProgress.value) },
-        { translateY: originY * (1 - slideProgress.value) },
         // A 2D flip: on iOS, `rotateY` makes a view intersect its siblings.
         { scaleX: Math.abs(Math.cos(flipAngle)) },
         { scaleY: 1 + Math.sin(flipAngle) / 10 },
@@ -75,15 +60,17 @@ export default function DealtCard({
   }));
 
   return (
-    <Animated.View style={motionStyle}>
-      <Animated.View style={backStyle}>
-        <CardBack width={width} />
+    <SlideIn origin={origin} delayMs={delayMs}>
+      <Animated.View style={flipStyle}>
+        <Animated.View style={backStyle}>
+          <CardBack width={width} />
+        </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, faceStyle]}>
+          {isFaceUp && (
+            <FaceUpCard card={card} width={width} emphasis={emphasis} />
+          )}
+        </Animated.View>
       </Animated.View>
-      <Animated.View style={[StyleSheet.absoluteFill, faceStyle]}>
-        {isFaceUp && (
-          <FaceUpCard card={card} width={width} emphasis={emphasis} />
-        )}
-      </Animated.View>
-    </Animated.View>
+    </SlideIn>
   );
 }

@@ -27,7 +27,8 @@ interface HeadsUpTableProps {
   turnTimer?: TurnTimer | null;
   /** A `TableBanner` that replaces the overtime banner. */
   banner?: ReactNode;
-  isDisabled?: boolean;
+  /** The viewer has acted, and `view` does not show the action yet. */
+  isSubmitting?: boolean;
   /** Replaces the table once the current hand has played out. */
   resultView?: ReactNode;
   onAction(action: PlayerAction): void;
@@ -42,7 +43,7 @@ export default function HeadsUpTable({
   timeOffsetMs = 0,
   turnTimer = null,
   banner,
-  isDisabled = false,
+  isSubmitting = false,
   resultView,
   onAction,
   onLeave,
@@ -98,7 +99,7 @@ export default function HeadsUpTable({
           opponent={opponent}
           turnTimer={turnTimer}
         />
-        {legalActions !== null && !isDisabled ? (
+        {legalActions !== null && !isSubmitting ? (
           <TurnControls
             key={`${handNumber}-${hand.actions.length}`}
             view={view}
@@ -111,6 +112,7 @@ export default function HeadsUpTable({
             hand={hand}
             frame={playback.frame}
             opponentName={opponent.name}
+            isSubmitting={isSubmitting}
           />
         )}
       </View>

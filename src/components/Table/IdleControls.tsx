@@ -1,5 +1,6 @@
 import type { HandView } from '@homefelt/domain';
 import type { ReactNode } from 'react';
+import { useIsSlow } from '../../hooks/useIsSlow';
 import BetButton from './BetButton';
 import ControlPanel from './ControlPanel';
 import type { HandFrame } from './handFrames';
@@ -10,6 +11,7 @@ interface IdleControlsProps {
   hand: HandView;
   frame: HandFrame;
   opponentName: string;
+  isSubmitting: boolean;
 }
 
 /** The controls while the viewer cannot act. */
@@ -17,21 +19,28 @@ export default function IdleControls({
   hand,
   frame,
   opponentName,
+  isSubmitting,
 }: IdleControlsProps): ReactNode {
-  const isRunOut =
-    frame.phase === 'closed' && Boolean(hand.result?.runOutCardCount);
-  const header = isRunOut ? (
-    <WinChanceBar
-      hand={hand}
-      boardCardCount={frame.boardCardCount}
-      opponentName={opponentName}
-    />
-  ) : (
-    describeFrame(hand, frame, opponentName)
-  );
+  const isSubmissionSlow = useIsSlow(isSubmitting);
+
+  const renderHeader = (): ReactNode => {
+    if (isSubmissionSlow) {
+      return 'Sending your move…';
+    }
+    if (frame.phase === 'closed' && hand.result?.runOutCardCount) {
+      return (
+        <WinChanceBar
+          hand={hand}
+          boardCardCount={frame.boardCardCount}
+          opponentName={opponentName}
+        />
+      );
+    }
+    return isSubmitting ? null : describeFrame(hand, frame, opponentName);
+  };
 
   return (
-    <ControlPanel header={header}>
+    <ControlPanel header={renderHeader()}>
       <BetButton kind="fold" label="Fold" />
       <BetButton kind="call" label="Check" />
       <BetButton kind="raise" label="Bet" />

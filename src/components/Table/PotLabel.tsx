@@ -9,7 +9,7 @@ import TableLabel from './TableLabel';
 import { describeHandWinner } from './tableText';
 
 const PILL_CLASS =
-  'h-[30px] max-w-[270px] flex-row items-center gap-1.5 rounded-full border pl-1 pr-3.5';
+  'h-[30px] max-w-[248px] flex-row items-center gap-1.5 rounded-full border pl-1 pr-3.5';
 
 interface PotLabelProps {
   hand: HandView;
@@ -40,7 +40,11 @@ export default function PotLabel({
 
   const isViewerWinner = hand.result.winnerSeatIndex === hand.seatIndex;
   const color = isViewerWinner ? 'profit' : 'foreground';
-  const { subject, predicate } = describeHandWinner(hand, hand.result, opponentName);
+  const { subject, predicate } = describeHandWinner(
+    hand,
+    hand.result,
+    opponentName,
+  );
   return (
     <View
       accessible

@@ -7,6 +7,7 @@ import PokerChip from '../Artwork/PokerChip';
 import Anchored from './Anchored';
 import HoleCards from './HoleCards';
 import SeatPlate, { type SeatPlateProps } from './SeatPlate';
+import SlideIn from './SlideIn';
 import TableLabel from './TableLabel';
 import { calculateOffset, type Point, type SeatLayout } from './tableLayout';
 import { useValueAfterFlip } from './useValueAfterFlip';
@@ -49,15 +50,20 @@ export default function Seat({
       </Anchored>
       {display.actionLabel !== null && (
         <Anchored point={layout.bet}>
-          <View className="flex-row items-center gap-1.5">
-            {display.bet > 0 && (
-              <PokerChip
-                size={22}
-                color={display.isViewer ? colors.brand : colors.loss}
-              />
-            )}
-            <TableLabel weight="bold">{display.actionLabel}</TableLabel>
-          </View>
+          <SlideIn
+            key={display.actionLabel}
+            origin={calculateOffset(layout.bet, layout.plate)}
+          >
+            <View className="flex-row items-center gap-1.5">
+              {display.bet > 0 && (
+                <PokerChip
+                  size={22}
+                  color={display.isViewer ? colors.brand : colors.loss}
+                />
+              )}
+              <TableLabel weight="bold">{display.actionLabel}</TableLabel>
+            </View>
+          </SlideIn>
         </Anchored>
       )}
       {handName !== null && (

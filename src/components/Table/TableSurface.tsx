@@ -37,14 +37,9 @@ function getChipPath(
   seat: SeatLayout,
   pot: Point,
 ): { from: Point; to: Point } {
-  switch (kind) {
-    case 'bet':
-      return { from: seat.plate, to: seat.bet };
-    case 'collect':
-      return { from: seat.bet, to: pot };
-    case 'award':
-      return { from: pot, to: seat.plate };
-  }
+  return kind === 'collect'
+    ? { from: seat.bet, to: pot }
+    : { from: pot, to: seat.plate };
 }
 
 export default function TableSurface({

@@ -10,8 +10,8 @@ import {
 
 export interface ChipTransfer {
   seatIndex: number;
-  /** `bet`: stack to bet. `collect`: bet to pot. `award`: pot to stack. */
-  kind: 'bet' | 'collect' | 'award';
+  /** `collect`: bet to pot. `award`: pot to stack. */
+  kind: 'collect' | 'award';
 }
 
 /** One step of a hand's animation. Per-seat arrays are indexed by seat. */
@@ -51,7 +51,7 @@ function createDealFrame(hand: HandView): HandFrame {
     pot: 0,
     boardCardCount: 0,
     streetActions: [],
-    transfers: SEAT_INDEXES.map(seatIndex => ({ seatIndex, kind: 'bet' })),
+    transfers: [],
   };
 }
 
@@ -72,7 +72,7 @@ function createActionFrame(
     stacks,
     bets,
     streetActions: [...previous.streetActions, action],
-    transfers: addedChips > 0 ? [{ seatIndex, kind: 'bet' }] : [],
+    transfers: [],
   };
 }
 

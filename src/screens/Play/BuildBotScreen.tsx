@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -26,13 +27,14 @@ export default function BuildBotScreen({
   const { control, formState, getValues, handleSubmit } = useBotForm(bot);
   const [saveBot] = useSaveBotMutation();
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
 
   // An effect, because `DiscardGuard` must render as inactive first.
   useEffect(() => {
-    if (isFinished) {
+    if (isFinished && isFocused) {
       navigation.goBack();
     }
-  }, [isFinished, navigation]);
+  }, [isFinished, isFocused, navigation]);
 
   const handleSave = handleSubmit(async saveBotRequest => {
     const { error } = await saveBot({ botId, saveBotRequest });

@@ -1,6 +1,6 @@
 import Swords from 'lucide-react-native/icons/swords';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import Notice from '../../components/Feedback/Notice';
 import QueryView from '../../components/Feedback/QueryView';
@@ -9,15 +9,10 @@ import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
-import ChallengeButton from '../../components/Play/ChallengeButton';
-import FriendRecordRow from '../../components/Play/FriendRecordRow';
-import {
-  getAvailability,
-  sortByAvailability,
-} from '../../components/Play/friendRecords';
+import ChallengeFriendRow from '../../components/Play/ChallengeFriendRow';
+import { sortByAvailability } from '../../components/Play/friendRecords';
 import MatchRules from '../../components/Play/MatchRules';
 import NoFriendsView from '../../components/Play/NoFriendsView';
-import type { FriendRecord } from '../../store/api/generated/head2head';
 import { usePolledFriendRecords } from './usePolledFriendRecords';
 
 const SKELETON = (
@@ -27,36 +22,13 @@ const SKELETON = (
   </>
 );
 
-// A busy or offline friend can be challenged too: their status may have changed, and the server decides.
-function renderFriend({ item: record }: { item: FriendRecord }): ReactElement {
-  return (
-    <FriendRecordRow
-      record={record}
-      actions={
-        <ChallengeButton
-          opponentId={record.friend.id}
-          label="Challenge"
-          accessibilityLabel={`Challenge ${record.friend.displayName}`}
-          size="compact"
-          variant={
-            getAvailability(record) === 'online' ? 'primary' : 'secondary'
-          }
-        />
-      }
-    />
-  );
-}
-
 export default function ChallengeFriendScreen(): ReactNode {
   const recordsQuery = usePolledFriendRecords();
 
   return (
     <ScreenLayout
       header={
-        <ScreenHeader
-          title="Challenge friend"
-          subtitle="They have a minute to accept"
-        />
+        <ScreenHeader title="Challenge friend" subtitle="Heads-up hold’em" />
       }
     >
       <QueryView
@@ -69,7 +41,7 @@ export default function ChallengeFriendScreen(): ReactNode {
             isGrouped
             data={sortByAvailability(records)}
             keyExtractor={({ friend }) => friend.id}
-            renderItem={renderFriend}
+            renderItem={({ item }) => <ChallengeFriendRow record={item} />}
             header={
               records.length > 0 && (
                 <>
@@ -91,7 +63,7 @@ export default function ChallengeFriendScreen(): ReactNode {
             empty={
               <NoFriendsView
                 icon={Swords}
-                message="Add a friend, then challenge them to a quick match."
+                message="Add a friend to play a five-minute match."
               />
             }
             onRefresh={recordsQuery.refetch}

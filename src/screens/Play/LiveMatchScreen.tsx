@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import ErrorView from '../../components/Feedback/ErrorView';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
+import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import LeaveMatchGuard from '../../components/Play/LeaveMatchGuard';
 import LiveTable from '../../components/Play/LiveTable';
 import TableSkeleton from '../../components/Table/TableSkeleton';
@@ -41,16 +42,16 @@ export default function LiveMatchScreen({
 
   if (match === undefined) {
     return (
-      <ScreenLayout
-        header={<ScreenHeader title="Heads-up match" />}
-      >
+      <ScreenLayout header={<ScreenHeader title="Heads-up match" />}>
         {matchQuery.error ? (
-          <ErrorView
-            title="Couldn’t load the match"
-            message={getErrorMessage(matchQuery.error)}
-            isRetrying={matchQuery.isFetching}
-            onRetry={matchQuery.refetch}
-          />
+          <ScreenScrollView>
+            <ErrorView
+              title="Couldn’t load the match"
+              message={getErrorMessage(matchQuery.error)}
+              isRetrying={matchQuery.isFetching}
+              onRetry={matchQuery.refetch}
+            />
+          </ScreenScrollView>
         ) : (
           <TableSkeleton />
         )}

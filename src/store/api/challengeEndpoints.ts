@@ -10,11 +10,13 @@ export const challengeEndpoints = generatedApi.enhanceEndpoints({
     },
     listChallenges: { providesTags: ['Challenges'] },
     acceptChallenge: {
-      invalidatesTags: (_challenge, error) => (error ? ['Challenges', 'Match'] : []),
+      invalidatesTags: (_challenge, error) =>
+        error ? ['Challenges', 'Match'] : [],
     },
     // A refusal means that either player is in a match, or that they are no longer friends.
     createChallenge: {
-      invalidatesTags: (_challenge, error) => (error ? ['Head2Head', 'Match'] : []),
+      invalidatesTags: (_challenge, error) =>
+        error ? ['Head2Head', 'Match'] : [],
     },
   },
 });

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import type { FriendRecord } from '../../store/api/generated/head2head';
+import ChallengeButton from './ChallengeButton';
+import FriendRecordRow from './FriendRecordRow';
+import { getAvailability } from './friendRecords';
+
+/** A busy or offline friend can be challenged too: their status may have changed, and the server decides. */
+export default function ChallengeFriendRow({
+  record,
+}: {
+  record: FriendRecord;
+}): ReactNode {
+  const isNarrow = useIsNarrow();
+  return (
+    <FriendRecordRow
+      record={record}
+      actions={
+        <ChallengeButton
+          opponentId={record.friend.id}
+          label={isNarrow ? 'Play' : 'Challenge'}
+          accessibilityLabel={`Challenge ${record.friend.displayName}`}
+          size="compact"
+          variant={
+            getAvailability(record) === 'online' ? 'primary' : 'secondary'
+          }
+        />
+      }
+    />
+  );
+}
