@@ -159,6 +159,22 @@ describe('time and connection', () => {
     expect(screen.getByRole('timer', { name: '3:24 left' })).toBeOnTheScreen();
   });
 
+  it('keeps the phone awake during the match', async () => {
+    const { services } = await renderMatch();
+
+    const [{ value: release }] = services.display.keepAwake.mock.results;
+    expect(release).not.toHaveBeenCalled();
+  });
+
+  it('lets the phone lock once the match has ended', async () => {
+    const { server, services } = await renderMatch();
+
+    await publishMatch(server, { revision: 2, outcome: OPPONENT_LEFT });
+
+    const [{ value: release }] = services.display.keepAwake.mock.results;
+    expect(release).toHaveBeenCalled();
+  });
+
   it('counts down the turn', async () => {
     await renderMatch({ turnDeadlineAt: createDeadline(12_000) });
 

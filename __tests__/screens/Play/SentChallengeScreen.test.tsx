@@ -13,9 +13,9 @@ async function renderPendingChallenge() {
   const server = new FakeServer()
     .reply(CHALLENGE_ROUTE, createChallenge())
     .reply(CANCEL_ROUTE, createChallenge({ status: 'cancelled' }));
-  await renderScreen(SentChallengeScreen, { params, server });
+  const rendered = await renderScreen(SentChallengeScreen, { params, server });
   await screen.findByText('Waiting for Maya');
-  return server;
+  return rendered;
 }
 
 it('counts down to the expiry', async () => {
@@ -32,7 +32,7 @@ it.each([
 ] as const)(
   'shows that the challenge was %s',
   async (status, expectedTitle) => {
-    const server = await renderPendingChallenge();
+    const { server } = await renderPendingChallenge();
 
     await act(async () =>
       server.publish({
@@ -45,6 +45,12 @@ it.each([
   },
 );
 
+it('keeps the phone awake while it waits', async () => {
+  const { services } = await renderPendingChallenge();
+
+  expect(services.display.keepAwake).toHaveBeenCalledTimes(1);
+});
+
 it('cancels the challenge', async () => {
   await renderPendingChallenge();
 
@@ -54,7 +60,7 @@ it('cancels the challenge', async () => {
 });
 
 it('cancels a pending challenge when the viewer goes back', async () => {
-  const server = await renderPendingChallenge();
+  const { server } = await renderPendingChallenge();
 
   await pressButton('Back');
 

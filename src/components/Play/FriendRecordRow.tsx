@@ -49,7 +49,7 @@ export default function FriendRecordRow({
         <PlayerName name={friend.displayName} isVerified={friend.verified} />
       }
       subtitle={
-        statusLabel && (
+        isStatusKnown && (
           <AppText variant="caption" color={AVAILABILITY_COLORS[availability]}>
             {statusLabel}
           </AppText>

@@ -15,6 +15,7 @@ import {
 } from '../../store/api/matchEndpoints';
 import { useAppDispatch } from '../../store/storeHooks';
 import { showErrorToast } from '../../utils/toasts';
+import { useKeepAwake } from './useKeepAwake';
 
 export default function LiveMatchScreen({
   route,
@@ -24,6 +25,9 @@ export default function LiveMatchScreen({
   const matchQuery = useGetMatchQuery({ matchId });
   const [leaveMatch, { isLoading: isLeaving }] = useLeaveMatchMutation();
   const match = matchQuery.data;
+  const isMatchInProgress = match?.outcome === null;
+
+  useKeepAwake(isMatchInProgress);
 
   // Lets `useOpenCurrentMatch` reopen a match whose screen closed before it ended.
   useEffect(
@@ -62,7 +66,7 @@ export default function LiveMatchScreen({
     <>
       <LiveTable match={match} />
       <LeaveMatchGuard
-        isMatchInProgress={match.outcome === null}
+        isMatchInProgress={isMatchInProgress}
         message="Leaving counts as a loss on your Head2Head record."
         isSubmitting={isLeaving}
         onLeave={handleLeave}

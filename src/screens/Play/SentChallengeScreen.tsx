@@ -22,6 +22,7 @@ import {
 } from '../../store/api/challengeEndpoints';
 import { showErrorToast } from '../../utils/toasts';
 import { describeChallengeStatus } from './challengeStatus';
+import { useKeepAwake } from './useKeepAwake';
 
 const FACE_DOWN_CARDS = [null, null, null, null];
 
@@ -34,6 +35,8 @@ export default function SentChallengeScreen({
   const [cancelChallenge, { isLoading: isCancelling }] =
     useCancelChallengeMutation();
   const isPending = challengeQuery.data?.status === 'pending';
+
+  useKeepAwake(isPending);
 
   useEffect(() => {
     if (isPending) {

@@ -2,7 +2,7 @@ import { pauseMatch, resumeMatch, type PlayerAction } from '@homefelt/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { useServices } from '../../services/ServicesContext';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import {
   applyViewerAction,
   createTrainingState,
@@ -19,14 +19,11 @@ interface TrainingController {
 
 /** Runs a match on the phone. It pauses while the app is in the background or another screen covers it. */
 export function useTrainingMatch(policy: BotPolicy): TrainingController {
-  const { lifecycle } = useServices();
   const [state, setState] = useState(() =>
     createTrainingState(createUuid(), Date.now(), Math.random),
   );
-  const [isForeground, setIsForeground] = useState(true);
+  const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
-
-  useEffect(() => lifecycle.subscribe(setIsForeground), [lifecycle]);
 
   useEffect(() => {
     const updateMatch = isVisible ? resumeMatch : pauseMatch;
