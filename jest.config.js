@@ -1,6 +1,6 @@
 const { availableParallelism } = require('node:os');
 
-// Each worker keeps about 1 GB of transformed modules.
+// A worker's memory grows to almost 2 GB.
 const MAX_WORKER_COUNT = 4;
 
 // Workers inherit the time zone. The start time is a Thursday, 19:00 in it.

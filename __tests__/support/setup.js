@@ -20,6 +20,10 @@ beforeEach(() => jest.setSystemTime(startTimeMs));
 // React captures a stack for each element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
+// NativeWind reads this getter for each element, and each read resolves a module.
+const reactNative = require('react-native');
+Object.defineProperty(reactNative, 'Platform', { value: reactNative.Platform });
+
 // The test renderer has no native views, so every sheet's scroll view lacks a handle.
 const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
 const printWarning = console.warn;
