@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { FRIENDSHIP_TAGS } from './friendEndpoints';
 import { generatedApi, type RelatedPlayerPage } from './generated/blocks';
 
@@ -31,9 +26,7 @@ export const {
       >({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ pageParam: cursor }, { dispatch }) =>
-          toQueryResult(
-            dispatch(listBlockedPlayers.initiate({ cursor }, UNCACHED)),
-          ),
+          fetchUncached(dispatch, listBlockedPlayers, { cursor }),
         providesTags: ['Blocks'],
       }),
     }),

@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type MessagePage } from './generated/chat';
 
 export const chatEndpoints = generatedApi
@@ -16,14 +11,10 @@ export const chatEndpoints = generatedApi
       >({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ queryArg, pageParam }, { dispatch }) =>
-          toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listMessages.initiate(
-                { ...queryArg, cursor: pageParam },
-                UNCACHED,
-              ),
-            ),
-          ),
+          fetchUncached(dispatch, generatedApi.endpoints.listMessages, {
+            ...queryArg,
+            cursor: pageParam,
+          }),
         providesTags: (_pages, _error, { leagueId }) => [
           { type: 'Messages', id: leagueId },
         ],

@@ -1,3 +1,5 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import { isApiError, NO_RESPONSE_ERROR, type ApiError } from './apiError';
 
 /** Undefined requests the first page. */
@@ -26,4 +28,20 @@ export async function toQueryResult<Data>(request: {
     // An aborted request rejects with an error that is not an `ApiError`.
     return { error: isApiError(error) ? error : NO_RESPONSE_ERROR };
   }
+}
+
+interface QueryEndpoint<Arg, Data> {
+  initiate(
+    arg: Arg,
+    options: typeof UNCACHED,
+  ): ThunkAction<{ unwrap(): Promise<Data> }, unknown, unknown, UnknownAction>;
+}
+
+/** Requests a generated `endpoint` on behalf of a `queryFn`. */
+export function fetchUncached<Arg, Data>(
+  dispatch: BaseQueryApi['dispatch'],
+  endpoint: QueryEndpoint<Arg, Data>,
+  arg: NoInfer<Arg>,
+): Promise<{ data: Data } | { error: ApiError }> {
+  return toQueryResult(dispatch(endpoint.initiate(arg, UNCACHED)));
 }

@@ -1,6 +1,6 @@
 import type { RootState } from '../createStore';
 import { mergeLedger } from '../ledger/mergeLedger';
-import { toQueryResult, UNCACHED } from './cursorPaging';
+import { fetchUncached } from './cursorPaging';
 import { generatedApi, type Ledger } from './generated/entries';
 import { provideSessionTag } from './sessionTags';
 
@@ -20,14 +20,10 @@ export const entryEndpoints = generatedApi
             getState() as RootState,
             sessionId,
           )?.revision;
-          return toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listEntries.initiate(
-                { sessionId, since },
-                UNCACHED,
-              ),
-            ),
-          );
+          return fetchUncached(dispatch, generatedApi.endpoints.listEntries, {
+            sessionId,
+            since,
+          });
         },
         merge: mergeLedger,
         providesTags: provideSessionTag('Session'),

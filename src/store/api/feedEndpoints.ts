@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type FeedPage } from './generated/feed';
 
 const FEED_PAGE_SIZE = 20;
@@ -38,14 +33,10 @@ export const feedEndpoints = generatedApi
       feedPages: build.infiniteQuery<FeedPage, void, PageCursor>({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ pageParam }, { dispatch }) =>
-          toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listFeedPosts.initiate(
-                { cursor: pageParam, limit: FEED_PAGE_SIZE },
-                UNCACHED,
-              ),
-            ),
-          ),
+          fetchUncached(dispatch, generatedApi.endpoints.listFeedPosts, {
+            cursor: pageParam,
+            limit: FEED_PAGE_SIZE,
+          }),
         providesTags: ['Feed'],
       }),
     }),

@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type FishPage } from './generated/fish';
 import { provideLeagueTag } from './leagueTags';
 
@@ -12,14 +7,10 @@ export const { useFishPagesInfiniteQuery } = generatedApi.injectEndpoints({
     fishPages: build.infiniteQuery<FishPage, { leagueId: string }, PageCursor>({
       infiniteQueryOptions: CURSOR_PAGING,
       queryFn: ({ queryArg, pageParam }, { dispatch }) =>
-        toQueryResult(
-          dispatch(
-            generatedApi.endpoints.listFishHistory.initiate(
-              { ...queryArg, cursor: pageParam },
-              UNCACHED,
-            ),
-          ),
-        ),
+        fetchUncached(dispatch, generatedApi.endpoints.listFishHistory, {
+          ...queryArg,
+          cursor: pageParam,
+        }),
       providesTags: provideLeagueTag('Seasons'),
     }),
   }),

@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type RelatedPlayerPage } from './generated/friends';
 
 /** Everything that lists friends, or shows more to a friend. */
@@ -34,7 +29,7 @@ export const friendEndpoints = generatedApi
       friendPages: build.infiniteQuery<RelatedPlayerPage, void, PageCursor>({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ pageParam: cursor }, { dispatch }) =>
-          toQueryResult(dispatch(listFriends.initiate({ cursor }, UNCACHED))),
+          fetchUncached(dispatch, listFriends, { cursor }),
         providesTags: ['Friends'],
       }),
       friendRequestPages: build.infiniteQuery<
@@ -44,9 +39,7 @@ export const friendEndpoints = generatedApi
       >({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ pageParam: cursor }, { dispatch }) =>
-          toQueryResult(
-            dispatch(listFriendRequests.initiate({ cursor }, UNCACHED)),
-          ),
+          fetchUncached(dispatch, listFriendRequests, { cursor }),
         providesTags: ['Friends'],
       }),
     }),

@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type PublicLeaguePage } from './generated/leagues';
 import { provideLeagueTag } from './leagueTags';
 
@@ -33,14 +28,10 @@ export const leagueEndpoints = generatedApi
       >({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ queryArg, pageParam }, { dispatch }) =>
-          toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listPublicLeagues.initiate(
-                { ...queryArg, cursor: pageParam },
-                UNCACHED,
-              ),
-            ),
-          ),
+          fetchUncached(dispatch, generatedApi.endpoints.listPublicLeagues, {
+            ...queryArg,
+            cursor: pageParam,
+          }),
         providesTags: ['LeagueList'],
       }),
     }),

@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type InboxPage } from './generated/notifications';
 
 export const {
@@ -24,14 +19,9 @@ export const {
       inboxPages: build.infiniteQuery<InboxPage, void, PageCursor>({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ pageParam }, { dispatch }) =>
-          toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listNotifications.initiate(
-                { cursor: pageParam },
-                UNCACHED,
-              ),
-            ),
-          ),
+          fetchUncached(dispatch, generatedApi.endpoints.listNotifications, {
+            cursor: pageParam,
+          }),
         providesTags: ['Notifications'],
       }),
     }),

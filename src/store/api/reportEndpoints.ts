@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type OpenReportPage } from './generated/reports';
 
 export const {
@@ -23,14 +18,9 @@ export const {
       openReportPages: build.infiniteQuery<OpenReportPage, void, PageCursor>({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ pageParam }, { dispatch }) =>
-          toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listOpenReports.initiate(
-                { cursor: pageParam },
-                UNCACHED,
-              ),
-            ),
-          ),
+          fetchUncached(dispatch, generatedApi.endpoints.listOpenReports, {
+            cursor: pageParam,
+          }),
         providesTags: ['Reports'],
       }),
     }),

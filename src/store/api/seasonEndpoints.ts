@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type ArchivedSeasonPage } from './generated/seasons';
 import { provideLeagueTag } from './leagueTags';
 
@@ -25,14 +20,10 @@ export const {
       >({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ queryArg, pageParam }, { dispatch }) =>
-          toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listArchivedSeasons.initiate(
-                { ...queryArg, cursor: pageParam },
-                UNCACHED,
-              ),
-            ),
-          ),
+          fetchUncached(dispatch, generatedApi.endpoints.listArchivedSeasons, {
+            ...queryArg,
+            cursor: pageParam,
+          }),
         providesTags: provideLeagueTag('Seasons'),
       }),
     }),

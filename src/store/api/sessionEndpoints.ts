@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import { generatedApi, type SessionPage } from './generated/sessions';
 import { provideSessionTag } from './sessionTags';
 
@@ -33,14 +28,10 @@ export const sessionEndpoints = generatedApi
       >({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ queryArg, pageParam }, { dispatch }) =>
-          toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listSessions.initiate(
-                { ...queryArg, cursor: pageParam },
-                UNCACHED,
-              ),
-            ),
-          ),
+          fetchUncached(dispatch, generatedApi.endpoints.listSessions, {
+            ...queryArg,
+            cursor: pageParam,
+          }),
         providesTags: ['SessionList'],
       }),
     }),

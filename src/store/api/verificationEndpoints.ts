@@ -1,9 +1,4 @@
-import {
-  CURSOR_PAGING,
-  toQueryResult,
-  UNCACHED,
-  type PageCursor,
-} from './cursorPaging';
+import { CURSOR_PAGING, fetchUncached, type PageCursor } from './cursorPaging';
 import {
   generatedApi,
   type PendingVerificationPage,
@@ -33,13 +28,10 @@ export const {
       >({
         infiniteQueryOptions: CURSOR_PAGING,
         queryFn: ({ pageParam }, { dispatch }) =>
-          toQueryResult(
-            dispatch(
-              generatedApi.endpoints.listPendingVerifications.initiate(
-                { cursor: pageParam },
-                UNCACHED,
-              ),
-            ),
+          fetchUncached(
+            dispatch,
+            generatedApi.endpoints.listPendingVerifications,
+            { cursor: pageParam },
           ),
         providesTags: ['Verification'],
       }),
