@@ -27,7 +27,7 @@ export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
         isCompact
         icon={SearchX}
         title="No city found"
-        message="Check the spelling, or pick the nearest larger town."
+        message="Check the spelling, or try a town nearby."
       />
     ) : (
       <ListGroup>
@@ -67,7 +67,7 @@ export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
             isCompact
             icon={MapPin}
             title="Type a city’s name"
-            message="Homefelt only ever keeps the city, never an address."
+            message="Only the city is kept, never an address."
           />
         )}
       </View>

@@ -57,7 +57,7 @@ function AddPlayerForm({ session, sheets }: SessionSheetProps): ReactNode {
     <>
       <SearchField
         label="Name"
-        placeholder="Search, or type a guest’s name"
+        placeholder="Member or guest name"
         value={text}
         onChangeText={setText}
         autoCapitalize="words"

@@ -34,11 +34,6 @@ function PlayerDetails({
   const isViewer = membershipId === session.viewerMembershipId;
   const isEditable = isViewer || session.isCommissioner;
 
-  const handleOpenProfile = (profileUserId: string): void => {
-    sheets.closeAllSheets();
-    navigation.navigate('PlayerProfile', { userId: profileUserId });
-  };
-
   return (
     <>
       <ListRow
@@ -56,7 +51,11 @@ function PlayerDetails({
           participant ? describeStatus(participant) : 'Not at the table'
         }
         className="-mx-3.5 -mt-2"
-        onPress={userId === null ? undefined : () => handleOpenProfile(userId)}
+        onPress={
+          userId === null
+            ? undefined
+            : () => navigation.navigate('PlayerProfile', { userId })
+        }
       />
       {participant && (
         <>

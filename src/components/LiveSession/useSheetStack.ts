@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { Entry } from '../../store/api/generated/entries';
 import type { LiveSession } from '../../store/ledger/liveSession';
@@ -13,7 +14,6 @@ export interface SheetStack {
   pushSheet(sheet: SessionSheet): void;
   replaceSheet(sheet: SessionSheet): void;
   popSheet(): void;
-  closeAllSheets(): void;
 }
 
 export interface SessionSheetProps {
@@ -23,6 +23,12 @@ export interface SessionSheetProps {
 
 export function useSheetStack(): SheetStack {
   const [stack, setStack] = useState<SessionSheet[]>([]);
+  const isFocused = useIsFocused();
+  // Closing only the top sheet would open the one below it over the next screen.
+  if (!isFocused && stack.length > 0) {
+    setStack([]);
+  }
+
   // Each update is idempotent, so a double tap applies once.
   const pushSheet = useCallback(
     (sheet: SessionSheet) =>
@@ -38,6 +44,5 @@ export function useSheetStack(): SheetStack {
     pushSheet,
     replaceSheet: sheet => setStack([...stack.slice(0, -1), sheet]),
     popSheet: () => setStack(stack.slice(0, -1)),
-    closeAllSheets: () => setStack([]),
   };
 }

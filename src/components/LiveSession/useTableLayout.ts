@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { LiveSession } from '../../store/ledger/liveSession';
 import { fontSizes, spacing } from '../../theme/metrics';
-import { MAX_FONT_SCALE } from '../Text/AppText';
+import { MAX_FONT_SCALE, type TextVariant } from '../Text/AppText';
 import { listFigures } from './participantText';
 
 export const COLUMN_LABELS = ['In', 'Out', 'Net'];
@@ -15,6 +15,7 @@ const MIN_COLUMN_GAP = 10;
 const MAX_COLUMN_GAP = 18;
 const MIN_FIGURE_LENGTH = 4;
 const MAX_BODY_FIGURE_LENGTH = 5;
+const MAX_CAPTION_FIGURE_LENGTH = 11;
 /** The mean width of a figure's characters, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 
@@ -22,9 +23,16 @@ export interface TableLayout {
   hasAvatars: boolean;
   /** A row with less room for its player moves its figures to a second line. */
   minPlayerWidth: number;
-  figureVariant: 'body' | 'caption';
+  figureVariant: TextVariant;
   /** In the order of `COLUMN_LABELS`. */
   columnWidths: number[];
+}
+
+function getFigureVariant(figureLength: number): TextVariant {
+  if (figureLength <= MAX_BODY_FIGURE_LENGTH) {
+    return 'body';
+  }
+  return figureLength <= MAX_CAPTION_FIGURE_LENGTH ? 'caption' : 'pill';
 }
 
 /** Sizes each column for its longest figure. As room runs out, the gaps narrow and the avatars go. */
@@ -34,8 +42,7 @@ function calculateTableLayout(
   fontScale: number,
 ): TableLayout {
   const textScale = Math.min(fontScale, MAX_FONT_SCALE);
-  const figureVariant =
-    Math.max(...figureLengths) > MAX_BODY_FIGURE_LENGTH ? 'caption' : 'body';
+  const figureVariant = getFigureVariant(Math.max(...figureLengths));
   const characterWidth =
     fontSizes[figureVariant].fontSize * textScale * CHARACTER_WIDTH_RATIO;
   const figureWidths = figureLengths.map(length => length * characterWidth);

@@ -36,29 +36,31 @@ export default function PlayerGrid({
               aria-checked={isSelected}
               onPress={() => onPress(player)}
               className={clsx(
-                'grow items-center rounded-2xl border px-1.5 py-2.5 active:opacity-60',
+                'grow items-center rounded-2xl border px-1.5 py-2 active:opacity-60',
                 isSelected
                   ? 'border-brand bg-brand/20'
                   : 'border-divider bg-card',
               )}
             >
-              <SessionPlayerAvatar player={player} size={40} />
-              {isGuest && (
-                <View className="-mb-1 -mt-3 rounded-full bg-outline px-1.5">
-                  <AppText variant="pill" allowFontScaling={false}>
-                    Guest
-                  </AppText>
-                </View>
-              )}
+              <SessionPlayerAvatar player={player} />
               <AppText
                 variant="caption"
                 weight="semibold"
                 color="foreground"
                 numberOfLines={1}
-                className="mt-1.5"
+                className="mt-1"
               >
                 {player.displayName}
               </AppText>
+              {isGuest && (
+                <AppText
+                  variant="pill"
+                  weight="regular"
+                  color="foregroundMuted"
+                >
+                  Guest
+                </AppText>
+              )}
               {isSelected && (
                 <View className="absolute right-1.5 top-1.5 h-5 w-5 items-center justify-center rounded-full bg-brand">
                   <Check

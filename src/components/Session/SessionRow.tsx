@@ -10,18 +10,20 @@ import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
 import NetText from '../Text/NetText';
-import { formatSessionDuration, formatWinnerNames } from './sessionText';
+import {
+  formatSessionDuration,
+  formatWinnerNames,
+  joinDetails,
+} from './sessionText';
 
 function summarizeSession(session: SessionSummary): string {
   const { playerCount, isImported, imbalance, currency } = session;
-  return [
+  return joinDetails([
     formatCount(playerCount, 'player'),
     formatSessionDuration(session),
     isImported && 'Imported',
     imbalance !== 0 && formatImbalance(imbalance, currency),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 function SessionRow({ session }: { session: SessionSummary }): ReactNode {

@@ -88,7 +88,7 @@ export default function SignInScreen({
     <ScreenLayout footer={footer} glowColor={null} hasOfflineBanner={false}>
       <Glow style={styles.glow} opacity={0.45} />
       <ScreenScrollView>
-        <View className="grow items-center justify-center gap-2">
+        <View className="grow items-center justify-center gap-2 pt-3">
           {!isKeyboardVisible && (
             <BrandHero cardWidth={height * CARD_WIDTH_PER_WINDOW_HEIGHT} />
           )}

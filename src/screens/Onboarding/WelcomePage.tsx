@@ -1,30 +1,42 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import EmptyIllustration from '../../components/Artwork/EmptyIllustration';
+import Glow from '../../components/Artwork/Glow';
 import AppText from '../../components/Text/AppText';
 import Pill from '../../components/Text/Pill';
 import { colors } from '../../theme/colors';
 import type { WelcomePageContent } from './welcomePages';
 
-const ARTWORK_WIDTH_PER_WINDOW_HEIGHT = 0.4;
+const UNSCALED_ARTWORK_HEIGHT = 250;
+const ARTWORK_HEIGHT_PER_WINDOW_HEIGHT = 0.33;
 
 interface WelcomePageProps {
   page: WelcomePageContent;
 }
 
 export default function WelcomePage({ page }: WelcomePageProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const artworkHeight =
+    (height * ARTWORK_HEIGHT_PER_WINDOW_HEIGHT) / Math.max(1, fontScale);
 
   return (
     <ScrollView
       bounces={false}
       contentContainerClassName="grow items-center justify-center gap-3 px-5"
     >
-      <EmptyIllustration
-        icon={page.icon}
-        color={colors[page.color]}
-        size={height * ARTWORK_WIDTH_PER_WINDOW_HEIGHT}
-      />
+      <View
+        aria-hidden
+        className="items-center justify-center self-stretch"
+        style={{ height: artworkHeight }}
+      >
+        <Glow color={colors[page.color]} opacity={0.25} />
+        <View
+          style={{
+            transform: [{ scale: artworkHeight / UNSCALED_ARTWORK_HEIGHT }],
+          }}
+        >
+          <page.Artwork />
+        </View>
+      </View>
       <AppText
         variant="title"
         role="heading"

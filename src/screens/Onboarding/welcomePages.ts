@@ -2,16 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Drumstick from 'lucide-react-native/icons/drumstick';
 import Fish from 'lucide-react-native/icons/fish';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Swords from 'lucide-react-native/icons/swords';
-import Trophy from 'lucide-react-native/icons/trophy';
 import Zap from 'lucide-react-native/icons/zap';
+import type { ComponentType } from 'react';
 import type { ColorName } from '../../theme/colors';
+import HeadsUpArtwork from './HeadsUpArtwork';
+import LedgerArtwork from './LedgerArtwork';
+import PodiumArtwork from './PodiumArtwork';
 
 export interface WelcomePageContent {
-  icon: LucideIcon;
+  Artwork: ComponentType;
   color: ColorName;
   title: string;
   message: string;
@@ -20,7 +21,7 @@ export interface WelcomePageContent {
 
 export const WELCOME_PAGES: WelcomePageContent[] = [
   {
-    icon: NotebookPen,
+    Artwork: LedgerArtwork,
     color: 'profit',
     title: 'The books keep themselves',
     message:
@@ -31,7 +32,7 @@ export const WELCOME_PAGES: WelcomePageContent[] = [
     ],
   },
   {
-    icon: Trophy,
+    Artwork: PodiumArtwork,
     color: 'highlight',
     title: 'A hundred days to the crown',
     message:
@@ -42,7 +43,7 @@ export const WELCOME_PAGES: WelcomePageContent[] = [
     ],
   },
   {
-    icon: Swords,
+    Artwork: HeadsUpArtwork,
     color: 'info',
     title: 'Sharpen up between games',
     message: 'Five-minute heads-up against friends, bots and mirrors.',

@@ -1,5 +1,4 @@
 import { formatNet } from '@homefelt/domain';
-import Link2 from 'lucide-react-native/icons/link-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
@@ -42,7 +41,6 @@ function GuestRow({ guest, league, onLink }: GuestRowProps): ReactNode {
           <ActionButton
             label="Link"
             accessibilityLabel={`Link ${guest.displayName}`}
-            icon={Link2}
             variant="secondary"
             size="compact"
             onPress={() => onLink(guest)}
@@ -79,7 +77,7 @@ export default function GuestsScreen({
             onRefresh={query.refetch}
             header={
               guests.length > 0 && (
-                <Notice message="Guests play without an account. When one joins the league, the commissioner links their results to the new member." />
+                <Notice message="When a guest joins the league, the commissioner links their results to the new member." />
               )
             }
             empty={
