@@ -46,7 +46,7 @@ function BalanceForm({
           )
         }
       />
-      {membershipId && (
+      {membershipId !== undefined && (
         <PlayerGrid
           role="radio"
           players={players}
