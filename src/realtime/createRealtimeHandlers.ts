@@ -7,11 +7,7 @@ import {
   socketConnected,
   socketDisconnected,
 } from '../store/slices/connectionSlice';
-import {
-  channelSubscribed,
-  eventReceived,
-  subscriptionChanged,
-} from './realtimeActions';
+import { eventReceived, subscriptionChanged } from './realtimeActions';
 import type { RealtimeHandlers } from './RealtimeClient';
 
 /** Translates what happens on the socket into store actions. */
@@ -34,9 +30,6 @@ export function createRealtimeHandlers(
         measureTimeOffset(frame.serverTime);
         break;
       case 'subscribed':
-        dispatch(channelSubscribed(frame.channel));
-        dispatch(subscriptionChanged(frame.channel));
-        break;
       case 'refused':
         dispatch(subscriptionChanged(frame.channel));
         break;

@@ -12,11 +12,6 @@ export const eventReceived = createAction<RealtimeEvent>(
   'realtime/eventReceived',
 );
 
-/** The server delivers the channel's events from now on. Earlier ones must be fetched. */
-export const channelSubscribed = createAction<string>(
-  'realtime/channelSubscribed',
-);
-
 /** The two parts of a channel name such as `league:<id>`. */
 interface Channel {
   kind: string;
