@@ -90,14 +90,17 @@ test('blocked list and deletion', async ({
 });
 
 test('slow account controls', async ({
+  server,
   phone,
   page,
-  player,
   captureScreen,
 }) => {
   await phone.network.holdResponse('GET /blocks');
   await phone.network.holdResponse('PATCH /me/profile');
-  await phone.launchApp({ player, link: 'settings' });
+  await phone.launchApp({
+    player: await server.createPlayer(),
+    link: 'settings',
+  });
   await pressButton(page, 'Blocked players');
   await captureScreen('blocked-loading');
 

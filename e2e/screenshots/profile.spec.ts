@@ -1,8 +1,9 @@
-import type { Page } from '@playwright/test';
 import type {
   MoneyStats,
   PlayerProfile,
 } from '../../src/store/api/generated/profiles';
+import { SMALL_DISPLAY } from '../support/displays';
+import type { Phone } from '../support/Phone';
 import {
   createWinningPlayer,
   findPlayerId,
@@ -48,14 +49,16 @@ function createExtremeMoneyStats(stats: MoneyStats, code: string): MoneyStats {
   };
 }
 
-async function showChart(page: Page, pageNumber: number): Promise<void> {
-  await swipeLeft(page.getByTestId('chart-carousel'));
-  await page.getByLabel(`Page ${pageNumber} of`).waitFor();
-  await scrollToEnd(page);
+async function showChart(phone: Phone, pageNumber: number): Promise<void> {
+  await swipeLeft(phone.page.getByTestId('chart-carousel'));
+  await phone.page.getByLabel(`Page ${pageNumber} of`).waitFor();
+  await scrollToEnd(phone);
 }
 
-async function scrollToEnd(page: Page): Promise<void> {
-  await page
+/** Scrolls on the small display, where the content's end is further down. */
+async function scrollToEnd(phone: Phone): Promise<void> {
+  await phone.setDisplay(SMALL_DISPLAY);
+  await phone.page
     .getByRole('heading', { name: 'Badges' })
     .evaluate(element => element.scrollIntoView());
 }
@@ -75,7 +78,7 @@ test('own profile', async ({
   await page.getByLabel('Profit graph').click();
   await captureScreen('graph-touched');
 
-  await scrollToEnd(page);
+  await scrollToEnd(phone);
   await captureScreen('chart-monthly');
   for (const [index, name] of [
     'outcomes',
@@ -83,7 +86,7 @@ test('own profile', async ({
     'leagues',
     'head2head',
   ].entries()) {
-    await showChart(page, index + 2);
+    await showChart(phone, index + 2);
     await captureScreen(`chart-${name}`);
   }
 });
@@ -161,12 +164,12 @@ test('extreme profile', async ({
   await captureScreen('extreme');
   await captureLargeText('extreme');
 
-  await scrollToEnd(page);
+  await scrollToEnd(phone);
   await captureScreen('extreme-monthly');
-  await showChart(page, 2);
+  await showChart(phone, 2);
   await captureScreen('extreme-outcomes');
-  await showChart(page, 3);
-  await showChart(page, 4);
+  await showChart(phone, 3);
+  await showChart(phone, 4);
   await captureScreen('extreme-leagues');
 });
 
@@ -198,9 +201,6 @@ test('other players', async ({ phone, page, player, captureScreen }) => {
   await phone.network.failResponse('PUT /blocks/:id');
   await page.getByRole('button', { name: 'Block', exact: true }).click();
   await captureScreen('block-refused');
-  await pressButton(page, 'Cancel');
-  await phone.setAirplaneMode(true);
-  await captureScreen('friend-offline');
 });
 
 test('blocked player', async ({ server, phone, page, captureScreen }) => {
@@ -253,4 +253,10 @@ test('other player states', async ({ phone, page, player, captureScreen }) => {
   await phone.restartApp(link);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen('other-error');
+
+  await phone.network.restoreResponses();
+  await pressButton(page, 'Retry');
+  await page.getByText('Lifetime profit').waitFor();
+  await phone.setAirplaneMode(true);
+  await captureScreen('friend-offline');
 });

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeOut, ZoomIn } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut, ZoomIn } from 'react-native-reanimated';
 import { useRealtimeEvent } from '../../realtime/useRealtimeEvent';
 import { useServices } from '../../services/ServicesContext';
 import type { BadgeSummary } from '../../store/api/generated/realtime';
 import { artworkShadows } from '../../theme/artwork';
-import { colors } from '../../theme/colors';
 import { radii } from '../../theme/metrics';
+import { applyOpacity } from '../../theme/themeColor';
 import Card from '../Layout/Card';
 import Pill from '../Text/Pill';
 import BadgeBurst from './BadgeBurst';
@@ -43,6 +43,13 @@ export default function BadgeCelebration(): ReactNode {
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       {badge && (
         <Animated.View
+          entering={FadeIn}
+          exiting={FadeOut}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      )}
+      {badge && (
+        <Animated.View
           key={badge.code}
           entering={ZoomIn}
           exiting={FadeOut}
@@ -70,9 +77,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  card: {
-    borderRadius: radii.card,
-    // The dark halo sets the card apart, as a backdrop would.
-    boxShadow: `${artworkShadows.rail}, 0 0 90px 80px ${colors.background}`,
+  backdrop: {
+    backgroundColor: applyOpacity('background', 0.8),
+    pointerEvents: 'none',
   },
+  card: { borderRadius: radii.card, boxShadow: artworkShadows.rail },
 });

@@ -1,6 +1,7 @@
 import { formatNet, type Currency } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ProfitPoint } from '../../store/api/generated/profiles';
 import { formatDay, formatWithPattern } from '../../utils/formatTime';
 import AppText from '../Text/AppText';
@@ -15,8 +16,11 @@ interface ProfitChartCaptionProps {
 }
 
 /** The months of the first, middle and last sessions, without repeats. */
-function listAxisLabels(points: ProfitPoint[]): string[] {
-  const indexes = [0, Math.floor(points.length / 2), points.length - 1];
+function listAxisLabels(points: ProfitPoint[], isNarrow: boolean): string[] {
+  const lastIndex = points.length - 1;
+  const indexes = isNarrow
+    ? [0, lastIndex]
+    : [0, Math.floor(points.length / 2), lastIndex];
   const months = new Set(
     indexes.map(index => formatWithPattern(points[index].date, 'MMM yyyy')),
   );
@@ -29,10 +33,11 @@ export default function ProfitChartCaption({
   touchedPoint,
   currency,
 }: ProfitChartCaptionProps): ReactNode {
+  const isNarrow = useIsNarrow();
   if (touchedPoint === null) {
     return (
       <View className={ROW_CLASS}>
-        {listAxisLabels(points).map(label => (
+        {listAxisLabels(points, isNarrow).map(label => (
           <AppText key={label} variant="caption">
             {label}
           </AppText>

@@ -43,7 +43,7 @@ export default function SkeletonBlock({
           width,
           height,
           borderRadius: radius,
-          backgroundColor: colors.cardRaised,
+          backgroundColor: colors.divider,
         },
         pulseStyle,
       ]}

@@ -13,21 +13,21 @@ export default function FriendPlayButtons({
 }): ReactNode {
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <MirrorMatchButton
           ownerId={friendId}
           label="Play mirror"
           icon={ScanFace}
           variant="secondary"
           size="compact"
-          className="flex-1"
+          className="min-w-[47%] grow"
         />
         <ChallengeButton
           opponentId={friendId}
           label="Challenge"
           icon={Swords}
           size="compact"
-          className="flex-1"
+          className="min-w-[47%] grow"
         />
       </View>
       <ConnectionHint action="Playing a friend" />

@@ -16,7 +16,7 @@ import {
 
 const STATUS_TEXTS: Partial<Record<Relationship, string>> = {
   requestSent: 'Request sent',
-  requestReceived: 'Wants to be friends',
+  requestReceived: 'New request',
 };
 
 interface RowActionProps {
@@ -68,7 +68,13 @@ export default function RelatedPlayerRow({
   return (
     <ListRow
       left={<PlayerAvatar id={id} name={displayName} />}
-      title={<PlayerName name={displayName} isVerified={verified} />}
+      title={
+        <PlayerName
+          name={displayName}
+          isVerified={verified}
+          numberOfLines={2}
+        />
+      }
       subtitle={subtitle ?? STATUS_TEXTS[relationship] ?? cityName}
       onPress={() => navigation.navigate('PlayerProfile', { userId: id })}
       actions={

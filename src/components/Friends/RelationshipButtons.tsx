@@ -33,13 +33,13 @@ export default function RelationshipButtons({
           {player.displayName} wants to be your friend
         </AppText>
       )}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {actions.map(action => (
           <ActionButton
             key={action.label}
             {...action}
             size="compact"
-            className="flex-1"
+            className="min-w-[47%] grow"
           />
         ))}
       </View>

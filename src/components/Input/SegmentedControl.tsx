@@ -14,7 +14,6 @@ interface SegmentedControlProps<Value> {
   options: readonly Segment<Value>[];
   value: Value | null;
   onChange(value: NoInfer<Value>): void;
-  isDisabled?: boolean;
   className?: string;
 }
 
@@ -23,7 +22,6 @@ export default function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  isDisabled = false,
   className,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
@@ -32,7 +30,6 @@ export default function SegmentedControl<Value extends string | number>({
       aria-label={label}
       className={clsx(
         'flex-row rounded-field border border-divider bg-card px-1',
-        isDisabled && 'opacity-50',
         className,
       )}
     >
@@ -44,7 +41,6 @@ export default function SegmentedControl<Value extends string | number>({
             role="tab"
             aria-label={option.label}
             aria-selected={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             className="min-h-11 flex-1 py-1 active:opacity-70"
           >

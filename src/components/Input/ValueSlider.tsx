@@ -16,9 +16,6 @@ interface ValueSliderProps {
   onChange(value: number): void;
   minValue?: number;
   maxValue?: number;
-  step?: number;
-  isDisabled?: boolean;
-  className?: string;
 }
 
 export default function ValueSlider({
@@ -28,13 +25,10 @@ export default function ValueSlider({
   onChange,
   minValue = 0,
   maxValue = 100,
-  step = 1,
-  isDisabled = false,
-  className,
 }: ValueSliderProps): ReactNode {
   const range = maxValue - minValue;
   return (
-    <View className={className}>
+    <View>
       {!isLabelHidden && (
         <View className="flex-row justify-between gap-3">
           <AppText weight="semibold" className="shrink">
@@ -49,7 +43,7 @@ export default function ValueSlider({
         {/* The native track's thickness is fixed, so it is hidden and drawn here. */}
         <ProgressBar
           progress={range === 0 ? 1 : (value - minValue) / range}
-          color={isDisabled ? 'outlineStrong' : 'brand'}
+          color="brand"
           className="absolute left-1 right-1"
         />
         <Slider
@@ -58,13 +52,10 @@ export default function ValueSlider({
           onValueChange={onChange}
           minimumValue={minValue}
           maximumValue={maxValue}
-          step={step}
-          disabled={isDisabled}
+          step={1}
           tapToSeek
           thumbSize={THUMB_SIZE}
-          thumbTintColor={
-            isDisabled ? colors.foregroundSubtle : colors.foreground
-          }
+          thumbTintColor={colors.foreground}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           style={styles.slider}

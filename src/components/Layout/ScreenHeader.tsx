@@ -29,7 +29,11 @@ export default function ScreenHeader({
       />
       <View className="flex-1">
         {Boolean(title) && (
-          <AppText variant="heading" role="heading" numberOfLines={1}>
+          <AppText
+            variant="heading"
+            role="heading"
+            numberOfLines={subtitle || right ? 1 : 2}
+          >
             {title}
           </AppText>
         )}

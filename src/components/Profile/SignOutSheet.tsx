@@ -24,7 +24,7 @@ export default function SignOutSheet({
     <ConfirmSheet
       isOpen={isOpen}
       title="Sign out?"
-      message="You’ll need a new email code to get back in."
+      message="You’ll need an email code to get back in."
       confirmLabel="Sign out"
       isSubmitting={isSigningOut}
       onConfirm={() => startSignOut(() => signOut())}

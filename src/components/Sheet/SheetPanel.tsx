@@ -29,6 +29,8 @@ const ANIMATION = {
   easing: Easing.out(Easing.cubic),
 };
 
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
+
 // Screen readers announce the library's own background and handle as sliders.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, styles.background]} />;
@@ -118,6 +120,8 @@ export default function SheetPanel({
         topInset={safeArea.top}
         // The library ignores a move to position 0, so the gap is not part of `topInset`.
         maxDynamicContentSize={frame.height - safeArea.top - spacing.gap}
+        // Without it, Android's sheet takes a horizontal drag from a slider inside it.
+        activeOffsetY={DRAG_THRESHOLDS}
         enablePanDownToClose={canDragToClose}
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"

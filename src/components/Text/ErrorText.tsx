@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import AppText from './AppText';
 
 interface ErrorTextProps {
@@ -10,17 +11,18 @@ export default function ErrorText({
   message,
   className,
 }: ErrorTextProps): ReactNode {
+  // iOS has no live regions, so VoiceOver would not read a new error.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (!message) {
     return null;
   }
   return (
-    <AppText
-      variant="caption"
-      color="loss"
-      role="alert"
-      aria-live="polite"
-      className={className}
-    >
+    <AppText variant="caption" color="loss" role="alert" className={className}>
       {message}
     </AppText>
   );

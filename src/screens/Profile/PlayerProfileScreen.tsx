@@ -1,4 +1,3 @@
-import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import BadgeSection from '../../components/Badge/BadgeSection';
 import QueryView from '../../components/Feedback/QueryView';
@@ -11,7 +10,6 @@ import PlayerMenu from '../../components/Profile/PlayerMenu';
 import ProfileIdentity from '../../components/Profile/ProfileIdentity';
 import ProfileSkeleton from '../../components/Profile/ProfileSkeleton';
 import ProfileStats from '../../components/Profile/ProfileStats';
-import Pill from '../../components/Text/Pill';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useProfileQueries } from './useProfileQueries';
 
@@ -22,17 +20,19 @@ export default function PlayerProfileScreen({
   const { profileQuery, badgeQuery, refetchAll } = useProfileQueries(userId);
   const player = profileQuery.data;
 
-  const headerItems = player && (
-    <>
-      {player.relationship === 'friend' && (
-        <Pill icon={UserCheck} label="Friends" color="profit" />
-      )}
-      {player.relationship !== 'self' && <PlayerMenu player={player} />}
-    </>
+  const header = (
+    <ScreenHeader
+      title="Profile"
+      subtitle={player?.relationship === 'friend' ? 'Your friend' : undefined}
+      right={
+        player &&
+        player.relationship !== 'self' && <PlayerMenu player={player} />
+      }
+    />
   );
 
   return (
-    <ScreenLayout header={<ScreenHeader title="Profile" right={headerItems} />}>
+    <ScreenLayout header={header}>
       <QueryView
         query={profileQuery}
         errorTitle="Couldn’t load this profile"
