@@ -1,7 +1,7 @@
 import { formatNet } from '@homefelt/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type {
   MoneyStats,
   PlayerProfile,
@@ -23,7 +23,7 @@ interface GameChartsProps {
   moneyStats: MoneyStats | undefined;
 }
 
-export default function GameCharts({
+function GameCharts({
   profile,
   moneyStats,
 }: GameChartsProps): ReactNode {
@@ -80,3 +80,5 @@ export default function GameCharts({
     </>
   );
 }
+
+export default memo(GameCharts);

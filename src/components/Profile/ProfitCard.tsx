@@ -1,6 +1,6 @@
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type {
   MoneyStats,
@@ -40,7 +40,7 @@ interface ProfitCardProps {
   moneyStats: MoneyStats | undefined;
 }
 
-export default function ProfitCard({
+function ProfitCard({
   profile,
   moneyStats,
 }: ProfitCardProps): ReactNode {
@@ -72,3 +72,5 @@ export default function ProfitCard({
     </Card>
   );
 }
+
+export default memo(ProfitCard);
