@@ -1,6 +1,7 @@
 import {
   Children,
   isValidElement,
+  useDeferredValue,
   useRef,
   useState,
   type ReactNode,
@@ -32,6 +33,8 @@ export default function ChartCarousel({
   const { width, fontScale } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
   const [snappedIndex, setSnappedIndex] = useState(0);
+  // The charts are the screen's slowest part, so they render after its first frame.
+  const isFirstFrame = useDeferredValue(false, true);
 
   const pages = Children.toArray(children).filter(isValidElement);
   const pageIndex = Math.min(snappedIndex, pages.length - 1);
@@ -40,23 +43,27 @@ export default function ChartCarousel({
 
   return (
     <View className="-mx-5 gap-2.5">
-      <Carousel
-        // The carousel keeps its offset in pixels, which a new width or page count invalidates.
-        key={`${width}-${pages.length}`}
-        defaultIndex={pageIndex}
-        ref={carouselRef}
-        testID="chart-carousel"
-        data={pages}
-        loop={false}
-        // The "page" mode springs back from a slow drag, however far it went.
-        snapMode="nearest"
-        snapMomentum={FLING_PROJECTION_SECONDS}
-        itemSize={width}
-        style={{ width, height }}
-        onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setSnappedIndex}
-        renderItem={({ item }) => <View className="flex-1 px-5">{item}</View>}
-      />
+      {isFirstFrame ? (
+        <View style={{ height }} />
+      ) : (
+        <Carousel
+          // The carousel keeps its offset in pixels, which a new width or page count invalidates.
+          key={`${width}-${pages.length}`}
+          defaultIndex={pageIndex}
+          ref={carouselRef}
+          testID="chart-carousel"
+          data={pages}
+          loop={false}
+          // The "page" mode springs back from a slow drag, however far it went.
+          snapMode="nearest"
+          snapMomentum={FLING_PROJECTION_SECONDS}
+          itemSize={width}
+          style={{ width, height }}
+          onConfigurePanGesture={configurePanGesture}
+          onSnapToItem={setSnappedIndex}
+          renderItem={({ item }) => <View className="flex-1 px-5">{item}</View>}
+        />
+      )}
       <PageDots
         pageCount={pages.length}
         pageIndex={pageIndex}

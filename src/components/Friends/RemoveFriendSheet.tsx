@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../store/api/apiError';
 import { useRemoveFriendMutation } from '../../store/api/friendEndpoints';
 import type { RelatedPlayer } from '../../store/api/generated/friends';
-import { showErrorToast } from '../../utils/toasts';
-import ConfirmSheet from '../Sheet/ConfirmSheet';
+import { showSuccessToast } from '../../utils/toasts';
+import MutationConfirmSheet from '../Sheet/MutationConfirmSheet';
 
 interface RemoveFriendSheetProps {
   friend: RelatedPlayer;
@@ -16,25 +15,16 @@ export default function RemoveFriendSheet({
   isOpen,
   onClose,
 }: RemoveFriendSheetProps): ReactNode {
-  const [removeFriend, { isLoading }] = useRemoveFriendMutation();
-
-  const handleRemove = async (): Promise<void> => {
-    const { error } = await removeFriend({ userId: friend.id });
-    if (error) {
-      showErrorToast(getErrorMessage(error));
-      return;
-    }
-    onClose();
-  };
+  const [removeFriend] = useRemoveFriendMutation();
 
   return (
-    <ConfirmSheet
+    <MutationConfirmSheet
       isOpen={isOpen}
       title={`Remove ${friend.displayName}?`}
       message="You’ll no longer see each other’s friends-only stats, challenge each other or play each other’s mirrors."
       confirmLabel="Remove friend"
-      isSubmitting={isLoading}
-      onConfirm={handleRemove}
+      runMutation={() => removeFriend({ userId: friend.id })}
+      onSuccess={() => showSuccessToast('Friend removed')}
       onClose={onClose}
     />
   );
