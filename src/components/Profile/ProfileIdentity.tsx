@@ -45,14 +45,10 @@ export default function ProfileIdentity({
             {player.cityName}
           </AppText>
           {counts && (
-            <>
-              <AppText variant="caption">
-                {formatCount(counts.friendCount, 'friend')}
-              </AppText>
-              <AppText variant="caption">
-                {formatCount(counts.leagueCount, 'league')}
-              </AppText>
-            </>
+            <AppText variant="caption">
+              {formatCount(counts.friendCount, 'friend')} ·{' '}
+              {formatCount(counts.leagueCount, 'league')}
+            </AppText>
           )}
         </View>
       </View>
