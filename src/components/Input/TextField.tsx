@@ -1,8 +1,7 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { useContext, useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { sizes } from '../../theme/metrics';
 import { IsInSheetContext } from '../Sheet/IsInSheetContext';
