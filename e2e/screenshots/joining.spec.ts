@@ -1,6 +1,7 @@
 import type { PublicLeaguePage } from '../../src/store/api/generated/leagues';
 import { createLeague, requestSeat } from '../support/leagues';
 import { test } from '../support/screenshotFixtures';
+import { LONG_LEAGUE_NAME } from './extremeValues';
 
 test('joining with the camera', async ({
   phone,
@@ -129,7 +130,7 @@ test('Find a Table offline with extreme values', async ({
     ({ items }) => ({
       items: items.map(league => ({
         ...league,
-        name: 'Wednesday Night Championship of the West',
+        name: LONG_LEAGUE_NAME,
         buyIn: 1_000_000,
         memberCount: 120,
       })),

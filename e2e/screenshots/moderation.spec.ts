@@ -1,6 +1,7 @@
 import type { OpenReportPage } from '../../src/store/api/generated/reports';
 import type { VerificationState } from '../../src/store/api/generated/verification';
 import { test } from '../support/screenshotFixtures';
+import { LONG_PLAYER_NAME } from './extremeValues';
 
 const NOTE =
   'I have hosted the Thursday Game in Austin for a year. Maya can vouch for me.';
@@ -106,7 +107,7 @@ test('a report with extreme values', async ({
   page,
   captureScreen,
 }) => {
-  const displayName = 'Maximilian Wolfeboro';
+  const displayName = LONG_PLAYER_NAME;
   await phone.network.editResponse<OpenReportPage>(
     'GET /admin/reports',
     ({ items }) => ({
