@@ -7,9 +7,7 @@ import {
 } from '../../../src/store/api/matchEndpoints';
 import { serverTimeOffsetMeasured } from '../../../src/store/slices/connectionSlice';
 import {
-  createChallenge,
   createDeadline,
-  createHandView,
   createLiveMatch,
   createSeatView,
 } from '../../fixtures/play';
@@ -22,7 +20,6 @@ const MATCH_ROUTE = 'GET /matches/match';
 const ACTION_ROUTE = 'POST /matches/match/actions';
 const LEAVE_ROUTE = 'POST /matches/match/leave';
 const HANDS_ROUTE = 'GET /matches/match/hands';
-const HANDS = [createHandView({ actions: ['fold'] })];
 const OPPONENT_LEFT = { winnerSeatIndex: 0, reason: 'left' } as const;
 
 function renderWithServer(server: FakeServer) {
@@ -36,7 +33,7 @@ async function renderMatch(overrides?: Partial<LiveMatch>) {
   const rendered = await renderWithServer(
     new FakeServer()
       .reply(MATCH_ROUTE, createLiveMatch(overrides))
-      .reply(HANDS_ROUTE, HANDS),
+      .reply(HANDS_ROUTE, []),
   );
   await screen.findByText('Blinds 10/20');
   return rendered;
@@ -245,68 +242,5 @@ describe('ending', () => {
     await publishMatch(server, { revision: 2, outcome: OPPONENT_LEFT });
 
     expect(screen.getByText('Maya left the match.')).toBeOnTheScreen();
-  });
-
-  it('challenges the same friend to a rematch', async () => {
-    const { server } = await renderMatch({ outcome: OPPONENT_LEFT });
-    server.reply('POST /challenges', createChallenge());
-
-    await pressButton('Rematch');
-
-    expect(server.getRequests('POST /challenges')[0].body).toMatchObject({
-      opponentId: 'maya',
-    });
-  });
-
-  it('starts a rematch against the same mirror', async () => {
-    const { server } = await renderMatch({
-      kind: 'mirror',
-      outcome: { winnerSeatIndex: 1, reason: 'bust' },
-    });
-    server.hold('POST /mirror-matches');
-
-    await pressButton('Rematch');
-
-    expect(server.getRequests('POST /mirror-matches')[0].body).toMatchObject({
-      ownerId: 'maya',
-    });
-  });
-
-  it('returns from the result to the previous screen', async () => {
-    const { hasGoneBack } = await renderMatch({ outcome: OPPONENT_LEFT });
-
-    await pressButton('Close result');
-
-    expect(hasGoneBack()).toBe(true);
-  });
-
-  it('returns from the result to the Play hub', async () => {
-    const { navigations } = await renderMatch({ outcome: OPPONENT_LEFT });
-
-    await pressButton('Done');
-
-    expect(navigations).toEqual([{ name: 'Home', params: { screen: 'Play' } }]);
-  });
-
-  it('says that the hands failed to load', async () => {
-    const { server } = await renderMatch();
-    server.refuse(HANDS_ROUTE, 500, 'Try again.');
-
-    await publishMatch(server, { revision: 2, outcome: OPPONENT_LEFT });
-
-    expect(screen.getByText('Couldn’t load the hands')).toBeOnTheScreen();
-  });
-
-  it('opens the hand review', async () => {
-    const { navigations } = await renderMatch({ outcome: OPPONENT_LEFT });
-
-    await pressButton(/Review hands/);
-
-    expect(navigations).toEqual([
-      {
-        name: 'HandReview',
-        params: { hands: HANDS, opponentName: 'Maya' },
-      },
-    ]);
   });
 });

@@ -44,7 +44,7 @@ export default function HandReviewCard({
       >
         <View className="flex-row items-center gap-2">
           <AppText weight="bold">Hand {handNumber}</AppText>
-          <AppText variant="caption" numberOfLines={1} className="flex-1">
+          <AppText variant="caption" className="flex-1">
             Blinds {formatBlinds(hand)}
           </AppText>
           <AppText variant="heading" color={getNetColor(net)} isTabular>
