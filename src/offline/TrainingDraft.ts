@@ -4,6 +4,8 @@ import type { AppDispatch } from '../store/createStore';
 import { enqueueWrite } from './enqueueWrite';
 import { StoredValue } from './StoredValue';
 
+const DRAFT_FORMAT_VERSION = 1;
+
 /**
  * The upload of the training match in progress. It is kept on the phone so
  * that the decisions of a match survive when the system kills the app.
@@ -20,7 +22,9 @@ export class TrainingDraft {
   }
 
   save(trainingMatch: TrainingMatch): Promise<void> {
-    return this.storedValue.write(JSON.stringify(trainingMatch));
+    return this.storedValue.write(
+      JSON.stringify({ version: DRAFT_FORMAT_VERSION, trainingMatch }),
+    );
   }
 
   /** Moves `trainingMatch` to the write queue, unless it has no decision. */
@@ -40,7 +44,7 @@ export class TrainingDraft {
   async submitStored(): Promise<void> {
     const text = await this.storedValue.read();
     if (text !== null) {
-      await this.submit(JSON.parse(text));
+      await this.submit(JSON.parse(text).trainingMatch);
     }
   }
 }
