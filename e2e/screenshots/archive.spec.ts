@@ -25,6 +25,9 @@ test('archive', async ({
   await page.getByRole('button', { name: 'Season 3' }).click();
   await captureScreen('archive-season');
   await captureLargeText('archive-season');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await phone.setAirplaneMode(true);
+  await captureScreen('archive-offline');
 });
 
 test('a provisional season with tied leaders', async ({

@@ -90,6 +90,9 @@ test('a join request', async ({
   await page.getByRole('button', { name: 'Retry' }).click();
   await captureScreen('request-waiting');
   await captureLargeText('request-waiting');
+  await phone.setAirplaneMode(true);
+  await captureScreen('request-offline');
+  await phone.setAirplaneMode(false);
 
   await page.getByRole('button', { name: 'Withdraw request' }).click();
   await captureScreen('request-withdraw');

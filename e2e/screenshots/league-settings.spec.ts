@@ -69,6 +69,9 @@ test('settings of a commissioner', async ({
   await pressButton('Hand over the league');
   await captureScreen('hand-over');
   await captureLargeText('hand-over');
+  await phone.setAirplaneMode(true);
+  await captureScreen('hand-over-offline');
+  await phone.setAirplaneMode(false);
   await pressButton('Choose Maya');
   await captureScreen('hand-over-confirm');
 });

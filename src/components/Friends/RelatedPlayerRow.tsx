@@ -68,13 +68,7 @@ export default function RelatedPlayerRow({
   return (
     <ListRow
       left={<PlayerAvatar id={id} name={displayName} />}
-      title={
-        <PlayerName
-          name={displayName}
-          isVerified={verified}
-          numberOfLines={2}
-        />
-      }
+      title={<PlayerName name={displayName} isVerified={verified} />}
       subtitle={subtitle ?? STATUS_TEXTS[relationship] ?? cityName}
       onPress={() => navigation.navigate('PlayerProfile', { userId: id })}
       actions={
