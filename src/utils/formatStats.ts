@@ -2,8 +2,8 @@
 const hoursFormat = new Intl.NumberFormat('en-US');
 
 /** "58%" for a `winRate` of 0.58. */
-export function formatWinRate(winRate: number): string {
-  return `${Math.round(winRate * 100)}%`;
+export function formatPercent(share: number): string {
+  return `${Math.round(share * 100)}%`;
 }
 
 /** "21.5 h" */

@@ -5,7 +5,7 @@ import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 import type { LifetimeStats } from '../../store/api/generated/profiles';
 import { colors } from '../../theme/colors';
 import { formatInteger } from '../../utils/formatCount';
-import { formatWinRate } from '../../utils/formatStats';
+import { formatPercent } from '../../utils/formatStats';
 import AppText from '../Text/AppText';
 import ChartCard from './ChartCard';
 
@@ -49,7 +49,7 @@ export default function OutcomeChart({
           </Svg>
           <View className="absolute items-center">
             <AppText variant="cardTitle" isTabular>
-              {formatWinRate(winRate)}
+              {formatPercent(winRate)}
             </AppText>
             <AppText variant="caption">wins</AppText>
           </View>

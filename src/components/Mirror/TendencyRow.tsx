@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors, type ColorName } from '../../theme/colors';
 import { formatCount } from '../../utils/formatCount';
+import { formatPercent } from '../../utils/formatStats';
 import { STREET_LABELS } from '../Table/tableText';
 import AppText from '../Text/AppText';
-import { formatPercent } from './habitText';
 
 export const ACTION_LEGEND: Record<
   ActionKind,

@@ -3,6 +3,7 @@ import {
   type Habit,
   type Situation,
 } from '@homefelt/domain';
+import { formatPercent } from '../../utils/formatStats';
 
 export interface HabitText {
   title: string;
@@ -10,10 +11,6 @@ export interface HabitText {
 }
 
 /** `share` is from 0 to 1. */
-export function formatPercent(share: number): string {
-  return `${Math.round(share * 100)}%`;
-}
-
 function describeBets({ street, potOddsBucket }: Situation): string {
   const bets = street === 'preflop' ? 'preflop raises' : `${street} bets`;
   switch (potOddsBucket) {

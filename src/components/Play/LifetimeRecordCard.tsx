@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FriendRecord } from '../../store/api/generated/head2head';
-import { formatWinRate } from '../../utils/formatStats';
+import { formatPercent } from '../../utils/formatStats';
 import ProgressRing from '../Feedback/ProgressRing';
 import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
@@ -42,7 +42,7 @@ export default function LifetimeRecordCard({
         {matchCount > 0 && (
           <ProgressRing progress={winRate} size={68} thickness={5}>
             <AppText weight="bold" isTabular allowFontScaling={false}>
-              {formatWinRate(winRate)}
+              {formatPercent(winRate)}
             </AppText>
             <AppText
               variant="pill"

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { PlayerProfile } from '../../store/api/generated/profiles';
 import { formatInteger } from '../../utils/formatCount';
-import { formatWinRate } from '../../utils/formatStats';
+import { formatPercent } from '../../utils/formatStats';
 import SegmentedControl from '../Input/SegmentedControl';
 import StatStrip from '../Layout/StatStrip';
 import GameCharts from './GameCharts';
@@ -42,7 +42,7 @@ export default function ProfileStats({
           { label: 'Sessions', value: formatInteger(sessionCount) },
           {
             label: 'Win rate',
-            value: sessionCount > 0 ? formatWinRate(winRate) : '–',
+            value: sessionCount > 0 ? formatPercent(winRate) : '–',
           },
           { label: 'Hours', value: hours.toLocaleString('en-US') },
           { label: 'Dinners', value: formatInteger(dinnerCount) },

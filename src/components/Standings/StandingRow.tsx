@@ -7,7 +7,7 @@ import { useAccount } from '../../hooks/useAccount';
 import type { Standing } from '../../store/api/generated/standings';
 import { colors } from '../../theme/colors';
 import { formatCount, formatInteger } from '../../utils/formatCount';
-import { formatHours, formatWinRate } from '../../utils/formatStats';
+import { formatHours, formatPercent } from '../../utils/formatStats';
 import LeaguePlayerRow from '../League/LeaguePlayerRow';
 import { formatOrdinal } from '../League/leagueText';
 import AppText from '../Text/AppText';
@@ -54,7 +54,7 @@ function SortedFigure({
     return <NetText net={standing.net} currency={currency} />;
   }
   const figures = {
-    winRate: formatWinRate(standing.winRate),
+    winRate: formatPercent(standing.winRate),
     hours: standing.hours === null ? '–' : formatHours(standing.hours),
     dinnerCount: formatInteger(standing.dinnerCount),
   };
@@ -89,7 +89,7 @@ function OtherFigures({
   return (
     <View className="flex-row flex-wrap items-center gap-x-1">
       <AppText variant="caption" numberOfLines={1} className="shrink">
-        {`${formatWinRate(winRate)} wins${hoursText}`}
+        {`${formatPercent(winRate)} wins${hoursText}`}
       </AppText>
       {dinnerCount > 0 && (
         <View

@@ -11,7 +11,6 @@ import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import HabitReport from '../../components/Mirror/HabitReport';
-import { formatPercent } from '../../components/Mirror/habitText';
 import MedalHero from '../../components/Mirror/MedalHero';
 import MedalHeroSkeleton from '../../components/Mirror/MedalHeroSkeleton';
 import AppText from '../../components/Text/AppText';
@@ -20,6 +19,7 @@ import type { ScreenProps } from '../../navigation/rootStack';
 import { useGetMyMirrorQuery } from '../../store/api/mirrorEndpoints';
 import { colors } from '../../theme/colors';
 import { formatCount } from '../../utils/formatCount';
+import { formatPercent } from '../../utils/formatStats';
 
 export default function AntiMirrorScreen({
   navigation,
