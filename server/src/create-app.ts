@@ -12,6 +12,7 @@ import {
   enableRouteBodyLimits,
 } from './common/body-limit.js';
 import { enableRequestLogging } from './common/request-logging.js';
+import { disableResponseCaching } from './common/response-caching.js';
 import { RawSocketAdapter } from './realtime/raw-socket.adapter.js';
 
 /** Builds the application for `src/main.ts`, `dev/main.ts` and the tests. The caller makes it listen. */
@@ -26,6 +27,7 @@ export async function createApp(
   });
   enableRouteBodyLimits(adapter);
   enableRequestLogging(adapter);
+  disableResponseCaching(adapter);
 
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.forRoot(dependencies),

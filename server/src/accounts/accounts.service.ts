@@ -23,7 +23,7 @@ export class AccountsService {
         manager,
         userId,
       );
-      await this.matchesService.leaveCurrentMatch(manager, userId);
+      await this.matchesService.leaveAllMatches(manager, userId);
 
       // Results belong to memberships, which remain. The user's other rows cascade.
       await this.membershipsService.detachUser(manager, userId);

@@ -4,6 +4,7 @@ import { DataSource, type EntityManager, LessThan } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../clock/durations.js';
 import { AppConfig } from '../config/app-config.js';
+import { runPreparedStatement } from '../database/prepared-statement.js';
 import { EventPublisher } from '../events/event-publisher.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { AuthToken } from './auth-token.entity.js';
@@ -20,6 +21,15 @@ interface TokenRow {
   email: string;
   displayName: string | null;
 }
+
+const SELECT_VALID_TOKEN = {
+  name: 'selectValidToken',
+  text: `
+    SELECT token."userId", token."expiresAt", "user".email, "user"."displayName"
+    FROM auth_token AS token
+    JOIN "user" ON "user".id = token."userId"
+    WHERE token."tokenHash" = $1 AND token."expiresAt" > $2`,
+};
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
@@ -54,7 +64,11 @@ export class AuthTokensService implements OnModuleInit {
   /** Returns the user of a valid `token`, and restarts its idle period. */
   async authenticateToken(token: string): Promise<AuthenticatedUser | null> {
     const tokenHash = hashToken(token);
-    const row = await this.findValidToken(tokenHash);
+    const [row] = await runPreparedStatement<TokenRow>(
+      this.dataSource.manager,
+      SELECT_VALID_TOKEN,
+      [tokenHash, this.clock.now()],
+    );
     if (!row) {
       return null;
     }
@@ -84,20 +98,5 @@ export class AuthTokensService implements OnModuleInit {
 
   private calculateExpiry(): Date {
     return addMilliseconds(this.clock.now(), IDLE_LIFETIME_MS);
-  }
-
-  private findValidToken(tokenHash: string): Promise<TokenRow | undefined> {
-    return this.dataSource
-      .createQueryBuilder(AuthToken, 'token')
-      .innerJoin('token.user', 'user')
-      .select('token.userId', 'userId')
-      .addSelect('token.expiresAt', 'expiresAt')
-      .addSelect('user.email', 'email')
-      .addSelect('user.displayName', 'displayName')
-      .where('token.tokenHash = :tokenHash AND token.expiresAt > :now', {
-        tokenHash,
-        now: this.clock.now(),
-      })
-      .getRawOne<TokenRow>();
   }
 }

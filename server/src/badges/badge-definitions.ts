@@ -109,6 +109,18 @@ export const BADGE_CODES = Object.keys(BADGE_DEFINITIONS) as BadgeCode[];
 /** These reveal the size of a win, so only a viewer who passes `canViewMoney` sees them. */
 export const MONEY_BADGE_CODES: readonly BadgeCode[] = ['theHaul'];
 
+function listCodesMeasuredBy(...metrics: (keyof BadgeMetrics)[]): BadgeCode[] {
+  return BADGE_CODES.filter(code =>
+    metrics.includes(BADGE_DEFINITIONS[code].metric),
+  );
+}
+
+export const WIN_STREAK_BADGE_CODES = listCodesMeasuredBy('longestWinStreak');
+export const MATCH_BADGE_CODES = listCodesMeasuredBy(
+  'matchWinCount',
+  'overtimeWinCount',
+);
+
 export function listDueBadgeCodes(metrics: BadgeMetrics): BadgeCode[] {
   return BADGE_CODES.filter(code => {
     const { metric, target } = BADGE_DEFINITIONS[code];

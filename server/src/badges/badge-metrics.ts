@@ -1,5 +1,11 @@
 import type { EntityManager } from 'typeorm';
-import type { BadgeMetrics } from './badge-definitions.js';
+import {
+  type BadgeCode,
+  type BadgeMetrics,
+  MATCH_BADGE_CODES,
+  WIN_STREAK_BADGE_CODES,
+} from './badge-definitions.js';
+import { type BadgeKey, includesBadge } from './badge.entity.js';
 
 type MetricsRow = { userId: string } & Partial<BadgeMetrics>;
 
@@ -25,6 +31,7 @@ const STANDINGS_SQL = `
     sum(standing."sessionCount")::integer AS "sessionCount",
     sum(standing."dinnerCount")::integer AS "dinnerCount",
     count(DISTINCT standing."leagueId")::integer AS "leagueCount",
+    max(standing."bestNetInBuyIns")::double precision AS "bestNetInBuyIns",
     count(*) FILTER (
       WHERE season.status = 'archived'
         AND NOT EXISTS (
@@ -42,10 +49,9 @@ const STANDINGS_SQL = `
   GROUP BY membership."userId"`;
 
 // Consecutive wins share the number of earlier nights without a win, which identifies their streak.
-const RESULTS_SQL = `
+const WIN_STREAKS_SQL = `
   WITH night AS (
     SELECT membership."userId", result.net,
-      result.net / session."buyIn" AS "netInBuyIns",
       count(*) FILTER (WHERE result.net <= 0) OVER (
         PARTITION BY membership."userId" ORDER BY session."startedAt", session.id
       ) AS "streakIndex"
@@ -54,14 +60,12 @@ const RESULTS_SQL = `
     JOIN session ON session.id = result."sessionId"
     WHERE membership."userId" = ANY($1)
   ), streak AS (
-    SELECT "userId", count(*) AS "winCount", max("netInBuyIns") AS "netInBuyIns"
+    SELECT "userId", count(*) AS "winCount"
     FROM night
     WHERE net > 0
     GROUP BY "userId", "streakIndex"
   )
-  SELECT "userId",
-    max("winCount")::integer AS "longestWinStreak",
-    max("netInBuyIns")::double precision AS "bestNetInBuyIns"
+  SELECT "userId", max("winCount")::integer AS "longestWinStreak"
   FROM streak
   GROUP BY "userId"`;
 
@@ -77,14 +81,30 @@ const MATCHES_SQL = `
 const MIRRORS_SQL = `
   SELECT "userId", "handsTrained" FROM mirror_profile WHERE "userId" = ANY($1)`;
 
-/** Omits a user who has played nothing. */
+/**
+ * Omits a user who has played nothing. Two queries read a user's whole history, so each skips the
+ * users whose `earnedBadges` include every badge that it decides. Those metrics are then zero.
+ */
 export async function findBadgeMetrics(
   manager: EntityManager,
   userIds: string[],
+  earnedBadges: BadgeKey[],
 ): Promise<Map<string, BadgeMetrics>> {
+  function listUserIdsLacking(codes: BadgeCode[]): string[] {
+    return userIds.filter(userId =>
+      codes.some(code => !includesBadge(earnedBadges, { userId, code })),
+    );
+  }
+
+  const queries: [sql: string, userIds: string[]][] = [
+    [STANDINGS_SQL, userIds],
+    [MIRRORS_SQL, userIds],
+    [WIN_STREAKS_SQL, listUserIdsLacking(WIN_STREAK_BADGE_CODES)],
+    [MATCHES_SQL, listUserIdsLacking(MATCH_BADGE_CODES)],
+  ];
   const metricsByUserId = new Map<string, BadgeMetrics>();
-  for (const sql of [STANDINGS_SQL, RESULTS_SQL, MATCHES_SQL, MIRRORS_SQL]) {
-    const rows = await manager.query<MetricsRow[]>(sql, [userIds]);
+  for (const [sql, queriedUserIds] of queries) {
+    const rows = await manager.query<MetricsRow[]>(sql, [queriedUserIds]);
     for (const { userId, ...metrics } of rows) {
       metricsByUserId.set(userId, {
         ...(metricsByUserId.get(userId) ?? EMPTY_METRICS),

@@ -23,3 +23,12 @@ export class Badge {
   @Column('timestamptz')
   earnedAt: Date;
 }
+
+export type BadgeKey = Pick<Badge, 'userId' | 'code'>;
+
+export function includesBadge(
+  badges: BadgeKey[],
+  { userId, code }: BadgeKey,
+): boolean {
+  return badges.some(badge => badge.userId === userId && badge.code === code);
+}

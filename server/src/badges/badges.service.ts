@@ -10,23 +10,28 @@ import {
   BADGE_DEFINITIONS,
   type BadgeCode,
   listDueBadgeCodes,
+  MATCH_BADGE_CODES,
 } from './badge-definitions.js';
 import { EMPTY_METRICS, findBadgeMetrics } from './badge-metrics.js';
-import { Badge } from './badge.entity.js';
+import { Badge, type BadgeKey, includesBadge } from './badge.entity.js';
 import { type PlayerBadge, toBadgeSummary } from './badge.schemas.js';
-
-type BadgeKey = Pick<Badge, 'userId' | 'code'>;
 
 interface AwardOptions {
   /** Skips the celebration, the notification and the feed post. */
   isSilent?: boolean;
 }
 
+/** May omit any of `earnedBadges`. */
 async function listDueBadges(
   manager: EntityManager,
   userIds: string[],
+  earnedBadges: BadgeKey[],
 ): Promise<BadgeKey[]> {
-  const metricsByUserId = await findBadgeMetrics(manager, userIds);
+  const metricsByUserId = await findBadgeMetrics(
+    manager,
+    userIds,
+    earnedBadges,
+  );
   // Sorted, so that concurrent awards lock their keys in the same order.
   return userIds.toSorted().flatMap(userId => {
     const metrics = metricsByUserId.get(userId) ?? EMPTY_METRICS;
@@ -49,8 +54,12 @@ export class BadgesService {
     userIds: string[],
     { isSilent = false }: AwardOptions = {},
   ): Promise<void> {
-    const dueBadges = await listDueBadges(manager, userIds);
-    const newBadges = await this.insertMissingBadges(manager, dueBadges);
+    const earnedBadges = await manager.findBy(Badge, { userId: In(userIds) });
+    const dueBadges = await listDueBadges(manager, userIds, earnedBadges);
+    const newBadges = await this.insertMissingBadges(
+      manager,
+      dueBadges.filter(badge => !includesBadge(earnedBadges, badge)),
+    );
     if (isSilent) {
       return;
     }
@@ -63,17 +72,26 @@ export class BadgesService {
     }
   }
 
-  /** Takes back the badges that rested on results which have been deleted. */
+  /** Takes back the badges that rested on deleted results, and their feed posts. */
   async revokeUnearnedBadges(
     manager: EntityManager,
     userIds: string[],
   ): Promise<void> {
-    const dueBadges = await listDueBadges(manager, userIds);
-    for (const userId of userIds) {
-      const dueCodes = dueBadges
-        .filter(badge => badge.userId === userId)
-        .map(badge => badge.code);
-      await manager.delete(Badge, { userId, code: Not(In(dueCodes)) });
+    const storedBadges = await manager.findBy(Badge, {
+      userId: In(userIds),
+      // A match is deleted with the opponent's account, and its badge remains.
+      code: Not(In(MATCH_BADGE_CODES)),
+    });
+    const dueBadges = await listDueBadges(manager, userIds, []);
+    for (const { userId, code } of storedBadges) {
+      if (!includesBadge(dueBadges, { userId, code })) {
+        await manager.delete(Badge, { userId, code });
+        await this.feedPostsService.removeAchievementPost(
+          manager,
+          userId,
+          code,
+        );
+      }
     }
   }
 
@@ -83,7 +101,11 @@ export class BadgesService {
     userId: string,
   ): Promise<PlayerBadge[]> {
     const earnedBadges = await manager.findBy(Badge, { userId });
-    const metricsByUserId = await findBadgeMetrics(manager, [userId]);
+    const metricsByUserId = await findBadgeMetrics(
+      manager,
+      [userId],
+      earnedBadges,
+    );
     const metrics = metricsByUserId.get(userId) ?? EMPTY_METRICS;
 
     return BADGE_CODES.map(code => {

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, In, LessThan } from 'typeorm';
 import { Clock } from '../clock/clock.js';
-import { IdTakenException } from '../sessions/session.exceptions.js';
+import { IdTakenException } from '../common/id-taken.exception.js';
 import {
   createPage,
   decodeCursor,

@@ -24,6 +24,8 @@ export class City {
   @Column('text')
   timeZone: string;
 
+  /** A short prefix matches thousands of cities, and the index finds the largest first. */
+  @Index('city_population_idx')
   @Column('integer')
   population: number;
 }

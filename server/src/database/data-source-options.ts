@@ -1,7 +1,10 @@
 import { join } from 'node:path';
 import type { DataSourceOptions } from 'typeorm';
+import { MINUTE_MS } from '../clock/durations.js';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
+/** A request that opens a connection waits for authentication and for empty plan and catalog caches. */
+const IDLE_CONNECTION_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export function createDataSourceOptions(
   databaseUrl: string,
@@ -13,8 +16,11 @@ export function createDataSourceOptions(
     // Selects gen_random_uuid(), which needs no extension since PostgreSQL 13.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
-    // JIT compilation takes longer than any of these queries runs, and the feed's estimated cost triggers it.
-    extra: { options: '-c jit=off' },
+    extra: {
+      // JIT compilation takes longer than any of these queries runs, and the feed's estimated cost triggers it.
+      options: '-c jit=off',
+      idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    },
   };
 }
 

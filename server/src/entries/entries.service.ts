@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { distributeImbalance } from '@homefelt/domain';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { IdTakenException } from '../common/id-taken.exception.js';
 import {
   type SessionAccess,
   SessionAccessService,
@@ -12,8 +13,8 @@ import {
   assertCurrentRevision,
   assertSessionOpen,
 } from '../sessions/session-assertions.js';
-import { IdTakenException } from '../sessions/session.exceptions.js';
 import { EntryChange } from './entry-change.entity.js';
+import { isEntryStored } from './entry-statements.js';
 import { EntryWriter } from './entry-writer.js';
 import { Entry } from './entry.entity.js';
 import {
@@ -55,10 +56,11 @@ export class EntriesService {
     request: CreateEntryRequest,
   ): Promise<EntryResponse> {
     return this.runWithRowLock(userId, sessionId, async (manager, access) => {
-      const storedEntry = await manager.findOneBy(Entry, { id: request.id });
-      if (!storedEntry) {
+      const { id } = request;
+      if (!(await isEntryStored(manager, id))) {
         return this.entryWriter.insertEntry(manager, access, request);
       }
+      const storedEntry = await manager.findOneByOrFail(Entry, { id });
       if (storedEntry.sessionId !== sessionId) {
         throw new IdTakenException();
       }

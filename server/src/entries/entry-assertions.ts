@@ -14,7 +14,7 @@ import {
   BuyInRequiredException,
   InvalidAmountException,
   OwnEntriesOnlyException,
-  PlayerNotFoundException,
+  PlayerNotInLeagueException,
 } from './entry.exceptions.js';
 
 export function assertWriteAccess(
@@ -51,7 +51,7 @@ export async function assertCanBuyIn(
       status: 'active',
     }));
   if (!isActivePlayer) {
-    throw new PlayerNotFoundException();
+    throw new PlayerNotInLeagueException();
   }
 }
 

@@ -4,7 +4,7 @@ import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { EventPublisher } from '../events/event-publisher.js';
 import type { SessionAccess } from '../sessions/session-access.service.js';
-import { Session } from '../sessions/session.entity.js';
+import { Session, type SessionRow } from '../sessions/session.entity.js';
 import {
   assertCanBuyIn,
   assertCanCashOut,
@@ -13,6 +13,7 @@ import {
   assertWriteAccess,
 } from './entry-assertions.js';
 import { EntryChange } from './entry-change.entity.js';
+import { saveNewEntry } from './entry-statements.js';
 import { Entry, type EntryRow } from './entry.entity.js';
 import { EntryDeletedException } from './entry.exceptions.js';
 import {
@@ -21,6 +22,12 @@ import {
   type EntryResponse,
   toEntryResponse,
 } from './entry.schemas.js';
+
+/** Changes `session` in memory, so that one transaction can make several writes. */
+function incrementRevision(session: SessionRow): number {
+  session.revision += 1;
+  return session.revision;
+}
 
 /**
  * Checks, saves and publishes one entry write under the next session revision. The caller's
@@ -46,7 +53,7 @@ export class EntryWriter {
       await assertCanBuyIn(manager, access, request.membershipId);
     }
 
-    const revision = await this.incrementRevision(manager, access.session);
+    const revision = incrementRevision(access.session);
     const entry: EntryRow = {
       ...request,
       sessionId: access.session.id,
@@ -57,7 +64,7 @@ export class EntryWriter {
       createdRevision: revision,
       revision,
     };
-    await manager.insert(Entry, entry);
+    await saveNewEntry(manager, entry);
     return this.publishEntry(manager, 'entry.created', entry);
   }
 
@@ -99,7 +106,8 @@ export class EntryWriter {
     entry: Entry,
     change: Pick<EntryChange, 'id' | 'action' | 'amount'>,
   ): Promise<EntryResponse> {
-    const revision = await this.incrementRevision(manager, access.session);
+    const revision = incrementRevision(access.session);
+    await manager.update(Session, entry.sessionId, { revision });
     await manager.insert(EntryChange, {
       ...change,
       entryId: entry.id,
@@ -116,16 +124,6 @@ export class EntryWriter {
     };
     await manager.update(Entry, entry.id, update);
     return this.publishEntry(manager, 'entry.updated', { ...entry, ...update });
-  }
-
-  /** Also updates `session`, so that one transaction can make several writes. */
-  private async incrementRevision(
-    manager: EntityManager,
-    session: Session,
-  ): Promise<number> {
-    session.revision += 1;
-    await manager.update(Session, session.id, { revision: session.revision });
-    return session.revision;
   }
 
   private async publishEntry(

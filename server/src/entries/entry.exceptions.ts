@@ -29,7 +29,7 @@ export class InvalidAmountException extends ApiException {
   }
 }
 
-export class PlayerNotFoundException extends ApiException {
+export class PlayerNotInLeagueException extends ApiException {
   constructor() {
     super(
       HttpStatus.NOT_FOUND,

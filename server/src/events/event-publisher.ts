@@ -3,6 +3,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager, LessThan } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { addMilliseconds, MINUTE_MS } from '../clock/durations.js';
+import { runPreparedStatement } from '../database/prepared-statement.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import {
   type Broadcast,
@@ -16,9 +17,33 @@ import { StoredBroadcast } from './stored-broadcast.entity.js';
 const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 const STORED_BROADCAST_LIFETIME_MS = MINUTE_MS;
 
+const NOTIFY_EACH_PAYLOAD = {
+  name: 'notifyEachPayload',
+  text: 'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
+};
+
 interface PublishOptions {
   /** Subscribers who must not receive the event. */
   excludedUserIds?: string[];
+}
+
+export interface Publication extends PublishOptions {
+  channels: Channel[];
+  event: RealtimeEvent;
+}
+
+function toBroadcast({
+  channels,
+  event,
+  excludedUserIds = [],
+}: Publication): Broadcast {
+  return {
+    kind: 'event',
+    channels,
+    // Parsing strips undeclared fields, as the serializer does for responses.
+    event: realtimeEventSchema.parse(event),
+    excludedUserIds,
+  };
 }
 
 /** Sends to every server process when `manager`'s transaction commits, and not at all if it rolls back. */
@@ -42,19 +67,20 @@ export class EventPublisher implements OnModuleInit {
     manager: EntityManager,
     target: Channel | Channel[],
     event: RealtimeEvent,
-    { excludedUserIds = [] }: PublishOptions = {},
+    options: PublishOptions = {},
   ): Promise<void> {
     const channels = [target].flat();
-    if (channels.length === 0) {
-      return;
+    if (channels.length > 0) {
+      await this.publishAll(manager, [{ channels, event, ...options }]);
     }
-    await this.sendBroadcast(manager, {
-      kind: 'event',
-      channels,
-      // Parsing strips undeclared fields, as the serializer does for responses.
-      event: realtimeEventSchema.parse(event),
-      excludedUserIds,
-    });
+  }
+
+  /** Sends `publications` in order, in one round trip. */
+  async publishAll(
+    manager: EntityManager,
+    publications: Publication[],
+  ): Promise<void> {
+    await this.sendBroadcasts(manager, publications.map(toBroadcast));
   }
 
   /** Before any later event is delivered, ends the sockets and subscriptions that `userId` may no longer hold. */
@@ -62,18 +88,25 @@ export class EventPublisher implements OnModuleInit {
     manager: EntityManager,
     userId: string,
   ): Promise<void> {
-    await this.sendBroadcast(manager, { kind: 'revalidateAccess', userId });
+    await this.sendBroadcasts(manager, [{ kind: 'revalidateAccess', userId }]);
   }
 
-  private async sendBroadcast(
+  private async sendBroadcasts(
     manager: EntityManager,
-    broadcast: Broadcast,
+    broadcasts: Broadcast[],
   ): Promise<void> {
-    let payload = JSON.stringify(broadcast);
-    if (Buffer.byteLength(payload) > MAX_NOTIFY_PAYLOAD_BYTES) {
-      payload = JSON.stringify(await this.storeBroadcast(manager, payload));
+    const payloads: string[] = [];
+    for (const broadcast of broadcasts) {
+      let payload = JSON.stringify(broadcast);
+      if (Buffer.byteLength(payload) > MAX_NOTIFY_PAYLOAD_BYTES) {
+        payload = JSON.stringify(await this.storeBroadcast(manager, payload));
+      }
+      payloads.push(payload);
     }
-    await manager.query('SELECT pg_notify($1, $2)', [NOTIFY_CHANNEL, payload]);
+    await runPreparedStatement(manager, NOTIFY_EACH_PAYLOAD, [
+      NOTIFY_CHANNEL,
+      payloads,
+    ]);
   }
 
   private async storeBroadcast(

@@ -1,33 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { Clock } from '../clock/clock.js';
-import { listRoster } from '../imports/planning/roster.js';
-import { toCurrency } from '../leagues/currency.schemas.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { getLocalDate } from '../leagues/league-time.js';
 import type { ResultsExport } from './export.schemas.js';
-import {
-  createExportFileName,
-  type ExportedResult,
-  formatResultsCsv,
-} from './results-csv.js';
+import { createResultsCsv } from './results-csv.js';
 
-/** Raw rows, because building an entity for each of thousands of results dominates the request. */
-function listResults(
-  manager: EntityManager,
-  leagueId: string,
-): Promise<ExportedResult[]> {
-  return manager.query<ExportedResult[]>(
-    `SELECT to_char(session."localDate", 'YYYY-MM-DD') AS "localDate",
-            dense_rank() OVER (ORDER BY session."startedAt", session.id)::int AS "gameNumber",
-            result."membershipId", result."buyInTotal", result."cashOut", result.net,
-            result."hoursTenths"
-     FROM session
-     JOIN result ON result."sessionId" = session.id
-     WHERE session."leagueId" = $1
-     ORDER BY "gameNumber", result.net DESC, result."membershipId"`,
-    [leagueId],
-  );
+/** "Büro Runde" gives "Büro-Runde-results-2026-03-05.csv". */
+function createExportFileName(leagueName: string, localDate: string): string {
+  const words = leagueName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${[...words, 'results', localDate].join('-')}.csv`;
 }
 
 @Injectable()
@@ -46,13 +28,10 @@ export class ExportsService {
         userId,
         leagueId,
       );
-      const roster = await listRoster(manager, leagueId);
-      const results = await listResults(manager, leagueId);
       const today = getLocalDate(this.clock.now(), league.timeZone);
       return {
         fileName: createExportFileName(league.name, today),
-        csv: formatResultsCsv(results, roster, toCurrency(league)),
-        sessionCount: results.at(-1)?.gameNumber ?? 0,
+        ...(await createResultsCsv(manager, league)),
       };
     });
   }

@@ -1,73 +1,57 @@
-import { convertToWholeUnits, type Currency } from '@homefelt/domain';
+import { convertToWholeUnits } from '@homefelt/domain';
 import { stringify } from 'csv-stringify/sync';
+import type { EntityManager } from 'typeorm';
 import { formatNameCell } from '../imports/parsing/cells/name-cell.js';
-import type { LeaguePlayer } from '../memberships/league-player.schemas.js';
+import { listRoster } from '../imports/planning/roster.js';
+import { toCurrency } from '../leagues/currency.schemas.js';
+import type { League } from '../leagues/league.entity.js';
+import type { ResultsExport } from './export.schemas.js';
 
-/** Amounts are minor units, as the text that PostgreSQL sends for a `bigint`. */
-export interface ExportedResult {
-  localDate: string;
-  /** Counts the league's sessions from 1, which keeps two games of one date apart. */
-  gameNumber: number;
-  membershipId: string;
-  buyInTotal: string | null;
-  cashOut: string | null;
-  net: string;
-  hoursTenths: number | null;
+/** Without it, Excel reads UTF-8 as the local code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const HEADER_LINE = 'Date,Game,Player,Buy-in,Cash-out,Net,Hours,Currency\r\n';
+
+// PostgreSQL writes the lines, because parsing and formatting each cell here would dominate the request.
+// The game number keeps two games of one date apart. `concat` writes a null as an empty cell.
+const SELECT_LINES = `
+  WITH game AS (
+    SELECT id, row_number() OVER by_start AS number,
+      concat("localDate", ',', row_number() OVER by_start, ',') AS cells
+    FROM session
+    WHERE "leagueId" = $1 AND status = 'locked'
+    WINDOW by_start AS (ORDER BY "startedAt", id)
+  )
+  SELECT coalesce(max(game.number), 0)::integer AS "sessionCount",
+    coalesce(string_agg(
+      concat(game.cells, player."nameCell", ',', result."buyInTotal" * $4::numeric, ',',
+        result."cashOut" * $4, ',', result.net * $4, ',',
+        trim_scale(result."hoursTenths" * 0.1), ',', $5::text, E'\\r\\n'),
+      '' ORDER BY game.number, result.net DESC, result."membershipId"
+    ), '') AS lines
+  FROM game
+  JOIN result ON result."sessionId" = game.id
+  JOIN unnest($2::uuid[], $3::text[]) AS player ("membershipId", "nameCell") USING ("membershipId")`;
+
+function formatCsvName(displayName: string): string {
+  return stringify([[formatNameCell(displayName)]], { eof: false });
 }
 
-const COLUMNS = [
-  'Date',
-  'Game',
-  'Player',
-  'Buy-in',
-  'Cash-out',
-  'Net',
-  'Hours',
-  'Currency',
-];
-
-/** Unlike the app's formats, it has the ASCII minus sign, which a spreadsheet reads as a number. */
-function formatAmountCell(amount: string | null, currency: Currency): string {
-  return amount === null
-    ? ''
-    : convertToWholeUnits(Number(amount), currency).toFixed(currency.exponent);
-}
-
-export function formatResultsCsv(
-  results: ExportedResult[],
-  roster: LeaguePlayer[],
-  currency: Currency,
-): string {
-  // csv-stringify's `escape_formulas` would also turn a negative net into text.
-  const nameCellsById = new Map(
-    roster.map(player => [
-      player.membershipId,
-      formatNameCell(player.displayName),
-    ]),
-  );
-  const rows = results.map(result => [
-    result.localDate,
-    result.gameNumber,
-    nameCellsById.get(result.membershipId),
-    formatAmountCell(result.buyInTotal, currency),
-    formatAmountCell(result.cashOut, currency),
-    formatAmountCell(result.net, currency),
-    result.hoursTenths === null ? '' : result.hoursTenths / 10,
+/** `manager` must read one snapshot, so that the roster has the player of every result. */
+export async function createResultsCsv(
+  manager: EntityManager,
+  league: League,
+): Promise<Omit<ResultsExport, 'fileName'>> {
+  const currency = toCurrency(league);
+  const roster = await listRoster(manager, league.id);
+  const [{ sessionCount, lines }] = await manager.query<
+    { sessionCount: number; lines: string }[]
+  >(SELECT_LINES, [
+    league.id,
+    roster.map(player => player.membershipId),
+    roster.map(player => formatCsvName(player.displayName)),
+    // One minor unit, such as 0.01. A product with it has the currency's decimals.
+    convertToWholeUnits(1, currency),
     currency.code,
   ]);
-
-  // Without a byte-order mark, Excel reads UTF-8 as the local code page.
-  return stringify([COLUMNS, ...rows], {
-    bom: true,
-    record_delimiter: 'windows',
-  });
-}
-
-/** "Büro Runde" gives "Büro-Runde-results-2026-03-05.csv". */
-export function createExportFileName(
-  leagueName: string,
-  localDate: string,
-): string {
-  const words = leagueName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `${[...words, 'results', localDate].join('-')}.csv`;
+  return { sessionCount, csv: BYTE_ORDER_MARK + HEADER_LINE + lines };
 }

@@ -56,6 +56,14 @@ export class FeedPostsService {
     );
   }
 
+  async removeAchievementPost(
+    manager: EntityManager,
+    authorId: string,
+    badgeCode: BadgeCode,
+  ): Promise<void> {
+    await manager.delete(FeedPost, { authorId, badgeCode });
+  }
+
   /** Skips a post whose `id` is stored, and an author's second recap or big win of a session. */
   async insertPosts(manager: EntityManager, posts: NewPost[]): Promise<void> {
     const createdAt = this.clock.now();

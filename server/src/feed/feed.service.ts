@@ -10,7 +10,7 @@ import {
 import { FriendsService } from '../friends/friends.service.js';
 import { canViewMoney } from '../friends/money-visibility.js';
 import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
-import { Session } from '../sessions/session.entity.js';
+import { loadResults } from '../sessions/load-results.js';
 import { User } from '../users/user.entity.js';
 import { FeedPost } from './feed-post.entity.js';
 import type { FeedViewer } from './feed-viewer.js';
@@ -96,48 +96,24 @@ export class FeedService {
     viewer: FeedViewer,
     postIds: string[],
   ): Promise<FeedItem[]> {
-    const posts = await this.manager.find(FeedPost, {
-      where: { id: Any(postIds) },
-      relations: { author: true },
-      order: { createdAt: 'DESC', id: 'DESC' },
-    });
-    const sessions = await this.manager.find(Session, {
-      // A page joins hundreds of results, so only the columns that `renderPost` reads are loaded.
-      select: {
-        id: true,
-        leagueId: true,
-        status: true,
-        buyIn: true,
-        localDate: true,
-        startedAt: true,
-        endedAt: true,
-        league: {
-          id: true,
-          name: true,
-          currencyCode: true,
-          currencyExponent: true,
-        },
-        results: {
-          sessionId: true,
-          membershipId: true,
-          net: true,
-          hoursTenths: true,
-          isDinner: true,
-          membership: {
-            id: true,
-            userId: true,
-            guestName: true,
-            user: { id: true, displayName: true, statVisibility: true },
-          },
-        },
-      },
-      where: { id: Any(posts.flatMap(post => post.sessionId ?? [])) },
-      relations: { league: true, results: { membership: { user: true } } },
-    });
-
-    return posts.flatMap(post => {
-      const session = sessions.find(({ id }) => id === post.sessionId) ?? null;
-      return renderPost(post, session, viewer) ?? [];
-    });
+    const posts = await this.manager
+      .createQueryBuilder(FeedPost, 'post')
+      .innerJoin('post.author', 'author')
+      .leftJoinAndSelect('post.session', 'session')
+      .leftJoin('session.league', 'league')
+      .addSelect(['author.id', 'author.displayName', 'author.verified'])
+      .addSelect([
+        'league.name',
+        'league.currencyCode',
+        'league.currencyExponent',
+      ])
+      .where({ id: Any(postIds) })
+      .orderBy({ 'post.createdAt': 'DESC', 'post.id': 'DESC' })
+      .getMany();
+    await loadResults(
+      this.manager,
+      posts.flatMap(post => post.session ?? []),
+    );
+    return posts.flatMap(post => renderPost(post, viewer) ?? []);
   }
 }

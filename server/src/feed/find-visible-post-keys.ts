@@ -50,6 +50,8 @@ export function findVisiblePostKeys(
   cursor: PostKey | null,
   rowCount: number,
 ): Promise<PostKey[]> {
+  // The subquery hides the limit from the planner. It would otherwise expect a league of average
+  // size to have fewer posts than that, and sort them all instead of reading the index in order.
   const sourceQueries = SOURCES.map(
     ({ ids, condition }) => `
       SELECT newest.* FROM unnest(CAST(${ids} AS uuid[])) source(id), LATERAL (
@@ -57,7 +59,7 @@ export function findVisiblePostKeys(
         WHERE ${condition} AND ${cursor ? IS_BEFORE_CURSOR : 'TRUE'}
           AND NOT ${IS_AUTHOR_BLOCKED} AND NOT ${REVEALS_HIDDEN_MONEY} AND NOT ${IS_DUPLICATE_RECAP}
         ORDER BY post."createdAt" DESC, post.id DESC
-        LIMIT :rowCount
+        LIMIT (SELECT CAST(:rowCount AS integer))
       ) newest`,
   );
 

@@ -3,6 +3,7 @@ import { EntityManager } from 'typeorm';
 import { ApiException } from '../common/api.exception.js';
 import { SessionAccessService } from '../sessions/session-access.service.js';
 import { Session } from '../sessions/session.entity.js';
+import { SessionStillOpenException } from '../sessions/session.exceptions.js';
 import { FeedPost } from './feed-post.entity.js';
 import { FeedPostsService } from './feed-posts.service.js';
 import {
@@ -97,11 +98,7 @@ export class OwnPostsService {
       sessionId,
     );
     if (session.status === 'open') {
-      throw new ApiException(
-        HttpStatus.CONFLICT,
-        'SESSION_STILL_OPEN',
-        'You can post the recap once the session has ended.',
-      );
+      throw new SessionStillOpenException();
     }
 
     const recap = {

@@ -2,6 +2,7 @@ import { toBadgeSummary } from '../badges/badge.schemas.js';
 import { canViewMoney } from '../friends/money-visibility.js';
 import { toCurrency } from '../leagues/currency.schemas.js';
 import { getMembershipName } from '../memberships/league-player.schemas.js';
+import { convertTenthsToHours } from '../sessions/hours.js';
 import type { Result } from '../sessions/result.entity.js';
 import type { Session } from '../sessions/session.entity.js';
 import { toPlayerSummary } from '../users/player-summary.js';
@@ -52,7 +53,7 @@ function renderBigWin(
     net: result.net,
     currency: toCurrency(session.league),
     buyInMultiple: Math.floor((10 * result.net) / session.buyIn) / 10,
-    hours: result.hoursTenths === null ? null : result.hoursTenths / 10,
+    hours: convertTenthsToHours(result.hoursTenths),
   };
 }
 
@@ -84,13 +85,13 @@ function renderRecap(
 
 /**
  * Returns `post` as `viewer` may see it, or null if they may see none of it.
- * `session` must have its league, results, memberships and users loaded.
+ * `post.session` must have its league, results, memberships and users loaded.
  */
 export function renderPost(
   post: FeedPost,
-  session: Session | null,
   viewer: FeedViewer,
 ): FeedItem | null {
+  const { session } = post;
   const header: PostHeader = {
     id: post.id,
     author: toPlayerSummary(post.author),

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { BadgesService } from '../badges/badges.service.js';
 import { Entry } from '../entries/entry.entity.js';
-import { PlayerNotFoundException } from '../entries/entry.exceptions.js';
+import { PlayerNotInLeagueException } from '../entries/entry.exceptions.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
 import { lockLeague } from '../leagues/lock-league.js';
@@ -53,7 +53,7 @@ export class GuestLinkService {
         leagueId,
       });
       if (!member?.userId) {
-        throw new PlayerNotFoundException();
+        throw new PlayerNotInLeagueException();
       }
       await this.assertLinkable(manager, link);
 

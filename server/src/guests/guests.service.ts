@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { IdTakenException } from '../common/id-taken.exception.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../memberships/league-player.schemas.js';
 import { Membership } from '../memberships/membership.entity.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
-import { IdTakenException } from '../sessions/session.exceptions.js';
 import { Standing } from '../standings/standing.entity.js';
 import { GuestNameTakenException } from './guest.exceptions.js';
 import type { CreateGuestRequest, Guest } from './guest.schemas.js';

@@ -11,11 +11,12 @@ export class LeagueEventsService {
     manager: EntityManager,
     ...leagueIds: string[]
   ): Promise<void> {
-    for (const leagueId of leagueIds) {
-      await this.eventPublisher.publish(manager, `league:${leagueId}`, {
-        type: 'league.updated',
-        leagueId,
-      });
-    }
+    await this.eventPublisher.publishAll(
+      manager,
+      leagueIds.map(leagueId => ({
+        channels: [`league:${leagueId}`],
+        event: { type: 'league.updated', leagueId },
+      })),
+    );
   }
 }

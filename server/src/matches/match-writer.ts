@@ -52,12 +52,17 @@ export class MatchWriter {
     manager: EntityManager,
     match: HostedMatch,
   ): Promise<void> {
-    for (const [seatIndex, userId] of getSeatedUserIds(match).entries()) {
-      await this.eventPublisher.publish(manager, getUserChannel(userId), {
-        type: 'match.action',
-        match: toLiveMatch(match, seatIndex, this.clock.now()),
-      });
-    }
+    const now = this.clock.now();
+    await this.eventPublisher.publishAll(
+      manager,
+      getSeatedUserIds(match).map((userId, seatIndex) => ({
+        channels: [getUserChannel(userId)],
+        event: {
+          type: 'match.action',
+          match: toLiveMatch(match, seatIndex, now),
+        },
+      })),
+    );
   }
 
   private async endMatch(

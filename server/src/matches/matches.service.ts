@@ -8,6 +8,7 @@ import { Injectable } from '@nestjs/common';
 import {
   DataSource,
   type EntityManager,
+  IsNull,
   type SelectQueryBuilder,
 } from 'typeorm';
 import { Clock } from '../clock/clock.js';
@@ -171,33 +172,37 @@ export class MatchesService {
   }
 
   async leaveMatch(userId: string, matchId: string): Promise<LiveMatch> {
-    await this.dataSource.transaction(manager =>
-      this.concedeMatch(manager, userId, matchId),
-    );
+    await this.dataSource.transaction(async manager => {
+      const seat = await getSeat(
+        selectHostedMatchForUpdate(manager, matchId),
+        userId,
+      );
+      await this.concedeMatch(manager, seat);
+    });
     return this.getMatch(userId, matchId);
   }
 
-  /** Call before deleting an account, so that its opponent is told that the match is over. */
-  async leaveCurrentMatch(
-    manager: EntityManager,
-    userId: string,
-  ): Promise<void> {
-    const liveMatchIds = await findLiveMatchIds(manager, [userId]);
-    const matchId = liveMatchIds.get(userId);
-    if (matchId) {
-      await this.concedeMatch(manager, userId, matchId);
+  /** Call before deleting an account, so that the opponents of the user and of their mirror are told. */
+  async leaveAllMatches(manager: EntityManager, userId: string): Promise<void> {
+    const liveMatches = await manager.find(Match, {
+      where: [
+        { player1Id: userId, endedAt: IsNull() },
+        { player2Id: userId, endedAt: IsNull() },
+      ],
+      order: { id: 'ASC' },
+    });
+    for (const { id, player1Id, player2Id } of liveMatches) {
+      await this.concedeMatch(manager, {
+        match: await selectHostedMatchForUpdate(manager, id).getOneOrFail(),
+        seatIndex: [player1Id, player2Id].indexOf(userId),
+      });
     }
   }
 
   private async concedeMatch(
     manager: EntityManager,
-    userId: string,
-    matchId: string,
+    { match, seatIndex }: Seat,
   ): Promise<void> {
-    const { match, seatIndex } = await getSeat(
-      selectHostedMatchForUpdate(manager, matchId),
-      userId,
-    );
     if (match.endedAt === null) {
       await this.matchWriter.saveTable(
         manager,

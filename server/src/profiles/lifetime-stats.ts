@@ -1,8 +1,7 @@
+import { TENTHS_PER_HOUR } from '../sessions/hours.js';
 import { sumByMonth } from './monthly-values.js';
 import type { PlayerResult } from './player-results.js';
 import type { LifetimeStats } from './profile.schemas.js';
-
-const TENTHS_PER_HOUR = 10;
 
 export function calculateLifetimeStats(results: PlayerResult[]): LifetimeStats {
   const hoursTenths = results.reduce(

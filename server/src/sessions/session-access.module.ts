@@ -1,9 +1,7 @@
 import { Module } from '@nestjs/common';
-import { LeagueAccessModule } from '../leagues/league-access.module.js';
 import { SessionAccessService } from './session-access.service.js';
 
 @Module({
-  imports: [LeagueAccessModule],
   providers: [SessionAccessService],
   exports: [SessionAccessService],
 })

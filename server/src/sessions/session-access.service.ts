@@ -1,17 +1,62 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { runPreparedStatement } from '../database/prepared-statement.js';
 import { ChannelAccessService } from '../events/channel-access.service.js';
-import { LeagueAccessService } from '../leagues/league-access.service.js';
 import type { League } from '../leagues/league.entity.js';
-import { Session } from './session.entity.js';
+import { LeagueNotFoundException } from '../leagues/league.exceptions.js';
+import type { SessionRow } from './session.entity.js';
 import { SessionNotFoundException } from './session.exceptions.js';
 
 /** A session, and the role in its league of the user who asked for it. */
 export interface SessionAccess {
-  session: Session;
-  league: League;
+  session: SessionRow;
+  league: Pick<
+    League,
+    'id' | 'name' | 'currencyCode' | 'currencyExponent' | 'commissionerId'
+  >;
   viewerMembershipId: string;
   isCommissioner: boolean;
+}
+
+interface AccessRow extends SessionRow {
+  league: SessionAccess['league'];
+  /** Null unless the user is an active member. */
+  viewerMembershipId: string | null;
+}
+
+// Without the casts, pg returns a bigint as a string and a date as a `Date`.
+const SELECT_ACCESS = {
+  name: 'selectSessionAccess',
+  text: `
+    SELECT session.id, session."leagueId", session."seasonId", session.status, session.revision,
+      session."buyIn"::double precision, session.imbalance::double precision,
+      session."localDate"::text, session."startedAt", session."endedAt", session."isImported",
+      to_json(league) AS league, membership.id AS "viewerMembershipId"
+    FROM session
+    JOIN league ON league.id = session."leagueId"
+    LEFT JOIN membership ON membership."leagueId" = league.id
+      AND membership."userId" = $1 AND membership.status = 'active'
+    WHERE session.id = $2`,
+};
+
+const SELECT_ACCESS_FOR_UPDATE = {
+  name: 'selectSessionAccessForUpdate',
+  text: `${SELECT_ACCESS.text} FOR NO KEY UPDATE OF session`,
+};
+
+function toSessionAccess(
+  row: AccessRow | undefined,
+  userId: string,
+): SessionAccess {
+  if (!row) {
+    throw new SessionNotFoundException();
+  }
+  const { league, viewerMembershipId, ...session } = row;
+  if (viewerMembershipId === null) {
+    throw new LeagueNotFoundException();
+  }
+  const isCommissioner = league.commissionerId === userId;
+  return { session, league, viewerMembershipId, isCommissioner };
 }
 
 @Injectable()
@@ -19,7 +64,6 @@ export class SessionAccessService implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly channelAccess: ChannelAccessService,
-    private readonly leagueAccess: LeagueAccessService,
   ) {}
 
   onModuleInit(): void {
@@ -34,8 +78,12 @@ export class SessionAccessService implements OnModuleInit {
     userId: string,
     sessionId: string,
   ): Promise<SessionAccess> {
-    const session = await manager.findOneBy(Session, { id: sessionId });
-    return this.authorizeUser(manager, userId, session);
+    const [row] = await runPreparedStatement<AccessRow>(
+      manager,
+      SELECT_ACCESS,
+      [userId, sessionId],
+    );
+    return toSessionAccess(row, userId);
   }
 
   /** As `getSession`, and holds the session's row lock until the transaction ends. */
@@ -44,43 +92,23 @@ export class SessionAccessService implements OnModuleInit {
     userId: string,
     sessionId: string,
   ): Promise<SessionAccess> {
-    const session = await manager.findOne(Session, {
-      where: { id: sessionId },
-      lock: { mode: 'for_no_key_update' },
-    });
-    return this.authorizeUser(manager, userId, session);
-  }
-
-  private async authorizeUser(
-    manager: EntityManager,
-    userId: string,
-    session: Session | null,
-  ): Promise<SessionAccess> {
-    if (!session) {
-      throw new SessionNotFoundException();
-    }
-    const { id, league } = await this.leagueAccess.assertActiveMember(
+    const [row] = await runPreparedStatement<AccessRow>(
       manager,
-      userId,
-      session.leagueId,
+      SELECT_ACCESS_FOR_UPDATE,
+      [userId, sessionId],
     );
-    return {
-      session,
-      league,
-      viewerMembershipId: id,
-      isCommissioner: league.commissionerId === userId,
-    };
+    return toSessionAccess(row, userId);
   }
 
   private async canSubscribe(
     userId: string,
     sessionId: string,
   ): Promise<boolean> {
-    const { manager } = this.dataSource;
-    const session = await manager.findOneBy(Session, { id: sessionId });
-    return (
-      session !== null &&
-      this.leagueAccess.isActiveMember(manager, userId, session.leagueId)
+    const rows = await runPreparedStatement<AccessRow>(
+      this.dataSource.manager,
+      SELECT_ACCESS,
+      [userId, sessionId],
     );
+    return rows.some(row => row.viewerMembershipId !== null);
   }
 }

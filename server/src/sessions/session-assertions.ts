@@ -1,7 +1,7 @@
 import { type LedgerEntry, listMissingCashOuts } from '@homefelt/domain';
 import { CommissionerOnlyException } from '../leagues/league.exceptions.js';
 import type { SessionAccess } from './session-access.service.js';
-import type { Session } from './session.entity.js';
+import type { SessionRow } from './session.entity.js';
 import {
   MissingCashOutException,
   SessionLockedException,
@@ -14,14 +14,14 @@ export function assertCommissioner({ isCommissioner }: SessionAccess): void {
   }
 }
 
-export function assertSessionOpen(session: Session): void {
+export function assertSessionOpen(session: SessionRow): void {
   if (session.status !== 'open') {
     throw new SessionLockedException();
   }
 }
 
 export function assertCurrentRevision(
-  session: Session,
+  session: SessionRow,
   revision: number,
 ): void {
   if (session.revision !== revision) {

@@ -22,7 +22,7 @@ import {
   assertCurrentRevision,
 } from './session-assertions.js';
 import { SessionEventsService } from './session-events.service.js';
-import { Session } from './session.entity.js';
+import { Session, type SessionRow } from './session.entity.js';
 import {
   InvalidEndTimeException,
   UnbalancedSessionException,
@@ -89,7 +89,10 @@ export class SessionEndService {
     });
   }
 
-  private resolveEndTime(session: Session, request: EndSessionRequest): Date {
+  private resolveEndTime(
+    session: SessionRow,
+    request: EndSessionRequest,
+  ): Date {
     const now = this.clock.now();
     const endedAt = request.endedAt ? new Date(request.endedAt) : now;
     if (endedAt < session.startedAt || endedAt > now) {
@@ -100,7 +103,7 @@ export class SessionEndService {
 
   private async discardSession(
     manager: EntityManager,
-    session: Session,
+    session: SessionRow,
   ): Promise<void> {
     await manager.delete(Session, session.id);
     await this.sessionEvents.publishStatusChange(
@@ -112,7 +115,7 @@ export class SessionEndService {
 
   private async saveResults(
     manager: EntityManager,
-    { id: sessionId, startedAt }: Session,
+    { id: sessionId, startedAt }: SessionRow,
     entries: Entry[],
     endedAt: Date,
   ): Promise<void> {
@@ -131,7 +134,7 @@ export class SessionEndService {
   /** Updates everything that is derived from results. */
   private async propagateResults(
     manager: EntityManager,
-    session: Session,
+    session: SessionRow,
     results: SessionResult[],
   ): Promise<void> {
     const { id: sessionId, leagueId, seasonId, localDate } = session;

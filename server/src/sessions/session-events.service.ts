@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { EventPublisher } from '../events/event-publisher.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
-import type { Session } from './session.entity.js';
+import type { SessionRow } from './session.entity.js';
 
 @Injectable()
 export class SessionEventsService {
@@ -13,7 +13,7 @@ export class SessionEventsService {
 
   async publishStatusChange(
     manager: EntityManager,
-    { id: sessionId, leagueId }: Session,
+    { id: sessionId, leagueId }: SessionRow,
     type: 'session.started' | 'session.locked' | 'session.discarded',
   ): Promise<void> {
     await this.eventPublisher.publish(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.js';
+import { IdTakenException } from '../common/id-taken.exception.js';
 import { EntryWriter } from '../entries/entry-writer.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { getLocalDate } from '../leagues/league-time.js';
@@ -12,10 +13,7 @@ import { SeasonsService } from '../seasons/seasons.service.js';
 import type { SessionAccess } from './session-access.service.js';
 import { SessionEventsService } from './session-events.service.js';
 import { Session } from './session.entity.js';
-import {
-  IdTakenException,
-  SessionAlreadyOpenException,
-} from './session.exceptions.js';
+import { SessionAlreadyOpenException } from './session.exceptions.js';
 import { toSessionDetail } from './session.mappers.js';
 import type { SessionDetail, StartSessionRequest } from './session.schemas.js';
 

@@ -81,3 +81,5 @@ export class Session {
   @OneToMany(() => Result, result => result.session)
   results: Relation<Result[]>;
 }
+
+export type SessionRow = Omit<Session, 'league' | 'season' | 'results'>;

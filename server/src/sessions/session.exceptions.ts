@@ -8,12 +8,6 @@ export class SessionNotFoundException extends ApiException {
   }
 }
 
-export class IdTakenException extends ApiException {
-  constructor() {
-    super(HttpStatus.CONFLICT, 'ID_TAKEN', 'That wasn’t saved. Try again.');
-  }
-}
-
 export class SessionAlreadyOpenException extends ApiException {
   constructor() {
     super(

@@ -1,13 +1,13 @@
 import { toCurrency } from '../leagues/currency.schemas.js';
-import type { League } from '../leagues/league.entity.js';
 import {
-  type LeaguePlayer,
+  comparePlayerNames,
   toLeaguePlayer,
 } from '../memberships/league-player.schemas.js';
 import type { Membership } from '../memberships/membership.entity.js';
+import { convertTenthsToHours } from './hours.js';
 import type { Result } from './result.entity.js';
 import type { SessionAccess } from './session-access.service.js';
-import type { Session } from './session.entity.js';
+import type { Session, SessionRow } from './session.entity.js';
 import type {
   SessionDetail,
   SessionFields,
@@ -28,7 +28,10 @@ function sumBuyIns(results: SessionResult[]): number | null {
   return sum;
 }
 
-function toSessionFields(session: Session, league: League): SessionFields {
+function toSessionFields(
+  session: SessionRow,
+  league: SessionAccess['league'],
+): SessionFields {
   return {
     id: session.id,
     currency: toCurrency(league),
@@ -59,7 +62,7 @@ export function toSessionResult(result: Result): SessionResult {
     net: result.net,
     buyInTotal: result.buyInTotal,
     cashOut: result.cashOut,
-    hours: result.hoursTenths === null ? null : result.hoursTenths / 10,
+    hours: convertTenthsToHours(result.hoursTenths),
     isDinner: result.isDinner,
   };
 }
@@ -75,22 +78,22 @@ export function toSessionRecap(
   };
 }
 
-/** `players` must include the winners in `results`, and `viewer.league` must be loaded. */
+/** Requires `loadResults`, and `viewer.league` to be loaded. */
 export function toSessionSummary(
   session: Session,
-  results: Result[],
-  players: LeaguePlayer[],
   viewer: Membership,
 ): SessionSummary {
-  const resultsByMembershipId = new Map(
-    results.map(result => [result.membershipId, result]),
+  const { results } = session;
+  const viewerResult = results.find(
+    result => result.membershipId === viewer.id,
   );
   return {
     ...toSessionFields(session, viewer.league),
     playerCount: results.length,
-    winners: players.filter(
-      player => resultsByMembershipId.get(player.membershipId)?.isDinner,
-    ),
-    viewerNet: resultsByMembershipId.get(viewer.id)?.net ?? null,
+    winners: results
+      .filter(result => result.isDinner)
+      .map(result => toLeaguePlayer(result.membership))
+      .sort(comparePlayerNames),
+    viewerNet: viewerResult?.net ?? null,
   };
 }

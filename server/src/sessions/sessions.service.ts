@@ -1,15 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, In } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { findPageByTime, type Page } from '../common/paging.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
-import {
-  comparePlayerNames,
-  type LeaguePlayer,
-  toLeaguePlayer,
-} from '../memberships/league-player.schemas.js';
-import { Membership } from '../memberships/membership.entity.js';
 import { listSessionResults } from './list-session-results.js';
-import { Result } from './result.entity.js';
+import { loadResults } from './load-results.js';
 import { SessionAccessService } from './session-access.service.js';
 import { Session } from './session.entity.js';
 import { SessionStillOpenException } from './session.exceptions.js';
@@ -70,18 +64,9 @@ export class SessionsService {
       leagueId,
     );
     const page = await this.findSessionPage(leagueId, query);
-    const results = await manager.findBy(Result, {
-      sessionId: In(page.items.map(session => session.id)),
-    });
-    const winners = await this.findWinners(results);
-
-    const items = page.items.map(session => {
-      const ownResults = results.filter(
-        result => result.sessionId === session.id,
-      );
-      return toSessionSummary(session, ownResults, winners, viewer);
-    });
-    return { items, nextCursor: page.nextCursor };
+    await loadResults(manager, page.items);
+    const items = page.items.map(session => toSessionSummary(session, viewer));
+    return { ...page, items };
   }
 
   private findSessionPage(
@@ -98,16 +83,5 @@ export class SessionsService {
       timeColumn: 'startedAt',
       direction: 'DESC',
     });
-  }
-
-  private async findWinners(results: Result[]): Promise<LeaguePlayer[]> {
-    const winnerIds = results
-      .filter(result => result.isDinner)
-      .map(result => result.membershipId);
-    const memberships = await this.dataSource.manager.find(Membership, {
-      where: { id: In([...new Set(winnerIds)]) },
-      relations: { user: true },
-    });
-    return memberships.map(toLeaguePlayer).sort(comparePlayerNames);
   }
 }

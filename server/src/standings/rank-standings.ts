@@ -2,6 +2,7 @@ import {
   comparePlayerNames,
   toLeaguePlayer,
 } from '../memberships/league-player.schemas.js';
+import { convertTenthsToHours } from '../sessions/hours.js';
 import type { Standing } from './standing.entity.js';
 import type { StandingResponse } from './standing.schemas.js';
 
@@ -22,7 +23,7 @@ export function rankStandings(rows: MembershipTotals[]): StandingResponse[] {
       ...toLeaguePlayer(row.membership),
       net: row.net,
       winRate: row.winCount / row.sessionCount,
-      hours: row.hoursTenths === null ? null : row.hoursTenths / 10,
+      hours: convertTenthsToHours(row.hoursTenths),
       dinnerCount: row.dinnerCount,
       sessionCount: row.sessionCount,
     }))

@@ -57,6 +57,10 @@ export class Standing {
   @Column('integer')
   dinnerCount: number;
 
+  /** The highest net of one session, in whole buy-ins of that session. At least zero. */
+  @Column('bigint', { transformer: bigintTransformer })
+  bestNetInBuyIns: number;
+
   /** Null when no result has known hours. */
   @Column('integer', { nullable: true })
   hoursTenths: number | null;

@@ -26,13 +26,14 @@ export class StandingsService {
     await lockLeague(manager, scope.leagueId);
     await manager.delete(Standing, scope);
     await manager.query(
-      `INSERT INTO standing ("leagueId", "seasonId", "membershipId", net,
-                             "sessionCount", "winCount", "dinnerCount", "hoursTenths")
+      `INSERT INTO standing ("leagueId", "seasonId", "membershipId", net, "sessionCount",
+                             "winCount", "dinnerCount", "bestNetInBuyIns", "hoursTenths")
        SELECT session."leagueId", session."seasonId", result."membershipId",
               sum(result.net),
               count(*),
               count(*) FILTER (WHERE result.net > 0),
               count(*) FILTER (WHERE result."isDinner"),
+              greatest(max(result.net / session."buyIn"), 0),
               sum(result."hoursTenths")
        FROM result
        JOIN session ON session.id = result."sessionId"

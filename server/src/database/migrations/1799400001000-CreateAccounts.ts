@@ -14,6 +14,9 @@ export class CreateAccounts1799400001000 implements MigrationInterface {
       `CREATE INDEX "city_search_name_idx" ON "city"  ("searchName")`,
     );
     await queryRunner.query(
+      `CREATE INDEX "city_population_idx" ON "city"  ("population")`,
+    );
+    await queryRunner.query(
       `CREATE TABLE "stored_broadcast" ("id" uuid NOT NULL, "json" text NOT NULL, "expiresAt" TIMESTAMP WITH TIME ZONE NOT NULL, CONSTRAINT "PK_05cda932f03288ea280a8a01f32" PRIMARY KEY ("id"))`,
     );
     await queryRunner.query(
@@ -88,6 +91,7 @@ export class CreateAccounts1799400001000 implements MigrationInterface {
     await queryRunner.query(`DROP TABLE "user"`);
     await queryRunner.query(`DROP TYPE "public"."user_statvisibility_enum"`);
     await queryRunner.query(`DROP TABLE "stored_broadcast"`);
+    await queryRunner.query(`DROP INDEX "public"."city_population_idx"`);
     await queryRunner.query(`DROP INDEX "public"."city_search_name_idx"`);
     await queryRunner.query(`DROP TABLE "city"`);
     await queryRunner.query(`DROP TABLE "sign_in_state"`);

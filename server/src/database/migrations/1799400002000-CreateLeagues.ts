@@ -62,7 +62,7 @@ export class CreateLeagues1799400002000 implements MigrationInterface {
       `CREATE TABLE "fish_outcome" ("leagueId" uuid NOT NULL, "month" text NOT NULL, "membershipIds" uuid array NOT NULL, "net" bigint, CONSTRAINT "fish_outcome_net_check" CHECK (("net" IS NULL) = (cardinality("membershipIds") = 0)), CONSTRAINT "PK_4be4d12b9ec4da6ea8ae6cb247b" PRIMARY KEY ("leagueId", "month"))`,
     );
     await queryRunner.query(
-      `CREATE TABLE "standing" ("id" uuid NOT NULL DEFAULT gen_random_uuid(), "leagueId" uuid NOT NULL, "seasonId" uuid, "membershipId" uuid NOT NULL, "net" bigint NOT NULL, "sessionCount" integer NOT NULL, "winCount" integer NOT NULL, "dinnerCount" integer NOT NULL, "hoursTenths" integer, CONSTRAINT "PK_b7eda5b232d8a6083277a4960ea" PRIMARY KEY ("id"))`,
+      `CREATE TABLE "standing" ("id" uuid NOT NULL DEFAULT gen_random_uuid(), "leagueId" uuid NOT NULL, "seasonId" uuid, "membershipId" uuid NOT NULL, "net" bigint NOT NULL, "sessionCount" integer NOT NULL, "winCount" integer NOT NULL, "dinnerCount" integer NOT NULL, "bestNetInBuyIns" bigint NOT NULL, "hoursTenths" integer, CONSTRAINT "PK_b7eda5b232d8a6083277a4960ea" PRIMARY KEY ("id"))`,
     );
     await queryRunner.query(
       `CREATE INDEX "standing_league_idx" ON "standing"  ("leagueId")`,
