@@ -8,6 +8,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
+    execArgv: ['--import=./test/support/register-tsx.mjs'],
     // Each file has its own database and application, so a worker can load the modules once.
     isolate: false,
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),

@@ -1,11 +1,11 @@
 import type { Currency } from '@homefelt/domain';
 import { z } from 'zod';
+import { groupBy } from '../common/group-by.js';
 import { currencySchema } from '../leagues/currency.schemas.js';
 import {
   comparePlayerNames,
   leaguePlayerSchema,
 } from '../memberships/league-player.schemas.js';
-import { groupBy } from './group-by.js';
 import { importColumnRoleSchema } from './import.schemas.js';
 import { sumNets } from './parsing/history.types.js';
 import type { ImportChanges, ImportPlan } from './planning/plan-import.js';

@@ -55,13 +55,3 @@ export class NotLatestImportException extends ApiException {
     );
   }
 }
-
-export class ImportIdTakenException extends ApiException {
-  constructor() {
-    super(
-      HttpStatus.CONFLICT,
-      'IMPORT_ID_TAKEN',
-      'This import could not be saved. Choose the file again.',
-    );
-  }
-}

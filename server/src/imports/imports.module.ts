@@ -6,6 +6,7 @@ import { MembershipsModule } from '../memberships/memberships.module.js';
 import { SeasonsModule } from '../seasons/seasons.module.js';
 import { StandingsModule } from '../standings/standings.module.js';
 import { HistoryImport } from './history-import.entity.js';
+import { ImportPlanner } from './import-planner.js';
 import { ImportStorageService } from './import-storage.service.js';
 import { ImportedSession } from './imported-session.entity.js';
 import { ImportsController } from './imports.controller.js';
@@ -21,6 +22,6 @@ import { ImportsService } from './imports.service.js';
     StandingsModule,
   ],
   controllers: [ImportsController],
-  providers: [ImportsService, ImportStorageService],
+  providers: [ImportPlanner, ImportsService, ImportStorageService],
 })
 export class ImportsModule {}

@@ -1,17 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { Clock } from '../clock/clock.js';
+import { IdTakenException } from '../common/id-taken.exception.js';
 import { toCurrency } from '../leagues/currency.schemas.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { lockLeague } from '../leagues/lock-league.js';
 import { HistoryImport } from './history-import.entity.js';
+import { ImportPlanner } from './import-planner.js';
 import {
   type ImportPreview,
   toImportPreview,
 } from './import-preview.schemas.js';
 import { ImportStorageService } from './import-storage.service.js';
 import {
-  ImportIdTakenException,
   IncompleteImportException,
   NothingToImportException,
   NotLatestImportException,
@@ -23,7 +23,6 @@ import {
   type PreviewImportRequest,
   toHistoryImportResponse,
 } from './import.schemas.js';
-import { planImport } from './planning/plan-import.js';
 
 function findLatestImport(
   manager: EntityManager,
@@ -39,8 +38,8 @@ function findLatestImport(
 export class ImportsService {
   constructor(
     private readonly dataSource: DataSource,
-    private readonly clock: Clock,
     private readonly leagueAccess: LeagueAccessService,
+    private readonly importPlanner: ImportPlanner,
     private readonly importStorage: ImportStorageService,
   ) {}
 
@@ -55,7 +54,7 @@ export class ImportsService {
       userId,
       leagueId,
     );
-    const plan = await planImport(manager, league, request, this.clock.now());
+    const plan = await this.importPlanner.planImport(manager, league, request);
     return toImportPreview(plan, toCurrency(league));
   }
 
@@ -80,14 +79,13 @@ export class ImportsService {
         return toHistoryImportResponse(storedImport);
       }
       if (storedImport) {
-        throw new ImportIdTakenException();
+        throw new IdTakenException();
       }
 
-      const { changes } = await planImport(
+      const { changes } = await this.importPlanner.planImport(
         manager,
         league,
         request,
-        this.clock.now(),
       );
       if (changes === null) {
         throw new IncompleteImportException();

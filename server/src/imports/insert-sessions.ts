@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { markDinners } from '@homefelt/domain';
 import type { EntityManager } from 'typeorm';
-import { HOUR_MS } from '../clock/durations.js';
-import { getStartOfDate } from '../leagues/league-time.js';
 import type { League } from '../leagues/league.entity.js';
 import type { Season } from '../seasons/season.entity.js';
 import type { HistoryImport } from './history-import.entity.js';
@@ -15,25 +13,6 @@ export interface ImportDestination {
   membershipIdsByName: Map<string, string>;
 }
 
-const NOON_OFFSET_MS = 12 * HOUR_MS;
-
-/**
- * A session without a time starts at about noon, which is the same date in most players' zones.
- * Subtracting `laterSessionCount` milliseconds keeps the games of one date in the file's order.
- */
-function estimateStartTime(
-  localDate: string,
-  laterSessionCount: number,
-  { league, historyImport }: ImportDestination,
-): Date {
-  const midnightMs = getStartOfDate(localDate, league.timeZone).getTime();
-  const latestMs = Math.min(
-    midnightMs + NOON_OFFSET_MS,
-    historyImport.createdAt.getTime(),
-  );
-  return new Date(Math.max(midnightMs, latestMs - laterSessionCount));
-}
-
 /** Sends each table's rows as one JSON value, because a statement takes at most 65,535 parameters. */
 export async function insertSessions(
   manager: EntityManager,
@@ -42,18 +21,12 @@ export async function insertSessions(
 ): Promise<void> {
   const { league, currentSeason, historyImport, membershipIdsByName } =
     destination;
-  const sessionRows = plannedSessions.map((session, index) => ({
+  const sessionRows = plannedSessions.map(session => ({
     id: randomUUID(),
     seasonId:
       session.localDate >= currentSeason.startDate ? currentSeason.id : null,
     localDate: session.localDate,
-    startedAt:
-      session.startedAt ??
-      estimateStartTime(
-        session.localDate,
-        plannedSessions.length - 1 - index,
-        destination,
-      ),
+    startedAt: session.startedAt,
     imbalance: session.imbalance,
   }));
   const importedSessionRows = plannedSessions.map((session, index) => ({

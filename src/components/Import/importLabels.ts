@@ -12,6 +12,7 @@ export const COLUMN_ROLES: Record<
   player: { label: 'Player', hint: 'A name in each row' },
   net: { label: 'Net', hint: 'Won or lost that night' },
   buyIn: { label: 'Buy-in', hint: 'Money in. Several columns add up' },
+  buyInCount: { label: 'Buy-in count', hint: 'How many times they bought in' },
   rebuyCount: { label: 'Rebuy count', hint: 'Each costs one more buy-in' },
   cashOut: { label: 'Cash-out', hint: 'Money out. Several columns add up' },
   hours: { label: 'Hours', hint: 'Time at the table' },

@@ -20,6 +20,7 @@ export const IMPORT_COLUMN_ROLES = [
   'player',
   'net',
   'buyIn',
+  'buyInCount',
   'rebuyCount',
   'cashOut',
   'hours',
@@ -63,7 +64,8 @@ export function getColumnRolesError(
   }
 
   const hasNets = hasDateHeaders || hasPlayerHeaders || roles.includes('net');
-  if (!hasNets && !(roles.includes('buyIn') && roles.includes('cashOut'))) {
+  const hasBuyIns = roles.includes('buyIn') || roles.includes('buyInCount');
+  if (!hasNets && !(hasBuyIns && roles.includes('cashOut'))) {
     return 'Choose the net column, or the buy-in and cash-out columns.';
   }
   return null;

@@ -30,6 +30,8 @@ import { WarningLog } from './warning-log.js';
 
 export interface ParseOptions extends ImportAnswers {
   currency: Currency;
+  /** In minor units. It prices the buy-ins of a file that only counts them. */
+  leagueBuyIn: number;
   timeZone: string;
   /** The current date in `timeZone`, as "YYYY-MM-DD". */
   today: string;
@@ -131,7 +133,11 @@ export function parseHistory(
   }
 
   const cellReader = new CellReader(formats, warningLog);
-  const allSessions = layout.readSessions({ cellReader, warningLog });
+  const allSessions = layout.readSessions({
+    cellReader,
+    warningLog,
+    leagueBuyIn: options.leagueBuyIn,
+  });
   const sessions = dropFutureSessions(allSessions, options.today, warningLog);
   return { columns, questions, sessions, warningLog };
 }

@@ -24,14 +24,15 @@ export function quoteCell(cellText: string): string {
 }
 
 export class WarningLog {
-  private readonly warnings: ImportWarning[] = [];
+  /** A row of a file can be read once for each date, and reports each finding once. */
+  private readonly warningsByKey = new Map<string, ImportWarning>();
 
   addRemark(rowNumber: number, message: string): void {
-    this.warnings.push({ rowNumber, message, isLeftOut: false });
+    this.addWarning({ rowNumber, message, isLeftOut: false });
   }
 
   addOmission(rowNumber: number, message: string): void {
-    this.warnings.push({ rowNumber, message, isLeftOut: true });
+    this.addWarning({ rowNumber, message, isLeftOut: true });
   }
 
   /** Returns the value of `read`. If it meets an unreadable cell, logs that and returns null. */
@@ -49,10 +50,14 @@ export class WarningLog {
 
   /** Left-out rows come first, and each kind is in row order. */
   listWarnings(): ImportWarning[] {
-    return this.warnings.toSorted(
+    return [...this.warningsByKey.values()].sort(
       (first, second) =>
         Number(second.isLeftOut) - Number(first.isLeftOut) ||
         first.rowNumber - second.rowNumber,
     );
+  }
+
+  private addWarning(warning: ImportWarning): void {
+    this.warningsByKey.set(`${warning.rowNumber} ${warning.message}`, warning);
   }
 }

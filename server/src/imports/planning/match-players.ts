@@ -2,8 +2,8 @@ import {
   MAX_IMPORT_PLAYER_COUNT,
   normalizeDisplayName,
 } from '@homefelt/domain';
+import { groupBy } from '../../common/group-by.js';
 import type { LeaguePlayer } from '../../memberships/league-player.schemas.js';
-import { groupBy } from '../group-by.js';
 import {
   ImportTooLargeException,
   UnknownAssigneeException,

@@ -1,7 +1,5 @@
-import type { EntityManager } from 'typeorm';
-import { toCurrency } from '../../leagues/currency.schemas.js';
+import type { Currency } from '@homefelt/domain';
 import { getLocalDate } from '../../leagues/league-time.js';
-import type { League } from '../../leagues/league.entity.js';
 import type { LeaguePlayer } from '../../memberships/league-player.schemas.js';
 import type { PreviewImportRequest } from '../import.schemas.js';
 import type { ImportQuestion } from '../parsing/history.types.js';
@@ -18,8 +16,20 @@ import {
   planNewSessions,
   type PlannedSession,
 } from './plan-sessions.js';
-import { listRoster } from './roster.js';
-import { loadStoredSessions } from './stored-sessions.js';
+import { estimateStartTimes } from './start-times.js';
+import {
+  indexStoredSessions,
+  type StoredSessionRow,
+} from './stored-sessions.js';
+
+export interface PlanInput extends PreviewImportRequest {
+  currency: Currency;
+  leagueBuyIn: number;
+  timeZone: string;
+  now: Date;
+  roster: LeaguePlayer[];
+  storedSessionRows: StoredSessionRow[];
+}
 
 export interface ImportChanges {
   newSessions: PlannedSession[];
@@ -38,34 +48,23 @@ export interface ImportPlan {
 }
 
 /** Works out what an import would write. The preview shows this plan, and the import stores it. */
-export async function planImport(
-  manager: EntityManager,
-  league: League,
-  { text, options }: PreviewImportRequest,
-  now: Date,
-): Promise<ImportPlan> {
-  const currency = toCurrency(league);
+export function planImport(input: PlanInput): ImportPlan {
+  const { text, options, currency, leagueBuyIn, timeZone, now, roster } = input;
   const { columns, questions, sessions, warningLog } = parseHistory(text, {
     ...options,
     currency,
-    timeZone: league.timeZone,
-    today: getLocalDate(now, league.timeZone),
+    leagueBuyIn,
+    timeZone,
+    today: getLocalDate(now, timeZone),
   });
   if (sessions === null) {
     return { columns, questions, changes: null };
   }
 
-  const roster = await listRoster(manager, league.id);
   const results = sessions.flatMap(session => session.results);
   const players = matchPlayers(results, roster, options.assignments ?? []);
 
-  const localDates = [...new Set(sessions.map(session => session.localDate))];
-  const storedSessions = await loadStoredSessions(
-    manager,
-    league.id,
-    localDates,
-    roster,
-  );
+  const storedSessions = indexStoredSessions(input.storedSessionRows, roster);
   const newSessions = planNewSessions(sessions, players, storedSessions);
   logSessionRemarks(
     newSessions,
@@ -75,7 +74,7 @@ export async function planImport(
   );
 
   const changes = {
-    newSessions,
+    newSessions: estimateStartTimes(newSessions, timeZone, now),
     knownSessionCount: sessions.length - newSessions.length,
     players,
     candidates: listCandidates(roster),

@@ -1,5 +1,5 @@
 import { formatMoney, type Currency } from '@homefelt/domain';
-import { groupBy } from '../group-by.js';
+import { groupBy } from '../../common/group-by.js';
 import { describeDate } from '../parsing/cells/date-format.js';
 import {
   sumNets,

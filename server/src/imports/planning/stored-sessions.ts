@@ -1,10 +1,7 @@
 import { createHash } from 'node:crypto';
 import { normalizeDisplayName } from '@homefelt/domain';
-import type { EntityManager } from 'typeorm';
+import { groupBy } from '../../common/group-by.js';
 import type { LeaguePlayer } from '../../memberships/league-player.schemas.js';
-import { Session } from '../../sessions/session.entity.js';
-import { groupBy } from '../group-by.js';
-import { ImportedSession } from '../imported-session.entity.js';
 
 interface StoredSession {
   localDate: string;
@@ -12,7 +9,7 @@ interface StoredSession {
   fingerprints: string[];
 }
 
-interface StoredSessionRow {
+export interface StoredSessionRow {
   localDate: string;
   fileFingerprint: string | null;
   netsByMembershipId: Record<string, number>;
@@ -67,28 +64,10 @@ export class StoredSessions {
   }
 }
 
-export async function loadStoredSessions(
-  manager: EntityManager,
-  leagueId: string,
-  localDates: string[],
+export function indexStoredSessions(
+  rows: StoredSessionRow[],
   roster: LeaguePlayer[],
-): Promise<StoredSessions> {
-  const rows = await manager
-    .createQueryBuilder(Session, 'session')
-    .innerJoin('session.results', 'result')
-    .leftJoin(ImportedSession, 'imported', 'imported.sessionId = session.id')
-    .select(`to_char(session.localDate, 'YYYY-MM-DD')`, 'localDate')
-    .addSelect('imported.fileFingerprint', 'fileFingerprint')
-    .addSelect(
-      'json_object_agg(result.membershipId, result.net)',
-      'netsByMembershipId',
-    )
-    .where('session.leagueId = :leagueId', { leagueId })
-    .andWhere('session.localDate = ANY(:localDates)', { localDates })
-    .groupBy('session.id')
-    .addGroupBy('imported.sessionId')
-    .getRawMany<StoredSessionRow>();
-
+): StoredSessions {
   const namesById = new Map(
     roster.map(player => [player.membershipId, player.displayName]),
   );

@@ -10,6 +10,7 @@ export function parseLines(
 ): ParsedHistory {
   return parseHistory(lines.join('\n'), {
     currency: { code: 'USD', exponent: 2 },
+    leagueBuyIn: 2000,
     timeZone: 'America/Chicago',
     today: '2025-12-31',
     ...options,

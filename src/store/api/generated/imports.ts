@@ -60,6 +60,7 @@ export type ImportColumnRole =
   | 'player'
   | 'net'
   | 'buyIn'
+  | 'buyInCount'
   | 'rebuyCount'
   | 'cashOut'
   | 'hours'

@@ -61,6 +61,10 @@ export function isAmountLike(cellText: string): boolean {
   return AMOUNT_LIKE_PATTERN.test(splitSign(cellText).magnitude);
 }
 
+export function isCountLike(cellText: string): boolean {
+  return /^\d+$/.test(cellText);
+}
+
 export function isNegativeAmount(cellText: string): boolean {
   return isAmountLike(cellText) && splitSign(cellText).sign < 0;
 }

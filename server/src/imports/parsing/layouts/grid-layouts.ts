@@ -1,5 +1,5 @@
 import { normalizeDisplayName, type ImportColumnRole } from '@homefelt/domain';
-import { groupBy } from '../../group-by.js';
+import { groupBy } from '../../../common/group-by.js';
 import { isBlankAmount } from '../cells/amount-cell.js';
 import type { CellReader } from '../cells/cell-reader.js';
 import { parseNameCell } from '../cells/name-cell.js';

@@ -10,6 +10,7 @@ import type { WarningLog } from '../warning-log.js';
 export interface ReadContext {
   cellReader: CellReader;
   warningLog: WarningLog;
+  leagueBuyIn: number;
 }
 
 /** One arrangement of results in a table. */

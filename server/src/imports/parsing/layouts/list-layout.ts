@@ -1,10 +1,10 @@
 import type { ImportColumnRole } from '@homefelt/domain';
-import { groupBy } from '../../group-by.js';
+import { groupBy } from '../../../common/group-by.js';
 import { describeDate } from '../cells/date-format.js';
 import type { ParsedSession } from '../history.types.js';
 import { getCell, type Row } from '../table/read-rows.js';
 import { listColumnCells, type Table } from '../table/read-table.js';
-import type { WarningLog } from '../warning-log.js';
+import { quoteCell, type WarningLog } from '../warning-log.js';
 import {
   dropUnnamedRows,
   listDataRows,
@@ -52,6 +52,24 @@ function logRepeatedPlayers(
   }
 }
 
+function logBuyInCounts(
+  { header }: Table,
+  columns: ListColumns,
+  { cellReader, warningLog, leagueBuyIn }: ReadContext,
+): void {
+  if (columns.buyInCount < 0) {
+    return;
+  }
+  const price =
+    columns.buyIns.length > 0
+      ? `the amount under ${quoteCell(getCell(header, columns.buyIns[0]))}`
+      : cellReader.formatAmount(leagueBuyIn);
+  warningLog.addRemark(
+    header.rowNumber,
+    `Column ${columns.buyInCount + 1} is read as a number of buy-ins, each of ${price}. If that is wrong, assign it under Columns.`,
+  );
+}
+
 /** `rows` share one date and one value in the game column. */
 function readGames(
   rows: DatedRow[],
@@ -95,6 +113,7 @@ export function createListLayout(
 
   function readSessions(context: ReadContext): ParsedSession[] {
     const { cellReader, warningLog } = context;
+    logBuyInCounts(table, columns, context);
     const dataRows = listDataRows(table, labelIndexes, warningLog);
     const filledRows = fillMergedCells(dataRows, columns);
     const datedRows = dropUnnamedRows(

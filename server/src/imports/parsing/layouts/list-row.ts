@@ -1,5 +1,5 @@
 import { normalizeDisplayName, type ImportColumnRole } from '@homefelt/domain';
-import { isBlankAmount } from '../cells/amount-cell.js';
+import { isBlankAmount, isCountLike } from '../cells/amount-cell.js';
 import { parseNameCell } from '../cells/name-cell.js';
 import type { ParsedResult, ResultFigures } from '../history.types.js';
 import { getCell, type Row } from '../table/read-rows.js';
@@ -13,6 +13,7 @@ export interface ListColumns {
   player: number;
   net: number;
   buyIns: number[];
+  buyInCount: number;
   rebuyCount: number;
   cashOuts: number[];
   hours: number;
@@ -20,6 +21,8 @@ export interface ListColumns {
 }
 
 type ResultAmounts = Omit<ResultFigures, 'hoursTenths'>;
+
+const MAX_BUY_IN_COUNT = 99;
 
 export function findListColumns(
   roles: readonly ImportColumnRole[],
@@ -30,6 +33,7 @@ export function findListColumns(
     player: roles.indexOf('player'),
     net: roles.indexOf('net'),
     buyIns: listColumnIndexes(roles, 'buyIn'),
+    buyInCount: roles.indexOf('buyInCount'),
     rebuyCount: roles.indexOf('rebuyCount'),
     cashOuts: listColumnIndexes(roles, 'cashOut'),
     hours: roles.indexOf('hours'),
@@ -37,32 +41,56 @@ export function findListColumns(
   };
 }
 
-function readRebuyCount(row: Row, columnIndex: number): number {
+/** Returns null for a blank cell. */
+function readCount(
+  row: Row,
+  columnIndex: number,
+  countedNoun: 'buy-ins' | 'rebuys',
+): number | null {
   const cellText = getCell(row, columnIndex);
   if (isBlankAmount(cellText)) {
-    return 0;
+    return null;
   }
-  if (!/^\d{1,2}$/.test(cellText)) {
+  if (!isCountLike(cellText) || Number(cellText) > MAX_BUY_IN_COUNT) {
     throw new UnreadableCellError(
       row.rowNumber,
-      `${quoteCell(cellText)} is not a number of rebuys, so its session is left out.`,
+      `${quoteCell(cellText)} is not a number of ${countedNoun}, so its session is left out.`,
     );
   }
   return Number(cellText);
+}
+
+/** A counted buy-in costs as much as the first buy-in column says, or else the league's buy-in. */
+function readBuyInTotal(
+  row: Row,
+  columns: ListColumns,
+  { cellReader, leagueBuyIn }: ReadContext,
+): number | null {
+  const amounts = columns.buyIns
+    .flatMap(columnIndex => cellReader.readAmount(row, columnIndex) ?? [])
+    // Some sheets write a buy-in as a negative amount.
+    .map(Math.abs);
+  const buyInCount = readCount(row, columns.buyInCount, 'buy-ins');
+  const rebuyCount = readCount(row, columns.rebuyCount, 'rebuys');
+  if (amounts.length === 0 && buyInCount === null) {
+    return null;
+  }
+
+  const [price = leagueBuyIn, ...otherAmounts] = amounts;
+  const countedTotal = price * ((buyInCount ?? 1) + (rebuyCount ?? 0));
+  return otherAmounts.reduce((total, amount) => total + amount, countedTotal);
 }
 
 /** Returns null for a row without amounts, which is an absence. */
 function readAmounts(
   row: Row,
   columns: ListColumns,
-  { cellReader, warningLog }: ReadContext,
+  context: ReadContext,
 ): ResultAmounts | null {
+  const { cellReader, warningLog } = context;
   const net = cellReader.readAmount(row, columns.net);
   const cashOut = cellReader.sumAmounts(row, columns.cashOuts);
-  const buyIn = cellReader.sumAmounts(row, columns.buyIns);
-  const buyInCount = 1 + readRebuyCount(row, columns.rebuyCount);
-  // Some sheets write a buy-in as a negative amount.
-  const buyInTotal = buyIn === null ? null : Math.abs(buyIn) * buyInCount;
+  const buyInTotal = readBuyInTotal(row, columns, context);
 
   if (cashOut !== null && cashOut < 0) {
     throw new UnreadableCellError(

@@ -2,6 +2,7 @@ import type { ImportColumnRole } from '@homefelt/domain';
 import {
   isAmountLike,
   isBlankAmount,
+  isCountLike,
   isNegativeAmount,
 } from '../cells/amount-cell.js';
 import { isDateLike } from '../cells/date-cell.js';
@@ -22,6 +23,11 @@ const CONTENT_SAMPLE_CELL_COUNT = 50;
 /** Nearly every game has a loser, but only about half of the players in a list lose. */
 const MIN_GRID_LOSS_ROW_RATIO = 0.8;
 
+/** A column of whole numbers with one below this counts buy-ins. */
+const MIN_LIKELY_BUY_IN_AMOUNT = 5;
+const TOTAL_BUY_IN_LABEL_PATTERN = /total|^(moneyin|invested)$/;
+
+const BUY_IN_ROLES: ImportColumnRole[] = ['buyIn', 'buyInCount', 'rebuyCount'];
 const DATE_GRID_ROLES: ImportColumnRole[] = ['player', 'dateNet'];
 const PLAYER_GRID_ROLES: ImportColumnRole[] = ['date', 'currency', 'playerNet'];
 
@@ -40,12 +46,26 @@ function classifyContent(cells: string[]): ColumnContent {
     : 'text';
 }
 
+function holdsBuyInCounts(header: string, cells: string[]): boolean {
+  const values = cells.filter(cell => !isBlankAmount(cell));
+  return (
+    normalizeLabel(header) === 'buyins' &&
+    values.every(isCountLike) &&
+    values
+      .map(Number)
+      .some(count => count > 0 && count < MIN_LIKELY_BUY_IN_AMOUNT)
+  );
+}
+
 function inferRoleFromHeader(
   header: string,
   cells: string[],
 ): ImportColumnRole | undefined {
   if (isDateLike(header)) {
     return 'dateNet';
+  }
+  if (holdsBuyInCounts(header, cells)) {
+    return 'buyInCount';
   }
   const role = findHeaderRole(header);
   const holdsFinishingPositions =
@@ -103,18 +123,20 @@ function isGridOfNets(table: Table, columns: Column[]): boolean {
 
 function isBuyInTotal(column: Column): boolean {
   return (
-    column.role === 'buyIn' && normalizeLabel(column.header).includes('total')
+    column.role === 'buyIn' &&
+    TOTAL_BUY_IN_LABEL_PATTERN.test(normalizeLabel(column.header))
   );
 }
 
 /** Whether another column of a list has the same money, which must not count twice. */
 function isSuperseded(column: Column, columns: Column[]): boolean {
-  if (column.role === 'buyIn' || column.role === 'rebuyCount') {
+  if (column.role && BUY_IN_ROLES.includes(column.role)) {
     return column !== (columns.find(isBuyInTotal) ?? column);
   }
+  // Equal headers, as in "In, Out, In, Out", are separate cash-outs.
   return (
     column.role === 'cashOut' &&
-    column !== columns.findLast(({ role }) => role === 'cashOut')
+    column.header !== columns.findLast(({ role }) => role === 'cashOut')?.header
   );
 }
 

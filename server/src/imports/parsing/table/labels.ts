@@ -18,6 +18,7 @@ const HEADERS_BY_ROLE: [ImportColumnRole, string][] = [
     'buyIn',
     'buyin buyins totalbuyin totalbuyins buyintotal buyinamount boughtin in totalin moneyin invested rebuyamount addon addons einsatz',
   ],
+  ['buyInCount', 'buyincount numberofbuyins noofbuyins ofbuyins bullets'],
   ['rebuyCount', 'rebuy rebuys rebuycount'],
   [
     'cashOut',

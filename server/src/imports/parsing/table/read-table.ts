@@ -5,6 +5,7 @@ import {
 } from '../../import.exceptions.js';
 import { isAmountLike } from '../cells/amount-cell.js';
 import { isDateLike } from '../cells/date-cell.js';
+import { unpivotDateGroups } from './date-groups.js';
 import { findHeaderRole, normalizeLabel } from './labels.js';
 import { getCell, readRows, type Row } from './read-rows.js';
 
@@ -100,5 +101,5 @@ export function readTable(text: string): Table {
       'There are no rows under the header. Check that you saved the sheet with the results.',
     );
   }
-  return table;
+  return unpivotDateGroups(table, allRows[headerIndex - 1]);
 }
