@@ -15,8 +15,17 @@ import {
 } from './account.schemas.js';
 import { UNIQUE_DISPLAY_NAME_INDEX, User } from './user.entity.js';
 
-/** Large enough that a generated name does not collide with an existing one. */
-const GENERATED_NAME_COUNT = 10 ** 12;
+const GENERATED_NAME_COUNT = 1_000_000;
+
+async function generateUnusedName(manager: EntityManager): Promise<string> {
+  let name: string;
+  do {
+    name = `Player ${randomInt(GENERATED_NAME_COUNT)}`;
+  } while (
+    await manager.existsBy(User, { normalizedName: normalizeDisplayName(name) })
+  );
+  return name;
+}
 
 @Injectable()
 export class UsersService {
@@ -94,7 +103,7 @@ export class UsersService {
     manager: EntityManager,
     userId: string,
   ): Promise<void> {
-    const displayName = `Player ${randomInt(GENERATED_NAME_COUNT)}`;
+    const displayName = await generateUnusedName(manager);
     await this.applyProfileChanges(manager, userId, { displayName });
   }
 

@@ -1,8 +1,6 @@
 import { expect, it } from 'vitest';
-import {
-  createTestFriends,
-  startTestMirrorMatch,
-} from '../support/match-factories.js';
+import { createTestFriends } from '../support/friend-factories.js';
+import { startTestMirrorMatch } from '../support/match-factories.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
