@@ -15,12 +15,13 @@ import {
 } from './account.schemas.js';
 import { UNIQUE_DISPLAY_NAME_INDEX, User } from './user.entity.js';
 
-const GENERATED_NAME_COUNT = 1_000_000;
+const MIN_NAME_NUMBER = 1000;
+const MAX_NAME_NUMBER = 99_999;
 
 async function generateUnusedName(manager: EntityManager): Promise<string> {
   let name: string;
   do {
-    name = `Player ${randomInt(GENERATED_NAME_COUNT)}`;
+    name = `Player ${randomInt(MIN_NAME_NUMBER, MAX_NAME_NUMBER + 1)}`;
   } while (
     await manager.existsBy(User, { normalizedName: normalizeDisplayName(name) })
   );
