@@ -2,8 +2,8 @@ import type pg from 'pg';
 import { type EntityManager, QueryFailedError } from 'typeorm';
 
 /**
- * SQL that each connection parses and plans once. It is for the statements of every request and
- * every entry, which take longer to build and plan than to run.
+ * SQL that each connection parses and plans once. It is for the most frequent statements,
+ * which take longer to build and plan than to run.
  */
 export interface PreparedStatement {
   /** Unique across the server. */

@@ -13,24 +13,23 @@ const HEADER_LINE = 'Date,Game,Player,Buy-in,Cash-out,Net,Hours,Currency\r\n';
 
 // PostgreSQL writes the lines, because parsing and formatting each cell here would dominate the request.
 // The game number keeps two games of one date apart. `concat` writes a null as an empty cell.
-const SELECT_LINES = `
-  WITH game AS (
-    SELECT id, row_number() OVER by_start AS number,
-      concat("localDate", ',', row_number() OVER by_start, ',') AS cells
+const SELECT_LINES_BY_SESSION = `
+  SELECT (
+    SELECT string_agg(
+      concat(game.cells, ($3::text[])[array_position($2::uuid[], "membershipId")], ',',
+        "buyInTotal" * $4::numeric, ',', "cashOut" * $4, ',', net * $4, ',',
+        trim_scale("hoursTenths" * 0.1), ',' || $5 || E'\\r\\n'),
+      '' ORDER BY net DESC, "membershipId")
+    FROM result
+    WHERE "sessionId" = game.id
+  ) AS lines
+  FROM (
+    SELECT id, "startedAt",
+      concat("localDate", ',', row_number() OVER (ORDER BY "startedAt", id), ',') AS cells
     FROM session
     WHERE "leagueId" = $1 AND status = 'locked'
-    WINDOW by_start AS (ORDER BY "startedAt", id)
-  )
-  SELECT coalesce(max(game.number), 0)::integer AS "sessionCount",
-    coalesce(string_agg(
-      concat(game.cells, player."nameCell", ',', result."buyInTotal" * $4::numeric, ',',
-        result."cashOut" * $4, ',', result.net * $4, ',',
-        trim_scale(result."hoursTenths" * 0.1), ',', $5::text, E'\\r\\n'),
-      '' ORDER BY game.number, result.net DESC, result."membershipId"
-    ), '') AS lines
-  FROM game
-  JOIN result ON result."sessionId" = game.id
-  JOIN unnest($2::uuid[], $3::text[]) AS player ("membershipId", "nameCell") USING ("membershipId")`;
+  ) AS game
+  ORDER BY game."startedAt", game.id`;
 
 function formatCsvName(displayName: string): string {
   return stringify([[formatNameCell(displayName)]], { eof: false });
@@ -43,15 +42,20 @@ export async function createResultsCsv(
 ): Promise<Omit<ResultsExport, 'fileName'>> {
   const currency = toCurrency(league);
   const roster = await listRoster(manager, league.id);
-  const [{ sessionCount, lines }] = await manager.query<
-    { sessionCount: number; lines: string }[]
-  >(SELECT_LINES, [
-    league.id,
-    roster.map(player => player.membershipId),
-    roster.map(player => formatCsvName(player.displayName)),
-    // One minor unit, such as 0.01. A product with it has the currency's decimals.
-    convertToWholeUnits(1, currency),
-    currency.code,
-  ]);
-  return { sessionCount, csv: BYTE_ORDER_MARK + HEADER_LINE + lines };
+  const sessions = await manager.query<{ lines: string }[]>(
+    SELECT_LINES_BY_SESSION,
+    [
+      league.id,
+      roster.map(player => player.membershipId),
+      roster.map(player => formatCsvName(player.displayName)),
+      // One minor unit, such as 0.01. A product with it has the currency's decimals.
+      convertToWholeUnits(1, currency),
+      currency.code,
+    ],
+  );
+  const lines = sessions.map(session => session.lines).join('');
+  return {
+    sessionCount: sessions.length,
+    csv: BYTE_ORDER_MARK + HEADER_LINE + lines,
+  };
 }

@@ -8,14 +8,14 @@ import {
   timeCursorSchema,
 } from '../common/paging.js';
 import { FriendsService } from '../friends/friends.service.js';
-import { canViewMoney } from '../friends/money-visibility.js';
-import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
-import { loadResults } from '../sessions/load-results.js';
-import { User } from '../users/user.entity.js';
+import { findResultsBySessionId } from '../sessions/find-results.js';
 import { FeedPost } from './feed-post.entity.js';
-import type { FeedViewer } from './feed-viewer.js';
+import { type FeedViewer, loadFeedViewer } from './feed-viewer.js';
 import type { FeedItem } from './feed.schemas.js';
-import { findVisiblePostKeys } from './find-visible-post-keys.js';
+import {
+  findVisiblePostKeys,
+  type PostReference,
+} from './find-visible-post-keys.js';
 import { renderPost } from './render-post.js';
 
 @Injectable()
@@ -41,11 +41,12 @@ export class FeedService {
       cursorKey,
       limit + 1,
     );
-    const { items: pageKeys, nextCursor } = createPage(keys, limit, key => key);
-    const items = await this.renderPosts(
-      viewer,
-      pageKeys.map(key => key.id),
+    const { items: references, nextCursor } = createPage(
+      keys,
+      limit,
+      ({ time, id }) => ({ time, id }),
     );
+    const items = await this.renderPosts(viewer, references);
 
     // Rendering can omit every post of a page, which the app would take for an empty feed.
     if (items.length === 0 && nextCursor !== null) {
@@ -55,48 +56,32 @@ export class FeedService {
   }
 
   private async getFeedViewer(userId: string): Promise<FeedViewer> {
-    const [viewer, blockedIds, memberships] = await Promise.all([
+    const [viewer, blockedIds] = await Promise.all([
       this.friends.getViewer(this.manager, userId),
       this.friends.listBlockedIds(this.manager, userId),
-      this.listSharedLeagueMemberships(userId),
     ]);
-    const memberIds = memberships.flatMap(
-      membership => membership.userId ?? [],
-    );
-    const authors = await this.manager.find(User, {
-      select: { id: true, statVisibility: true },
-      where: { id: Any([...viewer.friendIds, ...memberIds]) },
-    });
-
-    return {
-      ...viewer,
-      blockedIds,
-      leagueIds: [...new Set(memberships.map(({ leagueId }) => leagueId))],
-      otherMemberIds: [...new Set(memberIds)].filter(
-        id => id !== userId && !viewer.friendIds.has(id),
-      ),
-      hiddenMoneyUserIds: authors
-        .filter(author => !canViewMoney(viewer, author))
-        .map(author => author.id),
-    };
-  }
-
-  /** The active memberships of every league in which `userId` is active, their own included. */
-  private listSharedLeagueMemberships(userId: string): Promise<Membership[]> {
-    return this.manager
-      .createQueryBuilder(Membership, 'membership')
-      .select(['membership.id', 'membership.leagueId', 'membership.userId'])
-      .innerJoin(Membership, 'own', 'own.leagueId = membership.leagueId')
-      .where(ACTIVE_MEMBER)
-      .andWhere(`own.userId = :userId AND own.status = 'active'`, { userId })
-      .getMany();
+    return loadFeedViewer(this.manager, viewer, blockedIds);
   }
 
   private async renderPosts(
     viewer: FeedViewer,
-    postIds: string[],
+    references: PostReference[],
   ): Promise<FeedItem[]> {
-    const posts = await this.manager
+    const [resultsBySessionId, posts] = await Promise.all([
+      findResultsBySessionId(
+        this.manager,
+        references.flatMap(({ sessionId }) => sessionId ?? []),
+      ),
+      this.findPosts(references.map(({ id }) => id)),
+    ]);
+    for (const session of posts.flatMap(post => post.session ?? [])) {
+      session.results = resultsBySessionId.get(session.id) ?? [];
+    }
+    return posts.flatMap(post => renderPost(post, viewer) ?? []);
+  }
+
+  private findPosts(postIds: string[]): Promise<FeedPost[]> {
+    return this.manager
       .createQueryBuilder(FeedPost, 'post')
       .innerJoin('post.author', 'author')
       .leftJoinAndSelect('post.session', 'session')
@@ -110,10 +95,5 @@ export class FeedService {
       .where({ id: Any(postIds) })
       .orderBy({ 'post.createdAt': 'DESC', 'post.id': 'DESC' })
       .getMany();
-    await loadResults(
-      this.manager,
-      posts.flatMap(post => post.session ?? []),
-    );
-    return posts.flatMap(post => renderPost(post, viewer) ?? []);
   }
 }

@@ -7,6 +7,10 @@ export interface PostKey {
   id: string;
 }
 
+export interface PostReference extends PostKey {
+  sessionId: string | null;
+}
+
 const IS_BEFORE_CURSOR = '(post."createdAt", post.id) < (:time, :id)';
 
 const IS_AUTHOR_BLOCKED = 'post."authorId" = ANY(:blockedIds)';
@@ -29,15 +33,28 @@ const IS_DUPLICATE_RECAP = `(
     LIMIT 1
   ))`;
 
-// Each source matches one index of feed_post.
-const SOURCES = [
-  { ids: ':leagueIds', condition: 'post."leagueId" = source.id' },
-  { ids: ':viewerAndFriendIds', condition: 'post."authorId" = source.id' },
-  {
-    ids: ':otherMemberIds',
-    condition: 'post."authorId" = source.id AND post."leagueId" IS NULL',
-  },
-];
+// Once the leagues alone fill the page, no older post can be on it.
+const CAN_BE_ON_PAGE = `post."createdAt" >= coalesce(
+  (SELECT time FROM league_post ORDER BY time DESC OFFSET CAST(:rowCount AS integer) - 1 LIMIT 1),
+  '-infinity')`;
+
+/** The newest visible posts for each of `sourceIds`. `condition` must match one index of feed_post. */
+function selectNewestPosts(
+  sourceIds: string,
+  condition: string,
+  cursor: PostKey | null,
+): string {
+  // The subquery hides the limit from the planner. It would otherwise expect a league of average
+  // size to have fewer posts than that, and sort them all instead of reading the index in order.
+  return `
+    SELECT newest.* FROM unnest(CAST(${sourceIds} AS uuid[])) source(id), LATERAL (
+      SELECT post."createdAt" AS time, post.id, post."sessionId" FROM feed_post post
+      WHERE ${condition} AND ${cursor ? IS_BEFORE_CURSOR : 'TRUE'}
+        AND NOT ${IS_AUTHOR_BLOCKED} AND NOT ${REVEALS_HIDDEN_MONEY} AND NOT ${IS_DUPLICATE_RECAP}
+      ORDER BY post."createdAt" DESC, post.id DESC
+      LIMIT (SELECT CAST(:rowCount AS integer))
+    ) newest`;
+}
 
 /**
  * Returns the newest `rowCount` posts of the viewer's feed that precede `cursor`.
@@ -49,22 +66,24 @@ export function findVisiblePostKeys(
   viewer: FeedViewer,
   cursor: PostKey | null,
   rowCount: number,
-): Promise<PostKey[]> {
-  // The subquery hides the limit from the planner. It would otherwise expect a league of average
-  // size to have fewer posts than that, and sort them all instead of reading the index in order.
-  const sourceQueries = SOURCES.map(
-    ({ ids, condition }) => `
-      SELECT newest.* FROM unnest(CAST(${ids} AS uuid[])) source(id), LATERAL (
-        SELECT post."createdAt" AS time, post.id FROM feed_post post
-        WHERE ${condition} AND ${cursor ? IS_BEFORE_CURSOR : 'TRUE'}
-          AND NOT ${IS_AUTHOR_BLOCKED} AND NOT ${REVEALS_HIDDEN_MONEY} AND NOT ${IS_DUPLICATE_RECAP}
-        ORDER BY post."createdAt" DESC, post.id DESC
-        LIMIT (SELECT CAST(:rowCount AS integer))
-      ) newest`,
-  );
+): Promise<PostReference[]> {
+  const isByAuthor = `post."authorId" = source.id AND ${CAN_BE_ON_PAGE}`;
+  const sourceQueries = [
+    'SELECT * FROM league_post',
+    selectNewestPosts(':viewerAndFriendIds', isByAuthor, cursor),
+    selectNewestPosts(
+      ':otherMemberIds',
+      `${isByAuthor} AND post."leagueId" IS NULL`,
+      cursor,
+    ),
+  ];
 
   return manager
     .createQueryBuilder()
+    .addCommonTableExpression(
+      selectNewestPosts(':leagueIds', 'post."leagueId" = source.id', cursor),
+      'league_post',
+    )
     .from(`(${sourceQueries.join(' UNION ')})`, 'merged')
     .orderBy({ time: 'DESC', id: 'DESC' })
     .limit(rowCount)
@@ -79,5 +98,5 @@ export function findVisiblePostKeys(
       blockedIds: viewer.blockedIds,
       moneyBadgeCodes: MONEY_BADGE_CODES,
     })
-    .getRawMany<PostKey>();
+    .getRawMany<PostReference>();
 }

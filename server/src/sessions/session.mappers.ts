@@ -7,7 +7,7 @@ import type { Membership } from '../memberships/membership.entity.js';
 import { convertTenthsToHours } from './hours.js';
 import type { Result } from './result.entity.js';
 import type { SessionAccess } from './session-access.service.js';
-import type { Session, SessionRow } from './session.entity.js';
+import type { SessionRow } from './session.entity.js';
 import type {
   SessionDetail,
   SessionFields,
@@ -78,12 +78,12 @@ export function toSessionRecap(
   };
 }
 
-/** Requires `loadResults`, and `viewer.league` to be loaded. */
+/** Requires `viewer.league`, and each result's `membership.user`, to be loaded. */
 export function toSessionSummary(
-  session: Session,
+  session: SessionRow,
+  results: Result[],
   viewer: Membership,
 ): SessionSummary {
-  const { results } = session;
   const viewerResult = results.find(
     result => result.membershipId === viewer.id,
   );

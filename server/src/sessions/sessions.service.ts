@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { findPageByTime, type Page } from '../common/paging.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
+import { findResultsBySessionId } from './find-results.js';
 import { listSessionResults } from './list-session-results.js';
-import { loadResults } from './load-results.js';
 import { SessionAccessService } from './session-access.service.js';
 import { Session } from './session.entity.js';
 import { SessionStillOpenException } from './session.exceptions.js';
@@ -64,8 +64,17 @@ export class SessionsService {
       leagueId,
     );
     const page = await this.findSessionPage(leagueId, query);
-    await loadResults(manager, page.items);
-    const items = page.items.map(session => toSessionSummary(session, viewer));
+    const resultsBySessionId = await findResultsBySessionId(
+      manager,
+      page.items.map(session => session.id),
+    );
+    const items = page.items.map(session =>
+      toSessionSummary(
+        session,
+        resultsBySessionId.get(session.id) ?? [],
+        viewer,
+      ),
+    );
     return { ...page, items };
   }
 

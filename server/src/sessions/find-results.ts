@@ -2,7 +2,6 @@ import { Any, type EntityManager } from 'typeorm';
 import { groupBy } from '../common/group-by.js';
 import { Membership } from '../memberships/membership.entity.js';
 import { Result } from './result.entity.js';
-import type { Session } from './session.entity.js';
 
 // Raw rows, because building hundreds of entities takes longer than the query.
 const SELECT_RESULTS = `
@@ -12,16 +11,14 @@ const SELECT_RESULTS = `
   WHERE "sessionId" = ANY($1)`;
 
 /**
- * Sets `results`, with `membership.user`, on each of `sessions`. It takes two queries, because a
- * join would build the same few players again for each of hundreds of results.
+ * Loads `membership.user` too. It takes two queries, because a join
+ * would build the same few players again for each of hundreds of results.
  */
-export async function loadResults(
+export async function findResultsBySessionId(
   manager: EntityManager,
-  sessions: Session[],
-): Promise<void> {
-  const results = await manager.query<Result[]>(SELECT_RESULTS, [
-    sessions.map(session => session.id),
-  ]);
+  sessionIds: string[],
+): Promise<Map<string, Result[]>> {
+  const results = await manager.query<Result[]>(SELECT_RESULTS, [sessionIds]);
   const membershipIds = new Set(results.map(result => result.membershipId));
   const memberships = await manager.find(Membership, {
     where: { id: Any([...membershipIds]) },
@@ -34,8 +31,5 @@ export async function loadResults(
   for (const result of results) {
     result.membership = membershipsById[result.membershipId];
   }
-  const resultsBySessionId = groupBy(results, result => result.sessionId);
-  for (const session of sessions) {
-    session.results = resultsBySessionId.get(session.id) ?? [];
-  }
+  return groupBy(results, result => result.sessionId);
 }
