@@ -66,14 +66,12 @@ export async function createTestUser(
   }: EditProfileRequest & { email?: string } = {},
 ): Promise<TestUser> {
   const account = await createTestAccount(server, email);
-  await server.app
-    .get(UsersService)
-    .saveProfile(account.id, {
-      displayName,
-      cityId: CITY_IDS.austin,
-      timeZone: 'America/Chicago',
-      ...profile,
-    });
+  await server.app.get(UsersService).saveProfile(account.id, {
+    displayName,
+    cityId: CITY_IDS.austin,
+    timeZone: 'America/Chicago',
+    ...profile,
+  });
   return { ...account, displayName };
 }
 

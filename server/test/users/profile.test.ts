@@ -14,14 +14,12 @@ import {
 const server = await startTestServer();
 
 function createProfile(account: TestAccount, fields: EditProfileRequest = {}) {
-  return account.api
-    .post('/me/profile')
-    .send({
-      displayName: generateDisplayName(),
-      cityId: CITY_IDS.berlin,
-      timeZone: 'Europe/Berlin',
-      ...fields,
-    });
+  return account.api.post('/me/profile').send({
+    displayName: generateDisplayName(),
+    cityId: CITY_IDS.berlin,
+    timeZone: 'Europe/Berlin',
+    ...fields,
+  });
 }
 
 async function createVerifiedUser() {

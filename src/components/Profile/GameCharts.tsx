@@ -23,10 +23,7 @@ interface GameChartsProps {
   moneyStats: MoneyStats | undefined;
 }
 
-function GameCharts({
-  profile,
-  moneyStats,
-}: GameChartsProps): ReactNode {
+function GameCharts({ profile, moneyStats }: GameChartsProps): ReactNode {
   const navigation = useNavigation();
   const { stats } = profile;
   const isViewer = profile.relationship === 'self';

@@ -40,10 +40,7 @@ interface ProfitCardProps {
   moneyStats: MoneyStats | undefined;
 }
 
-function ProfitCard({
-  profile,
-  moneyStats,
-}: ProfitCardProps): ReactNode {
+function ProfitCard({ profile, moneyStats }: ProfitCardProps): ReactNode {
   return (
     <Card variant="hero">
       <View className="z-10 flex-row items-center justify-between gap-3">
