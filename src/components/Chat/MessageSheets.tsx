@@ -91,13 +91,14 @@ export default function MessageSheets({
               icon={Trash}
               iconColor="loss"
               title="Delete message"
+              titleColor="loss"
               onPress={() => setStep('delete')}
             />
           )}
           {!isOwn && (
             <ListRow
               icon={Flag}
-              iconColor="loss"
+              iconColor="highlight"
               title="Report message"
               onPress={() => setStep('report')}
             />

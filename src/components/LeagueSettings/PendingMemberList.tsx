@@ -50,8 +50,7 @@ function PendingMemberRow({ member }: { member: PendingMember }): ReactNode {
           <IconButton
             icon={X}
             label={`Decline ${displayName}`}
-            variant="plain"
-            color="loss"
+            variant="secondary"
             isDisabled={isDisabled}
             isSubmitting={decline.isLoading}
             onPress={() => answerRequest(declineMembership, 'Request declined')}

@@ -18,7 +18,7 @@ export default function AccountLoadingScreen({
 }: AccountLoadingScreenProps): ReactNode {
   const { signOut } = useAuth();
   const signOutButton = Boolean(query.error) && (
-    <LinkButton label="Sign out" onPress={signOut} />
+    <LinkButton label="Sign out" color="foregroundMuted" onPress={signOut} />
   );
 
   return (

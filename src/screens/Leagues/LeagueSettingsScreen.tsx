@@ -40,14 +40,12 @@ export default function LeagueSettingsScreen({
         {league => (
           <ScreenScrollView onRefresh={leagueQuery.refetch}>
             <LeagueOverviewCard league={league} />
-            <ConnectionHint
-              action={
-                league.isCommissioner
-                  ? 'Changing the league'
-                  : 'Leaving the league'
-              }
-            />
-            {league.isCommissioner && <PendingMemberList leagueId={leagueId} />}
+            {league.isCommissioner && (
+              <>
+                <ConnectionHint action="Changing the league" />
+                <PendingMemberList leagueId={leagueId} />
+              </>
+            )}
             <PlayerSettings league={league} />
             <SectionHeading title="History" />
             <ListGroup>
@@ -66,6 +64,9 @@ export default function LeagueSettingsScreen({
             <ListGroup className="mt-2">
               <LeaveLeagueRow league={league} />
             </ListGroup>
+            {!league.isCommissioner && (
+              <ConnectionHint action="Leaving the league" />
+            )}
           </ScreenScrollView>
         )}
       </LeagueQueryView>

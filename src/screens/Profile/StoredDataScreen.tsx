@@ -30,7 +30,7 @@ const TOPICS = [
   {
     icon: MessageCircle,
     title: 'What you share',
-    text: 'Messages, likes, posts, friends, blocks and notifications. Admins read verification notes, and anything that gets reported.',
+    text: 'Messages, likes, posts, friends, blocks and notifications. Moderators read verification notes, and anything that gets reported.',
   },
   {
     icon: Spade,
