@@ -44,7 +44,12 @@ test('new bot', async ({ server, phone, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.getByRole('button', { name: 'Save bot' }).click();
   await captureScreen('editor-refused');
+});
 
+test('submitting a bot', async ({ phone, page, player, captureScreen }) => {
+  await phone.launchApp({ player, link: 'bots' });
+  await page.getByRole('button', { name: 'Build a bot' }).click();
+  await page.getByLabel('Bot name').fill('Aunt Vi');
   await phone.network.holdResponse('PUT /bots/:id');
   await page.getByRole('button', { name: 'Save bot' }).click();
   await page.getByLabel('Working').waitFor();

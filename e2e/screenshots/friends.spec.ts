@@ -1,4 +1,5 @@
 import type { RelatedPlayerPage } from '../../src/store/api/generated/friends';
+import { SMALL_DISPLAY } from '../support/displays';
 import { test } from '../support/screenshotFixtures';
 import { pressButton } from '../support/sessions';
 
@@ -14,6 +15,7 @@ test('friends', async ({
   await captureScreen('list');
   await captureLargeText('list');
 
+  await phone.setDisplay(SMALL_DISPLAY);
   await page
     .getByText('From your leagues')
     .evaluate(element => element.scrollIntoView());

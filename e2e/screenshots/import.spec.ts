@@ -100,7 +100,7 @@ test('import columns and questions', async ({
   await captureScreen('columns-sheet');
   await page.getByRole('radio', { name: 'Player', exact: true }).click();
   await pressButton(page, 'Paid');
-  await page.getByRole('radio', { name: 'Buy-in' }).click();
+  await page.getByRole('radio', { name: 'Buy-in', exact: true }).click();
   await pressButton(page, 'Took');
   await page.getByRole('radio', { name: 'Cash-out' }).click();
   await captureScreen('columns');

@@ -1,15 +1,17 @@
-import type { Page } from '@playwright/test';
 import type {
   League,
   LeagueSummary,
 } from '../../src/store/api/generated/leagues';
 import type { Standing } from '../../src/store/api/generated/standings';
+import { SMALL_DISPLAY } from '../support/displays';
 import { createLeague, findLeague } from '../support/leagues';
+import type { Phone } from '../support/Phone';
 import { test } from '../support/screenshotFixtures';
 import { LARGE_NET, LONG_LEAGUE_NAME, LONG_PLAYER_NAME } from './extremeValues';
 
-function scrollToFish(page: Page): Promise<void> {
-  return page
+async function scrollToFish(phone: Phone): Promise<void> {
+  await phone.setDisplay(SMALL_DISPLAY);
+  await phone.page
     .getByTestId('fish-of-the-month')
     .evaluate(card => card.scrollIntoView());
 }
@@ -84,6 +86,10 @@ test('creating a league', async ({
   await captureScreen('create-currency');
 
   await page.getByRole('radio', { name: 'Euro' }).click();
+  await phone.setAirplaneMode(true);
+  await captureScreen('create-offline');
+  await phone.setAirplaneMode(false);
+
   await phone.network.failResponse('POST /leagues');
   await submitButton.click();
   await captureScreen('create-refused');
@@ -91,10 +97,6 @@ test('creating a league', async ({
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen('create-discard');
   await page.getByRole('button', { name: 'Keep editing' }).click();
-
-  await phone.setAirplaneMode(true);
-  await captureScreen('create-offline');
-  await phone.setAirplaneMode(false);
 
   await phone.network.holdResponse('POST /leagues');
   await submitButton.click();
@@ -116,8 +118,10 @@ test('league home', async ({
   await captureLargeText('home');
 
   await page.getByRole('tab', { name: 'Dinners' }).click();
-  await scrollToFish(page);
   await captureScreen('home-dinners');
+
+  await scrollToFish(phone);
+  await captureScreen('home-fish');
 
   await page.getByRole('button', { name: 'Invite players' }).click();
   await captureScreen('home-invite');
@@ -153,7 +157,7 @@ test('league home with extreme values', async ({
   await captureScreen('home-extreme');
 
   await phone.setAirplaneMode(true);
-  await scrollToFish(page);
+  await scrollToFish(phone);
   await captureScreen('home-offline-no-fish');
 });
 
