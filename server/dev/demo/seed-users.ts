@@ -39,7 +39,7 @@ export const DEMO_LOGINS = [
   createDemoLogin('Theo', 'Player'),
   createDemoLogin('BigSlick', 'Player'),
   createDemoLogin('Priya', 'Player'),
-  createDemoLogin('Admin', 'Reviews verifications and reports'),
+  createDemoLogin('Admin', 'Admin'),
 ];
 
 export async function seedUsers({

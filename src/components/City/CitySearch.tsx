@@ -53,23 +53,26 @@ export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
         value={text}
         onChangeText={setText}
       />
-      <View className="min-h-[296px]">
-        {query ? (
-          <QueryView
-            isInline
-            query={citiesQuery}
-            errorTitle="Couldn’t search cities"
-          >
-            {renderCities}
-          </QueryView>
-        ) : (
-          <EmptyView
-            isCompact
-            icon={MapPin}
-            title="Type a city’s name"
-            message="Only the city is kept, never an address."
-          />
-        )}
+      {/* The height of seven rows, so that the field stays put as results arrive. */}
+      <View className="min-h-[414px]">
+        <View>
+          {query ? (
+            <QueryView
+              isInline
+              query={citiesQuery}
+              errorTitle="Couldn’t search cities"
+            >
+              {renderCities}
+            </QueryView>
+          ) : (
+            <EmptyView
+              isCompact
+              icon={MapPin}
+              title="Type a city’s name"
+              message="Only the city is kept, never an address."
+            />
+          )}
+        </View>
       </View>
     </>
   );

@@ -87,7 +87,7 @@ function OtherFigures({
   const hoursText =
     hours === null || isNarrow ? '' : ` · ${formatHours(hours)}`;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1">
+    <View className="flex-row flex-wrap items-center gap-x-2">
       <AppText variant="caption" numberOfLines={1} className="shrink">
         {`${formatPercent(winRate)} wins${hoursText}`}
       </AppText>
@@ -97,7 +97,6 @@ function OtherFigures({
           aria-label={formatCount(dinnerCount, 'dinner')}
           className="flex-row items-center gap-1"
         >
-          <AppText variant="caption">·</AppText>
           <Drumstick size={13} color={colors.highlight} />
           <AppText variant="caption">{dinnerCount}</AppText>
         </View>
