@@ -5,11 +5,20 @@ export function formatInteger(value: number): string {
   return integerFormat.format(value);
 }
 
-/** "1 player", "9 players", or "2 matches" with `pluralNoun`. */
-export function formatCount(
+/** `singularNoun` when `count` is 1, otherwise `pluralNoun`. */
+export function pluralizeNoun(
   count: number,
   singularNoun: string,
   pluralNoun = `${singularNoun}s`,
 ): string {
-  return `${formatInteger(count)} ${count === 1 ? singularNoun : pluralNoun}`;
+  return count === 1 ? singularNoun : pluralNoun;
+}
+
+/** "1 player", "9 players", or "2 matches" with `pluralNoun`. */
+export function formatCount(
+  count: number,
+  singularNoun: string,
+  pluralNoun?: string,
+): string {
+  return `${formatInteger(count)} ${pluralizeNoun(count, singularNoun, pluralNoun)}`;
 }

@@ -7,6 +7,7 @@ interface CenteredMessageProps {
   artwork: ReactNode;
   title: string;
   message?: string;
+  messageClassName?: string;
   isCompact?: boolean;
   children?: ReactNode;
 }
@@ -15,6 +16,7 @@ export default function CenteredMessage({
   artwork,
   title,
   message,
+  messageClassName,
   isCompact = false,
   children,
 }: CenteredMessageProps): ReactNode {
@@ -38,7 +40,7 @@ export default function CenteredMessage({
           <AppText
             variant={isCompact ? 'caption' : 'body'}
             color="foregroundMuted"
-            className="text-center"
+            className={clsx('text-center', messageClassName)}
           >
             {message}
           </AppText>

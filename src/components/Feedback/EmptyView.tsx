@@ -40,7 +40,7 @@ export default function EmptyView({
       isCompact={isCompact}
     >
       {action && (
-        <ActionButton size="compact" className="min-w-40" {...action} />
+        <ActionButton size="compact" className="min-w-40 px-6" {...action} />
       )}
       {Boolean(children) && (
         <View className="gap-3 self-stretch">{children}</View>

@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import ActionButton from '../Button/ActionButton';
 import IconTile from '../Layout/IconTile';
 import CenteredMessage from './CenteredMessage';
@@ -19,11 +20,14 @@ export default function ErrorView({
   onRetry,
   isRetrying,
 }: ErrorViewProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <CenteredMessage
       artwork={<IconTile icon={TriangleAlert} color="loss" size={64} />}
       title={title}
       message={message}
+      // The padding wraps the server error message between its two sentences.
+      messageClassName={isNarrow ? 'px-4' : undefined}
     >
       <ActionButton
         label="Retry"

@@ -6,7 +6,11 @@ import type {
   RundownSummary,
 } from '../../store/api/generated/rundowns';
 import { colors } from '../../theme/colors';
-import { formatCount, formatInteger } from '../../utils/formatCount';
+import {
+  formatCount,
+  formatInteger,
+  pluralizeNoun,
+} from '../../utils/formatCount';
 import Card from '../Layout/Card';
 import type { Stat } from '../Layout/StatStrip';
 import { formatWinLoss } from '../Play/friendRecords';
@@ -14,9 +18,15 @@ import AppText from '../Text/AppText';
 
 function listStats(rundown: RundownSummary): Stat[] {
   return [
-    { label: 'Matches', value: formatInteger(rundown.matchCount) },
+    {
+      label: pluralizeNoun(rundown.matchCount, 'Match', 'Matches'),
+      value: formatInteger(rundown.matchCount),
+    },
     { label: 'Record', value: formatWinLoss(rundown) },
-    { label: 'Hands', value: formatInteger(rundown.handCount) },
+    {
+      label: pluralizeNoun(rundown.handCount, 'Hand'),
+      value: formatInteger(rundown.handCount),
+    },
   ];
 }
 

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -7,7 +8,11 @@ import ListRow from '../Layout/ListRow';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Renders nothing while notifications are allowed. */
-export default function NotificationBanner(): ReactNode {
+export default function NotificationBanner({
+  className,
+}: {
+  className?: string;
+}): ReactNode {
   const isNarrow = useIsNarrow();
   const { status, enableNotifications } = useNotificationPermission();
   if (status === null || status === 'granted') {
@@ -15,7 +20,11 @@ export default function NotificationBanner(): ReactNode {
   }
 
   return (
-    <Card accentColor="highlight" isPadded={false} className="py-1">
+    <Card
+      accentColor="highlight"
+      isPadded={false}
+      className={clsx('py-1', className)}
+    >
       <ListRow
         icon={isNarrow ? undefined : BellOff}
         iconColor="highlight"

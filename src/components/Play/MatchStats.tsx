@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatInteger } from '../../utils/formatCount';
+import { formatInteger, pluralizeNoun } from '../../utils/formatCount';
 import Card from '../Layout/Card';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
@@ -34,8 +34,14 @@ export default function MatchStats({
     <>
       <StatStrip
         stats={[
-          { label: 'Hands', value: formatInteger(hands.length) },
-          { label: 'Hands won', value: formatInteger(wonHandCount) },
+          {
+            label: pluralizeNoun(hands.length, 'Hand'),
+            value: formatInteger(hands.length),
+          },
+          {
+            label: pluralizeNoun(wonHandCount, 'Hand won', 'Hands won'),
+            value: formatInteger(wonHandCount),
+          },
           {
             label: 'Best pot',
             value: formatInteger(biggestWonPot),

@@ -27,7 +27,7 @@ export default function StackChart({
       accessible
       role="img"
       aria-label={`Your stack ranged from ${lowestStack} to ${highestStack} chips`}
-      className="h-16 flex-row justify-between gap-0.5"
+      className="h-16 flex-row justify-around gap-0.5"
     >
       {stackHistory.map((stack, index) => (
         <View

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { PlayerProfile } from '../../store/api/generated/profiles';
-import { formatInteger } from '../../utils/formatCount';
+import { formatInteger, pluralizeNoun } from '../../utils/formatCount';
 import { formatPercent } from '../../utils/formatStats';
 import SegmentedControl from '../Input/SegmentedControl';
 import StatStrip from '../Layout/StatStrip';
@@ -39,13 +39,22 @@ export default function ProfileStats({
       <ProfitCard profile={profile} moneyStats={moneyStats} />
       <StatStrip
         stats={[
-          { label: 'Sessions', value: formatInteger(sessionCount) },
+          {
+            label: pluralizeNoun(sessionCount, 'Session'),
+            value: formatInteger(sessionCount),
+          },
           {
             label: 'Win rate',
             value: sessionCount > 0 ? formatPercent(winRate) : '–',
           },
-          { label: 'Hours', value: hours.toLocaleString('en-US') },
-          { label: 'Dinners', value: formatInteger(dinnerCount) },
+          {
+            label: pluralizeNoun(hours, 'Hour'),
+            value: hours.toLocaleString('en-US'),
+          },
+          {
+            label: pluralizeNoun(dinnerCount, 'Dinner'),
+            value: formatInteger(dinnerCount),
+          },
         ]}
       />
       {children}

@@ -12,6 +12,7 @@ import {
   formatAmountChange,
   formatEntryName,
 } from './entryText';
+import { preventLineBreaks } from './sessionText';
 
 const AUTHOR_LABELS = {
   created: 'Logged by',
@@ -48,7 +49,7 @@ export default function EntryHistoryRow({
   const details = [
     formatWithPattern(item.createdAt, 'EEE h:mm a'),
     `${AUTHOR_LABELS[action]} ${author.displayName}`,
-    item.wasQueuedOffline && 'Was offline',
+    item.wasQueuedOffline && preventLineBreaks('Was offline'),
   ];
 
   return (

@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import IconButton from '../../components/Button/IconButton';
 import EmptyView from '../../components/Feedback/EmptyView';
 import QueryView from '../../components/Feedback/QueryView';
@@ -84,7 +85,8 @@ export default function NotificationsScreen({
             )}
             paging={query}
             onRefresh={query.refetch}
-            header={<NotificationBanner />}
+            header={<NotificationBanner className="mb-3" />}
+            ListHeaderComponentStyle={styles.listHeader}
             empty={
               <EmptyView
                 icon={Bell}
@@ -102,3 +104,8 @@ export default function NotificationsScreen({
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // The banner has its own margin, because it often renders nothing.
+  listHeader: { marginBottom: 0 },
+});
