@@ -4,7 +4,7 @@ import type { FriendMirror } from '../../src/store/api/generated/mirrors';
 import { SMALL_DISPLAY } from '../support/displays';
 import type { Phone } from '../support/Phone';
 import { checkOrCall, playUntilResult } from '../support/play';
-import { test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/screenshotFixtures';
 
 /** Scrolls on the small display, which needs the larger offset. */
 async function scrollToTendencies(phone: Phone): Promise<void> {
@@ -109,11 +109,16 @@ test('attacked habits', async ({ phone, page, player, captureScreen }) => {
   });
   await phone.network.holdResponse('POST /training-matches');
   await phone.launchApp({ player, link: 'anti-mirror' });
-  await page.getByRole('button', { name: 'Play the Anti-Mirror' }).click();
-  await playUntilResult(page, async () => {
-    await page.clock.fastForward('00:45');
-    await checkOrCall(page);
-  });
+  // The cards are random, so a short match can end without an attack.
+  await expect(async () => {
+    await phone.restartApp('anti-mirror');
+    await page.getByRole('button', { name: 'Play the Anti-Mirror' }).click();
+    await playUntilResult(page, async () => {
+      await page.clock.fastForward('00:45');
+      await checkOrCall(page);
+    });
+    await expect(page.getByText('Habits it attacked')).toBeVisible();
+  }).toPass();
   await captureScreen('attacked-habits');
 });
 

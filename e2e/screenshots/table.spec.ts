@@ -181,6 +181,13 @@ test('table loading and error', async ({
 for (const [name, overrides] of Object.entries(RESULT_STATES)) {
   test(`result ${name}`, async ({ phone, page, player, captureScreen }) => {
     await serveMatch(phone, overrides);
+    if (name !== 'won') {
+      // In the last two hands the viewer wins every chip.
+      await phone.network.replaceResponse(
+        'GET /matches/match/hands',
+        createHandHistory().slice(0, -2),
+      );
+    }
     await phone.launchApp({ player });
     await page.getByRole('button', { name: 'Review hands' }).waitFor();
     await captureScreen(`result-${name}`);
