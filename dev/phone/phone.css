@@ -35,6 +35,11 @@ textarea {
   font-family: Roboto, sans-serif !important;
 }
 
+/* A browser scrolls an `overflow: hidden` sheet container to its focused field. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
+
 /* On a phone, a multiline field grows with its text. */
 textarea {
   field-sizing: content;
