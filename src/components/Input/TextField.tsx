@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../theme/colors';
-import { sizes } from '../../theme/metrics';
+import { fontSizes, sizes } from '../../theme/metrics';
 import { IsInSheetContext } from '../Sheet/IsInSheetContext';
 import SheetTextInput, { type InputProps } from '../Sheet/SheetTextInput';
 import AppText, { MAX_FONT_SCALE } from '../Text/AppText';
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.mainButton - 2,
     padding: 0,
     color: colors.foreground,
-    fontSize: 16,
+    fontSize: fontSizes.body.fontSize,
     // The field's border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

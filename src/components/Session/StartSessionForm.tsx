@@ -77,7 +77,7 @@ export default function StartSessionForm({
               title="Who’s playing?"
               right={
                 <LinkButton
-                  label={hasSelection ? 'Clear' : 'All members'}
+                  label={hasSelection ? 'Clear all' : 'All members'}
                   onPress={() => handleToggleAll(members)}
                 />
               }
