@@ -1,3 +1,5 @@
+import { colors } from './colors';
+
 export const artworkColors = {
   cardFace: '#FFFFFF',
   blackSuit: '#150A22',
@@ -18,4 +20,7 @@ export const artworkShadows = {
   chip: '0 6px 22px rgba(0, 0, 0, 0.5)',
   highlight: '0 0 18px rgba(255, 180, 68, 0.5)',
   rail: '0 0 44px rgba(139, 61, 255, 0.32)',
+  /** These two fade the content that scrolls under a footer. */
+  screenFooter: `0 -6px 8px 2px ${colors.background}`,
+  sheetFooter: `0 -6px 6px 2px ${colors.heroEnd}`,
 } as const;

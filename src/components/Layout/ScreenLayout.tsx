@@ -3,6 +3,7 @@ import { useContext, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { artworkShadows } from '../../theme/artwork';
 import type { ThemeColor } from '../../theme/themeColor';
 import OfflineBanner from '../Feedback/OfflineBanner';
 import ScreenGlow from './ScreenGlow';
@@ -66,8 +67,11 @@ export default function ScreenLayout({
         </View>
         {hasFooter && (
           <View
-            className="gap-3 px-5 py-3"
-            style={{ marginBottom: homeBarInset }}
+            className="gap-3 bg-background px-5 py-3"
+            style={{
+              marginBottom: homeBarInset,
+              boxShadow: artworkShadows.screenFooter,
+            }}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}

@@ -12,6 +12,7 @@ import ActionButton from '../Button/ActionButton';
 import SearchField from '../Input/SearchField';
 import PlayerGrid from '../Session/PlayerGrid';
 import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 import { useEntryActions } from './useEntryActions';
 import type { SessionSheetProps } from './useSheetStack';
 
@@ -80,16 +81,18 @@ function AddPlayerForm({ session, sheets }: SessionSheetProps): ReactNode {
         />
       )}
       {isNewName && (
-        <ActionButton
-          label={
-            nameError
-              ? 'Add as a guest'
-              : `Add ${cleanDisplayName(text)} as a guest`
-          }
-          icon={UserPlus}
-          isDisabled={nameError !== null}
-          onPress={handleAddGuest}
-        />
+        <SheetFooter>
+          <ActionButton
+            label={
+              nameError
+                ? 'Add as a guest'
+                : `Add ${cleanDisplayName(text)} as a guest`
+            }
+            icon={UserPlus}
+            isDisabled={nameError !== null}
+            onPress={handleAddGuest}
+          />
+        </SheetFooter>
       )}
     </>
   );

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { fontSizes } from '../../theme/metrics';
 import ActionButton from '../Button/ActionButton';
 import FormTextField from '../Input/FormTextField';
+import SheetFooter from '../Sheet/SheetFooter';
 import AppText from '../Text/AppText';
 import { createAmountSchema } from './amountSchema';
 
@@ -99,17 +100,18 @@ export default function AmountForm({
           ))}
         </View>
       )}
-      <ActionButton
-        label={
-          amount === null
-            ? actionLabel
-            : `${actionLabel} ${formatMoney(amount, currency)}`
-        }
-        // The button stays on screen while its sheet closes.
-        isDisabled={formState.isSubmitting || formState.isSubmitSuccessful}
-        className="mt-1"
-        onPress={handleConfirm}
-      />
+      <SheetFooter>
+        <ActionButton
+          label={
+            amount === null
+              ? actionLabel
+              : `${actionLabel} ${formatMoney(amount, currency)}`
+          }
+          // The button stays on screen while its sheet closes.
+          isDisabled={formState.isSubmitting || formState.isSubmitSuccessful}
+          onPress={handleConfirm}
+        />
+      </SheetFooter>
     </>
   );
 }

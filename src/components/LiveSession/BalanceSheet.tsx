@@ -11,6 +11,7 @@ import Notice from '../Feedback/Notice';
 import SegmentedControl from '../Input/SegmentedControl';
 import PlayerGrid from '../Session/PlayerGrid';
 import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 import ErrorText from '../Text/ErrorText';
 import AdjustmentList from './AdjustmentList';
 import { getEndStatus } from './endStatus';
@@ -66,24 +67,28 @@ function BalanceForm({
           }
         />
       )}
-      <ErrorText message={error ? getErrorMessage(error) : undefined} />
-      <ConnectionHint action="Balancing the table" />
-      <ActionButton
-        label={
-          adjustments
-            ? `Update ${formatCount(adjustments.length, 'cash-out')}`
-            : 'Update cash-outs'
-        }
-        isDisabled={!adjustments || isOffline || session.hasPendingWrites}
-        isSubmitting={isLoading}
-        className="mt-1"
-        onPress={() =>
-          balanceSession({
-            sessionId: session.id,
-            balanceSessionRequest: { revision: session.revision, membershipId },
-          })
-        }
-      />
+      <SheetFooter>
+        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ConnectionHint action="Balancing the table" />
+        <ActionButton
+          label={
+            adjustments
+              ? `Update ${formatCount(adjustments.length, 'cash-out')}`
+              : 'Update cash-outs'
+          }
+          isDisabled={!adjustments || isOffline || session.hasPendingWrites}
+          isSubmitting={isLoading}
+          onPress={() =>
+            balanceSession({
+              sessionId: session.id,
+              balanceSessionRequest: {
+                revision: session.revision,
+                membershipId,
+              },
+            })
+          }
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -10,6 +10,7 @@ import StatStrip from '../Layout/StatStrip';
 import PlayerName from '../Player/PlayerName';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
 import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 import EntryButtons from './EntryButtons';
 import { getNextBuyIn } from './nextBuyIn';
 import { describeStatus, listFigures } from './participantText';
@@ -82,12 +83,14 @@ function PlayerDetails({
         />
       )}
       {isEditable && (
-        <EntryButtons
-          session={session}
-          membershipId={membershipId}
-          onOpenSheet={sheets.replaceSheet}
-          onBuyInLogged={sheets.popSheet}
-        />
+        <SheetFooter>
+          <EntryButtons
+            session={session}
+            membershipId={membershipId}
+            onOpenSheet={sheets.replaceSheet}
+            onBuyInLogged={sheets.popSheet}
+          />
+        </SheetFooter>
       )}
     </>
   );

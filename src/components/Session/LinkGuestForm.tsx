@@ -9,6 +9,7 @@ import ActionButton from '../Button/ActionButton';
 import ConnectionHint from '../Feedback/ConnectionHint';
 import QueryView from '../Feedback/QueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
+import SheetFooter from '../Sheet/SheetFooter';
 import ErrorText from '../Text/ErrorText';
 import PlayerGrid from './PlayerGrid';
 
@@ -69,15 +70,16 @@ export default function LinkGuestForm({
           />
         )}
       </QueryView>
-      <ErrorText message={error ? getErrorMessage(error) : undefined} />
-      <ConnectionHint action="Linking a guest" />
-      <ActionButton
-        label={member ? `Link to ${member.displayName}` : 'Pick a member'}
-        isDisabled={member === null || isOffline}
-        isSubmitting={isLoading}
-        className="mt-1"
-        onPress={handleLink}
-      />
+      <SheetFooter>
+        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ConnectionHint action="Linking a guest" />
+        <ActionButton
+          label={member ? `Link to ${member.displayName}` : 'Pick a member'}
+          isDisabled={member === null || isOffline}
+          isSubmitting={isLoading}
+          onPress={handleLink}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -12,6 +12,7 @@ import LinkButton from '../Button/LinkButton';
 import ConnectionHint from '../Feedback/ConnectionHint';
 import QueryView from '../Feedback/QueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
+import SheetFooter from '../Sheet/SheetFooter';
 import ErrorText from '../Text/ErrorText';
 import SectionHeading from '../Text/SectionHeading';
 import PlayerGrid from './PlayerGrid';
@@ -91,19 +92,20 @@ export default function StartSessionForm({
           </>
         )}
       </QueryView>
-      <ErrorText message={error ? getErrorMessage(error) : undefined} />
-      <ConnectionHint action="Starting a session" />
-      <ActionButton
-        label={
-          hasSelection
-            ? `Start with ${formatCount(membershipIds.length, 'player')}`
-            : 'Start with an empty table'
-        }
-        isDisabled={isOffline}
-        isSubmitting={isLoading}
-        className="mt-1"
-        onPress={handleStart}
-      />
+      <SheetFooter>
+        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ConnectionHint action="Starting a session" />
+        <ActionButton
+          label={
+            hasSelection
+              ? `Start with ${formatCount(membershipIds.length, 'player')}`
+              : 'Start with an empty table'
+          }
+          isDisabled={isOffline}
+          isSubmitting={isLoading}
+          onPress={handleStart}
+        />
+      </SheetFooter>
     </>
   );
 }

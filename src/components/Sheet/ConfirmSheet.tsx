@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import ActionButton from '../Button/ActionButton';
 import ErrorText from '../Text/ErrorText';
 import Sheet from './Sheet';
+import SheetFooter from './SheetFooter';
 
 interface ConfirmSheetProps {
   isOpen: boolean;
@@ -37,19 +38,21 @@ export default function ConfirmSheet({
   return (
     <Sheet isOpen={isOpen} title={title} subtitle={message} onClose={onClose}>
       {children}
-      <ErrorText message={error} />
-      <ActionButton
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        isSubmitting={isSubmitting}
-        onPress={onConfirm}
-      />
-      <ActionButton
-        label={cancelLabel}
-        variant="secondary"
-        isDisabled={isSubmitting}
-        onPress={onClose}
-      />
+      <SheetFooter>
+        <ErrorText message={error} />
+        <ActionButton
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isSubmitting={isSubmitting}
+          onPress={onConfirm}
+        />
+        <ActionButton
+          label={cancelLabel}
+          variant="secondary"
+          isDisabled={isSubmitting}
+          onPress={onClose}
+        />
+      </SheetFooter>
     </Sheet>
   );
 }

@@ -1,9 +1,11 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { memo, type ReactNode } from 'react';
+import { PortalHost } from '@gorhom/portal';
+import { memo, useId, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import AppText from '../Text/AppText';
+import { FooterHostContext } from './FooterHostContext';
 import { IsInSheetContext } from './IsInSheetContext';
 
 interface SheetContentProps {
@@ -19,28 +21,43 @@ function SheetContent({
   children,
 }: SheetContentProps): ReactNode {
   const safeArea = useSafeAreaInsets();
+  const footerHostName = useId();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const minBottomPadding = safeArea.bottom + spacing.cardPadding;
+
+  // A sheet is as high as its scroll content, so the footer overlaps padding of its own height.
   return (
-    <BottomSheetScrollView
-      keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
-    >
-      <View
-        className="gap-3 px-5 pt-2"
-        style={{ paddingBottom: safeArea.bottom + spacing.cardPadding }}
+    <>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
       >
-        {Boolean(title) && (
-          <View className="mb-1 gap-1">
-            <AppText variant="cardTitle" role="heading">
-              {title}
-            </AppText>
-            {Boolean(subtitle) && (
-              <AppText color="foregroundMuted">{subtitle}</AppText>
-            )}
-          </View>
-        )}
-        <IsInSheetContext value>{children}</IsInSheetContext>
+        <View
+          className="gap-3 px-5 pt-2"
+          style={{ paddingBottom: Math.max(footerHeight, minBottomPadding) }}
+        >
+          {Boolean(title) && (
+            <View className="mb-1 gap-1">
+              <AppText variant="cardTitle" role="heading">
+                {title}
+              </AppText>
+              {Boolean(subtitle) && (
+                <AppText color="foregroundMuted">{subtitle}</AppText>
+              )}
+            </View>
+          )}
+          <FooterHostContext value={footerHostName}>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </FooterHostContext>
+        </View>
+      </BottomSheetScrollView>
+      <View
+        style={{ marginTop: -footerHeight }}
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        <PortalHost name={footerHostName} />
       </View>
-    </BottomSheetScrollView>
+    </>
   );
 }
 
