@@ -8,6 +8,11 @@ export const fontSizes = {
   pill: { fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** The most that the system text size enlarges `fontSizes`. */
+export const MAX_FONT_SCALE = 1.5;
+/** The same for the two largest sizes and for a screen's header. */
+export const MAX_DISPLAY_FONT_SCALE = 1.2;
+
 export const radii = { card: 20, field: 14 } as const;
 
 export const spacing = { screenMargin: 20, cardPadding: 16, gap: 12 } as const;

@@ -12,8 +12,8 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
+import { useFontScale } from '../../hooks/useFontScale';
 import PageDots from '../Layout/PageDots';
-import { MAX_FONT_SCALE } from '../Text/AppText';
 
 export const CHART_PAGE_HEIGHT = 196;
 const SWIPE_THRESHOLD = 10;
@@ -30,7 +30,7 @@ export default function ChartCarousel({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
   const [snappedIndex, setSnappedIndex] = useState(0);
   // The charts are the screen's slowest part, so they render after its first frame.
@@ -38,8 +38,7 @@ export default function ChartCarousel({
 
   const pages = Children.toArray(children).filter(isValidElement);
   const pageIndex = Math.min(snappedIndex, pages.length - 1);
-  const height =
-    CHART_PAGE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const height = CHART_PAGE_HEIGHT * useFontScale();
 
   return (
     <View className="-mx-5 gap-2.5">

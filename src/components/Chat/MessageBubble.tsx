@@ -1,14 +1,11 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import {
-  useWindowDimensions,
-  View,
-  type AccessibilityActionEvent,
-} from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useFontScale } from '../../hooks/useFontScale';
 import { getAvatarPalette } from '../../theme/avatarPalettes';
 import { formatTimeOfDay } from '../../utils/formatTime';
-import AppText, { MAX_FONT_SCALE } from '../Text/AppText';
+import AppText from '../Text/AppText';
 import type { ChatMessage } from './chatMessages';
 
 /** Room kept at the end of the text's last line for the time. */
@@ -40,8 +37,7 @@ export default function MessageBubble({
 }: MessageBubbleProps): ReactNode {
   const { author, text } = message;
   const statusText = getStatusText(message);
-  const { fontScale } = useWindowDimensions();
-  const statusWidth = STATUS_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const statusWidth = STATUS_WIDTH * useFontScale();
 
   const gesture = Gesture.Race(
     Gesture.Tap()

@@ -4,11 +4,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../theme/colors';
+import { MAX_FONT_SCALE } from '../../theme/metrics';
 import { formatInteger } from '../../utils/formatCount';
 import IconButton from '../Button/IconButton';
 import FieldFooter from '../Input/FieldFooter';
 import DiscardGuard from '../Sheet/DiscardGuard';
-import { MAX_FONT_SCALE } from '../Text/AppText';
 
 const COUNTER_THRESHOLD = 0.9 * MAX_MESSAGE_LENGTH;
 const TOO_LONG_MESSAGE = `Use up to ${formatInteger(MAX_MESSAGE_LENGTH)} characters.`;

@@ -3,10 +3,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../theme/colors';
-import { fontSizes, sizes } from '../../theme/metrics';
+import { fontSizes, MAX_FONT_SCALE, sizes } from '../../theme/metrics';
 import { IsInSheetContext } from '../Sheet/IsInSheetContext';
 import SheetTextInput, { type InputProps } from '../Sheet/SheetTextInput';
-import AppText, { MAX_FONT_SCALE } from '../Text/AppText';
+import AppText from '../Text/AppText';
 import FieldFooter, { type CharacterCounter } from './FieldFooter';
 
 export interface TextFieldProps extends InputProps {

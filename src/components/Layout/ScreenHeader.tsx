@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import IconButton from '../Button/IconButton';
 import AppText from '../Text/AppText';
 
@@ -32,13 +33,18 @@ export default function ScreenHeader({
           <AppText
             variant="heading"
             role="heading"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
             numberOfLines={subtitle || right ? 1 : 2}
           >
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText variant="caption" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            numberOfLines={1}
+          >
             {subtitle}
           </AppText>
         )}

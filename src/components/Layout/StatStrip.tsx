@@ -10,24 +10,41 @@ export interface Stat {
   color?: ThemeColor;
 }
 
+function StatCell({ label, value, color }: Stat): ReactNode {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      className="grow items-center"
+    >
+      <AppText variant="heading" color={color} isTabular>
+        {value}
+      </AppText>
+      <AppText variant="caption">{label}</AppText>
+    </View>
+  );
+}
+
+/** A row of figures. With too little room, it wraps in the middle. */
 export default function StatStrip({
   stats,
 }: {
   stats: readonly Stat[];
 }): ReactNode {
+  const middleIndex = Math.ceil(stats.length / 2);
+  const halves = [stats.slice(0, middleIndex), stats.slice(middleIndex)];
+
   return (
     <Card isPadded={false} className="flex-row flex-wrap gap-2 px-3 py-3">
-      {stats.map(({ label, value, color }) => (
+      {halves.map((half, index) => (
         <View
-          key={label}
-          accessible
-          aria-label={`${label}: ${value}`}
-          className="grow items-center"
+          key={index}
+          className="max-w-full flex-row flex-wrap gap-2"
+          style={{ flexGrow: half.length }}
         >
-          <AppText variant="heading" color={color} isTabular>
-            {value}
-          </AppText>
-          <AppText variant="caption">{label}</AppText>
+          {half.map(stat => (
+            <StatCell key={stat.label} {...stat} />
+          ))}
         </View>
       ))}
     </Card>

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { LiveSession } from '../../store/ledger/liveSession';
 import { fontSizes, spacing } from '../../theme/metrics';
-import { MAX_FONT_SCALE, type TextVariant } from '../Text/AppText';
+import type { TextVariant } from '../Text/AppText';
 import { listFigures } from './participantText';
 
 export const COLUMN_LABELS = ['In', 'Out', 'Net'];
@@ -41,13 +42,12 @@ function calculateTableLayout(
   windowWidth: number,
   fontScale: number,
 ): TableLayout {
-  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   const figureVariant = getFigureVariant(Math.max(...figureLengths));
   const characterWidth =
-    fontSizes[figureVariant].fontSize * textScale * CHARACTER_WIDTH_RATIO;
+    fontSizes[figureVariant].fontSize * fontScale * CHARACTER_WIDTH_RATIO;
   const figureWidths = figureLengths.map(length => length * characterWidth);
 
-  const minPlayerWidth = MIN_NAME_WIDTH * textScale;
+  const minPlayerWidth = MIN_NAME_WIDTH * fontScale;
   const usedWidth = figureWidths.reduce(
     (sum, figureWidth) => sum + figureWidth,
     2 * ROW_INSET + AVATAR_WIDTH + minPlayerWidth,
@@ -68,7 +68,8 @@ export function useTableLayout({
   participants,
   currency,
 }: LiveSession): TableLayout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const rows = participants.map(participant =>
     listFigures(participant, currency),
   );

@@ -1,10 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { MAX_DISPLAY_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/metrics';
 import { resolveColor, type ThemeColor } from '../../theme/themeColor';
-
-export const MAX_FONT_SCALE = 1.5;
-const MAX_DISPLAY_FONT_SCALE = 1.2;
 
 const WEIGHT_CLASSES = {
   regular: 'font-normal',
