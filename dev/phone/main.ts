@@ -3,6 +3,7 @@ import App from '../../App';
 import { name as appName } from '../../app.json';
 import { createBrowserServices } from './createBrowserServices';
 import { PhoneStore } from './phoneStore';
+import { reportFontScale } from './reportFontScale';
 import './phone.css';
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web names currentlyFocusedField.
@@ -11,6 +12,7 @@ Object.assign(TextInput.State, {
 });
 
 window.phoneStore = new PhoneStore();
+reportFontScale(window.phoneStore);
 
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {

@@ -30,6 +30,11 @@ textarea {
   outline: none;
 }
 
+/* A browser ignores a field's `selectionColor`. */
+::selection {
+  background: #b366ff66;
+}
+
 /* In a browser, React Navigation's theme names the desktop's font. */
 [role='tablist'] * {
   font-family: Roboto, sans-serif !important;

@@ -26,6 +26,8 @@ export interface PhoneState {
   launchUrl: string | null;
   isAirplaneMode: boolean;
   isForeground: boolean;
+  /** The system text size that `useWindowDimensions` reports. */
+  fontScale: number;
   hasCamera: boolean;
   cameraPermission: PermissionStatus;
   notificationPermission: PermissionStatus;
@@ -69,6 +71,7 @@ export class PhoneStore {
       credentials: null,
       launchUrl: null,
       isAirplaneMode: false,
+      fontScale: 1,
       hasCamera: true,
       cameraPermission: 'undetermined',
       notificationPermission: 'undetermined',

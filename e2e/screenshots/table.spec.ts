@@ -7,7 +7,6 @@ import {
   LONG_NAME_PLAYER,
   type HandOptions,
 } from '../../__tests__/fixtures/play';
-import { TABLE_MAX_FONT_SCALE } from '../../src/components/Table/tableLayout';
 import type {
   HandView,
   LiveMatch,
@@ -135,7 +134,7 @@ test('table turn', async ({
   await phone.launchApp({ player });
   await page.getByText('Two pair, aces and jacks').waitFor();
   await captureScreen('turn');
-  await captureLargeText('turn', TABLE_MAX_FONT_SCALE);
+  await captureLargeText('turn');
 
   await page.getByRole('button', { name: 'Call 80' }).click();
   await page.getByText('Sending your move…').waitFor();

@@ -1,11 +1,14 @@
 import path from 'node:path';
+import { applyPhoneTextSizes } from './applyPhoneTextSizes';
 import { LARGE_DISPLAY, SMALL_DISPLAY } from './displays';
-import { enlargeText } from './enlargeText';
 import { test as phoneTest, expect } from './fixtures';
 import { SCREENSHOT_DIRECTORY } from './paths';
 import type { Phone } from './Phone';
 import type { TestPlayer } from './TestServer';
 import { waitForStableLayout } from './waitForStableLayout';
+
+/** Android's largest text size. */
+const LARGE_FONT_SCALE = 2;
 
 interface ScreenshotFixtures {
   /** The main demo player. */
@@ -14,8 +17,8 @@ interface ScreenshotFixtures {
   phone: Phone;
   /** Saves `screenshots/<spec name>/<name>-<width>.png` for both displays. */
   captureScreen(name: string): Promise<void>;
-  /** As `captureScreen` for `<name>-large-text`, at the largest text size unless `fontScale` is given. */
-  captureLargeText(name: string, fontScale?: number): Promise<void>;
+  /** As `captureScreen` for `<name>-large-text`, at the largest system text size. */
+  captureLargeText(name: string): Promise<void>;
 }
 
 export const test = phoneTest.extend<ScreenshotFixtures>({
@@ -35,6 +38,7 @@ export const test = phoneTest.extend<ScreenshotFixtures>({
         await phone.setDisplay(display);
         await phone.network.waitUntilIdle();
         await waitForStableLayout(page);
+        await applyPhoneTextSizes(page);
         const fileName = `${name}-${display.viewport.width}.png`;
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, areaName, fileName),
@@ -42,11 +46,12 @@ export const test = phoneTest.extend<ScreenshotFixtures>({
       }
     }),
 
-  captureLargeText: ({ page, captureScreen }, provide) =>
-    provide(async (name, fontScale) => {
-      const restoreText = await enlargeText(page, fontScale);
+  captureLargeText: ({ phone, captureScreen }, provide) =>
+    provide(async name => {
+      await phone.updateState({ fontScale: LARGE_FONT_SCALE });
       await captureScreen(`${name}-large-text`);
-      await restoreText();
+      await phone.updateState({ fontScale: 1 });
+      await applyPhoneTextSizes(phone.page);
     }),
 });
 
