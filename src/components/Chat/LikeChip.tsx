@@ -1,19 +1,9 @@
 import clsx from 'clsx';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
 import { formatCount } from '../../utils/formatCount';
-import PokerChip from '../Artwork/PokerChip';
 import AppText from '../Text/AppText';
-
-const PEAK_SCALE = 2.2;
-const GROW_DURATION_MS = 140;
+import AnimatedChip from './AnimatedChip';
 
 interface LikeChipProps {
   likeCount: number;
@@ -27,23 +17,14 @@ export default function LikeChip({
   isLiked,
   onPress,
 }: LikeChipProps): ReactNode {
-  const scale = useSharedValue(1);
-  const chipStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-  const previousCountRef = useRef(likeCount);
-
-  useEffect(() => {
-    if (likeCount > previousCountRef.current) {
-      scale.set(
-        withSequence(
-          withTiming(PEAK_SCALE, { duration: GROW_DURATION_MS }),
-          withSpring(1),
-        ),
-      );
-    }
-    previousCountRef.current = likeCount;
-  }, [likeCount, scale]);
+  const [previousCount, setPreviousCount] = useState(likeCount);
+  const [increaseCount, setIncreaseCount] = useState(0);
+  if (likeCount !== previousCount) {
+    setPreviousCount(likeCount);
+  }
+  if (likeCount > previousCount) {
+    setIncreaseCount(increaseCount + 1);
+  }
 
   if (likeCount === 0) {
     return null;
@@ -60,9 +41,7 @@ export default function LikeChip({
         isLiked ? 'border-highlight/70' : 'border-outlineStrong',
       )}
     >
-      <Animated.View style={chipStyle}>
-        <PokerChip size={17} />
-      </Animated.View>
+      <AnimatedChip animationCount={increaseCount} />
       <AppText variant="pill" weight="bold" isTabular>
         {likeCount}
       </AppText>

@@ -1,8 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { getAvatarPalette } from '../../theme/avatarPalettes';
+import { View, type ViewStyle } from 'react-native';
+import {
+  getAvatarPalette,
+  type AvatarPalette,
+} from '../../theme/avatarPalettes';
 import { resolveColor, type ThemeColor } from '../../theme/themeColor';
-import GradientFill from '../Layout/GradientFill';
 import AppText from '../Text/AppText';
 
 /** The ring's width plus the gap inside it. */
@@ -18,6 +20,19 @@ interface PlayerAvatarProps {
   isOnline?: boolean;
 }
 
+/** An inset shadow draws the gradient, because an SVG per avatar slows a list's first frame. */
+function getCircleStyle(palette: AvatarPalette, diameter: number): ViewStyle {
+  const offset = Math.round(diameter * 0.22);
+  const blurRadius = Math.round(diameter * 0.6);
+  return {
+    width: diameter,
+    height: diameter,
+    borderRadius: diameter / 2,
+    backgroundColor: palette.end,
+    boxShadow: `inset ${offset}px ${offset}px ${blurRadius}px ${palette.start}`,
+  };
+}
+
 /** Decorative: the text beside it gives the name and the online status. */
 function PlayerAvatar({
   id,
@@ -26,17 +41,15 @@ function PlayerAvatar({
   ringColor,
   isOnline = false,
 }: PlayerAvatarProps): ReactNode {
-  const palette = getAvatarPalette(id);
   const diameter = ringColor ? size - 2 * RING_INSET : size;
   const [initial = ''] = name.trim();
 
   const circle = (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-full"
-      style={{ width: diameter, height: diameter }}
+      className="items-center justify-center"
+      style={getCircleStyle(getAvatarPalette(id), diameter)}
     >
-      <GradientFill startColor={palette.start} endColor={palette.end} />
       <AppText
         weight="bold"
         allowFontScaling={false}

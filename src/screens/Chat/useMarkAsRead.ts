@@ -9,7 +9,10 @@ export function useMarkAsRead(leagueId: string, messageId?: string): void {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOffline = useIsOffline();
-  const [markMessageRead] = useMarkMessageReadMutation();
+  // The request's progress must not re-render the chat.
+  const [markMessageRead] = useMarkMessageReadMutation({
+    selectFromResult: () => ({}),
+  });
   const canReport = isFocused && isForeground && !isOffline;
 
   useEffect(() => {
