@@ -4,6 +4,7 @@ import {
   GUEST_NAME,
   type EntrySpec,
 } from '../../fixtures/sessions';
+import { advanceTime } from '../../support/advanceTime';
 import { pressButton } from '../../support/pressButton';
 import {
   CREATE_ROUTE,
@@ -42,6 +43,22 @@ describe('the one-tap button', () => {
 
     expect(await findRow('RiverRat')).toHaveTextContent(/pending\$40/);
   });
+
+  it.each([
+    [100, /pending\$40/],
+    [500, /pending\$60/],
+  ])(
+    'after two taps %i ms apart shows %s',
+    async (intervalMs, expectedText) => {
+      await renderLiveSession(createSessionServer([VIEWER_BUY_IN]));
+
+      await pressButton('Rebuy $20');
+      await advanceTime(intervalMs);
+      await pressButton('Rebuy $20');
+
+      expect(await findRow('RiverRat')).toHaveTextContent(expectedText);
+    },
+  );
 
   it('triggers a haptic', async () => {
     const { services } = await renderLiveSession(createSessionServer());

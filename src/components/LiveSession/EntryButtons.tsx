@@ -1,6 +1,6 @@
 import { formatMoney } from '@homefelt/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import {
@@ -12,6 +12,8 @@ import ActionButton from '../Button/ActionButton';
 import { getNextBuyIn } from './nextBuyIn';
 import { useEntryActions } from './useEntryActions';
 import type { SessionSheet } from './useSheetStack';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface EntryButtonsProps {
   session: LiveSession;
@@ -31,8 +33,16 @@ export default function EntryButtons({
   const { logEntry } = useEntryActions(session);
   const participant = findParticipant(session, membershipId);
   const { type, actionLabel } = getNextBuyIn(session, membershipId);
+  const lastBuyInTimeMs = useRef(0);
 
   const handleBuyIn = (): void => {
+    // A double tap would log two entries, and Undo would remove only one.
+    if (
+      Math.abs(Date.now() - lastBuyInTimeMs.current) < DOUBLE_TAP_INTERVAL_MS
+    ) {
+      return;
+    }
+    lastBuyInTimeMs.current = Date.now();
     logEntry({ membershipId, type, amount: session.buyIn });
     onBuyInLogged?.();
   };
