@@ -79,7 +79,13 @@ test('sessions and a recap', async ({
   await captureScreen('recap-offline');
 });
 
-test('first session', async ({ phone, page, player, captureScreen }) => {
+test('first session', async ({
+  phone,
+  page,
+  player,
+  captureLargeText,
+  captureScreen,
+}) => {
   await phone.network.replaceResponse(SCREENS.sessions.endpoint, {
     items: [],
     nextCursor: null,
@@ -96,6 +102,7 @@ test('first session', async ({ phone, page, player, captureScreen }) => {
     await page.getByRole('checkbox', { name }).click();
   }
   await captureScreen('start');
+  await captureLargeText('start');
   await phone.setAirplaneMode(true);
   await captureScreen('start-offline');
 });

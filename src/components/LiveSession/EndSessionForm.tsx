@@ -16,6 +16,7 @@ import ConnectionHint from '../Feedback/ConnectionHint';
 import Notice from '../Feedback/Notice';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
+import SheetFooter from '../Sheet/SheetFooter';
 import ErrorText from '../Text/ErrorText';
 import EndTimePicker from './EndTimePicker';
 
@@ -27,11 +28,14 @@ const DISCARD_BUTTON = {
 
 interface EndSessionFormProps {
   session: LiveSession;
+  /** Rendered below the button that ends the session. */
+  backButton: ReactNode;
   onDiscarded(): void;
 }
 
 export default function EndSessionForm({
   session,
+  backButton,
   onDiscarded,
 }: EndSessionFormProps): ReactNode {
   const { haptics } = useServices();
@@ -94,15 +98,17 @@ export default function EndSessionForm({
           message="This phone still has pending entries. You can end the session once they’re saved."
         />
       )}
-      <ErrorText message={error ? getErrorMessage(error) : undefined} />
-      <ConnectionHint action="Ending a session" />
-      <ActionButton
-        {...(hasResults ? LOCK_BUTTON : DISCARD_BUTTON)}
-        isDisabled={isOffline || session.hasPendingWrites}
-        isSubmitting={isLoading}
-        className="mt-1"
-        onPress={handleEnd}
-      />
+      <SheetFooter>
+        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ConnectionHint action="Ending a session" />
+        <ActionButton
+          {...(hasResults ? LOCK_BUTTON : DISCARD_BUTTON)}
+          isDisabled={isOffline || session.hasPendingWrites}
+          isSubmitting={isLoading}
+          onPress={handleEnd}
+        />
+        {backButton}
+      </SheetFooter>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { showInfoToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
 import Notice from '../Feedback/Notice';
 import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 import EndChecklist from './EndChecklist';
 import EndSessionForm from './EndSessionForm';
 import { getEndStatus } from './endStatus';
@@ -26,6 +27,14 @@ export default function EndSheet({
     }
   };
 
+  const backButton = (
+    <ActionButton
+      label="Back to the table"
+      variant="secondary"
+      onPress={sheets.popSheet}
+    />
+  );
+
   return (
     <Sheet
       isOpen={sheets.topSheet?.kind === 'end'}
@@ -36,24 +45,27 @@ export default function EndSheet({
       {nextStep !== 'discard' && (
         <EndChecklist session={session} sheets={sheets} />
       )}
+      {nextStep === 'cashOut' && <SheetFooter>{backButton}</SheetFooter>}
       {nextStep === 'balance' && (
         <>
           <Notice message="Recount the chips and look for a missed rebuy. If it’s still off, share out the difference." />
-          <ActionButton
-            label="Balance the table"
-            icon={Scale}
-            onPress={() => sheets.pushSheet({ kind: 'balance' })}
-          />
+          <SheetFooter>
+            <ActionButton
+              label="Balance the table"
+              icon={Scale}
+              onPress={() => sheets.pushSheet({ kind: 'balance' })}
+            />
+            {backButton}
+          </SheetFooter>
         </>
       )}
       {canEnd && (
-        <EndSessionForm session={session} onDiscarded={handleDiscarded} />
+        <EndSessionForm
+          session={session}
+          backButton={backButton}
+          onDiscarded={handleDiscarded}
+        />
       )}
-      <ActionButton
-        label="Back to the table"
-        variant="secondary"
-        onPress={sheets.popSheet}
-      />
     </Sheet>
   );
 }

@@ -1,8 +1,10 @@
 import { calculateTotals, formatMoney } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { LiveSession } from '../../store/ledger/liveSession';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import ChipRow from '../Artwork/ChipRow';
 import ProgressBar from '../Feedback/ProgressBar';
@@ -18,13 +20,15 @@ export default function TableTotalCard({
   session: LiveSession;
 }): ReactNode {
   const isNarrow = useIsNarrow();
+  const isTextLarge = useFontScale() > MAX_DISPLAY_FONT_SCALE;
   const { currency, participants } = session;
   const { buyInTotal, cashOutTotal } = calculateTotals(session.entries);
   const isOverdrawn = cashOutTotal > buyInTotal;
   const amountText = formatMoney(Math.abs(buyInTotal - cashOutTotal), currency);
   const hasChips =
+    !isTextLarge &&
     amountText.length <=
-    MAX_AMOUNT_LENGTH_BESIDE_CHIPS[isNarrow ? 'narrow' : 'regular'];
+      MAX_AMOUNT_LENGTH_BESIDE_CHIPS[isNarrow ? 'narrow' : 'regular'];
   const cashedOutCount = participants.filter(
     ({ status }) => status === 'cashedOut',
   ).length;
