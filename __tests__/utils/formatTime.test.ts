@@ -1,6 +1,7 @@
 import {
   formatAge,
   formatClock,
+  formatCountdown,
   formatDay,
   formatDuration,
   formatRelativeDay,
@@ -46,4 +47,12 @@ it.each([
   [8_048_000, '2:14:08'],
 ])('formats a clock at %i ms as %s', (durationMs, expected) => {
   expect(formatClock(durationMs)).toBe(expected);
+});
+
+it.each([
+  [29_001, '0:30'],
+  [1, '0:01'],
+  [0, '0:00'],
+])('counts down %i ms as %s', (remainingMs, expected) => {
+  expect(formatCountdown(remainingMs)).toBe(expected);
 });

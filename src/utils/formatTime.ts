@@ -82,3 +82,8 @@ export function formatClock(durationMs: number): string {
   const hourCount = Math.floor(minuteCount / 60);
   return `${hourCount}:${padTwoDigits(minuteCount % 60)}:${seconds}`;
 }
+
+/** As `formatClock`, but rounded up, so that "0:00" appears only when the time is over. */
+export function formatCountdown(remainingMs: number): string {
+  return formatClock(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
+}
