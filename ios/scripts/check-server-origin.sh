@@ -6,7 +6,7 @@ if [ "$CONFIGURATION" != Release ]; then
   exit 0
 fi
 
-if ! grep -Eqs "^SERVER_ORIGIN=[\"']?https://" "$SRCROOT/../.env.production"; then
-  echo "error: .env.production must set SERVER_ORIGIN to an https:// URL" >&2
+if ! grep -Eqs "^SERVER_ORIGIN=[\"']?https://[^/ \"']+/?[\"']?\$" "$SRCROOT/../.env.production"; then
+  echo "error: .env.production must set SERVER_ORIGIN to an https:// URL without a path" >&2
   exit 1
 fi
