@@ -6,6 +6,16 @@ import {
 } from '@react-native-firebase/crashlytics';
 import type { CrashReporter } from '../deviceServices';
 
+interface RejectionTracker {
+  allRejections: boolean;
+  onUnhandled(id: number, reason: unknown): void;
+}
+
+// React Native declares this global without its members.
+declare const HermesInternal: {
+  enablePromiseRejectionTracker(tracker: RejectionTracker): void;
+};
+
 const consoleReporter: CrashReporter = {
   setUserId() {},
   recordError(error) {
@@ -26,8 +36,19 @@ export function createCrashReporter(): CrashReporter {
     return consoleReporter;
   }
 
-  // Installs the handlers for uncaught errors and unhandled rejections.
+  // Installs the handler for uncaught errors.
   const crashlytics = getCrashlytics();
+
+  // Crashlytics tracks only the `promise` polyfill, which Hermes does not use. Collection is off
+  // in a debug build, which therefore keeps React Native's own tracker.
+  if (crashlytics.isCrashlyticsCollectionEnabled) {
+    HermesInternal.enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_id, reason) =>
+        recordError(crashlytics, convertToError(reason)),
+    });
+  }
+
   return {
     setUserId(userId) {
       void setUserId(crashlytics, userId ?? '');
