@@ -71,7 +71,9 @@ export interface Notifications {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
+  /** Requires the `granted` permission. */
   display(notification: LocalNotification): Promise<void>;
+  /** Requires the `granted` permission and a `timestampMs` in the future. */
   schedule(notification: LocalNotification, timestampMs: number): Promise<void>;
   cancelAll(): Promise<void>;
   /** The `url` of the notification whose press launched the app, if any. */
@@ -100,7 +102,7 @@ export interface Clipboard {
   setText(text: string): void;
 }
 
-export type HapticEffect = 'selection' | 'impact' | 'success' | 'warning';
+type HapticEffect = 'selection' | 'impact' | 'success' | 'warning';
 
 export interface Haptics {
   trigger(effect: HapticEffect): void;

@@ -25,16 +25,20 @@ function getUrl(notification: Notification | undefined): string | null {
 export function createNotificationPresses(): NotificationPresses {
   const listeners = new Set<(url: string) => void>();
   let pendingUrl: string | null = null;
+  // Android can return a press that was already reported when the app's root mounts again.
+  let lastReportedId: string | undefined;
 
   function handleEvent({ type, detail }: Event): void {
     const url = getUrl(detail.notification);
     if (type !== EventType.PRESS || url === null) {
       return;
     }
-    if (listeners.size === 0 && Platform.OS === 'ios') {
+    if (listeners.size > 0) {
+      lastReportedId = detail.notification?.id;
+      listeners.forEach(listener => listener(url));
+    } else if (Platform.OS === 'ios') {
       pendingUrl = url;
     }
-    listeners.forEach(listener => listener(url));
   }
 
   function takePendingUrl(): string | null {
@@ -52,7 +56,11 @@ export function createNotificationPresses(): NotificationPresses {
         return takePendingUrl();
       }
       const initialPress = await notifee.getInitialNotification();
-      return getUrl(initialPress?.notification);
+      if (!initialPress || initialPress.notification.id === lastReportedId) {
+        return null;
+      }
+      lastReportedId = initialPress.notification.id;
+      return getUrl(initialPress.notification);
     },
 
     subscribeToPress(listener) {

@@ -86,23 +86,15 @@ export function createNotifications(storage: KeyValueStorage): Notifications {
     },
 
     async display(notification) {
-      if ((await getPermission()) === 'granted') {
-        await notifee.displayNotification(
-          await buildNotification(notification),
-        );
-      }
+      await notifee.displayNotification(await buildNotification(notification));
     },
 
     async schedule(notification, timestampMs) {
-      const isGranted = (await getPermission()) === 'granted';
-      // Notifee throws for a timestamp in the past.
-      if (isGranted && timestampMs > Date.now()) {
-        // Without `alarmManager` the trigger is inexact and needs no alarm permission.
-        await notifee.createTriggerNotification(
-          await buildNotification(notification),
-          { type: TriggerType.TIMESTAMP, timestamp: timestampMs },
-        );
-      }
+      // Without `alarmManager` the trigger is inexact and needs no alarm permission.
+      await notifee.createTriggerNotification(
+        await buildNotification(notification),
+        { type: TriggerType.TIMESTAMP, timestamp: timestampMs },
+      );
     },
 
     cancelAll() {
