@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
+import { authEndpoints } from '../../../src/store/api/accountEndpoints';
 import { serverTimeOffsetMeasured } from '../../../src/store/slices/connectionSlice';
-import { HOUR_MS } from '../../../src/utils/formatTime';
+import { HOUR_MS, SECOND_MS } from '../../../src/utils/formatTime';
 import { isNotificationScheduled } from '../../../src/utils/scheduledNotifications';
 import { createRundown } from '../../fixtures/bots';
 import { createFakeServices } from '../../support/createFakeServices';
@@ -9,7 +10,7 @@ import { startTestRuntime } from '../../support/startTestRuntime';
 
 const RUNDOWN = createRundown();
 
-async function startPhone({ upcoming = null, permission = 'granted' } = {}) {
+async function startRuntime({ upcoming = null, permission = 'granted' } = {}) {
   const server = new FakeServer().reply('GET /me/rundowns', {
     today: null,
     upcoming,
@@ -34,7 +35,7 @@ function publishPush(server: FakeServer, id: string) {
 }
 
 it('schedules the upcoming rundown when the app connects', async () => {
-  const { notifications } = await startPhone({ upcoming: RUNDOWN });
+  const { notifications } = await startRuntime({ upcoming: RUNDOWN });
 
   await waitFor(() =>
     expect(notifications.schedule.mock.calls).toMatchObject([
@@ -43,8 +44,34 @@ it('schedules the upcoming rundown when the app connects', async () => {
   );
 });
 
+it('does not schedule a rundown that is already due', async () => {
+  const { notifications } = await startRuntime({
+    upcoming: createRundown({ dueAt: new Date().toISOString() }),
+  });
+
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(notifications.schedule).not.toHaveBeenCalled();
+});
+
+it('does not schedule a rundown that arrives after sign-out', async () => {
+  const reply = new Promise(resolve => {
+    setTimeout(resolve, SECOND_MS, { today: null, upcoming: RUNDOWN });
+  });
+  const services = createFakeServices(
+    new FakeServer().reply('GET /me/rundowns', () => reply),
+  );
+  const { store } = await startTestRuntime(services);
+  await jest.advanceTimersByTimeAsync(0);
+
+  store.dispatch(authEndpoints.endpoints.signOut.initiate());
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+
+  expect(services.notifications.schedule).not.toHaveBeenCalled();
+});
+
 it('schedules a reported match by the server’s clock', async () => {
-  const { server, store, notifications } = await startPhone();
+  const { server, store, notifications } = await startRuntime();
   store.dispatch(serverTimeOffsetMeasured(HOUR_MS));
 
   server.publish({ type: 'rundown.updated', rundown: RUNDOWN });
@@ -58,7 +85,7 @@ it('schedules a reported match by the server’s clock', async () => {
 });
 
 it('does not display the push of a scheduled rundown', async () => {
-  const { server, storage, notifications } = await startPhone({
+  const { server, storage, notifications } = await startRuntime({
     upcoming: RUNDOWN,
   });
   await waitFor(async () =>
@@ -76,7 +103,7 @@ it('does not display the push of a scheduled rundown', async () => {
 });
 
 it('displays the push of a rundown that it had no permission to schedule', async () => {
-  const { server, notifications } = await startPhone({
+  const { server, notifications } = await startRuntime({
     upcoming: RUNDOWN,
     permission: 'denied',
   });

@@ -1,5 +1,6 @@
 import { matchEvent } from '../../realtime/realtimeActions';
 import { scheduleNotification } from '../../utils/scheduledNotifications';
+import { authEndpoints } from '../api/accountEndpoints';
 import { botEndpoints } from '../api/botEndpoints';
 import type { RundownSummary } from '../api/generated/rundowns';
 import { generatedApi as trainingApi } from '../api/generated/training';
@@ -56,13 +57,19 @@ export function addMirrorListeners(startListening: StartListening): void {
     },
   });
 
-  startListening({
+  const unsubscribeFromRundowns = startListening({
     matcher: rundownEndpoints.endpoints.getCurrentRundowns.matchFulfilled,
     effect: async ({ payload: { upcoming } }, { dispatch }) => {
       if (upcoming !== null) {
         await dispatch(scheduleRundown(upcoming));
       }
     },
+  });
+
+  // A reply that arrives after sign-out would schedule this user's record for the phone's next user.
+  startListening({
+    matcher: authEndpoints.endpoints.signOut.matchPending,
+    effect: () => unsubscribeFromRundowns(),
   });
 
   startListening({
