@@ -87,6 +87,17 @@ it('replaces a half-open socket', async () => {
   expect(server.sockets.map(socket => socket.isOpen)).toEqual([false, true]);
 });
 
+it('times out from the first of two unanswered heartbeats', async () => {
+  const { client, socket } = await connectClient();
+  socket.isHalfOpen = true;
+  await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS / 2);
+
+  client.verifyConnection();
+  await jest.advanceTimersByTimeAsync(REPLY_TIMEOUT_MS);
+
+  expect(socket.isOpen).toBe(false);
+});
+
 it('backs off while the server is unreachable', async () => {
   const { server } = await connectClient();
 

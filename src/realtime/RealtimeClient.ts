@@ -41,13 +41,13 @@ export class RealtimeClient {
       onClose: () => socket === this.socket && this.handleFailure(),
     });
     this.socket = socket;
-    this.expectReply();
+    this.startReplyTimer();
   }
 
   disconnect(): void {
     clearInterval(this.heartbeatTimer);
-    clearTimeout(this.replyTimer);
     clearTimeout(this.retryTimer);
+    this.cancelReplyTimer();
     const socket = this.socket;
     this.socket = null;
     this.isAuthenticated = false;
@@ -98,7 +98,7 @@ export class RealtimeClient {
   }
 
   private handleMessage(text: string): void {
-    clearTimeout(this.replyTimer);
+    this.cancelReplyTimer();
     const frame: ServerFrame = JSON.parse(text);
     if (frame.type === 'authenticated') {
       this.handleAuthenticated();
@@ -130,13 +130,21 @@ export class RealtimeClient {
 
   // React Native's WebSocket exposes no pong, so the heartbeat is a JSON frame.
   private sendHeartbeat(): void {
-    this.expectReply();
+    this.startReplyTimer();
     this.sendFrame({ type: 'heartbeat' });
   }
 
-  private expectReply(): void {
+  /** The timeout counts from the first unanswered frame, so a later heartbeat cannot extend it. */
+  private startReplyTimer(): void {
+    this.replyTimer ??= setTimeout(
+      () => this.handleFailure(),
+      REPLY_TIMEOUT_MS,
+    );
+  }
+
+  private cancelReplyTimer(): void {
     clearTimeout(this.replyTimer);
-    this.replyTimer = setTimeout(() => this.handleFailure(), REPLY_TIMEOUT_MS);
+    this.replyTimer = undefined;
   }
 
   private sendFrame(frame: ClientFrame): void {

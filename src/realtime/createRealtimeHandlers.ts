@@ -1,14 +1,26 @@
 import { accountEndpoints } from '../store/api/accountEndpoints';
 import type { ServerFrame } from '../store/api/generated/realtime';
 import { serverApi } from '../store/api/serverApi';
-import type { AppDispatch } from '../store/createStore';
+import type { AppDispatch, AppThunk } from '../store/createStore';
 import {
+  selectIsOffline,
   serverTimeOffsetMeasured,
   socketConnected,
   socketDisconnected,
 } from '../store/slices/connectionSlice';
 import { eventReceived, subscriptionChanged } from './realtimeActions';
 import type { RealtimeHandlers } from './RealtimeClient';
+
+const refetchQueriesOnScreen = serverApi.internalActions.onOnline;
+
+/** Requests can fail while the socket stays open, and no reconnect then refetches them. */
+function refetchQueriesIfOffline(): AppThunk {
+  return (dispatch, getState) => {
+    if (selectIsOffline(getState())) {
+      dispatch(refetchQueriesOnScreen());
+    }
+  };
+}
 
 /** Translates what happens on the socket into store actions. */
 export function createRealtimeHandlers(
@@ -23,10 +35,11 @@ export function createRealtimeHandlers(
       case 'authenticated':
         measureTimeOffset(frame.serverTime);
         dispatch(socketConnected());
-        // Refetches every query on screen.
-        dispatch(serverApi.internalActions.onOnline());
+        dispatch(refetchQueriesOnScreen());
         break;
       case 'heartbeat':
+        // Runs first, because a measurement ends the offline state.
+        dispatch(refetchQueriesIfOffline());
         measureTimeOffset(frame.serverTime);
         break;
       case 'subscribed':
