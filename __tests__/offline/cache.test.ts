@@ -1,16 +1,18 @@
 import { CACHE_SAVE_DELAY_MS } from '../../src/offline/CacheStorage';
 import { OFFLINE_ENDPOINT_NAMES } from '../../src/offline/offlineEndpoints';
 import { MAX_CACHE_LENGTH } from '../../src/offline/serializeCache';
+import { accountEndpoints } from '../../src/store/api/accountEndpoints';
 import { chatEndpoints } from '../../src/store/api/chatEndpoints';
 import { leagueEndpoints } from '../../src/store/api/leagueEndpoints';
 import { serverApi } from '../../src/store/api/serverApi';
 import { selectQueuedWrites } from '../../src/store/slices/writeQueueSlice';
-import { VIEWER_ID } from '../fixtures/account';
+import { createAccount, VIEWER_ID } from '../fixtures/account';
 import storedQueueVersion1 from '../fixtures/storedQueueVersion1.json';
 import { createFakeServices } from '../support/createFakeServices';
 import { FakeServer } from '../support/FakeServer';
 import { startTestRuntime } from '../support/startTestRuntime';
 
+const { getAccount } = accountEndpoints.endpoints;
 const { getLeague } = leagueEndpoints.endpoints;
 
 async function fetchLeagues(leagues) {
@@ -112,6 +114,40 @@ it('drops the oldest response when the cache is full', async () => {
   expect(readLeague(restartedRuntime, 'newer').id).toBe('newer');
 });
 
+it('keeps the account when a newer response fills the cache', async () => {
+  const name = 'x'.repeat(MAX_CACHE_LENGTH - 100);
+  const services = createFakeServices(
+    new FakeServer()
+      .reply('GET /me', createAccount())
+      .reply('GET /leagues/league', { name }),
+  );
+  const { store } = await startTestRuntime(services);
+  store.dispatch(getAccount.initiate());
+  await jest.advanceTimersByTimeAsync(2 * CACHE_SAVE_DELAY_MS);
+  store.dispatch(getLeague.initiate({ leagueId: 'league' }));
+  await jest.advanceTimersByTimeAsync(2 * CACHE_SAVE_DELAY_MS);
+
+  const restartedRuntime = await startTestRuntime(services);
+
+  const { data } = getAccount.select()(restartedRuntime.store.getState());
+  expect(data).toEqual(createAccount());
+});
+
+it('removes a league from storage once the user has lost access to it', async () => {
+  const { services, runtime } = await fetchLeagues([{ id: 'league' }]);
+  services.network
+    .setReachable(true)
+    .refuse('GET /leagues/league', 404, 'No league found');
+  runtime.store.dispatch(
+    getLeague.initiate({ leagueId: 'league' }, { forceRefetch: true }),
+  );
+  await jest.advanceTimersByTimeAsync(2 * CACHE_SAVE_DELAY_MS);
+
+  const restartedRuntime = await startTestRuntime(services);
+
+  expect(readLeague(restartedRuntime, 'league')).toBeUndefined();
+});
+
 it('opens a cache stored in format version 1', async () => {
   const services = createFakeServices(new FakeServer().setReachable(false));
   await services.storage.setItem(
@@ -125,18 +161,26 @@ it('opens a cache stored in format version 1', async () => {
 });
 
 it.each(['{"version":1,"entr', '{"version":1,"entries":[7]}', 'null'])(
-  'discards the corrupt cache %s and keeps the queue',
+  'discards the corrupt cache %s',
   async corruptText => {
     const services = createFakeServices(new FakeServer().setReachable(false));
     await services.storage.setItem(`cache:${VIEWER_ID}`, corruptText);
-    await services.storage.setItem(
-      `queue:${VIEWER_ID}`,
-      JSON.stringify(storedQueueVersion1),
-    );
 
-    const runtime = await startTestRuntime(services);
+    await startTestRuntime(services);
 
     expect(await services.storage.getItem(`cache:${VIEWER_ID}`)).toBeNull();
-    expect(selectQueuedWrites(runtime.store.getState())).toHaveLength(1);
   },
 );
+
+it('keeps the queue when the cache is corrupt', async () => {
+  const services = createFakeServices(new FakeServer().setReachable(false));
+  await services.storage.setItem(`cache:${VIEWER_ID}`, 'null');
+  await services.storage.setItem(
+    `queue:${VIEWER_ID}`,
+    JSON.stringify(storedQueueVersion1),
+  );
+
+  const runtime = await startTestRuntime(services);
+
+  expect(selectQueuedWrites(runtime.store.getState())).toHaveLength(1);
+});

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasErrorStatus } from '../store/api/apiError';
 import type { RootState } from '../store/createStore';
 import { keepFirstPage } from './keepFirstPage';
 import { OFFLINE_ENDPOINT_NAMES } from './offlineEndpoints';
@@ -22,13 +23,22 @@ export type CachedQuery = NonNullable<
   RootState['serverApi']['queries'][string]
 >;
 
-/** Most recently fetched first. */
+/** No screen opens without the account. Other responses rank by the time of their fetch. */
+function getPriority({
+  endpointName,
+  fulfilledTimeStamp = 0,
+}: CachedQuery): number {
+  return endpointName === 'getAccount' ? Infinity : fulfilledTimeStamp;
+}
+
+/** Highest priority first. A 404 means that the user has lost access, so its earlier data is omitted. */
 export function listOfflineQueries(state: RootState): CachedQuery[] {
   return Object.values(state.serverApi.queries)
     .filter(query => query !== undefined)
     .filter(query => OFFLINE_ENDPOINT_NAMES.has(query.endpointName))
     .filter(query => query.data !== undefined)
-    .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0));
+    .filter(query => !hasErrorStatus(query.error, 404))
+    .sort((first, second) => getPriority(second) - getPriority(first));
 }
 
 /** Serializes those of `queries` that fit in `MAX_CACHE_LENGTH`, preferring the earlier ones. */
