@@ -97,5 +97,3 @@ export function createFakeServices(network: Network) {
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
   };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;
