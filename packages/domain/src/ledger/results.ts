@@ -1,5 +1,5 @@
 import type { Currency } from '../money/currency.ts';
-import { formatPlainAmount } from '../money/formatMoney.ts';
+import { formatGroupedAmount } from '../money/formatMoney.ts';
 import type { LedgerEntry } from './entry.ts';
 import { listMissingCashOuts, listParticipants } from './participants.ts';
 import { calculateImbalance } from './totals.ts';
@@ -21,9 +21,9 @@ export function isSessionLockable(entries: readonly LedgerEntry[]): boolean {
   );
 }
 
-/** "Off by 10" or "Off by 0.50", in either direction. */
+/** "Off by 10" or "Off by 1,240.50", in either direction. */
 export function formatImbalance(imbalance: number, currency: Currency): string {
-  return `Off by ${formatPlainAmount(Math.abs(imbalance), currency)}`;
+  return `Off by ${formatGroupedAmount(Math.abs(imbalance), currency)}`;
 }
 
 /** Adds `isDinner`, which is true for every row tied for the highest net. */

@@ -46,6 +46,14 @@ export function formatNet(net: number, currency: Currency): string {
   return `${plusSign}${formatMoney(net, currency)}`;
 }
 
+/** Formats minor units without a symbol: "10", "0.50", "1,240". */
+export function formatGroupedAmount(
+  amount: number,
+  currency: Currency,
+): string {
+  return formatMinorUnits(amount, currency, {});
+}
+
 /** Formats minor units without symbol or grouping: "10", "0.50", "1240". */
 export function formatPlainAmount(amount: number, currency: Currency): string {
   return formatMinorUnits(amount, currency, { useGrouping: false });

@@ -85,6 +85,7 @@ describe('formatImbalance', () => {
   it.each([
     [-1000, 'Off by 10'],
     [50, 'Off by 0.50'],
+    [-74_074_068, 'Off by 740,740.68'],
   ])('formats %i as "%s"', (imbalance, expectedText) => {
     expect(formatImbalance(imbalance, USD)).toBe(expectedText);
   });
