@@ -3,6 +3,7 @@ import { hasErrorStatus } from '../../store/api/apiError';
 import type { League } from '../../store/api/generated/leagues';
 import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
 import type { QueryResult } from '../Feedback/QueryView';
+import { useSeasonDayRefetch } from './useSeasonDayRefetch';
 
 /** Loads a league, and keeps everything cached about it current while the caller is mounted. */
 export function useLeague(leagueId: string): QueryResult<League> {
@@ -10,5 +11,6 @@ export function useLeague(leagueId: string): QueryResult<League> {
   const isMember = !hasErrorStatus(query.error, 404);
   // The server drops a removed member's subscription, so one who rejoins must subscribe again.
   useChannel(isMember ? `league:${leagueId}` : null);
+  useSeasonDayRefetch(query.refetch);
   return isMember ? query : { ...query, data: undefined };
 }

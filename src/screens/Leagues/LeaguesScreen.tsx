@@ -12,8 +12,8 @@ import CardSkeletons from '../../components/League/CardSkeletons';
 import JoinRequestList from '../../components/League/JoinRequestList';
 import LeagueCard from '../../components/League/LeagueCard';
 import NoLeaguesView from '../../components/League/NoLeaguesView';
+import { useSeasonDayRefetch } from '../../components/League/useSeasonDayRefetch';
 import NotificationBell from '../../components/Notifications/NotificationBell';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { LeagueSummary } from '../../store/api/generated/leagues';
 import { useListJoinRequestsQuery } from '../../store/api/joinRequestEndpoints';
 import { useListLeaguesQuery } from '../../store/api/leagueEndpoints';
@@ -31,11 +31,10 @@ export default function LeaguesScreen(): ReactNode {
   const leaguesQuery = useListLeaguesQuery();
   const joinRequestsQuery = useListJoinRequestsQuery();
   const joinRequests = joinRequestsQuery.data ?? [];
+  useSeasonDayRefetch(leaguesQuery.refetch);
 
   const handleRefresh = (): Promise<unknown> =>
     Promise.all([leaguesQuery.refetch(), joinRequestsQuery.refetch()]);
-  // No event marks the start of a new day of a season.
-  useRefetchOnFocus(leaguesQuery.refetch);
 
   const renderLeagues = (leagues: LeagueSummary[]): ReactNode => {
     if (leagues.length === 0 && joinRequests.length === 0) {
