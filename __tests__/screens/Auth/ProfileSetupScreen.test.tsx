@@ -72,3 +72,15 @@ it('offers a retry when the city search fails', async () => {
     await screen.findByRole('button', { name: 'Retry' }),
   ).toBeOnTheScreen();
 });
+
+it('replaces the cities of an earlier search with a failure', async () => {
+  const server = new FakeServer().reply('GET /cities', [AUSTIN]);
+  await renderScreen(ProfileSetupScreen, { server });
+  await searchCity('a');
+  await screen.findByText('Austin');
+  server.refuse('GET /cities', 500, 'Try again.');
+
+  fireEvent.changeText(screen.getByLabelText('Search cities'), 'albany');
+
+  expect(await screen.findByText('Couldn’t search cities')).toBeOnTheScreen();
+});

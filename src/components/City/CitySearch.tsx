@@ -20,6 +20,8 @@ export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
   const citiesQuery = useSearchCitiesQuery(query ? { query } : skipToken);
+  // `data` keeps the previous search's cities, which must not hide a failure.
+  const data = citiesQuery.error ? citiesQuery.currentData : citiesQuery.data;
 
   const renderCities = (cities: City[]): ReactNode =>
     cities.length === 0 ? (
@@ -59,7 +61,7 @@ export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
           {query ? (
             <QueryView
               isInline
-              query={citiesQuery}
+              query={{ ...citiesQuery, data }}
               errorTitle="Couldn’t search cities"
             >
               {renderCities}
