@@ -108,6 +108,22 @@ it('retries with the same league id', async () => {
   expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
+it('saves a change that was made after a timeout', async () => {
+  const { server } = await renderForm(
+    new FakeServer().refuse(CREATE_ROUTE, 504, 'Try again.'),
+  );
+  await submitForm({ buyIn: '20' });
+  await screen.findByText('Try again.');
+  server.reply(CREATE_ROUTE, createLeague());
+
+  await submitForm({ buyIn: '50' });
+
+  const leagueId = server.getRequests(CREATE_ROUTE)[0].body.id;
+  expect(server.getRequests(`PATCH /leagues/${leagueId}`)).toMatchObject([
+    { body: { buyIn: 5000 } },
+  ]);
+});
+
 it('cannot be submitted offline', async () => {
   const { server } = await renderForm();
 

@@ -4,10 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
 import Notice from '../../components/Feedback/Notice';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
+import type { LeagueFields } from '../../components/LeagueForm/leagueForm';
 import LeagueFormLayout from '../../components/LeagueForm/LeagueFormLayout';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
-import { useCreateLeagueMutation } from '../../store/api/leagueEndpoints';
+import {
+  useCreateLeagueMutation,
+  useEditLeagueMutation,
+} from '../../store/api/leagueEndpoints';
 
 const DEFAULT_CURRENCY = { code: 'USD', exponent: 2 };
 
@@ -17,7 +21,19 @@ export default function CreateLeagueScreen({
   const { profile } = useAccount();
   // Every attempt sends the same id, so a retry after a lost response creates no second league.
   const [leagueId] = useState(() => createUuid());
-  const [createLeague] = useCreateLeagueMutation();
+  const [createLeague, creation] = useCreateLeagueMutation();
+  const [editLeague] = useEditLeagueMutation();
+
+  const saveLeague = async (fields: LeagueFields): Promise<void> => {
+    const isRetry = !creation.isUninitialized;
+    await createLeague({
+      createLeagueRequest: { ...fields, id: leagueId },
+    }).unwrap();
+    // An earlier attempt may have stored the league with other `fields`.
+    if (isRetry) {
+      await editLeague({ leagueId, editLeagueRequest: fields }).unwrap();
+    }
+  };
 
   const handleSaved = (): void => {
     // `replace` applies to the top screen, which is another one if the user has gone back.
@@ -37,11 +53,7 @@ export default function CreateLeagueScreen({
         isPublic: false,
       }}
       submitLabel="Create league"
-      saveLeague={fields =>
-        createLeague({
-          createLeagueRequest: { ...fields, id: leagueId },
-        }).unwrap()
-      }
+      saveLeague={saveLeague}
       onSaved={handleSaved}
     >
       <Notice
