@@ -255,3 +255,45 @@ describe('import names', () => {
     expect(await screen.findByText('Leave this import?')).toBeOnTheScreen();
   });
 });
+
+describe('a file with many names', () => {
+  async function openMatchSheet() {
+    const guests = Array.from({ length: 999 }, (_, index) =>
+      createImportPlayer(`Guest ${index + 1}`),
+    );
+    await renderPreview(
+      createImportPreview({ players: [createImportPlayer('Ana'), ...guests] }),
+    );
+    await pressButton(/Ana/);
+  }
+
+  async function searchNames(text: string): Promise<void> {
+    await fireEventAsync.changeText(
+      await screen.findByLabelText('Search names'),
+      text,
+    );
+  }
+
+  it('lists 15 names to merge with and counts the rest', async () => {
+    await openMatchSheet();
+
+    expect(await screen.findAllByLabelText(/^Guest \d+$/)).toHaveLength(15);
+    expect(screen.getByText('Search to find 984 more')).toBeOnTheScreen();
+  });
+
+  it('finds an unlisted name in any letter case', async () => {
+    await openMatchSheet();
+
+    await searchNames('GUEST 999');
+
+    expect(await screen.findByLabelText('Guest 999')).toBeOnTheScreen();
+  });
+
+  it('says when no name matches the search', async () => {
+    await openMatchSheet();
+
+    await searchNames('zzz');
+
+    expect(await screen.findByText('No name found')).toBeOnTheScreen();
+  });
+});

@@ -1,17 +1,24 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import Split from 'lucide-react-native/icons/split';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import type {
   ImportPlayer,
   ImportSummary,
   PlayerAssignment,
 } from '../../store/api/generated/imports';
+import EmptyView from '../Feedback/EmptyView';
 import OptionRow from '../Input/OptionRow';
+import SearchField from '../Input/SearchField';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
 import PlayerAvatar from '../Player/PlayerAvatar';
-import SectionHeading from '../Text/SectionHeading';
+import MatchTargetSection, {
+  MAX_LISTED_TARGET_COUNT,
+} from './MatchTargetSection';
 import {
   assignToTarget,
+  filterTargets,
   getNewGuestTarget,
   listLeagueTargets,
   listMergeTargets,
@@ -30,7 +37,14 @@ export default function PlayerMatchOptions({
   summary,
   onAssign,
 }: PlayerMatchOptionsProps): ReactNode {
+  const { height: windowHeight } = useWindowDimensions();
+  const [searchText, setSearchText] = useState('');
+  const leagueTargets = listLeagueTargets(summary);
   const mergeTargets = listMergeTargets(summary, player);
+  const leagueMatches = filterTargets(leagueTargets, searchText);
+  const mergeMatches = filterTargets(mergeTargets, searchText);
+  const isSearchable =
+    leagueTargets.length + mergeTargets.length > MAX_LISTED_TARGET_COUNT;
 
   const renderTarget = (target: MatchTarget): ReactNode => (
     <OptionRow
@@ -44,27 +58,52 @@ export default function PlayerMatchOptions({
   );
 
   return (
-    <>
-      <ListGroup>
-        {renderTarget(getNewGuestTarget(player))}
-        {player.filePlayers.length > 1 && (
-          <ListRow
-            icon={Split}
-            iconColor="highlight"
-            title="Undo the merge"
-            subtitle={`These are ${player.filePlayers.length} different people`}
-            onPress={() => onAssign(separateNames(player))}
-          />
-        )}
-      </ListGroup>
-      <SectionHeading title="Someone in the league" />
-      <ListGroup>{listLeagueTargets(summary).map(renderTarget)}</ListGroup>
-      {mergeTargets.length > 0 && (
-        <>
-          <SectionHeading title="Merge with another name" />
-          <ListGroup>{mergeTargets.map(renderTarget)}</ListGroup>
-        </>
+    <View
+      className="gap-3"
+      // The sheet keeps its full height, so that a search does not move the field.
+      style={isSearchable && { minHeight: windowHeight }}
+    >
+      {isSearchable && (
+        <SearchField
+          label="Search names"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
-    </>
+      {searchText === '' && (
+        <ListGroup>
+          {renderTarget(getNewGuestTarget(player))}
+          {player.filePlayers.length > 1 && (
+            <ListRow
+              icon={Split}
+              iconColor="highlight"
+              title="Undo the merge"
+              subtitle={`These are ${player.filePlayers.length} different people`}
+              onPress={() => onAssign(separateNames(player))}
+            />
+          )}
+        </ListGroup>
+      )}
+      <MatchTargetSection
+        title="Someone in the league"
+        targets={leagueMatches}
+        renderTarget={renderTarget}
+      />
+      <MatchTargetSection
+        title="Merge with another name"
+        targets={mergeMatches}
+        renderTarget={renderTarget}
+      />
+      {leagueMatches.length + mergeMatches.length === 0 && (
+        <View>
+          <EmptyView
+            isCompact
+            icon={SearchX}
+            title="No name found"
+            message="Check the spelling, or try a part of it."
+          />
+        </View>
+      )}
+    </View>
   );
 }

@@ -1,8 +1,12 @@
+import { normalizeDisplayName } from '@homefelt/domain';
 import type {
   ImportPlayer,
   ImportSummary,
   PlayerAssignment,
 } from '../../store/api/generated/imports';
+
+// `localeCompare` constructs a collator on each call, which is slow on Hermes.
+const nameCollator = new Intl.Collator('en-US');
 
 /** Someone whose results a name in the file can become. */
 export interface MatchTarget {
@@ -50,7 +54,17 @@ export function listMergeTargets(
   return summary.players
     .filter(other => other.leaguePlayer === null && other.name !== player.name)
     .map(toMatchTarget)
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => nameCollator.compare(first.name, second.name));
+}
+
+export function filterTargets(
+  targets: MatchTarget[],
+  searchText: string,
+): MatchTarget[] {
+  const query = normalizeDisplayName(searchText);
+  return targets.filter(({ name }) =>
+    normalizeDisplayName(name).includes(query),
+  );
 }
 
 export function assignToTarget(
