@@ -10,6 +10,7 @@ import { showErrorToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
 import Card from '../Layout/Card';
 import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 import AppText from '../Text/AppText';
 import { useCopyInviteCode } from './useCopyInviteCode';
 
@@ -64,23 +65,25 @@ export default function InviteSheet({
           {inviteCode}
         </AppText>
       </Card>
-      <View className="flex-row gap-3">
-        <ActionButton
-          label="Copy"
-          accessibilityLabel="Copy code"
-          icon={Copy}
-          variant="secondary"
-          className="flex-1"
-          onPress={copyInviteCode}
-        />
-        <ActionButton
-          label="Share"
-          accessibilityLabel="Share link"
-          icon={Share}
-          className="flex-1"
-          onPress={handleShare}
-        />
-      </View>
+      <SheetFooter>
+        <View className="flex-row gap-3">
+          <ActionButton
+            label="Copy"
+            accessibilityLabel="Copy code"
+            icon={Copy}
+            variant="secondary"
+            className="flex-1"
+            onPress={copyInviteCode}
+          />
+          <ActionButton
+            label="Share"
+            accessibilityLabel="Share link"
+            icon={Share}
+            className="flex-1"
+            onPress={handleShare}
+          />
+        </View>
+      </SheetFooter>
     </Sheet>
   );
 }

@@ -57,7 +57,6 @@ export default function LeaveLeagueRow({
         title={`${verb} ${league.name}?`}
         message={message}
         confirmLabel={confirmLabel}
-
         runMutation={() =>
           isOnlyMember
             ? closeLeague({ leagueId: league.id })

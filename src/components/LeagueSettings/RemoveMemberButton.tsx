@@ -31,7 +31,6 @@ export default function RemoveMemberButton({
         title={`Remove ${displayName}?`}
         message="They lose access at once and must ask again to rejoin. Their results stay in the standings."
         confirmLabel="Remove from league"
-
         runMutation={() => endMembership({ membershipId })}
         onSuccess={() => showSuccessToast(`${displayName} was removed`)}
         onClose={() => setIsConfirming(false)}

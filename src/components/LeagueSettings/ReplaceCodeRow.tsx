@@ -29,7 +29,6 @@ export default function ReplaceCodeRow({
         title="Replace the invite code?"
         message={`${league.inviteCode} stops working, along with its link and QR code. Members and waiting requests stay.`}
         confirmLabel="Replace code"
-
         runMutation={() => replaceInviteCode({ leagueId: league.id })}
         onSuccess={() => showSuccessToast('The league has a new invite code')}
         onClose={() => setIsConfirming(false)}

@@ -49,7 +49,6 @@ export default function SuccessorRow({
         title={`Make ${displayName} the commissioner?`}
         message="You become a regular member. Only they can give the role back."
         confirmLabel="Hand over"
-
         runMutation={() =>
           handOverLeague({ leagueId, handOverRequest: { membershipId } })
         }
