@@ -73,10 +73,7 @@ test('sessions and a recap', async ({
   await captureScreen('recap');
   await captureLargeText('recap');
   await phone.setAirplaneMode(true);
-  await page
-    .getByRole('button', { name: /All entries/ })
-    .scrollIntoViewIfNeeded();
-  await captureScreen('recap-offline');
+  await captureScreen('recap-offline', page.getByText('All entries'));
 });
 
 test('first session', async ({

@@ -20,6 +20,7 @@ const SERVER_ERROR: ErrorResponse = {
 /** Intercepts one phone's API requests, to reach states that real data does not produce. */
 export class PhoneNetwork {
   private readonly activeRequests = new Set<Request>();
+  private readonly heldRoutes: Route[] = [];
   private readonly answeredSockets: WebSocket[] = [];
 
   constructor(
@@ -38,6 +39,7 @@ export class PhoneNetwork {
   holdResponse(endpoint: Endpoint): Promise<void> {
     return this.interceptRequests(endpoint, async route => {
       this.activeRequests.delete(route.request());
+      this.heldRoutes.push(route);
     });
   }
 
@@ -65,8 +67,15 @@ export class PhoneNetwork {
     });
   }
 
+  /** Ends every interception. Held requests continue to the server. */
   restoreResponses(): Promise<void> {
+    this.heldRoutes.length = 0;
     return this.page.unrouteAll({ behavior: 'ignoreErrors' });
+  }
+
+  /** Keeps held writes from reaching the server. */
+  async abortHeldRequests(): Promise<void> {
+    await Promise.all(this.heldRoutes.splice(0).map(route => route.abort()));
   }
 
   /** Waits until every request that is not held has ended. */

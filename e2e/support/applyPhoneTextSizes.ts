@@ -43,6 +43,10 @@ function resizeTexts(): boolean {
   const elements = [
     ...document.querySelectorAll('#root :is([dir], span, input, textarea)'),
   ].filter(findTextProps);
+  // A page that the server renders has no phone.
+  if (elements.length === 0) {
+    return false;
+  }
   const listFontSizes = () =>
     elements.map(element => getComputedStyle(element).fontSize).join();
   const previousFontSizes = listFontSizes();

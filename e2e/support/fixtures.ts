@@ -74,6 +74,7 @@ export const test = baseTest.extend<
     });
 
     for (const phone of phones) {
+      await phone.network.abortHeldRequests();
       await phone.network.restoreResponses();
       await phone.page.context().close();
     }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type { Locator } from '@playwright/test';
 import { applyPhoneTextSizes } from './applyPhoneTextSizes';
 import { LARGE_DISPLAY, SMALL_DISPLAY } from './displays';
 import { test as phoneTest, expect } from './fixtures';
@@ -15,10 +16,10 @@ interface ScreenshotFixtures {
   player: TestPlayer;
   /** The app is not launched yet, so a test can intercept its first requests. */
   phone: Phone;
-  /** Saves `screenshots/<spec name>/<name>-<width>.png` for both displays. */
-  captureScreen(name: string): Promise<void>;
+  /** Saves `screenshots/<spec name>/<name>-<width>.png` for both displays, scrolled to any `target`. */
+  captureScreen(name: string, target?: Locator): Promise<void>;
   /** As `captureScreen` for `<name>-large-text`, at the largest system text size. */
-  captureLargeText(name: string): Promise<void>;
+  captureLargeText(name: string, target?: Locator): Promise<void>;
 }
 
 export const test = phoneTest.extend<ScreenshotFixtures>({
@@ -30,7 +31,7 @@ export const test = phoneTest.extend<ScreenshotFixtures>({
   page: ({ phone }, provide) => provide(phone.page),
 
   captureScreen: ({ phone, page }, provide, testInfo) =>
-    provide(async name => {
+    provide(async (name, target) => {
       const areaName = path.basename(testInfo.file, '.spec.ts');
       await waitForStableLayout(page);
 
@@ -39,6 +40,12 @@ export const test = phoneTest.extend<ScreenshotFixtures>({
         await phone.network.waitUntilIdle();
         await waitForStableLayout(page);
         await applyPhoneTextSizes(page);
+        if (target) {
+          await target.evaluate(element =>
+            element.scrollIntoView({ block: 'center' }),
+          );
+          await waitForStableLayout(page);
+        }
         const fileName = `${name}-${display.viewport.width}.png`;
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, areaName, fileName),
@@ -47,9 +54,9 @@ export const test = phoneTest.extend<ScreenshotFixtures>({
     }),
 
   captureLargeText: ({ phone, captureScreen }, provide) =>
-    provide(async name => {
+    provide(async (name, target) => {
       await phone.updateState({ fontScale: LARGE_FONT_SCALE });
-      await captureScreen(`${name}-large-text`);
+      await captureScreen(`${name}-large-text`, target);
       await phone.updateState({ fontScale: 1 });
       await applyPhoneTextSizes(phone.page);
     }),
