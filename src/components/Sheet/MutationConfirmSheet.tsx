@@ -1,6 +1,7 @@
 import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { getErrorMessage } from '../../store/api/apiError';
 import { showErrorToast } from '../../utils/toasts';
+import ConnectionHint from '../Feedback/ConnectionHint';
 import ConfirmSheet from './ConfirmSheet';
 
 interface MutationConfirmSheetProps extends Omit<
@@ -16,6 +17,7 @@ export default function MutationConfirmSheet({
   runMutation,
   onSuccess,
   onClose,
+  children,
   ...sheetProps
 }: MutationConfirmSheetProps): ReactNode {
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -51,6 +53,9 @@ export default function MutationConfirmSheet({
       error={errorMessage}
       onConfirm={handleConfirm}
       onClose={handleClose}
-    />
+    >
+      {children}
+      <ConnectionHint action="This" />
+    </ConfirmSheet>
   );
 }
