@@ -1,12 +1,17 @@
 // `toLocaleString` would construct a formatter on each call, which is slow on Hermes.
-const hoursFormat = new Intl.NumberFormat('en-US');
+const decimalFormat = new Intl.NumberFormat('en-US');
 
-/** "58%" for a `winRate` of 0.58. */
+/** "58%" for a `share` of 0.58. */
 export function formatPercent(share: number): string {
   return `${Math.round(share * 100)}%`;
 }
 
+/** "1,021.5" */
+export function formatDecimal(value: number): string {
+  return decimalFormat.format(value);
+}
+
 /** "21.5 h" */
 export function formatHours(hours: number): string {
-  return `${hoursFormat.format(hours)} h`;
+  return `${formatDecimal(hours)} h`;
 }

@@ -32,6 +32,11 @@ it('says what failed after an error', async () => {
 it.each([
   ['Maya bought in for $20', /Logged by RiverRat/, {}],
   [
+    'Maya rebought for $20',
+    /Logged offline by RiverRat/,
+    { type: 'rebuy', wasQueuedOffline: true },
+  ],
+  [
     'Maya’s buy-in: $15 → $20',
     /Changed by RiverRat/,
     { action: 'edited', previousAmount: 1500 },

@@ -9,7 +9,7 @@ import AppText from '../Text/AppText';
 import type { ChatMessage } from './chatMessages';
 
 /** Room kept at the end of the text's last line for the time. */
-const STATUS_WIDTH = 62;
+const STATUS_WIDTH = 66;
 
 interface MessageBubbleProps {
   message: ChatMessage;

@@ -3,6 +3,7 @@ import clsx from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { colors } from '../../theme/colors';
 import { MAX_FONT_SCALE } from '../../theme/metrics';
 import { formatInteger } from '../../utils/formatCount';
@@ -12,6 +13,8 @@ import DiscardGuard from '../Sheet/DiscardGuard';
 
 const COUNTER_THRESHOLD = 0.9 * MAX_MESSAGE_LENGTH;
 const TOO_LONG_MESSAGE = `Use up to ${formatInteger(MAX_MESSAGE_LENGTH)} characters.`;
+/** Extends the input's touch target over its frame's padding and border. */
+const INPUT_HIT_SLOP = { top: 7, bottom: 7 };
 
 interface MessageComposerProps {
   onSend(text: string): void;
@@ -21,6 +24,7 @@ export default function MessageComposer({
   onSend,
 }: MessageComposerProps): ReactNode {
   const [text, setText] = useState('');
+  const hasLargeText = useHasLargeText();
   const characterCount = [...text.trim()].length;
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
 
@@ -40,14 +44,15 @@ export default function MessageComposer({
       <View className="flex-row items-end gap-2.5">
         <View
           className={clsx(
-            'flex-1 rounded-[22px] border bg-card',
+            'flex-1 rounded-[22px] border bg-card py-1.5',
             isTooLong ? 'border-loss' : 'border-outline',
           )}
         >
           <TextInput
             multiline
             aria-label="Message"
-            placeholder="Message the table"
+            placeholder={hasLargeText ? 'Message' : 'Message the table'}
+            hitSlop={INPUT_HIT_SLOP}
             placeholderTextColor={colors.foregroundSubtle}
             selectionColor={colors.brandText}
             keyboardAppearance="dark"
@@ -72,10 +77,10 @@ export default function MessageComposer({
 
 const styles = StyleSheet.create({
   input: {
-    minHeight: 42,
-    maxHeight: 124,
+    minHeight: 30,
+    maxHeight: 112,
     paddingHorizontal: 16,
-    paddingVertical: 11,
+    paddingVertical: 5,
     color: colors.foreground,
     fontSize: 16,
     outlineStyle: 'solid',

@@ -62,7 +62,11 @@ export default function MessageSheets({
         title={isOwn ? 'Your message' : message?.author.displayName}
         onClose={handleClose}
       >
-        <AppText color="foregroundMuted" numberOfLines={3}>
+        <AppText
+          color="foregroundMuted"
+          numberOfLines={3}
+          className="-mt-3 mb-1"
+        >
           {message?.text}
         </AppText>
         <ListGroup>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatInteger } from '../../utils/formatCount';
 import AppText from '../Text/AppText';
 import ErrorText from '../Text/ErrorText';
 
@@ -38,7 +39,7 @@ export default function FieldFooter({
           color={counter.count > counter.maxCount ? 'loss' : 'foregroundSubtle'}
           isTabular
         >
-          {counter.count}/{counter.maxCount}
+          {formatInteger(counter.count)}/{formatInteger(counter.maxCount)}
         </AppText>
       )}
     </View>

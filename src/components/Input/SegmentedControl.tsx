@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import AppText from '../Text/AppText';
 
 export interface Segment<Value> {
@@ -55,6 +56,7 @@ export default function SegmentedControl<Value extends string | number>({
                 weight="semibold"
                 color={isSelected ? 'foreground' : 'foregroundMuted'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
                 adjustsFontSizeToFit
               >
                 {option.label}

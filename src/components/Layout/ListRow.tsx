@@ -63,7 +63,11 @@ export default function ListRow({
       {icon && <IconTile icon={icon} color={iconColor} />}
       <View className="flex-1">
         {typeof title === 'string' ? (
-          <AppText weight="semibold" color={titleColor} numberOfLines={2}>
+          <AppText
+            weight="semibold"
+            color={isDisabled ? 'foregroundMuted' : titleColor}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         ) : (
@@ -86,7 +90,8 @@ export default function ListRow({
       className={clsx(
         'flex-row items-center',
         isHighlighted && 'bg-cardRaised',
-        isDisabled && 'opacity-60',
+        // The subtitle gives the reason, so it must keep a contrast of 4.5.
+        isDisabled && 'opacity-75',
         className,
       )}
     >

@@ -10,14 +10,14 @@ import { toAvatar, useOpenProfile } from './leaguePlayers';
 interface LeaguePlayerRowProps extends Omit<ListRowProps, 'title' | 'onPress'> {
   player: LeaguePlayer;
   hasAvatar?: boolean;
-  hasViewerPill?: boolean;
+  hasPills?: boolean;
 }
 
 /** A `ListRow` with a player's avatar and name, which opens their profile. `left` precedes the avatar. */
 export default function LeaguePlayerRow({
   player,
   hasAvatar = true,
-  hasViewerPill = true,
+  hasPills = true,
   left,
   ...rowProps
 }: LeaguePlayerRowProps): ReactNode {
@@ -36,8 +36,8 @@ export default function LeaguePlayerRow({
         <PlayerName
           name={player.displayName}
           isVerified={player.verified}
-          isViewer={hasViewerPill && player.userId === account.id}
-          isGuest={player.kind === 'guest'}
+          isViewer={hasPills && player.userId === account.id}
+          isGuest={hasPills && player.kind === 'guest'}
         />
       }
       onPress={openProfile}

@@ -1,10 +1,9 @@
 import { calculateTotals, formatMoney } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFontScale } from '../../hooks/useFontScale';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { LiveSession } from '../../store/ledger/liveSession';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import ChipRow from '../Artwork/ChipRow';
 import ProgressBar from '../Feedback/ProgressBar';
@@ -20,13 +19,13 @@ export default function TableTotalCard({
   session: LiveSession;
 }): ReactNode {
   const isNarrow = useIsNarrow();
-  const isTextLarge = useFontScale() > MAX_DISPLAY_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const { currency, participants } = session;
   const { buyInTotal, cashOutTotal } = calculateTotals(session.entries);
   const isOverdrawn = cashOutTotal > buyInTotal;
   const amountText = formatMoney(Math.abs(buyInTotal - cashOutTotal), currency);
   const hasChips =
-    !isTextLarge &&
+    !hasLargeText &&
     amountText.length <=
       MAX_AMOUNT_LENGTH_BESIDE_CHIPS[isNarrow ? 'narrow' : 'regular'];
   const cashedOutCount = participants.filter(

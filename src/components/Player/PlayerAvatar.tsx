@@ -22,14 +22,15 @@ interface PlayerAvatarProps {
 
 /** An inset shadow draws the gradient, because an SVG per avatar slows a list's first frame. */
 function getCircleStyle(palette: AvatarPalette, diameter: number): ViewStyle {
-  const offset = Math.round(diameter * 0.22);
+  const offset = Math.round(diameter * 0.42);
   const blurRadius = Math.round(diameter * 0.6);
+  const spread = -Math.round(diameter * 0.25);
   return {
     width: diameter,
     height: diameter,
     borderRadius: diameter / 2,
     backgroundColor: palette.end,
-    boxShadow: `inset ${offset}px ${offset}px ${blurRadius}px ${palette.start}`,
+    boxShadow: `inset ${offset}px ${offset}px ${blurRadius}px ${spread}px ${palette.start}`,
   };
 }
 

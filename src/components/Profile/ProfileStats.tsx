@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { PlayerProfile } from '../../store/api/generated/profiles';
 import { formatInteger, pluralizeNoun } from '../../utils/formatCount';
-import { formatPercent } from '../../utils/formatStats';
+import { formatDecimal, formatPercent } from '../../utils/formatStats';
 import SegmentedControl from '../Input/SegmentedControl';
 import StatStrip from '../Layout/StatStrip';
 import GameCharts from './GameCharts';
@@ -49,7 +49,7 @@ export default function ProfileStats({
           },
           {
             label: pluralizeNoun(hours, 'Hour'),
-            value: hours.toLocaleString('en-US'),
+            value: formatDecimal(hours),
           },
           {
             label: pluralizeNoun(dinnerCount, 'Dinner'),

@@ -12,12 +12,11 @@ import {
   formatAmountChange,
   formatEntryName,
 } from './entryText';
-import { preventLineBreaks } from './sessionText';
 
-const AUTHOR_LABELS = {
-  created: 'Logged by',
-  edited: 'Changed by',
-  deleted: 'Deleted by',
+const ACTION_VERBS = {
+  created: 'Logged',
+  edited: 'Changed',
+  deleted: 'Deleted',
 } as const;
 
 const CHANGE_ICONS = {
@@ -41,16 +40,22 @@ function describeItem(item: EntryHistoryItem, currency: Currency): string {
     : `${entryName}: ${formatAmountChange(item.previousAmount, item.amount, currency)}`;
 }
 
+function describeAuthor({
+  action,
+  author,
+  wasQueuedOffline,
+}: EntryHistoryItem): string {
+  const verb = ACTION_VERBS[action];
+  return wasQueuedOffline
+    ? `${verb} offline by ${author.displayName}`
+    : `${verb} by ${author.displayName}`;
+}
+
 export default function EntryHistoryRow({
   item,
   currency,
 }: EntryHistoryRowProps): ReactNode {
-  const { action, author } = item;
-  const details = [
-    formatWithPattern(item.createdAt, 'EEE h:mm a'),
-    `${AUTHOR_LABELS[action]} ${author.displayName}`,
-    item.wasQueuedOffline && preventLineBreaks('Was offline'),
-  ];
+  const { action, createdAt } = item;
 
   return (
     <ListRow
@@ -60,7 +65,7 @@ export default function EntryHistoryRow({
       title={
         <AppText weight="semibold">{describeItem(item, currency)}</AppText>
       }
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={`${formatWithPattern(createdAt, 'EEE h:mm a')} · ${describeAuthor(item)}`}
     />
   );
 }

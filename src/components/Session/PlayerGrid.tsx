@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { LeaguePlayer } from '../../store/api/generated/entries';
 import { colors } from '../../theme/colors';
 import AppText from '../Text/AppText';
@@ -14,20 +15,21 @@ interface PlayerGridProps {
   onPress(player: LeaguePlayer): void;
 }
 
-/** Three players a row, so that a whole league fits in a sheet. */
+/** Several players a row, so that a whole league fits in a sheet. */
 export default function PlayerGrid({
   players,
   role,
   selectedIds,
   onPress,
 }: PlayerGridProps): ReactNode {
+  const widthClass = useHasLargeText() ? 'w-1/2' : 'w-1/3';
   return (
     <View className="-m-1 flex-row flex-wrap">
       {players.map(player => {
         const isSelected = selectedIds?.includes(player.membershipId);
         const isGuest = player.kind === 'guest';
         return (
-          <View key={player.membershipId} className="w-1/3 p-1">
+          <View key={player.membershipId} className={clsx('p-1', widthClass)}>
             <Pressable
               role={role}
               aria-label={

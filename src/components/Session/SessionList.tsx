@@ -7,6 +7,7 @@ import { useListSessionPagesInfiniteQuery } from '../../store/api/sessionEndpoin
 import { formatWithPattern } from '../../utils/formatTime';
 import EmptyView from '../Feedback/EmptyView';
 import QueryView from '../Feedback/QueryView';
+import SkeletonBlock from '../Feedback/SkeletonBlock';
 import SkeletonRows from '../Feedback/SkeletonRows';
 import ListGroupItem from '../Layout/ListGroupItem';
 import PagedList from '../Layout/PagedList';
@@ -72,7 +73,12 @@ export default function SessionList({
             isInline
             query={query}
             errorTitle="Couldn’t load the sessions"
-            skeleton={<SkeletonRows rowCount={7} />}
+            skeleton={
+              <View className="gap-3 pt-2">
+                <SkeletonBlock width={120} height={22} />
+                <SkeletonRows rowCount={7} />
+              </View>
+            }
           >
             {() => (
               <EmptyView

@@ -117,7 +117,7 @@ function StandingRow({
       testID="standing"
       player={standing}
       hasAvatar={hasAvatar}
-      hasViewerPill={!isNarrow}
+      hasPills={!isNarrow}
       isHighlighted={standing.userId === account.id}
       left={<Position position={position} />}
       subtitle={<OtherFigures {...figuresProps} />}

@@ -23,6 +23,7 @@ import { useChannel } from '../../realtime/useChannel';
 import { hasErrorStatus } from '../../store/api/apiError';
 import { useMessagePagesInfiniteQuery } from '../../store/api/chatEndpoints';
 import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
+import { spacing } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import { useChat } from './useChat';
 import { useMarkAsRead } from './useMarkAsRead';
@@ -117,4 +118,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ listContent: { gap: 0 } });
+const styles = StyleSheet.create({
+  // The list is inverted, so its top padding is below the newest message.
+  listContent: { gap: 0, paddingTop: spacing.gap },
+});

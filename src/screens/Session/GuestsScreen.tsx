@@ -4,6 +4,8 @@ import { useState, type ReactNode } from 'react';
 import ActionButton from '../../components/Button/ActionButton';
 import EmptyView from '../../components/Feedback/EmptyView';
 import Notice from '../../components/Feedback/Notice';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
+import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import ListRow from '../../components/Layout/ListRow';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
@@ -65,7 +67,16 @@ export default function GuestsScreen({
     <ScreenLayout
       header={<ScreenHeader title="Guests" subtitle={league?.name} />}
     >
-      <LeagueQueryView query={query} errorTitle="Couldn’t load the guests">
+      <LeagueQueryView
+        query={query}
+        errorTitle="Couldn’t load the guests"
+        skeleton={
+          <>
+            <SkeletonBlock height={70} />
+            <SkeletonRows rowCount={3} />
+          </>
+        }
+      >
         {guests => (
           <PagedList
             isGrouped
