@@ -19,6 +19,10 @@ test('saved bots', async ({
 
   await page.getByRole('button', { name: 'Delete bot' }).click();
   await captureScreen('editor-delete');
+
+  await phone.network.failResponse('DELETE /bots/:id');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await captureScreen('editor-delete-refused');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await phone.setAirplaneMode(true);
@@ -36,7 +40,11 @@ test('new bot', async ({ server, phone, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Save bot' }).click();
   await captureScreen('editor-invalid');
 
-  await phone.network.failResponse('PUT /bots/:id');
+  await phone.network.failResponse('PUT /bots/:id', {
+    status: 409,
+    code: 'TOO_MANY_BOTS',
+    message: 'You can keep 30 bots. Delete one to make room.',
+  });
   await page.getByLabel('Bot name').fill('Uncle Ray');
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen('editor-discard');

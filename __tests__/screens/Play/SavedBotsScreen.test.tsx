@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import SavedBotsScreen from '../../../src/screens/Play/SavedBotsScreen';
+import { botEndpoints } from '../../../src/store/api/botEndpoints';
 import { SAVED_BOT } from '../../fixtures/bots';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
@@ -43,6 +44,52 @@ it('starts a match against a saved bot while offline', async () => {
   expect(navigations).toEqual([
     { name: 'TrainingMatch', params: { opponent } },
   ]);
+});
+
+describe('before the list is fetched again', () => {
+  const { deleteBot, saveBot } = botEndpoints.endpoints;
+
+  it.each([
+    {
+      change: 'an edited bot',
+      botId: SAVED_BOT.id,
+      expectedNames: ['Aunt May'],
+    },
+    {
+      change: 'a new bot first',
+      botId: 'bot-2',
+      expectedNames: ['Aunt May', 'Uncle Ray'],
+    },
+  ])('lists $change', async ({ botId, expectedNames }) => {
+    const { server, store } = await renderBots();
+    await screen.findByText('Uncle Ray');
+    const bot = { ...SAVED_BOT, id: botId, name: 'Aunt May' };
+    server.hold('GET /bots').reply(`PUT /bots/${botId}`, bot);
+
+    await act(
+      async () =>
+        void store.dispatch(saveBot.initiate({ botId, saveBotRequest: bot })),
+    );
+
+    await screen.findByText('Aunt May');
+    const names = screen
+      .getAllByText(/^(Aunt|Uncle)/)
+      .map(name => name.props.children);
+    expect(names).toEqual(expectedNames);
+  });
+
+  it('removes a deleted bot', async () => {
+    const { server, store } = await renderBots();
+    await screen.findByText('Uncle Ray');
+    server.hold('GET /bots').reply(`DELETE /bots/${SAVED_BOT.id}`);
+
+    await act(
+      async () =>
+        void store.dispatch(deleteBot.initiate({ botId: SAVED_BOT.id })),
+    );
+
+    expect(await screen.findByText('No bots yet')).toBeOnTheScreen();
+  });
 });
 
 it('offers to build the first bot', async () => {
