@@ -1,6 +1,6 @@
 import { MATCH_DURATION_MS } from '@homefelt/domain';
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 import HeadsUpTable from '../../../src/components/Table/HeadsUpTable';
 import {
   CHECKED_DOWN_ACTIONS,
@@ -79,6 +79,14 @@ describe('controls', () => {
 
     expect(screen.getByText('Waiting for Maya')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
+  });
+
+  it('tells a screen reader the opponent’s action and the viewer’s turn', async () => {
+    await renderTable({ actions: ['call', 70] });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Maya raises to 70. Your turn',
+    );
   });
 
   it('marks the viewer’s turn with a haptic', async () => {
@@ -163,6 +171,14 @@ describe('clock', () => {
 });
 
 describe('overtime hand', () => {
+  it('tells a screen reader that a fold loses', async () => {
+    await renderTable({ isOvertimeHand: true });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'This hand decides it. A fold loses.',
+    );
+  });
+
   it('asks before a fold', async () => {
     const { onAction } = await renderTable({ isOvertimeHand: true });
 

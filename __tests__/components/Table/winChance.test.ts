@@ -1,4 +1,7 @@
-import { calculateWinChance } from '../../../src/components/Table/winChance';
+import {
+  calculateWinChance,
+  toWinPercent,
+} from '../../../src/components/Table/winChance';
 import { parseCards } from '../../fixtures/play';
 
 const KINGS = parseCards('Kh Kc');
@@ -29,3 +32,16 @@ it('gives the two players chances that sum to 1', () => {
     calculateWinChance(ACES, KINGS, []) + calculateWinChance(KINGS, ACES, []),
   ).toBeCloseTo(1, 10);
 });
+
+it.each([
+  { winChance: 0, expectedPercent: 0 },
+  { winChance: 0.001, expectedPercent: 1 },
+  { winChance: 0.456, expectedPercent: 46 },
+  { winChance: 0.999, expectedPercent: 99 },
+  { winChance: 1, expectedPercent: 100 },
+])(
+  'shows a chance of $winChance as $expectedPercent percent',
+  ({ winChance, expectedPercent }) => {
+    expect(toWinPercent(winChance)).toBe(expectedPercent);
+  },
+);

@@ -62,10 +62,7 @@ export default function LiveTable({ match }: { match: LiveMatch }): ReactNode {
       );
     }
     return opponentForfeitsAt === null ? null : (
-      <OpponentDisconnectedBanner
-        opponentName={opponent.name}
-        forfeitsAt={opponentForfeitsAt}
-      />
+      <OpponentDisconnectedBanner forfeitsAt={opponentForfeitsAt} />
     );
   };
 

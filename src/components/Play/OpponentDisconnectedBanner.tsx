@@ -1,25 +1,21 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { formatCountdown } from '../../utils/formatTime';
 import TableBanner from '../Table/TableBanner';
-import { formatTimeLeft } from '../Table/tableText';
 import { useMatchTime } from '../Table/useMatchTime';
 
-interface OpponentDisconnectedBannerProps {
-  opponentName: string;
-  forfeitsAt: string;
-}
-
 export default function OpponentDisconnectedBanner({
-  opponentName,
   forfeitsAt,
-}: OpponentDisconnectedBannerProps): ReactNode {
+}: {
+  forfeitsAt: string;
+}): ReactNode {
   const remainingMs = Date.parse(forfeitsAt) - useMatchTime();
   return (
     <TableBanner
       icon={WifiOff}
       color="info"
-      message={`${opponentName} disconnected.`}
-      detail={`Forfeits in ${formatTimeLeft(remainingMs)}`}
+      message="Opponent offline."
+      detail={`Forfeits in ${formatCountdown(remainingMs)}`}
     />
   );
 }

@@ -35,7 +35,7 @@ export default function BetButton({
       disabled={!onPress}
       onPress={onPress}
       className={clsx(
-        'h-[52px] items-center justify-center rounded-full border px-1 active:opacity-70',
+        'h-[52px] items-center justify-center rounded-full border px-2 active:opacity-70',
         KINDS[kind].className,
         !onPress && 'opacity-30',
       )}

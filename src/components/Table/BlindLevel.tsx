@@ -19,7 +19,7 @@ export default function BlindLevel({
   return (
     <View accessible className="flex-1 items-center">
       <TableLabel weight="bold">Blinds {formatBlinds(handBlinds)}</TableLabel>
-      <TableLabel variant="caption">
+      <TableLabel variant="caption" adjustsFontSizeToFit>
         {describeBlindLevel(clockStatus, handBlinds)}
       </TableLabel>
     </View>

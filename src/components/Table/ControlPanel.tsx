@@ -1,18 +1,27 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import BetButton from './BetButton';
 import TableLabel from './TableLabel';
+
+const DISABLED_BUTTONS = (
+  <>
+    <BetButton kind="fold" label="Fold" />
+    <BetButton kind="call" label="Check" />
+    <BetButton kind="raise" label="Bet" />
+  </>
+);
 
 interface ControlPanelProps {
   /** Above the buttons: a status sentence or a control. */
   header: ReactNode;
   /** The three `BetButton`s. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Keeps one height in every state, so that the felt above it never resizes. */
 export default function ControlPanel({
   header,
-  children,
+  children = DISABLED_BUTTONS,
 }: ControlPanelProps): ReactNode {
   return (
     <View className="px-5">

@@ -39,11 +39,11 @@ export default function DealtCard({
 
   useEffect(() => {
     const flip = withTiming(isFaceUp ? 1 : 0, { duration: FLIP_DURATION_MS });
-    flipProgress.value = withDelay(delayMs + FLIP_DELAY_MS, flip);
+    flipProgress.set(withDelay(delayMs + FLIP_DELAY_MS, flip));
   }, [flipProgress, isFaceUp, delayMs]);
 
   const flipStyle = useAnimatedStyle(() => {
-    const flipAngle = flipProgress.value * Math.PI;
+    const flipAngle = flipProgress.get() * Math.PI;
     return {
       transform: [
         // A 2D flip: on iOS, `rotateY` makes a view intersect its siblings.
@@ -53,10 +53,10 @@ export default function DealtCard({
     };
   });
   const backStyle = useAnimatedStyle(() => ({
-    opacity: flipProgress.value < 0.5 ? 1 : 0,
+    opacity: flipProgress.get() < 0.5 ? 1 : 0,
   }));
   const faceStyle = useAnimatedStyle(() => ({
-    opacity: flipProgress.value < 0.5 ? 0 : 1,
+    opacity: flipProgress.get() < 0.5 ? 0 : 1,
   }));
 
   return (

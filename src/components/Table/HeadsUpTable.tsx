@@ -1,15 +1,11 @@
 import type { PlayerAction, SeatView } from '@homefelt/domain';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme/metrics';
-import IconButton from '../Button/IconButton';
 import BlindLevel from './BlindLevel';
 import IdleControls from './IdleControls';
 import MatchTimer from './MatchTimer';
 import OvertimeBanner from './OvertimeBanner';
 import type { TablePlayer } from './tablePlayer';
+import TableScreenLayout from './TableScreenLayout';
 import { describeFrame } from './tableStatus';
 import TableSurface from './TableSurface';
 import TurnControls from './TurnControls';
@@ -48,7 +44,6 @@ export default function HeadsUpTable({
   onAction,
   onLeave,
 }: HeadsUpTableProps): ReactNode {
-  const safeArea = useSafeAreaInsets();
   const { hand, handNumber, clock } = view;
   const playback = useHandPlayback(hand, handNumber);
   const legalActions = playback.isCurrent ? hand.legalActions : null;
@@ -67,31 +62,24 @@ export default function HeadsUpTable({
   }
   return (
     <MatchTimeOffsetContext value={timeOffsetMs}>
-      <View
-        className="flex-1 overflow-hidden bg-background"
-        style={{
-          paddingTop: safeArea.top,
-          paddingBottom: Math.max(safeArea.bottom + 4, spacing.gap),
-        }}
-      >
-        <View className="z-10">
-          <View className="flex-row items-center gap-2 px-5 py-1">
-            <IconButton
-              icon={X}
-              label="Leave match"
-              className="mr-1"
-              onPress={onLeave}
-            />
+      <TableScreenLayout
+        closeLabel="Leave match"
+        onClose={onLeave}
+        header={
+          <>
             <BlindLevel clock={clock} handBlinds={hand} />
             <MatchTimer clock={clock} />
-          </View>
-          {banner ?? (
+          </>
+        }
+        banner={
+          banner ?? (
             <OvertimeBanner
               clock={clock}
               isOvertimeHand={view.isOvertimeHand}
             />
-          )}
-        </View>
+          )
+        }
+      >
         <TableSurface
           view={view}
           playback={playback}
@@ -115,7 +103,7 @@ export default function HeadsUpTable({
             isSubmitting={isSubmitting}
           />
         )}
-      </View>
+      </TableScreenLayout>
     </MatchTimeOffsetContext>
   );
 }

@@ -1,7 +1,6 @@
 import type { HandView } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { useIsSlow } from '../../hooks/useIsSlow';
-import BetButton from './BetButton';
 import ControlPanel from './ControlPanel';
 import type { HandFrame } from './handFrames';
 import { describeFrame } from './tableStatus';
@@ -39,11 +38,5 @@ export default function IdleControls({
     return isSubmitting ? null : describeFrame(hand, frame, opponentName);
   };
 
-  return (
-    <ControlPanel header={renderHeader()}>
-      <BetButton kind="fold" label="Fold" />
-      <BetButton kind="call" label="Check" />
-      <BetButton kind="raise" label="Bet" />
-    </ControlPanel>
-  );
+  return <ControlPanel header={renderHeader()} />;
 }

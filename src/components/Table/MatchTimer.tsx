@@ -5,9 +5,9 @@ import {
 } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatCountdown } from '../../utils/formatTime';
 import ProgressRing from '../Feedback/ProgressRing';
 import TableLabel from './TableLabel';
-import { formatTimeLeft } from './tableText';
 import { useMatchTime } from './useMatchTime';
 
 const WARNING_THRESHOLD_MS = 30_000;
@@ -18,7 +18,7 @@ export default function MatchTimer({
   clock: MatchClock;
 }): ReactNode {
   const { remainingMs, isOvertime } = getClockStatus(clock, useMatchTime());
-  const timeLeft = formatTimeLeft(remainingMs);
+  const timeLeft = formatCountdown(remainingMs);
 
   return (
     <View

@@ -24,17 +24,19 @@ export default function MovingChips({ from, to }: MovingChipsProps): ReactNode {
   const { x: distanceX, y: distanceY } = calculateOffset(from, to);
 
   useEffect(() => {
-    progress.value = withTiming(1, {
-      duration: SLIDE_DURATION_MS,
-      easing: Easing.inOut(Easing.cubic),
-    });
+    progress.set(
+      withTiming(1, {
+        duration: SLIDE_DURATION_MS,
+        easing: Easing.inOut(Easing.cubic),
+      }),
+    );
   }, [progress]);
 
   const motionStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.value, [0, 0.05, 0.9, 1], [0, 1, 1, 0]),
+    opacity: interpolate(progress.get(), [0, 0.05, 0.9, 1], [0, 1, 1, 0]),
     transform: [
-      { translateX: distanceX * progress.value },
-      { translateY: distanceY * progress.value },
+      { translateX: distanceX * progress.get() },
+      { translateY: distanceY * progress.get() },
     ],
   }));
 

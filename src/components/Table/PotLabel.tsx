@@ -54,7 +54,9 @@ export default function PotLabel({
         isViewerWinner ? 'border-profit/60' : 'border-foreground/20',
       )}
     >
-      <PokerChip size={22} />
+      <View className="shrink-0">
+        <PokerChip size={22} />
+      </View>
       <TableLabel variant="heading" color={color} className="-mr-0.5 shrink">
         {subject}
       </TableLabel>

@@ -30,14 +30,14 @@ export default function SlideIn({
       duration: SLIDE_DURATION_MS,
       easing: Easing.out(Easing.cubic),
     });
-    progress.value = withDelay(delayMs, slide);
+    progress.set(withDelay(delayMs, slide));
   }, [progress, delayMs]);
 
   const slideStyle = useAnimatedStyle(() => ({
-    opacity: progress.value,
+    opacity: progress.get(),
     transform: [
-      { translateX: originX * (1 - progress.value) },
-      { translateY: originY * (1 - progress.value) },
+      { translateX: originX * (1 - progress.get()) },
+      { translateY: originY * (1 - progress.get()) },
     ],
   }));
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTint, resolveColor, type ThemeColor } from '../../theme/themeColor';
 import TableLabel from './TableLabel';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TableBannerProps {
   icon: LucideIcon;
@@ -18,19 +19,15 @@ export default function TableBanner({
   message,
   detail,
 }: TableBannerProps): ReactNode {
+  useAnnouncement(message);
+
   return (
     <View
       className="mx-5 mb-0.5 h-7 flex-row items-center justify-center gap-1.5 rounded-full px-2"
       style={{ backgroundColor: getTint(color) }}
     >
       <Icon size={14} color={resolveColor(color)} />
-      <TableLabel
-        role="alert"
-        aria-live="polite"
-        variant="pill"
-        color={color}
-        className="shrink"
-      >
+      <TableLabel role="alert" variant="pill" color={color} className="shrink">
         {message}
       </TableLabel>
       {detail !== undefined && <TableLabel variant="pill">{detail}</TableLabel>}

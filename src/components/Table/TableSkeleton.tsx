@@ -1,18 +1,56 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { sizes } from '../../theme/metrics';
-import LoadingView from '../Feedback/LoadingView';
+import { View } from 'react-native';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
+import Anchored from './Anchored';
+import BoardCards from './BoardCards';
+import ControlPanel from './ControlPanel';
+import Felt from './Felt';
+import TableScreenLayout from './TableScreenLayout';
+import { useSurfaceLayout } from './useSurfaceLayout';
 
-const FELT_HEIGHT_RATIO = 0.62;
+const HEADER = (
+  <>
+    <View className="flex-1 items-center gap-2">
+      <SkeletonBlock width={90} height={13} />
+      <SkeletonBlock width={130} height={10} />
+    </View>
+    <SkeletonBlock width={48} height={48} radius={24} />
+  </>
+);
+const SEAT_PLATE = (
+  <View className="h-12 w-[118px] flex-row items-center gap-2 rounded-full border border-outlineStrong bg-card pl-1.5">
+    <SkeletonBlock width={36} height={36} />
+    <SkeletonBlock width={50} height={12} />
+  </View>
+);
 
-export default function TableSkeleton(): ReactNode {
-  const { width, height } = useWindowDimensions();
+export default function TableSkeleton({
+  onBack,
+}: {
+  onBack(): void;
+}): ReactNode {
+  const { layout, handleLayout } = useSurfaceLayout();
   return (
-    <LoadingView>
-      <SkeletonBlock height={height * FELT_HEIGHT_RATIO} radius={width / 2} />
-      <SkeletonBlock height={sizes.touchTarget} />
-      <SkeletonBlock height={sizes.mainButton} radius={sizes.mainButton / 2} />
-    </LoadingView>
+    <TableScreenLayout closeLabel="Back" onClose={onBack} header={HEADER}>
+      <View
+        accessible
+        aria-label="Loading"
+        aria-busy
+        className="flex-1"
+        onLayout={handleLayout}
+      >
+        <Felt {...layout.felt} />
+        <Anchored point={layout.opponent.plate}>{SEAT_PLATE}</Anchored>
+        <Anchored point={layout.board}>
+          <BoardCards
+            cards={[]}
+            cardWidth={layout.boardCardWidth}
+            winningCards={null}
+          />
+        </Anchored>
+        <Anchored point={layout.viewer.plate}>{SEAT_PLATE}</Anchored>
+      </View>
+      <ControlPanel header="Finding your seat…" />
+    </TableScreenLayout>
   );
 }

@@ -1,6 +1,6 @@
 import { getOpponentSeatIndex, type SeatView } from '@homefelt/domain';
-import { Fragment, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Anchored from './Anchored';
 import BoardCards from './BoardCards';
 import Felt from './Felt';
@@ -10,19 +10,11 @@ import PotLabel from './PotLabel';
 import Seat from './Seat';
 import { getSeatDisplay } from './seatDisplay';
 import { findWinningCards } from './showdown';
-import {
-  calculateTableLayout,
-  MIN_REGULAR_WINDOW_HEIGHT,
-  type Point,
-  type SeatLayout,
-  type Size,
-} from './tableLayout';
+import type { Point, SeatLayout } from './tableLayout';
 import type { TablePlayer } from './tablePlayer';
 import type { TurnTimer } from './TurnCountdown';
 import type { HandPlayback } from './useHandPlayback';
-
-/** The surface's share of the window's height, assumed until it is measured. */
-const ESTIMATED_HEIGHT_RATIO = 0.62;
+import { useSurfaceLayout } from './useSurfaceLayout';
 
 interface TableSurfaceProps {
   view: SeatView;
@@ -49,13 +41,7 @@ export default function TableSurface({
   opponent,
   turnTimer,
 }: TableSurfaceProps): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const [size, setSize] = useState<Size>({
-    width,
-    height: height * ESTIMATED_HEIGHT_RATIO,
-  });
-  const layout = calculateTableLayout(size, height < MIN_REGULAR_WINDOW_HEIGHT);
-
+  const { layout, handleLayout } = useSurfaceLayout();
   const { hand } = view;
   const { frame, frameIndex, isCurrent } = playback;
   const winningCards =
@@ -77,10 +63,7 @@ export default function TableSurface({
   );
 
   return (
-    <View
-      className="flex-1"
-      onLayout={event => setSize(event.nativeEvent.layout)}
-    >
+    <View className="flex-1" onLayout={handleLayout}>
       <Felt {...layout.felt} />
       {/* Cards and chips animate when they mount, so each hand mounts its own. */}
       <Fragment key={view.handNumber}>

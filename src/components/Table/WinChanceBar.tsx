@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import WinLossBar from '../Play/WinLossBar';
 import TableLabel from './TableLabel';
 import { useValueAfterFlip } from './useValueAfterFlip';
-import { calculateWinChance } from './winChance';
+import { calculateWinChance, toWinPercent } from './winChance';
 
 interface WinChanceBarProps {
   hand: HandView;
@@ -34,7 +34,7 @@ export default function WinChanceBar({
   if (winChance === null) {
     return null;
   }
-  const percent = Math.round(100 * winChance);
+  const percent = toWinPercent(winChance);
 
   return (
     <View

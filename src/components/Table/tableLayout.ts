@@ -30,9 +30,6 @@ export interface TableLayout {
 /** Text on the felt has fixed room, so it follows the system text size only this far. */
 export const TABLE_MAX_FONT_SCALE = 1.15;
 
-/** Shorter windows put each seat's cards beside its plate. */
-export const MIN_REGULAR_WINDOW_HEIGHT = 760;
-
 /** Keeps the felt upright in a wide window. */
 const MAX_HORIZONTAL_STRETCH = 1.15;
 

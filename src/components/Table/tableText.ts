@@ -8,7 +8,7 @@ import {
   type Street,
 } from '@homefelt/domain';
 import { formatInteger } from '../../utils/formatCount';
-import { formatClock, SECOND_MS } from '../../utils/formatTime';
+import { formatCountdown } from '../../utils/formatTime';
 
 export const STREET_LABELS: Record<Street, string> = {
   preflop: 'Preflop',
@@ -98,11 +98,6 @@ export function formatBlinds({ smallBlind, bigBlind }: Blinds): string {
   return `${formatInteger(smallBlind)}/${formatInteger(bigBlind)}`;
 }
 
-/** Rounds up, so that "0:00" appears only when the time is over. */
-export function formatTimeLeft(remainingMs: number): string {
-  return formatClock(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
-}
-
 /** "Level 2 · 40/80 in 0:24". A hand in progress keeps `handBlinds` after the level changes. */
 export function describeBlindLevel(
   { level, blinds, nextLevel }: ClockStatus,
@@ -114,5 +109,5 @@ export function describeBlindLevel(
   if (nextLevel === null) {
     return `Level ${level}`;
   }
-  return `Level ${level} · ${formatBlinds(nextLevel.blinds)} in ${formatTimeLeft(nextLevel.startsInMs)}`;
+  return `Level ${level} · ${formatBlinds(nextLevel.blinds)} in ${formatCountdown(nextLevel.startsInMs)}`;
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TableFeedbackState {
   status: string;
@@ -15,9 +15,10 @@ export function useTableFeedback({
   hasViewerWonHand,
 }: TableFeedbackState): void {
   const { haptics } = useServices();
-  const announcement = [status, isViewerTurn && 'Your turn']
-    .filter(Boolean)
-    .join('. ');
+
+  useAnnouncement(
+    [status, isViewerTurn && 'Your turn'].filter(Boolean).join('. '),
+  );
 
   useEffect(() => {
     if (isViewerTurn) {
@@ -30,10 +31,4 @@ export function useTableFeedback({
       haptics.trigger('success');
     }
   }, [haptics, hasViewerWonHand]);
-
-  useEffect(() => {
-    if (announcement !== '') {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }
-  }, [announcement]);
 }

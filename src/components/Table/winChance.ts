@@ -58,3 +58,10 @@ export function calculateWinChance(
   }
   return winCount / runOuts.length;
 }
+
+/** Rounds `winChance` to a percentage. Only a certain outcome is 0 or 100. */
+export function toWinPercent(winChance: number): number {
+  const percent = Math.round(100 * winChance);
+  const isCertain = winChance === 0 || winChance === 1;
+  return isCertain ? percent : Math.min(Math.max(percent, 1), 99);
+}

@@ -18,6 +18,7 @@ import { showErrorToast } from '../../utils/toasts';
 import { useKeepAwake } from './useKeepAwake';
 
 export default function LiveMatchScreen({
+  navigation,
   route,
 }: ScreenProps<'LiveMatch'>): ReactNode {
   const { matchId } = route.params;
@@ -45,21 +46,19 @@ export default function LiveMatchScreen({
   };
 
   if (match === undefined) {
-    return (
+    return matchQuery.error ? (
       <ScreenLayout header={<ScreenHeader title="Heads-up match" />}>
-        {matchQuery.error ? (
-          <ScreenScrollView>
-            <ErrorView
-              title="Couldn’t load the match"
-              message={getErrorMessage(matchQuery.error)}
-              isRetrying={matchQuery.isFetching}
-              onRetry={matchQuery.refetch}
-            />
-          </ScreenScrollView>
-        ) : (
-          <TableSkeleton />
-        )}
+        <ScreenScrollView>
+          <ErrorView
+            title="Couldn’t load the match"
+            message={getErrorMessage(matchQuery.error)}
+            isRetrying={matchQuery.isFetching}
+            onRetry={matchQuery.refetch}
+          />
+        </ScreenScrollView>
       </ScreenLayout>
+    ) : (
+      <TableSkeleton onBack={navigation.goBack} />
     );
   }
   return (
