@@ -184,7 +184,7 @@ test('incoming challenge', async ({
 }) => {
   await phone.network.replaceResponse('GET /challenges', [
     createChallenge({
-      challenger: MAYA,
+      challenger: LONG_NAME_PLAYER,
       opponent: { ...VIEWER, id: player.id },
     }),
   ]);
@@ -192,4 +192,13 @@ test('incoming challenge', async ({
   await page.getByRole('button', { name: 'Accept' }).waitFor();
   await captureScreen('challenge-incoming');
   await captureLargeText('challenge-incoming');
+
+  await phone.setAirplaneMode(true);
+  await captureScreen('challenge-incoming-offline');
+
+  await phone.setAirplaneMode(false);
+  await phone.network.holdResponse('POST /challenges/:id/accept');
+  await page.getByRole('button', { name: 'Accept' }).click();
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('challenge-incoming-submitting');
 });

@@ -81,6 +81,20 @@ it('shows why a challenge could not be accepted', async () => {
   ).toBeOnTheScreen();
 });
 
+it('says that accepting needs a connection', async () => {
+  const { server } = await renderScreen(ChallengeOverlay, {
+    server: createServer(),
+  });
+  await screen.findByText('Maya challenges you');
+
+  await act(async () => server.setReachable(false));
+
+  expect(
+    await screen.findByText('Accepting needs a connection.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+});
+
 it('sends a decline', async () => {
   const { server } = await renderScreen(ChallengeOverlay, {
     server: createServer(),

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import SentChallengeScreen from '../../../src/screens/Play/SentChallengeScreen';
 import { createChallenge } from '../../fixtures/play';
 import { FakeServer } from '../../support/FakeServer';
+import { loseConnection } from '../../support/loseConnection';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
 
@@ -57,6 +58,17 @@ it('cancels the challenge', async () => {
   await pressButton('Cancel challenge');
 
   expect(await screen.findByText('Challenge cancelled')).toBeOnTheScreen();
+});
+
+it('says that cancelling needs a connection', async () => {
+  const { server } = await renderPendingChallenge();
+
+  await loseConnection(server);
+
+  expect(screen.getByText('Cancelling needs a connection.')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Cancel challenge' }),
+  ).toBeDisabled();
 });
 
 it('cancels a pending challenge when the viewer goes back', async () => {

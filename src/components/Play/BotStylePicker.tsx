@@ -6,6 +6,7 @@ import HexMedal from '../Artwork/HexMedal';
 import ActionButton from '../Button/ActionButton';
 import Card from '../Layout/Card';
 import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 import AppText from '../Text/AppText';
 import { BOT_MEDALS } from './botMedals';
 import BotStyleDetails from './BotStyleDetails';
@@ -56,10 +57,12 @@ export default function BotStylePicker(): ReactNode {
           <>
             <BotStyleDetails botStyle={selectedStyle} />
             <MatchRules />
-            <ActionButton
-              label="Deal me in"
-              onPress={() => startMatch(selectedStyle)}
-            />
+            <SheetFooter>
+              <ActionButton
+                label="Deal me in"
+                onPress={() => startMatch(selectedStyle)}
+              />
+            </SheetFooter>
           </>
         )}
       </Sheet>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { FriendRecord } from '../../store/api/generated/head2head';
 import ChallengeButton from './ChallengeButton';
 import FriendRecordRow from './FriendRecordRow';
@@ -12,6 +13,7 @@ export default function ChallengeFriendRow({
   record: FriendRecord;
 }): ReactNode {
   const isNarrow = useIsNarrow();
+  const isAvailable = !useIsOffline() && getAvailability(record) === 'online';
   return (
     <FriendRecordRow
       record={record}
@@ -21,9 +23,7 @@ export default function ChallengeFriendRow({
           label={isNarrow ? 'Play' : 'Challenge'}
           accessibilityLabel={`Challenge ${record.friend.displayName}`}
           size="compact"
-          variant={
-            getAvailability(record) === 'online' ? 'primary' : 'secondary'
-          }
+          variant={isAvailable ? 'primary' : 'secondary'}
         />
       }
     />

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServices } from '../../services/ServicesContext';
 import { getErrorMessage } from '../../store/api/apiError';
 import {
@@ -10,7 +11,9 @@ import {
 } from '../../store/api/challengeEndpoints';
 import { showErrorToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
+import ConnectionHint from '../Feedback/ConnectionHint';
 import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 import ChallengeCard from './ChallengeCard';
 import MatchRules from './MatchRules';
 
@@ -18,6 +21,7 @@ import MatchRules from './MatchRules';
 export default function IncomingChallengeSheet(): ReactNode {
   const { id: viewerId } = useAccount();
   const { haptics } = useServices();
+  const isOffline = useIsOffline();
   const { data: challenges = [] } = useListChallengesQuery();
   const [acceptChallenge, { isLoading: isAccepting }] =
     useAcceptChallengeMutation();
@@ -62,21 +66,25 @@ export default function IncomingChallengeSheet(): ReactNode {
         <>
           <ChallengeCard challenge={challenge} canOpenProfiles={false} />
           <MatchRules />
-          <View className="flex-row gap-3">
-            <ActionButton
-              label="Decline"
-              variant="secondary"
-              isDisabled={isAccepting}
-              className="flex-1"
-              onPress={handleDecline}
-            />
-            <ActionButton
-              label="Accept"
-              isSubmitting={isAccepting}
-              className="flex-1"
-              onPress={() => handleAccept(challenge.id)}
-            />
-          </View>
+          <SheetFooter>
+            <ConnectionHint action="Accepting" />
+            <View className="flex-row gap-3">
+              <ActionButton
+                label="Decline"
+                variant="secondary"
+                isDisabled={isAccepting}
+                className="flex-1"
+                onPress={handleDecline}
+              />
+              <ActionButton
+                label="Accept"
+                isDisabled={isOffline}
+                isSubmitting={isAccepting}
+                className="flex-1"
+                onPress={() => handleAccept(challenge.id)}
+              />
+            </View>
+          </SheetFooter>
         </>
       )}
     </Sheet>

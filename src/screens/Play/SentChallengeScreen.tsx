@@ -1,26 +1,19 @@
-import ScanFace from 'lucide-react-native/icons/scan-face';
-import Swords from 'lucide-react-native/icons/swords';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import CardFan from '../../components/Artwork/CardFan';
-import ActionButton from '../../components/Button/ActionButton';
 import CenteredMessage from '../../components/Feedback/CenteredMessage';
-import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import QueryView from '../../components/Feedback/QueryView';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
-import ChallengeButton from '../../components/Play/ChallengeButton';
 import ChallengeCard from '../../components/Play/ChallengeCard';
-import MirrorMatchButton from '../../components/Play/MirrorMatchButton';
+import SentChallengeActions from '../../components/Play/SentChallengeActions';
 import type { ScreenProps } from '../../navigation/rootStack';
-import { getErrorMessage } from '../../store/api/apiError';
 import {
   useCancelChallengeMutation,
   useGetChallengeQuery,
 } from '../../store/api/challengeEndpoints';
-import { showErrorToast } from '../../utils/toasts';
 import { describeChallengeStatus } from './challengeStatus';
 import { useKeepAwake } from './useKeepAwake';
 
@@ -32,8 +25,7 @@ export default function SentChallengeScreen({
 }: ScreenProps<'SentChallenge'>): ReactNode {
   const { challengeId } = route.params;
   const challengeQuery = useGetChallengeQuery({ challengeId });
-  const [cancelChallenge, { isLoading: isCancelling }] =
-    useCancelChallengeMutation();
+  const [cancelChallenge] = useCancelChallengeMutation();
   const isPending = challengeQuery.data?.status === 'pending';
 
   useKeepAwake(isPending);
@@ -47,51 +39,15 @@ export default function SentChallengeScreen({
     }
   }, [navigation, isPending, cancelChallenge, challengeId]);
 
-  const handleCancel = async (): Promise<void> => {
-    const { error } = await cancelChallenge({ challengeId });
-    if (error) {
-      showErrorToast(getErrorMessage(error));
-    }
-  };
-
-  const renderFooter = (): ReactNode => {
-    const challenge = challengeQuery.data;
-    if (challenge === undefined || challenge.status === 'accepted') {
-      return null;
-    }
-    if (isPending) {
-      return (
-        <ActionButton
-          label="Cancel challenge"
-          variant="secondary"
-          isSubmitting={isCancelling}
-          onPress={handleCancel}
-        />
-      );
-    }
-    return (
-      <>
-        <ConnectionHint action="Playing a friend" />
-        <MirrorMatchButton
-          ownerId={challenge.opponent.id}
-          label="Play their mirror"
-          icon={ScanFace}
-          variant="secondary"
-        />
-        <ChallengeButton
-          opponentId={challenge.opponent.id}
-          label="Challenge again"
-          icon={Swords}
-          transition="replace"
-        />
-      </>
-    );
-  };
-
   return (
     <ScreenLayout
       header={<ScreenHeader title="Challenge" />}
-      footer={renderFooter()}
+      footer={
+        challengeQuery.data &&
+        challengeQuery.data.status !== 'accepted' && (
+          <SentChallengeActions challenge={challengeQuery.data} />
+        )
+      }
     >
       <QueryView
         query={challengeQuery}
