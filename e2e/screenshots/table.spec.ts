@@ -36,6 +36,12 @@ const TABLE_STATES: Record<string, () => Partial<LiveMatch>> = {
     kind: 'mirror',
     view: createSeatView({ actions: CHECKED_DOWN_ACTIONS }),
   }),
+  'split-pot': () => ({
+    view: createSeatView({
+      opponentHoleCards: 'Ad Jh',
+      actions: CHECKED_DOWN_ACTIONS,
+    }),
+  }),
   fold: () => ({ view: createSeatView({ actions: [60, 'call', 80, 'fold'] }) }),
   'run-out': () => ({
     view: createSeatView({
@@ -101,16 +107,14 @@ function createHandHistory(): HandView[] {
 async function serveMatch(
   { network }: Phone,
   overrides: Partial<LiveMatch>,
+  hands = createHandHistory(),
 ): Promise<void> {
   await network.replaceResponse('GET /matches/current', { matchId: 'match' });
   await network.replaceResponse(
     'GET /matches/match',
     createLiveMatch(overrides),
   );
-  await network.replaceResponse(
-    'GET /matches/match/hands',
-    createHandHistory(),
-  );
+  await network.replaceResponse('GET /matches/match/hands', hands);
 }
 
 for (const [name, createOverrides] of Object.entries(TABLE_STATES)) {
@@ -141,11 +145,26 @@ test('table turn', async ({
   await captureScreen('submitting');
 });
 
-test('table overtime', async ({ phone, page, player, captureScreen }) => {
+test('table refusal', async ({ phone, page, player, captureScreen }) => {
+  await serveMatch(phone, { view: createSeatView(FACING_TURN_BET) });
+  await phone.network.failResponse('POST /matches/match/actions');
+  await phone.launchApp({ player });
+  await page.getByRole('button', { name: 'Call 80' }).click();
+  await captureScreen('refused');
+});
+
+test('table overtime', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await serveMatch(phone, { view: createSeatView(OVERTIME_HAND) });
   await phone.launchApp({ player });
   await page.getByRole('timer', { name: 'Overtime' }).waitFor();
   await captureScreen('overtime');
+  await captureLargeText('overtime');
 
   await page.getByRole('button', { name: 'Fold' }).click();
   await captureScreen('overtime-fold-sheet');
@@ -179,19 +198,64 @@ test('table loading and error', async ({
 
 for (const [name, overrides] of Object.entries(RESULT_STATES)) {
   test(`result ${name}`, async ({ phone, page, player, captureScreen }) => {
-    await serveMatch(phone, overrides);
-    if (name !== 'won') {
-      // In the last two hands the viewer wins every chip.
-      await phone.network.replaceResponse(
-        'GET /matches/match/hands',
-        createHandHistory().slice(0, -2),
-      );
-    }
+    // In the last two hands the viewer wins every chip.
+    const hands = createHandHistory();
+    await serveMatch(
+      phone,
+      overrides,
+      name === 'won' ? hands : hands.slice(0, -2),
+    );
     await phone.launchApp({ player });
     await page.getByRole('button', { name: 'Review hands' }).waitFor();
     await captureScreen(`result-${name}`);
   });
 }
+
+test('result before the first hand ends', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await serveMatch(
+    phone,
+    { outcome: { winnerSeatIndex: 0, reason: 'left' } },
+    [],
+  );
+  await phone.launchApp({ player });
+  await page.getByRole('button', { name: 'Rematch' }).waitFor();
+  await captureScreen('result-empty');
+});
+
+test('longest match', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
+  const hands = [
+    createHandView({
+      stacks: [1400, 600],
+      smallBlind: 160,
+      actions: [1200, 'call'],
+    }),
+    ...Array.from({ length: 14 }, createHandHistory).flat(),
+  ];
+  await serveMatch(
+    phone,
+    { ...RESULT_STATES.won, opponent: LONG_NAME_PLAYER },
+    hands,
+  );
+  await phone.launchApp({ player });
+  await page.getByRole('button', { name: 'Review hands' }).waitFor();
+  await captureScreen('result-extreme');
+
+  await page.getByRole('button', { name: 'Review hands' }).click();
+  await page.getByText('Hand 1', { exact: true }).click();
+  await captureScreen('review-extreme');
+  await captureLargeText('review');
+});
 
 test('result without its hands', async ({
   phone,
@@ -228,7 +292,6 @@ test('hand review', async ({
 
   await page.getByRole('button', { name: 'Hand 1' }).click();
   await captureScreen('review-expanded');
-  await captureLargeText('review');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await phone.setAirplaneMode(true);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import LiveMatchResult from '../../../src/components/Play/LiveMatchResult';
 import {
   createChallenge,
@@ -22,6 +23,14 @@ function renderResult({
     { server },
   );
 }
+
+it('tells a screen reader the outcome', async () => {
+  await renderResult();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'You win. You took every chip.',
+  );
+});
 
 it('challenges the same friend to a rematch', async () => {
   const { server } = await renderResult();
@@ -68,7 +77,18 @@ it('says that the hands failed to load', async () => {
     server: new FakeServer().refuse(HANDS_ROUTE, 500, 'Try again.'),
   });
 
-  expect(await screen.findByText('Couldn’t load the hands')).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t load the hands.')).toBeOnTheScreen();
+});
+
+it('loads the hands on a retry', async () => {
+  const server = new FakeServer().refuse(HANDS_ROUTE, 500, 'Try again.');
+  await renderResult({ server });
+  await screen.findByText('Couldn’t load the hands.');
+  server.reply(HANDS_ROUTE, HANDS);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Review hands')).toBeOnTheScreen();
 });
 
 it('opens the hand review', async () => {

@@ -26,14 +26,14 @@ it('names the viewer’s strongest hand', () => {
   expect(summarizeMatch(HANDS).bestHand?.name).toBe('Two pair, aces and jacks');
 });
 
-it('lists the paired cards of the best hand before its kickers', () => {
-  const hand = createHandView({
-    holeCards: '2s Kd',
-    actions: CHECKED_DOWN_ACTIONS,
-  });
+it.each([
+  { holeCards: '2s Kd', expectedCards: '2s 2c Ah Kd Js' },
+  { holeCards: '5s 3d', expectedCards: '5s 4d 3d 2c Ah' },
+])('orders the best hand as $expectedCards', ({ holeCards, expectedCards }) => {
+  const hand = createHandView({ holeCards, actions: CHECKED_DOWN_ACTIONS });
 
   expect(summarizeMatch([hand]).bestHand?.cards).toEqual(
-    parseCards('2s 2c Ah Kd Js'),
+    parseCards(expectedCards),
   );
 });
 

@@ -34,7 +34,7 @@ export default function ChallengeHero({
       <View className={clsx('absolute right-4', isWide ? 'top-8' : 'top-12')}>
         <CardFan
           cards={POCKET_QUEENS}
-          cardWidth={isWide ? 72 : 46}
+          cardWidth={isWide ? 72 : 42}
           spreadDegrees={20}
           overlapRatio={0.38}
         />

@@ -32,7 +32,11 @@ export default function HandActionLog({
         )}
         {actions.map((action, index) => (
           <View key={index} accessible className="flex-row gap-2">
-            <AppText variant="caption" numberOfLines={1} className="flex-1">
+            <AppText
+              variant="caption"
+              numberOfLines={1}
+              className="min-w-12 flex-1"
+            >
               {action.seatIndex === hand.seatIndex ? 'You' : opponentName}
             </AppText>
             <AppText
@@ -40,6 +44,7 @@ export default function HandActionLog({
               weight="semibold"
               color="foreground"
               isTabular
+              className="shrink text-right"
             >
               {formatActionLabel(action)}
             </AppText>

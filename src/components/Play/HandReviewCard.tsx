@@ -43,10 +43,10 @@ export default function HandReviewCard({
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <View className="flex-row items-center gap-2">
-          <AppText weight="bold">Hand {handNumber}</AppText>
-          <AppText variant="caption" className="flex-1">
-            Blinds {formatBlinds(hand)}
-          </AppText>
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+            <AppText weight="bold">Hand {handNumber}</AppText>
+            <AppText variant="caption">Blinds {formatBlinds(hand)}</AppText>
+          </View>
           <AppText variant="heading" color={getNetColor(net)} isTabular>
             {formatChipNet(net)}
           </AppText>

@@ -5,23 +5,12 @@ import LinkButton from '../Button/LinkButton';
 import ChartCard from '../Chart/ChartCard';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import RecordBars from './RecordBars';
-import RetryRow from './RetryRow';
+import SectionQueryView from './SectionQueryView';
 
 /** The viewer's record against friends and their mirrors, as a page of Your Game. */
 export default function Head2HeadChart(): ReactNode {
   const navigation = useNavigation();
-  const { data: records, isError, refetch } = useListFriendRecordsQuery();
-
-  const renderContent = (): ReactNode => {
-    if (records) {
-      return <RecordBars records={records} />;
-    }
-    return isError ? (
-      <RetryRow message="Couldn’t load your record." onRetry={refetch} />
-    ) : (
-      <SkeletonBlock height={70} />
-    );
-  };
+  const recordsQuery = useListFriendRecordsQuery();
 
   return (
     <ChartCard
@@ -34,7 +23,13 @@ export default function Head2HeadChart(): ReactNode {
         />
       }
     >
-      {renderContent()}
+      <SectionQueryView
+        query={recordsQuery}
+        errorMessage="Couldn’t load your record."
+        skeleton={<SkeletonBlock height={70} />}
+      >
+        {records => <RecordBars records={records} />}
+      </SectionQueryView>
     </ChartCard>
   );
 }

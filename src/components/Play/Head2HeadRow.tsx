@@ -24,7 +24,7 @@ function RecordFigure({
   return (
     <View
       className={
-        isInline ? 'flex-row items-baseline gap-1' : 'min-w-11 items-center'
+        isInline ? 'flex-row items-baseline gap-1' : 'min-w-11 items-end'
       }
     >
       <AppText

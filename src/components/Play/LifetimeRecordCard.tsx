@@ -26,7 +26,7 @@ export default function LifetimeRecordCard({
       <View
         accessible
         aria-label={`Lifetime record: ${describeWinLoss(total)}`}
-        className="flex-row items-center"
+        className="flex-row items-center gap-3"
       >
         <View className="flex-1">
           <AppText variant="caption">Lifetime record</AppText>

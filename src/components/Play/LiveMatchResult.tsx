@@ -5,14 +5,15 @@ import type {
 } from '../../store/api/generated/matches';
 import { useListMatchHandsQuery } from '../../store/api/matchEndpoints';
 import ConnectionHint from '../Feedback/ConnectionHint';
-import QueryView from '../Feedback/QueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
+import SkeletonRows from '../Feedback/SkeletonRows';
 import ChallengeButton from './ChallengeButton';
 import { summarizeOutcome } from './matchOutcome';
 import { getLiveOpponent } from './matchPlayers';
 import MatchResultView from './MatchResultView';
 import MatchStats from './MatchStats';
 import MirrorMatchButton from './MirrorMatchButton';
+import SectionQueryView from './SectionQueryView';
 
 interface LiveMatchResultProps {
   match: LiveMatch;
@@ -48,20 +49,19 @@ export default function LiveMatchResult({
       rematchButton={rematchButton}
       rematchHint={<ConnectionHint action="A rematch" />}
     >
-      <QueryView
+      <SectionQueryView
         query={handsQuery}
-        isInline
-        errorTitle="Couldn’t load the hands"
+        errorMessage="Couldn’t load the hands."
         skeleton={
           <>
             <SkeletonBlock height={66} />
             <SkeletonBlock height={130} />
-            <SkeletonBlock height={118} />
+            <SkeletonRows rowCount={2} />
           </>
         }
       >
         {hands => <MatchStats hands={hands} opponentName={opponent.name} />}
-      </QueryView>
+      </SectionQueryView>
     </MatchResultView>
   );
 }

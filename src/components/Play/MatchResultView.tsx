@@ -12,6 +12,7 @@ import IconButton from '../Button/IconButton';
 import ScreenLayout from '../Layout/ScreenLayout';
 import ScreenScrollView from '../Layout/ScreenScrollView';
 import type { TablePlayer } from '../Table/tablePlayer';
+import { useAnnouncement } from '../Table/useAnnouncement';
 import AppText from '../Text/AppText';
 import Contender from './Contender';
 import type { OutcomeSummary } from './matchOutcome';
@@ -47,6 +48,8 @@ export default function MatchResultView({
   const viewer = useViewerPlayer();
   const { haptics } = useServices();
   const medal = MEDALS[outcome.kind];
+
+  useAnnouncement(`${outcome.title}. ${outcome.explanation}`);
 
   useEffect(() => {
     if (outcome.kind === 'won') {

@@ -22,11 +22,11 @@ export default function OutcomeMedal({
 }: OutcomeMedalProps): ReactNode {
   const scale = useSharedValue(INITIAL_SCALE);
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.value }],
+    transform: [{ scale: scale.get() }],
   }));
 
   useEffect(() => {
-    scale.value = withSpring(1, { duration: 600, dampingRatio: 0.5 });
+    scale.set(withSpring(1, { duration: 600, dampingRatio: 0.5 }));
   }, [scale]);
 
   return (

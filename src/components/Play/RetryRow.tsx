@@ -18,7 +18,7 @@ export default function RetryRow({
   return (
     <View className="flex-row items-center gap-2 rounded-field bg-loss/10 px-3.5">
       <TriangleAlert size={16} color={colors.loss} />
-      <AppText variant="caption" color="foreground" className="flex-1">
+      <AppText variant="caption" color="foreground" className="flex-1 py-2">
         {message}
       </AppText>
       <LinkButton label="Retry" onPress={onRetry} />

@@ -6,6 +6,9 @@ import { formatInteger } from '../../utils/formatCount';
 
 const TOTAL_CHIP_COUNT = 2 * STARTING_STACK;
 
+/** With more bars, the gaps would take most of a small phone's width. */
+const MAX_SPACED_BAR_COUNT = 40;
+
 function getBarClass(change: number): string {
   if (change === 0) {
     return 'bg-foregroundSubtle';
@@ -27,7 +30,10 @@ export default function StackChart({
       accessible
       role="img"
       aria-label={`Your stack ranged from ${lowestStack} to ${highestStack} chips`}
-      className="h-16 flex-row justify-around gap-0.5"
+      className={clsx(
+        'h-16 flex-row justify-around',
+        stackHistory.length <= MAX_SPACED_BAR_COUNT && 'gap-0.5',
+      )}
     >
       {stackHistory.map((stack, index) => (
         <View

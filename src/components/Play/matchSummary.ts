@@ -18,14 +18,18 @@ export interface MatchSummary {
   bestHand: BestHand | null;
 }
 
-/** Sets and pairs first, then by descending rank. */
-function sortForDisplay(cards: readonly Card[]): Card[] {
+/** Sets and pairs first, then by descending rank. The ace of a five-high straight is last. */
+function sortForDisplay({ category, cards }: BestHand): Card[] {
   const countSameRank = (card: Card): number =>
     cards.filter(other => getRankIndex(other) === getRankIndex(card)).length;
-  return [...cards].sort(
+  const [firstCard, ...otherCards] = [...cards].sort(
     (first, second) =>
       countSameRank(second) - countSameRank(first) || second - first,
   );
+  const isStraight = category === 'straight' || category === 'straightFlush';
+  const isAceLow =
+    isStraight && getRankIndex(firstCard) > getRankIndex(otherCards[0]) + 1;
+  return isAceLow ? [...otherCards, firstCard] : [firstCard, ...otherCards];
 }
 
 function findBestHandOfMatch(hands: readonly HandView[]): BestHand | null {
@@ -38,7 +42,7 @@ function findBestHandOfMatch(hands: readonly HandView[]): BestHand | null {
     return null;
   }
   const bestHand = findBestHand(strongestCards);
-  return { ...bestHand, cards: sortForDisplay(bestHand.cards) };
+  return { ...bestHand, cards: sortForDisplay(bestHand) };
 }
 
 export function summarizeMatch(hands: readonly HandView[]): MatchSummary {

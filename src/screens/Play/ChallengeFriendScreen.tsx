@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import Notice from '../../components/Feedback/Notice';
 import QueryView from '../../components/Feedback/QueryView';
-import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
@@ -17,7 +16,7 @@ import { usePolledFriendRecords } from './usePolledFriendRecords';
 
 const SKELETON = (
   <>
-    <SkeletonBlock height={66} />
+    <MatchRules />
     <SkeletonRows />
   </>
 );

@@ -15,6 +15,7 @@ import { usePolledFriendRecords } from './usePolledFriendRecords';
 const SKELETON = (
   <>
     <SkeletonBlock height={186} />
+    <SectionHeading title="By friend" />
     <SkeletonRows />
   </>
 );

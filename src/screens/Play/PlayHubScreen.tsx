@@ -50,7 +50,7 @@ export default function PlayHubScreen(): ReactNode {
           isOffline={isOffline}
           onPress={() => navigation.navigate('ChallengeFriend')}
         />
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <ModeCard
             icon={ScanFace}
             color="highlight"
