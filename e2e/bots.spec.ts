@@ -64,6 +64,6 @@ test('the Anti-Mirror knows a habit offline without an earlier visit', async ({
   await restartOffline(phone, RIVER_FOLD.situationKey, 'anti-mirror');
 
   await expect(
-    phone.page.getByText('You fold 100% of river bets.'),
+    phone.page.getByText('You fold to 100% of river bets'),
   ).toBeVisible();
 });

@@ -7,10 +7,10 @@ import { checkOrCall, playUntilResult } from '../support/play';
 import { expect, test } from '../support/screenshotFixtures';
 
 /** Scrolls on the small display, which needs the larger offset. */
-async function scrollToTendencies(phone: Phone): Promise<void> {
+async function scrollToSection(phone: Phone, title: string): Promise<void> {
   await phone.setDisplay(SMALL_DISPLAY);
   await phone.page
-    .getByText('How you play')
+    .getByRole('heading', { name: title })
     .evaluate(heading => heading.scrollIntoView());
 }
 
@@ -26,11 +26,11 @@ test('trained mirror', async ({
   await captureScreen('mirror');
   await captureLargeText('mirror');
 
-  await scrollToTendencies(phone);
+  await scrollToSection(phone, 'How you play');
   await captureScreen('mirror-tendencies');
 
   await phone.setAirplaneMode(true);
-  await page.getByText('Gold mirror').scrollIntoViewIfNeeded();
+  await scrollToSection(phone, 'Today’s rundown');
   await captureScreen('mirror-offline');
 });
 
@@ -42,7 +42,7 @@ test('new mirror', async ({ server, phone, page, captureScreen }) => {
   await page.getByText('Bronze mirror').waitFor();
   await captureScreen('mirror-empty');
 
-  await scrollToTendencies(phone);
+  await scrollToSection(phone, 'How you play');
   await captureScreen('mirror-empty-tendencies');
 
   await phone.openLink('anti-mirror');
@@ -50,7 +50,13 @@ test('new mirror', async ({ server, phone, page, captureScreen }) => {
   await captureScreen('anti-mirror-too-few-hands');
 });
 
-test('top-tier mirror', async ({ server, phone, page, captureScreen }) => {
+test('top-tier mirror', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+  captureLargeText,
+}) => {
   await phone.network.editResponse<FriendMirror[]>('GET /mirrors', mirrors =>
     mirrors.map(({ owner }) => ({
       owner: { ...owner, displayName: 'W'.repeat(20), verified: true },
@@ -61,7 +67,39 @@ test('top-tier mirror', async ({ server, phone, page, captureScreen }) => {
   const player = await server.signInDemoPlayer('BigSlick');
   await phone.launchApp({ player, link: 'mirror' });
   await page.getByText('Fire mirror').waitFor();
+  await captureScreen('mirror-top-tier');
+
+  await scrollToSection(phone, 'Friends’ mirrors');
   await captureScreen('mirror-extreme');
+  await captureLargeText('mirror-extreme');
+});
+
+test('mirror sections failing', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.network.failResponse('GET /me/rundowns');
+  await phone.network.failResponse('GET /mirrors');
+  await phone.launchApp({ player, link: 'mirror' });
+  await page.getByText('Couldn’t load friends’ mirrors.').waitFor();
+  await captureScreen('mirror-section-errors');
+});
+
+test('starting a mirror match', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+}) => {
+  await phone.network.holdResponse('POST /mirror-matches');
+  await phone.launchApp({ player, link: 'mirror' });
+  await page.getByText('Show more').waitFor();
+  await scrollToSection(phone, 'Today’s rundown');
+  await page.getByRole('button', { name: 'Play Maya’s mirror' }).click();
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('mirror-submitting');
 });
 
 test('anti-mirror habits', async ({
@@ -72,7 +110,7 @@ test('anti-mirror habits', async ({
   captureLargeText,
 }) => {
   await phone.launchApp({ player, link: 'anti-mirror' });
-  await page.getByText('What it knows').waitFor();
+  await page.getByText('On the flop, turn and river').waitFor();
   await captureScreen('anti-mirror');
   await captureLargeText('anti-mirror');
 
@@ -95,7 +133,13 @@ test('anti-mirror without habits', async ({
   await captureScreen('anti-mirror-no-habits');
 });
 
-test('attacked habits', async ({ phone, page, player, captureScreen }) => {
+test('attacked habits', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   test.slow();
   await page.clock.install();
   const mirror = createOwnMirror();
@@ -120,6 +164,7 @@ test('attacked habits', async ({ phone, page, player, captureScreen }) => {
     await expect(page.getByText('Habits it attacked')).toBeVisible();
   }).toPass();
   await captureScreen('attacked-habits');
+  await captureLargeText('attacked-habits');
 });
 
 for (const link of ['mirror', 'anti-mirror']) {

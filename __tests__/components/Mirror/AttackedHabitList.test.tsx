@@ -23,13 +23,13 @@ function createFoldHabit(situation: Partial<Situation> = {}): Habit {
 }
 
 it.each([
-  ['You fold 72% of river bets.', createFoldHabit()],
-  ['You fold 72% of preflop raises.', createFoldHabit({ street: 'preflop' })],
+  ['You fold to 72% of river bets', createFoldHabit()],
+  ['You fold to 72% of preflop raises', createFoldHabit({ street: 'preflop' })],
   [
-    'You fold 72% of hands on the button.',
+    'You fold 72% of hands on the button',
     createFoldHabit({ street: 'preflop', potOddsBucket: 'small' }),
   ],
-  ['You bluff with 41% of your bets.', BLUFF_HABIT],
+  ['41% of your bets are bluffs', BLUFF_HABIT],
 ])('says "%s"', (expectedText, habit) => {
   render(<AttackedHabitList habits={[habit]} />);
 

@@ -14,7 +14,7 @@ it('lists the habits that it can attack', async () => {
   await renderAntiMirror(createOwnMirror({ foldCount: 18, callCount: 7 }));
 
   expect(
-    await screen.findByText('You fold 72% of river bets.'),
+    await screen.findByText('You fold to 72% of river bets'),
   ).toBeOnTheScreen();
 });
 
@@ -57,6 +57,16 @@ it('shows an error when offline with no cached profile', async () => {
   });
 
   expect(
-    await screen.findByText('Couldn’t load your habits'),
+    await screen.findByText('Couldn’t load your habits.'),
   ).toBeOnTheScreen();
+});
+
+it('can be played offline with no cached profile', async () => {
+  const { navigations } = await renderScreen(AntiMirrorScreen, {
+    server: new FakeServer().setReachable(false),
+  });
+
+  await pressButton('Play the Anti-Mirror');
+
+  expect(navigations).toMatchObject([{ name: 'TrainingMatch' }]);
 });

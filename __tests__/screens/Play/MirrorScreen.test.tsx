@@ -143,8 +143,8 @@ it('shows a skeleton while the mirror loads', async () => {
 
 it.each([
   ['GET /me/mirror', 'Couldn’t load your mirror'],
-  ['GET /me/rundowns', 'Couldn’t load today’s rundown'],
-  ['GET /mirrors', 'Couldn’t load friends’ mirrors'],
+  ['GET /me/rundowns', 'Couldn’t load today’s rundown.'],
+  ['GET /mirrors', 'Couldn’t load friends’ mirrors.'],
 ])('names the failure of %s', async (route, expectedTitle) => {
   await renderMirror(createMirrorServer().refuse(route, 500, 'Try again.'));
 

@@ -28,7 +28,7 @@ export default function HabitReport({
         icon={Hourglass}
         color="highlight"
         title="Too few hands to read you"
-        message={`It needs to see you in the same spot ${MIN_HABIT_OBSERVATION_COUNT} times. Until then it plays like ${STRONGEST_BOT_STYLE.name}, and every match teaches it more.`}
+        message={`It needs to see you in the same spot ${MIN_HABIT_OBSERVATION_COUNT} times. Until then it plays like ${STRONGEST_BOT_STYLE.name}.`}
       >
         <ProgressBar
           progress={observationCount / MIN_HABIT_OBSERVATION_COUNT}

@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactNode } from 'react';
 import ListRow from '../Layout/ListRow';
+import AppText from '../Text/AppText';
 import { describeHabit } from './habitText';
 
 const HABIT_ICONS = { overFold: Flag, overBluff: VenetianMask };
@@ -18,7 +19,8 @@ export default function HabitRow({ habit, right }: HabitRowProps): ReactNode {
     <ListRow
       icon={HABIT_ICONS[habit.kind]}
       iconColor="loss"
-      title={title}
+      // A string title is cut after two lines, which large text exceeds.
+      title={<AppText weight="semibold">{title}</AppText>}
       subtitle={detail}
       right={right}
     />

@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors, type ColorName } from '../../theme/colors';
 import { formatCount } from '../../utils/formatCount';
-import { formatPercent } from '../../utils/formatStats';
 import { STREET_LABELS } from '../Table/tableText';
 import AppText from '../Text/AppText';
+import { toActionPercents } from './actionPercents';
 
 export const ACTION_LEGEND: Record<
   ActionKind,
@@ -20,20 +20,16 @@ export const ACTION_LEGEND: Record<
   raise: { label: 'Bet or raise', color: 'highlight' },
 };
 
-/** A smaller share rounds to 0%. */
-const MIN_VISIBLE_SHARE = 0.005;
-
 export default function TendencyRow({
   tendency: { street, decisionCount, freq },
 }: {
   tendency: StreetTendency;
 }): ReactNode {
-  const usedKinds = ACTION_KINDS.filter(
-    kind => freq[kind] >= MIN_VISIBLE_SHARE,
-  );
+  const percents = toActionPercents(freq);
+  const usedKinds = ACTION_KINDS.filter(kind => percents[kind] > 0);
   const decisions = formatCount(decisionCount, 'decision');
   const shares = usedKinds.map(
-    kind => `${ACTION_LEGEND[kind].label} ${formatPercent(freq[kind])}`,
+    kind => `${ACTION_LEGEND[kind].label} ${percents[kind]}%`,
   );
 
   return (
@@ -54,7 +50,7 @@ export default function TendencyRow({
             color={ACTION_LEGEND[kind].color}
             isTabular
           >
-            {formatPercent(freq[kind])}
+            {percents[kind]}%
           </AppText>
         ))}
         {decisionCount === 0 && (
@@ -66,7 +62,7 @@ export default function TendencyRow({
           <View
             key={kind}
             style={{
-              flexGrow: freq[kind],
+              flexGrow: percents[kind],
               backgroundColor: colors[ACTION_LEGEND[kind].color],
             }}
           />

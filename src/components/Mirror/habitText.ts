@@ -5,12 +5,11 @@ import {
 } from '@homefelt/domain';
 import { formatPercent } from '../../utils/formatStats';
 
-export interface HabitText {
+interface HabitText {
   title: string;
   detail: string;
 }
 
-/** `share` is from 0 to 1. */
 function describeBets({ street, potOddsBucket }: Situation): string {
   const bets = street === 'preflop' ? 'preflop raises' : `${street} bets`;
   switch (potOddsBucket) {
@@ -29,12 +28,12 @@ function describeFolding(situation: Situation, percent: string): HabitText {
   // This key is mostly the button's first action, which faces only the big blind.
   if (formatSituationKey(situation) === 'preflop:button:small') {
     return {
-      title: `You fold ${percent} of hands on the button.`,
+      title: `You fold ${percent} of hands on the button`,
       detail: 'Before the flop',
     };
   }
   return {
-    title: `You fold ${percent} of ${describeBets(situation)}.`,
+    title: `You fold to ${percent} of ${describeBets(situation)}`,
     detail:
       situation.position === 'button'
         ? 'When you have the button'
@@ -47,7 +46,7 @@ export function describeHabit(habit: Habit): HabitText {
   return habit.kind === 'overFold'
     ? describeFolding(habit.situation, percent)
     : {
-        title: `You bluff with ${percent} of your bets.`,
+        title: `${percent} of your bets are bluffs`,
         detail: 'On the flop, turn and river',
       };
 }

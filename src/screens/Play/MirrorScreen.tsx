@@ -12,6 +12,7 @@ import MedalHeroSkeleton from '../../components/Mirror/MedalHeroSkeleton';
 import RundownCard from '../../components/Mirror/RundownCard';
 import TendenciesCard from '../../components/Mirror/TendenciesCard';
 import TierProgressCard from '../../components/Mirror/TierProgressCard';
+import SectionQueryView from '../../components/Play/SectionQueryView';
 import AppText from '../../components/Text/AppText';
 import SectionHeading from '../../components/Text/SectionHeading';
 import {
@@ -21,6 +22,18 @@ import {
 import { useGetCurrentRundownsQuery } from '../../store/api/rundownEndpoints';
 import { tierColors } from '../../theme/tierColors';
 import { formatCount } from '../../utils/formatCount';
+
+const RUNDOWN_SKELETON = <SkeletonBlock height={106} />;
+const FRIENDS_SKELETON = <SkeletonRows rowCount={3} />;
+const SCREEN_SKELETON = (
+  <>
+    <MedalHeroSkeleton />
+    <SkeletonBlock height={116} />
+    {RUNDOWN_SKELETON}
+    <SectionHeading title="Friends’ mirrors" />
+    {FRIENDS_SKELETON}
+  </>
+);
 
 export default function MirrorScreen(): ReactNode {
   const mirrorQuery = useGetMyMirrorQuery();
@@ -42,7 +55,7 @@ export default function MirrorScreen(): ReactNode {
       <QueryView
         query={mirrorQuery}
         errorTitle="Couldn’t load your mirror"
-        skeleton={<MedalHeroSkeleton />}
+        skeleton={SCREEN_SKELETON}
       >
         {mirror => (
           <ScreenScrollView onRefresh={handleRefresh}>
@@ -53,24 +66,22 @@ export default function MirrorScreen(): ReactNode {
               subtitle={`${formatCount(mirror.handsTrained, 'hand')} trained`}
             />
             <TierProgressCard handsTrained={mirror.handsTrained} />
-            <QueryView
-              isInline
+            <SectionQueryView
               query={rundownsQuery}
-              errorTitle="Couldn’t load today’s rundown"
-              skeleton={<SkeletonBlock height={106} />}
+              errorMessage="Couldn’t load today’s rundown."
+              skeleton={RUNDOWN_SKELETON}
             >
               {rundowns => <RundownCard rundowns={rundowns} />}
-            </QueryView>
+            </SectionQueryView>
 
             <SectionHeading title="Friends’ mirrors" />
-            <QueryView
-              isInline
+            <SectionQueryView
               query={friendMirrorsQuery}
-              errorTitle="Couldn’t load friends’ mirrors"
-              skeleton={<SkeletonRows rowCount={3} />}
+              errorMessage="Couldn’t load friends’ mirrors."
+              skeleton={FRIENDS_SKELETON}
             >
               {mirrors => <FriendMirrorList mirrors={mirrors} />}
-            </QueryView>
+            </SectionQueryView>
 
             <SectionHeading
               title="How you play"
