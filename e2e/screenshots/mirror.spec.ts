@@ -1,18 +1,8 @@
 import { SITUATION_KEYS } from '@homefelt/domain';
 import { createOwnMirror } from '../../__tests__/fixtures/bots';
 import type { FriendMirror } from '../../src/store/api/generated/mirrors';
-import { SMALL_DISPLAY } from '../support/displays';
-import type { Phone } from '../support/Phone';
 import { checkOrCall, playUntilResult } from '../support/play';
 import { expect, test } from '../support/screenshotFixtures';
-
-/** Scrolls on the small display, which needs the larger offset. */
-async function scrollToSection(phone: Phone, title: string): Promise<void> {
-  await phone.setDisplay(SMALL_DISPLAY);
-  await phone.page
-    .getByRole('heading', { name: title })
-    .evaluate(heading => heading.scrollIntoView());
-}
 
 test('trained mirror', async ({
   phone,
@@ -26,12 +16,10 @@ test('trained mirror', async ({
   await captureScreen('mirror');
   await captureLargeText('mirror');
 
-  await scrollToSection(phone, 'How you play');
-  await captureScreen('mirror-tendencies');
+  await captureScreen('mirror-tendencies', page.getByText('How you play'));
 
   await phone.setAirplaneMode(true);
-  await scrollToSection(phone, 'Today’s rundown');
-  await captureScreen('mirror-offline');
+  await captureScreen('mirror-offline', page.getByText('Friends’ mirrors'));
 });
 
 test('new mirror', async ({ server, phone, page, captureScreen }) => {
@@ -42,8 +30,10 @@ test('new mirror', async ({ server, phone, page, captureScreen }) => {
   await page.getByText('Bronze mirror').waitFor();
   await captureScreen('mirror-empty');
 
-  await scrollToSection(phone, 'How you play');
-  await captureScreen('mirror-empty-tendencies');
+  await captureScreen(
+    'mirror-empty-tendencies',
+    page.getByText('How you play'),
+  );
 
   await phone.openLink('anti-mirror');
   await page.getByText('Too few hands to read you').waitFor();
@@ -69,9 +59,8 @@ test('top-tier mirror', async ({
   await page.getByText('Fire mirror').waitFor();
   await captureScreen('mirror-top-tier');
 
-  await scrollToSection(phone, 'Friends’ mirrors');
-  await captureScreen('mirror-extreme');
-  await captureLargeText('mirror-extreme');
+  await captureScreen('mirror-extreme', page.getByText('Friends’ mirrors'));
+  await captureLargeText('mirror-tendencies', page.getByText('How you play'));
 });
 
 test('mirror sections failing', async ({
@@ -95,11 +84,9 @@ test('starting a mirror match', async ({
 }) => {
   await phone.network.holdResponse('POST /mirror-matches');
   await phone.launchApp({ player, link: 'mirror' });
-  await page.getByText('Show more').waitFor();
-  await scrollToSection(phone, 'Today’s rundown');
   await page.getByRole('button', { name: 'Play Maya’s mirror' }).click();
   await page.getByLabel('Working').waitFor();
-  await captureScreen('mirror-submitting');
+  await captureScreen('mirror-submitting', page.getByText('Friends’ mirrors'));
 });
 
 test('anti-mirror habits', async ({

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useDeleteBotMutation } from '../../store/api/botEndpoints';
 import type { SavedBot } from '../../store/api/generated/bots';
 import IconButton from '../Button/IconButton';
-import ConnectionHint from '../Feedback/ConnectionHint';
 import MutationConfirmSheet from '../Sheet/MutationConfirmSheet';
 
 interface DeleteBotButtonProps {
@@ -34,9 +33,7 @@ export default function DeleteBotButton({
         runMutation={() => deleteBot({ botId: bot.id })}
         onSuccess={onDeleted}
         onClose={() => setIsConfirming(false)}
-      >
-        <ConnectionHint action="Deleting a bot" />
-      </MutationConfirmSheet>
+      />
     </>
   );
 }

@@ -34,5 +34,5 @@ export default function MedalHero({
 
 // The scroll view clips at its top edge, so the glow must have faded by then.
 const styles = StyleSheet.create({
-  glow: { top: -4, left: 0, right: 0, height: 132 },
+  glow: { top: -4, left: '16%', right: '16%', height: 132 },
 });

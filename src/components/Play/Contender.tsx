@@ -3,6 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { colors } from '../../theme/colors';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import TableAvatar from '../Table/TableAvatar';
 import type { TablePlayer } from '../Table/tablePlayer';
 import AppText from '../Text/AppText';
@@ -32,6 +33,7 @@ export default function Contender({
         variant="caption"
         weight="semibold"
         color={isWinner ? 'highlight' : 'foregroundMuted'}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         numberOfLines={1}
       >
         {player.name}
