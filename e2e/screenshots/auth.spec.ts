@@ -1,4 +1,5 @@
 import { test } from '../support/screenshotFixtures';
+import { LONG_PLAYER_NAME } from './extremeValues';
 
 async function requestCode(page, email) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -55,7 +56,12 @@ test('code and profile', async ({
   await page.getByText('Code not valid').waitFor();
   await captureScreen('code-refused');
 
+  await phone.setAirplaneMode(true);
   await page.getByLabel('Sign-in code').fill(await server.getSignInCode(email));
+  await captureScreen('code-offline');
+
+  await phone.setAirplaneMode(false);
+  await page.getByRole('button', { name: 'Retry' }).click();
   await page.getByLabel('Display name').waitFor();
   await captureScreen('profile-setup');
   await captureLargeText('profile-setup');
@@ -63,6 +69,10 @@ test('code and profile', async ({
   await page.getByLabel('Display name').fill('Maya');
   await page.getByRole('button', { name: 'Home city' }).click();
   await captureScreen('city-search');
+  await phone.network.holdResponse('GET /cities');
+  await page.getByLabel('Search cities').fill('a');
+  await page.getByLabel('Loading').waitFor();
+  await captureScreen('city-search-loading');
   await phone.network.failResponse('GET /cities');
   await page.getByLabel('Search cities').fill('z');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
@@ -75,11 +85,28 @@ test('code and profile', async ({
   const cityRow = page.getByRole('button', { name: 'Texas, United States' });
   await cityRow.waitFor();
   await captureScreen('city-search-results');
+  await captureLargeText('city-search-results');
 
   await cityRow.click();
   await page.getByRole('button', { name: 'Deal me in' }).click();
   await page.getByRole('alert').waitFor();
   await captureScreen('profile-setup-refused');
+
+  await phone.network.holdResponse('POST /me/profile');
+  await page.getByLabel('Display name').fill(LONG_PLAYER_NAME);
+  await page.getByRole('button', { name: 'Deal me in' }).click();
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('profile-setup-submitting');
+});
+
+test('submitting a code', async ({ phone, page, captureScreen }) => {
+  await phone.network.holdResponse('POST /auth/verify');
+  await phone.launchApp();
+  await page.getByRole('button', { name: 'Skip' }).click();
+  await requestCode(page, 'wren@homefelt.test');
+  await page.getByLabel('Sign-in code').fill('048213');
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('code-submitting');
 });
 
 test('account', async ({ phone, page, player, captureScreen }) => {

@@ -20,7 +20,7 @@ export default function ProfileFields({ form }: ProfileFieldsProps): ReactNode {
         name="displayName"
         label="Display name"
         icon={UserRound}
-        placeholder="What the table calls you"
+        placeholder="Your table name"
         hint="Shown in standings and chat."
         maxCount={MAX_DISPLAY_NAME_LENGTH}
         autoComplete="nickname"

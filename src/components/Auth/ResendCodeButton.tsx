@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { usePhoneTime } from '../../hooks/usePhoneTime';
 import { useRequestCodeMutation } from '../../store/api/accountEndpoints';
 import { getErrorMessage } from '../../store/api/apiError';
-import { formatClock, SECOND_MS } from '../../utils/formatTime';
+import { formatCountdown, SECOND_MS } from '../../utils/formatTime';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import LinkButton from '../Button/LinkButton';
 
@@ -33,7 +33,9 @@ export default function ResendCodeButton({
   return (
     <LinkButton
       label={
-        isWaiting ? `Resend code in ${formatClock(remainingMs)}` : 'Resend code'
+        isWaiting
+          ? `Resend code in ${formatCountdown(remainingMs)}`
+          : 'Resend code'
       }
       textVariant="body"
       isDisabled={isWaiting || isLoading}

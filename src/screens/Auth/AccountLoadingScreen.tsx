@@ -3,9 +3,9 @@ import LinkButton from '../../components/Button/LinkButton';
 import QueryView, {
   type QueryResult,
 } from '../../components/Feedback/QueryView';
-import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import TabHeader from '../../components/Layout/TabHeader';
+import LeagueListSkeleton from '../../components/League/LeagueListSkeleton';
 import { useAuth } from '../../hooks/useAuth';
 
 interface AccountLoadingScreenProps {
@@ -29,12 +29,7 @@ export default function AccountLoadingScreen({
       <QueryView
         query={query}
         errorTitle="Couldn’t load your account"
-        skeleton={
-          <>
-            <SkeletonBlock height={70} />
-            <SkeletonBlock height={170} />
-          </>
-        }
+        skeleton={<LeagueListSkeleton />}
       >
         {() => null}
       </QueryView>

@@ -16,6 +16,9 @@ import type { ScreenProps } from '../../navigation/rootStack';
 import { useVerifyCodeMutation } from '../../store/api/accountEndpoints';
 import { getErrorMessage, hasErrorStatus } from '../../store/api/apiError';
 
+/** Lets a long address wrap before its domain. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export default function EnterCodeScreen({
   route,
 }: ScreenProps<'EnterCode'>): ReactNode {
@@ -71,7 +74,9 @@ export default function EnterCodeScreen({
           </AppText>
           <AppText color="foregroundMuted" className="max-w-full text-center">
             Enter the six-digit code we sent to{'\n'}
-            <AppText weight="semibold">{email}</AppText>
+            <AppText weight="semibold">
+              {email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
+            </AppText>
           </AppText>
         </View>
         <CodeField

@@ -13,6 +13,7 @@ import FormTextField from '../../components/Input/FormTextField';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import AppText from '../../components/Text/AppText';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useRequestCodeMutation } from '../../store/api/accountEndpoints';
 import {
@@ -36,6 +37,7 @@ export default function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactNode {
   const { height } = useWindowDimensions();
+  const cardWidth = (height * CARD_WIDTH_PER_WINDOW_HEIGHT) / useFontScale();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [requestCode, request] = useRequestCodeMutation();
   const form = useForm({
@@ -89,9 +91,7 @@ export default function SignInScreen({
       <Glow style={styles.glow} opacity={0.45} />
       <ScreenScrollView>
         <View className="grow items-center justify-center gap-2 pt-3">
-          {!isKeyboardVisible && (
-            <BrandHero cardWidth={height * CARD_WIDTH_PER_WINDOW_HEIGHT} />
-          )}
+          {!isKeyboardVisible && <BrandHero cardWidth={cardWidth} />}
           <AppText variant="hero" role="heading" className="mt-3">
             Homefelt
           </AppText>

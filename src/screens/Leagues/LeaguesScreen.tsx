@@ -2,15 +2,14 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import EmptyView from '../../components/Feedback/EmptyView';
 import QueryView from '../../components/Feedback/QueryView';
-import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import TabHeader from '../../components/Layout/TabHeader';
 import AddLeagueActions from '../../components/League/AddLeagueActions';
-import CardSkeletons from '../../components/League/CardSkeletons';
 import JoinRequestList from '../../components/League/JoinRequestList';
 import LeagueCard from '../../components/League/LeagueCard';
+import LeagueListSkeleton from '../../components/League/LeagueListSkeleton';
 import NoLeaguesView from '../../components/League/NoLeaguesView';
 import { useSeasonDayRefetch } from '../../components/League/useSeasonDayRefetch';
 import NotificationBell from '../../components/Notifications/NotificationBell';
@@ -19,13 +18,6 @@ import { useListJoinRequestsQuery } from '../../store/api/joinRequestEndpoints';
 import { useListLeaguesQuery } from '../../store/api/leagueEndpoints';
 
 const ERROR_TITLE = 'Couldn’t load your leagues';
-
-const SKELETON = (
-  <>
-    <SkeletonBlock height={71} />
-    <CardSkeletons height={172} />
-  </>
-);
 
 export default function LeaguesScreen(): ReactNode {
   const leaguesQuery = useListLeaguesQuery();
@@ -44,7 +36,7 @@ export default function LeaguesScreen(): ReactNode {
             isInline
             query={joinRequestsQuery}
             errorTitle={ERROR_TITLE}
-            skeleton={SKELETON}
+            skeleton={<LeagueListSkeleton />}
           >
             {() => <NoLeaguesView />}
           </QueryView>
@@ -81,7 +73,7 @@ export default function LeaguesScreen(): ReactNode {
       <QueryView
         query={leaguesQuery}
         errorTitle={ERROR_TITLE}
-        skeleton={SKELETON}
+        skeleton={<LeagueListSkeleton />}
       >
         {renderLeagues}
       </QueryView>

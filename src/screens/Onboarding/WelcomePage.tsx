@@ -3,20 +3,24 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Glow from '../../components/Artwork/Glow';
 import AppText from '../../components/Text/AppText';
 import Pill from '../../components/Text/Pill';
+import { useFontScale } from '../../hooks/useFontScale';
 import { colors } from '../../theme/colors';
 import type { WelcomePageContent } from './welcomePages';
 
 const UNSCALED_ARTWORK_HEIGHT = 250;
 const ARTWORK_HEIGHT_PER_WINDOW_HEIGHT = 0.33;
+/** Larger text takes its extra height from the artwork. */
+const UNSCALED_TEXT_HEIGHT = 180;
 
 interface WelcomePageProps {
   page: WelcomePageContent;
 }
 
 export default function WelcomePage({ page }: WelcomePageProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const extraTextHeight = UNSCALED_TEXT_HEIGHT * (useFontScale() - 1);
   const artworkHeight =
-    (height * ARTWORK_HEIGHT_PER_WINDOW_HEIGHT) / Math.max(1, fontScale);
+    height * ARTWORK_HEIGHT_PER_WINDOW_HEIGHT - extraTextHeight;
 
   return (
     <ScrollView

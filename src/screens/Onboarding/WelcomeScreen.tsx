@@ -45,6 +45,7 @@ export default function WelcomeScreen({
           label="Skip"
           textVariant="body"
           color="foregroundMuted"
+          className="-mr-2 px-2"
           onPress={handleFinish}
         />
       )}

@@ -28,7 +28,7 @@ export const WELCOME_PAGES: WelcomePageContent[] = [
       'Log buy-ins, rebuys and cash-outs in a tap. The whole table sees them at once.',
     features: [
       { icon: Zap, label: 'Live' },
-      { icon: CloudOff, label: 'Works without signal' },
+      { icon: CloudOff, label: 'Works offline' },
     ],
   },
   {
