@@ -86,6 +86,7 @@ test('import columns and questions', async ({
   await phone.launchApp({ player, link });
   await pressButton(page, 'Paste cells');
   await captureScreen('paste-empty');
+  await captureLargeText('paste-empty');
   await page
     .getByRole('textbox')
     .fill(
@@ -159,9 +160,11 @@ test('import preview and undo', async ({
 
   await pressButton(page, 'Gus P');
   await captureScreen('match-sheet');
+  await captureLargeText('match-sheet');
   await page.getByRole('radio', { name: 'Gus', exact: true }).click();
   await page.getByRole('tab', { name: 'Sessions' }).click();
   await captureScreen('preview-sessions');
+  await captureLargeText('preview-sessions');
   await page.getByRole('tab', { name: 'Warnings' }).click();
   await captureScreen('preview-warnings');
   await pressButton(page, 'Back');
@@ -192,13 +195,12 @@ test('import preview states', async ({
   link,
   captureScreen,
 }) => {
-  const names = Array.from(
-    { length: 12 },
-    (_, index) => `${index + 10} Wolfgang Maximilian`,
+  const names = [...'ABCDEFGHIJKLMNOPQRST'].map(
+    initial => `${initial}. Wolfgang Maximilian`,
   );
   const extremeLines = [
     `Date,${names.join(',')}`,
-    `2025-03-06${',9876543.21,-9999999.99'.repeat(6)}`,
+    `2025-03-06${',9876543.21,-9999999.99'.repeat(10)}`,
   ];
   await phone.launchApp({ player, link });
   await pickCsvFile(phone, 'Plans.csv', ['Date,Wren,Gus', '2099-03-05,5,-5']);
@@ -223,8 +225,20 @@ test('import preview states', async ({
 
   await phone.network.restoreResponses();
   await pressButton(page, 'Retry');
-  await page.getByText('12 players').waitFor();
+  await page.getByText('20 players').waitFor();
   await captureScreen('preview-extreme');
+
+  await pressButton(page, /^A\. Wolfgang/);
+  await captureScreen('match-sheet-extreme');
+  await page.getByLabel('Search names').fill('t. wolf');
+  await captureScreen('match-sheet-search');
+  await page.getByLabel('Search names').fill('zzz');
+  await captureScreen('match-sheet-search-empty');
+  await page.getByLabel('Close sheet').click({ position: { x: 5, y: 5 } });
+
+  await phone.setAirplaneMode(true);
+  await captureScreen('preview-offline');
+  await phone.setAirplaneMode(false);
 
   await page.getByRole('tab', { name: 'Sessions' }).click();
   await phone.network.failResponse(IMPORT_ENDPOINT);
@@ -243,6 +257,6 @@ test('export states', async ({ phone, page, player, captureScreen }) => {
   const exportButton = page.getByRole('button', { name: 'Export results' });
   await phone.launchApp({ player, link: `leagues/${league.id}/settings` });
   await exportButton.click();
-  await page.getByText('no results to export').waitFor();
+  await page.getByText('No results to export').waitFor();
   await captureScreen('export-empty');
 });

@@ -39,7 +39,7 @@ describe('ExportResultsRow', () => {
     await pressButton(/Export results/);
 
     expect(
-      await screen.findByText('There are no results to export yet.'),
+      await screen.findByText('No results to export yet'),
     ).toBeOnTheScreen();
   });
 

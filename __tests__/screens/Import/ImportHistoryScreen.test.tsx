@@ -1,5 +1,6 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createHistoryImport } from '../../fixtures/imports';
+import { loseConnection } from '../../support/loseConnection';
 import { pressButton } from '../../support/pressButton';
 import {
   createImportServer,
@@ -36,13 +37,10 @@ describe('choosing a source', () => {
   });
 
   it('says that importing needs a connection', async () => {
-    const { server, services } = await renderImportScreen();
+    const { server } = await renderImportScreen();
     await screen.findByText('Choose file');
 
-    await act(async () => {
-      server.setReachable(false);
-      services.connectivity.emit(false);
-    });
+    await loseConnection(server);
 
     expect(
       await screen.findByText('Importing needs a connection.'),
@@ -160,6 +158,16 @@ describe('undoing', () => {
 
     expect(await screen.findByText('Choose file')).toBeOnTheScreen();
     expect(server.getRequests(UNDO_ROUTE)).toHaveLength(1);
+  });
+
+  it('is disabled offline', async () => {
+    const { server } = await renderWithPickedFile();
+    await pressButton('Import 1 session');
+    await screen.findByText('It’s in the books');
+
+    await loseConnection(server);
+
+    expect(screen.getByRole('button', { name: 'Undo import' })).toBeDisabled();
   });
 
   it('shows why the latest import could not be undone', async () => {

@@ -142,7 +142,7 @@ describe('import preview', () => {
 
     expect(
       await screen.findByRole('button', { name: /Ben/ }),
-    ).toHaveTextContent(/New guest.*−\$10\.50/);
+    ).toHaveTextContent(/−\$10\.50.*New guest/);
   });
 
   it('marks an unbalanced session', async () => {
@@ -167,6 +167,14 @@ describe('import preview', () => {
     await pressButton(/Some results are left out/);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('offers no link to the warnings while they are listed', async () => {
+    await renderPreview(createImportPreview({ warningCount: 1 }));
+
+    await pressButton(/1 warning/);
+
+    expect(screen.queryByRole('button', { name: /1 warning/ })).toBeNull();
   });
 
   it.each([

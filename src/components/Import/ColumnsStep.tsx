@@ -18,6 +18,11 @@ import { assignColumnRole } from './columnRoles';
 import { COLUMN_ROLES, getColumnName } from './importLabels';
 import StepLayout from './StepLayout';
 
+const ROLE_OPTIONS: ImportColumnRole[] = [
+  'ignored',
+  ...IMPORT_COLUMN_ROLES.filter(role => role !== 'ignored'),
+];
+
 interface ColumnsStepProps {
   sourceName: string;
   columns: ImportColumn[];
@@ -104,7 +109,7 @@ export default function ColumnsStep({
       >
         {editedIndex !== null && (
           <ListGroup role="radiogroup">
-            {IMPORT_COLUMN_ROLES.map(role => (
+            {ROLE_OPTIONS.map(role => (
               <OptionRow
                 key={role}
                 title={COLUMN_ROLES[role].label}

@@ -4,6 +4,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/rootStack';
 import type { HistoryImport } from '../../store/api/generated/imports';
 import { colors } from '../../theme/colors';
@@ -33,6 +34,7 @@ export default function DoneStep({
 }: DoneStepProps): ReactNode {
   const navigation =
     useNavigation<ScreenProps<'ImportHistory'>['navigation']>();
+  const isOffline = useIsOffline();
   const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
   const { fileName, sessionCount, resultCount, guestCount } = historyImport;
 
@@ -63,8 +65,8 @@ export default function DoneStep({
             It’s in the books
           </AppText>
           <AppText color="foregroundMuted" className="text-center">
-            Every night counts in the all-time standings. Nights from this
-            season count in the season too.
+            Every night counts all-time. This season’s also count in its
+            standings.
           </AppText>
         </View>
         <StatStrip
@@ -84,6 +86,8 @@ export default function DoneStep({
             icon={Undo2}
             iconColor="loss"
             title="Undo import"
+            subtitle={isOffline && 'Needs a connection'}
+            isDisabled={isOffline}
             onPress={() => setIsConfirmingUndo(true)}
           />
         </ListGroup>

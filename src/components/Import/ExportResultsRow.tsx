@@ -28,7 +28,7 @@ export default function ExportResultsRow({
         leagueId,
       }).unwrap();
       if (sessionCount === 0) {
-        showInfoToast('There are no results to export yet.');
+        showInfoToast('No results to export yet');
         return;
       }
       await shareSheet.shareFile({ fileName, mimeType: 'text/csv', text: csv });

@@ -1,5 +1,6 @@
 import type { Currency } from '@homefelt/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { ImportPlayer } from '../../store/api/generated/imports';
 import { formatCount } from '../../utils/formatCount';
 import ListRow from '../Layout/ListRow';
@@ -39,10 +40,13 @@ export default function ImportPlayerRow({
     <ListRow
       left={<PlayerAvatar id={avatarId} name={player.name} />}
       title={
-        <PlayerName
-          name={player.name}
-          isVerified={player.leaguePlayer?.verified}
-        />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <PlayerName
+            name={player.name}
+            isVerified={player.leaguePlayer?.verified}
+          />
+          <NetText net={player.net} currency={currency} />
+        </View>
       }
       subtitle={
         <>
@@ -62,7 +66,6 @@ export default function ImportPlayerRow({
           )}
         </>
       }
-      right={<NetText net={player.net} currency={currency} />}
       onPress={onPress}
     />
   );

@@ -1,9 +1,11 @@
 import { formatImbalance, formatNet, type Currency } from '@homefelt/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { ImportSession } from '../../store/api/generated/imports';
 import { formatCount } from '../../utils/formatCount';
 import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
+import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
 
 interface ImportSessionRowProps {
@@ -18,18 +20,22 @@ export default function ImportSessionRow({
   const { localDate, playerCount, winnerName, winnerNet, imbalance } = session;
   return (
     <ListRow
-      title={formatWithPattern(localDate, 'EEE, MMM d, yyyy')}
-      subtitle={`${formatCount(playerCount, 'player')} · ${winnerName} ${formatNet(winnerNet, currency)}`}
-      right={
-        imbalance === 0 ? (
-          <Pill label="Balanced" color="profit" />
-        ) : (
-          <Pill
-            label={formatImbalance(imbalance, currency)}
-            color="highlight"
-          />
-        )
+      title={
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText weight="semibold">
+            {formatWithPattern(localDate, 'EEE, MMM d, yyyy')}
+          </AppText>
+          {imbalance === 0 ? (
+            <Pill label="Balanced" color="profit" />
+          ) : (
+            <Pill
+              label={formatImbalance(imbalance, currency)}
+              color="highlight"
+            />
+          )}
+        </View>
       }
+      subtitle={`${formatCount(playerCount, 'player')} · ${winnerName} ${formatNet(winnerNet, currency)}`}
     />
   );
 }

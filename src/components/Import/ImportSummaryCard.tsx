@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { ImportSummary } from '../../store/api/generated/imports';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import { formatWithPattern } from '../../utils/formatTime';
 import ChipRow from '../Artwork/ChipRow';
@@ -20,6 +22,7 @@ export default function ImportSummaryCard({
 }: {
   summary: ImportSummary;
 }): ReactNode {
+  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
   return (
     <Card variant="hero">
       <AppText variant="caption">{formatDateRange(summary)}</AppText>
@@ -43,7 +46,7 @@ export default function ImportSummaryCard({
             />
           )}
         </View>
-        <ChipRow size={30} />
+        {!hasLargeText && <ChipRow size={30} />}
       </View>
     </Card>
   );

@@ -10,7 +10,7 @@ export default function ImportWarningRow({
   warning: ImportWarning;
 }): ReactNode {
   return (
-    <View accessible className="gap-0.5 px-3.5 py-3">
+    <View accessible className="gap-1 px-3.5 py-3">
       <View className="flex-row items-center justify-between gap-3">
         <AppText weight="semibold">Row {warning.rowNumber}</AppText>
         {warning.isLeftOut && <Pill label="Left out" color="loss" />}

@@ -27,7 +27,7 @@ export default function NothingNewList({
       <EmptyView
         icon={FileSearch}
         title="No sessions found"
-        message="Check how the file is read below, or try another one."
+        message="Check how the file is read, below."
       />
     );
 

@@ -10,6 +10,7 @@ import type {
 import EmptyView from '../Feedback/EmptyView';
 import OptionRow from '../Input/OptionRow';
 import SearchField from '../Input/SearchField';
+import IconTile from '../Layout/IconTile';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
 import PlayerAvatar from '../Player/PlayerAvatar';
@@ -75,10 +76,10 @@ export default function PlayerMatchOptions({
           {renderTarget(getNewGuestTarget(player))}
           {player.filePlayers.length > 1 && (
             <ListRow
-              icon={Split}
-              iconColor="highlight"
+              left={<IconTile icon={Split} color="highlight" size={36} />}
               title="Undo the merge"
               subtitle={`These are ${player.filePlayers.length} different people`}
+              hasChevron={false}
               onPress={() => onAssign(separateNames(player))}
             />
           )}

@@ -54,8 +54,9 @@ export default function PreviewStatusStep({
     >
       {error === undefined ? (
         <LoadingView>
-          <SkeletonBlock height={126} />
+          <SkeletonBlock height={130} />
           <SkeletonBlock height={46} />
+          <SkeletonBlock height={18} width="75%" />
           <SkeletonRows />
         </LoadingView>
       ) : (

@@ -37,7 +37,7 @@ function WarningsBanner({
   onPress,
 }: {
   summary: ImportSummary;
-  onPress(): void;
+  onPress?(): void;
 }): ReactNode {
   const hasOmissions = summary.warnings.some(warning => warning.isLeftOut);
   const color = hasOmissions ? 'loss' : 'highlight';
@@ -95,7 +95,9 @@ export default function ReviewList({
       {summary.warningCount > 0 && (
         <WarningsBanner
           summary={summary}
-          onPress={() => setSelectedTab('warnings')}
+          onPress={
+            tab === 'warnings' ? undefined : () => setSelectedTab('warnings')
+          }
         />
       )}
       <SegmentedControl<Tab>

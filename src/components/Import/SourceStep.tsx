@@ -1,22 +1,24 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServices } from '../../services/ServicesContext';
 import { useGetLatestImportQuery } from '../../store/api/importEndpoints';
 import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import HexMedal from '../Artwork/HexMedal';
 import ActionButton from '../Button/ActionButton';
 import ConnectionHint from '../Feedback/ConnectionHint';
-import Notice from '../Feedback/Notice';
 import QueryView from '../Feedback/QueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import Card from '../Layout/Card';
 import ScreenHeader from '../Layout/ScreenHeader';
 import ScreenLayout from '../Layout/ScreenLayout';
 import ScreenScrollView from '../Layout/ScreenScrollView';
+import HeadingSkeleton from '../League/HeadingSkeleton';
 import AppText from '../Text/AppText';
+import ErrorText from '../Text/ErrorText';
 import SectionHeading from '../Text/SectionHeading';
 import FormatExamples from './FormatExamples';
 import { pickImportSource, type ImportSource } from './importSource';
@@ -28,23 +30,26 @@ interface SourceStepProps {
   onPaste(): void;
 }
 
-const INTRODUCTION = (
-  <Card variant="hero" className="flex-row items-center gap-3">
-    <View className="flex-1 gap-1">
-      <AppText variant="cardTitle">Bring your history</AppText>
-      <AppText variant="caption">
-        Add past game nights to the standings. You get a preview first, and can
-        undo it.
-      </AppText>
-    </View>
-    <HexMedal icon={FileSpreadsheet} size={64} />
-  </Card>
-);
+function IntroductionCard(): ReactNode {
+  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
+  return (
+    <Card variant="hero" className="flex-row items-center gap-3">
+      <View className="flex-1 gap-1">
+        <AppText variant="cardTitle">Bring your history</AppText>
+        <AppText variant="caption">
+          Add past game nights to the standings. You get a preview first, and
+          can undo it.
+        </AppText>
+      </View>
+      {!hasLargeText && <HexMedal icon={FileSpreadsheet} size={64} />}
+    </Card>
+  );
+}
 
 const SKELETON = (
   <>
     <SkeletonBlock height={100} />
-    <SkeletonBlock height={22} width={160} />
+    <HeadingSkeleton />
     <SkeletonBlock height={46} />
     <SkeletonBlock height={216} />
   </>
@@ -60,13 +65,15 @@ export default function SourceStep({
   const { data: league } = useGetLeagueQuery({ leagueId });
   const latestImportQuery = useGetLatestImportQuery({ leagueId });
   const [isPicking, setIsPicking] = useState(false);
-  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+  const [refusalMessage, setRefusalMessage] = useState<string>();
 
   const handleChooseFile = async (): Promise<void> => {
     setIsPicking(true);
     const outcome = await pickImportSource(filePicker);
     setIsPicking(false);
-    setRefusalMessage(outcome.status === 'refused' ? outcome.message : null);
+    setRefusalMessage(
+      outcome.status === 'refused' ? outcome.message : undefined,
+    );
     if (outcome.status === 'picked') {
       onPick(outcome.source);
     }
@@ -74,11 +81,7 @@ export default function SourceStep({
 
   const footer = latestImportQuery.data && (
     <>
-      {refusalMessage !== null && (
-        <View role="alert" aria-live="polite">
-          <Notice icon={TriangleAlert} color="loss" message={refusalMessage} />
-        </View>
-      )}
+      <ErrorText message={refusalMessage} className="text-center" />
       <ConnectionHint action="Importing" />
       <View className="flex-row gap-3">
         <ActionButton
@@ -111,7 +114,7 @@ export default function SourceStep({
       >
         {({ latestImport }) => (
           <ScreenScrollView onRefresh={latestImportQuery.refetch}>
-            {INTRODUCTION}
+            <IntroductionCard />
             {latestImport && (
               <LatestImportSection
                 leagueId={leagueId}
