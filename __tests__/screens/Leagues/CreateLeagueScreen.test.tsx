@@ -35,6 +35,14 @@ it('creates a private league in the user’s city', async () => {
   });
 });
 
+it('starts with the city of its route', async () => {
+  const city = { ...AUSTIN, id: 1, name: 'Waco' };
+
+  await renderScreen(CreateLeagueScreen, { params: { city } });
+
+  expect(screen.getByText('Waco, Texas')).toBeOnTheScreen();
+});
+
 it('opens the new league', async () => {
   const { server, navigations } = await renderForm();
 
@@ -53,7 +61,7 @@ it('sends the buy-in in the minor units of the picked currency', async () => {
   ]);
   await pressButton('Currency: USD');
   fireEvent.changeText(
-    await screen.findByLabelText('Search all currencies'),
+    await screen.findByLabelText('Search currencies'),
     'yen',
   );
   fireEvent.press(await screen.findByRole('radio', { name: 'Japanese Yen' }));

@@ -30,15 +30,34 @@ it('lists the leagues of the user’s city', async () => {
   expect(screen.getByText('9 members')).toBeOnTheScreen();
 });
 
-it('says when a searched city has no league', async () => {
-  const { server } = await renderTables();
-  server.reply('GET /cities', [{ ...AUSTIN, id: 1, name: 'Waco' }]);
-  await pressButton(/^City/);
+describe('a searched city without a league', () => {
+  const WACO = { ...AUSTIN, id: 1, name: 'Waco' };
 
-  fireEvent.changeText(await screen.findByLabelText('Search cities'), 'waco');
-  await pressButton(/Waco/);
+  async function selectWaco(server) {
+    server.reply('GET /cities', [WACO]);
+    await pressButton(/^City/);
+    fireEvent.changeText(await screen.findByLabelText('Search cities'), 'waco');
+    await pressButton(/Waco/);
+  }
 
-  expect(await screen.findByText('No tables in Waco yet')).toBeOnTheScreen();
+  it('says that it has no tables', async () => {
+    const { server } = await renderTables();
+
+    await selectWaco(server);
+
+    expect(await screen.findByText('No tables in Waco yet')).toBeOnTheScreen();
+  });
+
+  it('offers to create a league there', async () => {
+    const { server, navigations } = await renderTables();
+    await selectWaco(server);
+
+    await pressButton('Create a league');
+
+    expect(navigations).toEqual([
+      { name: 'CreateLeague', params: { city: WACO } },
+    ]);
+  });
 });
 
 it('marks a league as requested', async () => {

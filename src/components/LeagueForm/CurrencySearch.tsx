@@ -52,7 +52,7 @@ export default function CurrencySearch({
   return (
     <>
       <SearchField
-        label="Search all currencies"
+        label="Search currencies"
         value={searchText}
         onChangeText={setSearchText}
       />

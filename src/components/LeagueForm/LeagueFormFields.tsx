@@ -27,7 +27,7 @@ export default function LeagueFormFields({
         name="name"
         label="League name"
         icon={Trophy}
-        placeholder="What do you call your game?"
+        placeholder="Name your game"
         autoCapitalize="words"
         autoComplete="off"
         enterKeyHint="next"

@@ -9,12 +9,13 @@ import LeagueArchiveScreen from '../../screens/Leagues/LeagueArchiveScreen';
 import LeagueHomeScreen from '../../screens/Leagues/LeagueHomeScreen';
 import LeagueMembersScreen from '../../screens/Leagues/LeagueMembersScreen';
 import LeagueSettingsScreen from '../../screens/Leagues/LeagueSettingsScreen';
+import type { City } from '../../store/api/generated/cities';
 import { RootStack } from '../rootStack';
 
 type LeagueParams = { leagueId: string };
 
 export type LeagueParamList = {
-  CreateLeague: undefined;
+  CreateLeague: { city: City } | undefined;
   JoinLeague: { inviteCode?: string } | undefined;
   JoinRequest: { membershipId: string };
   FindTable: undefined;

@@ -17,6 +17,7 @@ const DEFAULT_CURRENCY = { code: 'USD', exponent: 2 };
 
 export default function CreateLeagueScreen({
   navigation,
+  route,
 }: ScreenProps<'CreateLeague'>): ReactNode {
   const { profile } = useAccount();
   // Every attempt sends the same id, so a retry after a lost response creates no second league.
@@ -49,7 +50,7 @@ export default function CreateLeagueScreen({
         name: '',
         wholeBuyIn: '20',
         currency: DEFAULT_CURRENCY,
-        city: profile.city,
+        city: route.params?.city ?? profile.city,
         isPublic: false,
       }}
       submitLabel="Create league"

@@ -60,7 +60,7 @@ export default function FindTableScreen({
                 action={{
                   label: 'Create a league',
                   icon: Plus,
-                  onPress: () => navigation.navigate('CreateLeague'),
+                  onPress: () => navigation.navigate('CreateLeague', { city }),
                 }}
               />
             }
