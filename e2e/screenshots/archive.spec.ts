@@ -19,6 +19,7 @@ test('archive', async ({
   await captureScreen('archive-all-time');
   await page.getByRole('tab', { name: 'Fish' }).click();
   await captureScreen('archive-fish');
+  await captureLargeText('archive-fish');
   await page.getByRole('tab', { name: 'Seasons' }).click();
   await captureScreen('archive');
   await captureLargeText('archive');
@@ -39,11 +40,16 @@ test('a provisional season with tied leaders', async ({
   const league = await findLeague(player);
   await phone.network.editResponse<ArchivedSeason>(
     'GET /leagues/:id/seasons/:seasonId',
-    season => ({
-      ...season,
-      isProvisional: true,
-      champions: season.standings.slice(0, 2),
-    }),
+    season => {
+      const [first, second, ...others] = season.standings;
+      const champions = [first, { ...second, net: first.net }];
+      return {
+        ...season,
+        isProvisional: true,
+        champions,
+        standings: [...champions, ...others],
+      };
+    },
   );
   await phone.launchApp({ player, link: `leagues/${league.id}/archive` });
   await page.getByRole('button', { name: 'Season 3' }).click();

@@ -24,6 +24,11 @@ test('joining with the camera', async ({
 
   await phone.scanCode('https://example.test/menu');
   await captureScreen('join-unrelated-code');
+
+  await phone.network.holdResponse('POST /join-requests');
+  await phone.scanCode('homefelt://join/K7QM4X');
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('join-submitting');
 });
 
 test('joining while the camera prompt is open', async ({
@@ -166,6 +171,11 @@ test('Find a Table', async ({
   await page.getByText('Requested').waitFor();
   await captureScreen('find');
   await captureLargeText('find');
+
+  await phone.network.holdResponse('POST /join-requests');
+  await page.getByRole('button', { name: 'Request seat' }).first().click();
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('find-submitting');
 
   await page.getByRole('button', { name: 'City: Austin' }).click();
   await page.getByLabel('Search cities').fill('Denver');

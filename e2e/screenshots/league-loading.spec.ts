@@ -8,6 +8,7 @@ interface QueryScreen {
   link: string;
   /** Opens a screen that has no link of its own. */
   buttonName?: string;
+  tabName?: string;
 }
 
 const QUERY_SCREENS: QueryScreen[] = [
@@ -22,6 +23,23 @@ const QUERY_SCREENS: QueryScreen[] = [
     name: 'archive',
     endpoint: 'GET /leagues/:id/seasons',
     link: 'leagues/:id/archive',
+  },
+  {
+    name: 'archive-all-time',
+    endpoint: 'GET /leagues/:id/all-time-standings',
+    link: 'leagues/:id/archive',
+    tabName: 'All-time',
+  },
+  {
+    name: 'archive-fish',
+    endpoint: 'GET /leagues/:id/fish',
+    link: 'leagues/:id/archive',
+    tabName: 'Fish',
+  },
+  {
+    name: 'join-requests',
+    endpoint: 'GET /leagues/:id/pending-members',
+    link: 'leagues/:id/settings',
   },
   { name: 'find', endpoint: 'GET /public-leagues', link: 'find-a-table' },
   {
@@ -44,7 +62,7 @@ const QUERY_SCREENS: QueryScreen[] = [
   },
 ];
 
-for (const { name, endpoint, link, buttonName } of QUERY_SCREENS) {
+for (const { name, endpoint, link, buttonName, tabName } of QUERY_SCREENS) {
   test(`${name} loading and error`, async ({
     phone,
     page,
@@ -55,6 +73,9 @@ for (const { name, endpoint, link, buttonName } of QUERY_SCREENS) {
     const openScreen = async (): Promise<void> => {
       if (buttonName) {
         await page.getByRole('button', { name: buttonName }).click();
+      }
+      if (tabName) {
+        await page.getByRole('tab', { name: tabName }).click();
       }
     };
     await phone.network.holdResponse(endpoint);

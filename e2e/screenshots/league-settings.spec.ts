@@ -49,6 +49,9 @@ test('settings of a commissioner', async ({
   await page.getByRole('button', { name: 'Approve Jonah' }).waitFor();
   await captureScreen('settings');
   await captureLargeText('settings');
+  await phone.setAirplaneMode(true);
+  await captureScreen('settings-commissioner-offline');
+  await phone.setAirplaneMode(false);
 
   await pressButton('Replace invite code');
   await captureScreen('settings-replace-code');
@@ -63,6 +66,10 @@ test('settings of a commissioner', async ({
   await captureLargeText('members');
   await pressButton('Remove BigSlick');
   await captureScreen('members-remove');
+  await captureLargeText('members-remove');
+  await phone.network.failResponse('DELETE /memberships/:id');
+  await pressButton('Remove from league');
+  await captureScreen('members-remove-refused');
   await pressButton('Cancel');
   await pressButton('Back');
 

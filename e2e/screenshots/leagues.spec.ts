@@ -1,19 +1,24 @@
+import type { Page } from '@playwright/test';
 import type {
   League,
   LeagueSummary,
 } from '../../src/store/api/generated/leagues';
 import type { Standing } from '../../src/store/api/generated/standings';
-import { SMALL_DISPLAY } from '../support/displays';
 import { createLeague, findLeague } from '../support/leagues';
-import type { Phone } from '../support/Phone';
 import { test } from '../support/screenshotFixtures';
 import { LARGE_NET, LONG_LEAGUE_NAME, LONG_PLAYER_NAME } from './extremeValues';
 
-async function scrollToFish(phone: Phone): Promise<void> {
-  await phone.setDisplay(SMALL_DISPLAY);
-  await phone.page
+/** Scrolls to the Fish now, and again after each change of display. */
+function scrollToFish(page: Page): Promise<void> {
+  return page
     .getByTestId('fish-of-the-month')
-    .evaluate(card => card.scrollIntoView());
+    .locator('..')
+    .evaluate(content => {
+      const observer = new ResizeObserver(() =>
+        content.scrollIntoView({ block: 'end' }),
+      );
+      observer.observe(content, { box: 'border-box' });
+    });
 }
 
 test('leagues tab', async ({
@@ -77,6 +82,7 @@ test('creating a league', async ({
   await captureLargeText('create');
 
   const submitButton = page.getByRole('button', { name: 'Create league' });
+  await page.getByLabel('Buy-in').fill('0');
   await submitButton.click();
   await captureScreen('create-invalid');
 
@@ -84,6 +90,10 @@ test('creating a league', async ({
   await page.getByLabel('Buy-in').fill('20');
   await page.getByRole('button', { name: 'Currency' }).click();
   await captureScreen('create-currency');
+  await captureLargeText('create-currency');
+  await page.getByLabel('Search currencies').fill('chips');
+  await captureScreen('create-currency-empty');
+  await page.getByRole('button', { name: 'Clear' }).click();
 
   await page.getByRole('radio', { name: 'Euro' }).click();
   await phone.setAirplaneMode(true);
@@ -120,8 +130,9 @@ test('league home', async ({
   await page.getByRole('tab', { name: 'Dinners' }).click();
   await captureScreen('home-dinners');
 
-  await scrollToFish(phone);
+  await scrollToFish(page);
   await captureScreen('home-fish');
+  await captureLargeText('home-fish');
 
   await page.getByRole('button', { name: 'Invite players' }).click();
   await captureScreen('home-invite');
@@ -157,7 +168,7 @@ test('league home with extreme values', async ({
   await captureScreen('home-extreme');
 
   await phone.setAirplaneMode(true);
-  await scrollToFish(phone);
+  await scrollToFish(page);
   await captureScreen('home-offline-no-fish');
 });
 

@@ -33,6 +33,11 @@ describe.each([
   ['the standings', LeagueHomeScreen, `${LEAGUE_ROUTE}/standings`],
   ['Members', LeagueMembersScreen, `${LEAGUE_ROUTE}/members`],
   ['Settings', LeagueSettingsScreen, LEAGUE_ROUTE],
+  [
+    'the join requests',
+    LeagueSettingsScreen,
+    `${LEAGUE_ROUTE}/pending-members`,
+  ],
   ['Edit league', EditLeagueScreen, LEAGUE_ROUTE],
   ['New commissioner', HandOverLeagueScreen, `${LEAGUE_ROUTE}/members`],
   ['Archive', LeagueArchiveScreen, `${LEAGUE_ROUTE}/seasons`],

@@ -8,6 +8,7 @@ import QueryView from '../Feedback/QueryView';
 import ScreenScrollView from '../Layout/ScreenScrollView';
 import StandingsTable from '../Standings/StandingsTable';
 import SectionHeading from '../Text/SectionHeading';
+import StandingsSkeleton from './StandingsSkeleton';
 
 export default function AllTimeStandings({
   league,
@@ -25,6 +26,7 @@ export default function AllTimeStandings({
     <QueryView
       query={standingsQuery}
       errorTitle="Couldn’t load the all-time table"
+      skeleton={<StandingsSkeleton />}
     >
       {standings => (
         <ScreenScrollView onRefresh={standingsQuery.refetch}>
@@ -40,7 +42,7 @@ export default function AllTimeStandings({
             <EmptyView
               icon={Trophy}
               title="No results yet"
-              message="Every session that the league plays adds up here."
+              message="Every session adds to this table."
               action={league.isCommissioner ? importAction : undefined}
             />
           )}

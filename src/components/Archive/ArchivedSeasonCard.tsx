@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArchivedSeasonSummary } from '../../store/api/generated/seasons';
 import { colors } from '../../theme/colors';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import HexMedal from '../Artwork/HexMedal';
 import Card from '../Layout/Card';
@@ -49,7 +50,9 @@ export default function ArchivedSeasonCard({
         />
         <View className="flex-1">
           <AppText variant="cardTitle">{`Season ${season.number}`}</AppText>
-          <AppText variant="caption">{formatSeasonDates(season)}</AppText>
+          <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+            {formatSeasonDates(season)}
+          </AppText>
         </View>
         <ChevronRight size={18} color={colors.foregroundSubtle} />
       </View>
@@ -64,11 +67,14 @@ export default function ArchivedSeasonCard({
               players={champions.slice(0, MAX_AVATAR_COUNT).map(toAvatar)}
             />
             <View className="flex-1">
-              <View className="flex-row flex-wrap justify-between gap-x-2">
+              <View className="flex-row flex-wrap items-center justify-between gap-x-2">
                 <AppText variant="caption" color="highlight">
                   {getChampionTitle(season)}
                 </AppText>
-                <AppText variant="caption">
+                <AppText
+                  variant="caption"
+                  maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+                >
                   {formatCount(season.sessionCount, 'session')}
                 </AppText>
               </View>

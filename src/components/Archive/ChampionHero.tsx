@@ -11,7 +11,7 @@ import AppText from '../Text/AppText';
 import NetText from '../Text/NetText';
 
 const SINGLE_AVATAR_SIZE = 96;
-const SHARED_AVATAR_SIZE = 64;
+const SHARED_AVATAR_SIZE = 80;
 
 interface ChampionHeroProps {
   /** Must have at least one champion. */

@@ -6,18 +6,30 @@ import type { League } from '../../store/api/generated/leagues';
 import { formatWithPattern } from '../../utils/formatTime';
 import EmptyView from '../Feedback/EmptyView';
 import QueryView from '../Feedback/QueryView';
+import SkeletonRows from '../Feedback/SkeletonRows';
 import PagedList from '../Layout/PagedList';
 import FishRows from '../League/FishRows';
 import AppText from '../Text/AppText';
 
 const FISH_RULE = `Named on the 1st: the member with the month’s lowest net, from at least ${FISH_MIN_SESSION_COUNT} sessions.`;
 
+const RULE_CAPTION = <AppText variant="caption">{FISH_RULE}</AppText>;
+
 export default function FishHistory({ league }: { league: League }): ReactNode {
   const fishQuery = useFishPagesInfiniteQuery({ leagueId: league.id });
   const months = fishQuery.data?.pages.flatMap(page => page.items) ?? [];
 
   return (
-    <QueryView query={fishQuery} errorTitle="Couldn’t load past Fish">
+    <QueryView
+      query={fishQuery}
+      errorTitle="Couldn’t load past Fish"
+      skeleton={
+        <>
+          {RULE_CAPTION}
+          <SkeletonRows />
+        </>
+      }
+    >
       {() => (
         <PagedList
           isGrouped
@@ -32,11 +44,7 @@ export default function FishHistory({ league }: { league: League }): ReactNode {
           )}
           paging={fishQuery}
           onRefresh={fishQuery.refetch}
-          header={
-            months.length > 0 && (
-              <AppText variant="caption">{FISH_RULE}</AppText>
-            )
-          }
+          header={months.length > 0 && RULE_CAPTION}
           empty={
             <EmptyView icon={Fish} title="No Fish yet" message={FISH_RULE} />
           }

@@ -1,5 +1,6 @@
 import Fish from 'lucide-react-native/icons/fish';
 import { memo, type ReactNode } from 'react';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { League } from '../../store/api/generated/leagues';
 import { formatWithPattern } from '../../utils/formatTime';
 import Card from '../Layout/Card';
@@ -13,12 +14,13 @@ interface FishCardProps {
 function FishCard({
   league: { fishOfTheMonth, currency },
 }: FishCardProps): ReactNode {
+  const monthPattern = useIsNarrow() ? 'MMM' : 'MMMM';
   return (
     <Card isPadded={false} testID="fish-of-the-month">
       {fishOfTheMonth ? (
         <FishRows
           fish={fishOfTheMonth}
-          caption={`Fish of the Month · ${formatWithPattern(fishOfTheMonth.month, 'MMMM')}`}
+          caption={`Fish of the Month · ${formatWithPattern(fishOfTheMonth.month, monthPattern)}`}
           currency={currency}
         />
       ) : (

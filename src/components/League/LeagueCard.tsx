@@ -3,8 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { LeagueSummary } from '../../store/api/generated/leagues';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import ProgressBar from '../Feedback/ProgressBar';
 import Card from '../Layout/Card';
@@ -23,6 +25,7 @@ interface LeagueCardProps {
 }
 
 function SeasonFigures({ league }: LeagueCardProps): ReactNode {
+  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
   if (league.viewerStanding === null) {
     return (
       <AppText color="foregroundMuted">
@@ -33,7 +36,7 @@ function SeasonFigures({ league }: LeagueCardProps): ReactNode {
   const { rank, playerCount, net, netTrend } = league.viewerStanding;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
-      <View className="min-w-[31%]">
+      <View className={hasLargeText ? 'min-w-[48%]' : 'min-w-[31%]'}>
         <AppText variant="heading">{`${formatOrdinal(rank)} of ${playerCount}`}</AppText>
         <AppText variant="caption">Your rank</AppText>
       </View>
@@ -41,7 +44,7 @@ function SeasonFigures({ league }: LeagueCardProps): ReactNode {
         <NetText variant="heading" net={net} currency={league.currency} />
         <AppText variant="caption">This season</AppText>
       </View>
-      <NetSparkline nets={netTrend} />
+      {!hasLargeText && <NetSparkline nets={netTrend} />}
     </View>
   );
 }
@@ -52,11 +55,13 @@ function LeagueCard({ league }: LeagueCardProps): ReactNode {
   const isNarrow = useIsNarrow();
   usePreloadLeague(league.id);
 
+  const livePill = league.isLive && (
+    <Pill hasDot label="Live now" color="profit" />
+  );
   const requestPill = pendingRequestCount > 0 && (
     <Pill
       icon={UserPlus}
       color="highlight"
-      className="self-start"
       label={formatCount(pendingRequestCount, 'request')}
     />
   );
@@ -69,13 +74,18 @@ function LeagueCard({ league }: LeagueCardProps): ReactNode {
     >
       <View className="flex-row items-center gap-2">
         <LeagueTitle league={league} />
-        {league.isLive ? (
-          <Pill hasDot label="Live now" color="profit" />
+        {livePill && !isNarrow ? (
+          livePill
         ) : (
           <AvatarStack players={league.otherMembers.map(toAvatar)} />
         )}
       </View>
-      {isNarrow && requestPill}
+      {isNarrow && (livePill || requestPill) && (
+        <View className="flex-row flex-wrap gap-2">
+          {livePill}
+          {requestPill}
+        </View>
+      )}
       <SeasonFigures league={league} />
       <View className="gap-1.5">
         <View className="flex-row items-center gap-2">

@@ -2,6 +2,7 @@ import { formatMoney } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LeagueProfile } from '../../store/api/generated/joinRequests';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import AppText from '../Text/AppText';
 
 /** A league's name, city and buy-in. It takes the free width of a row. */
@@ -12,7 +13,10 @@ export default function LeagueTitle({
 }): ReactNode {
   return (
     <View className="flex-1">
-      <AppText variant="cardTitle" numberOfLines={2}>
+      <AppText
+        variant="cardTitle"
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {league.name}
       </AppText>
       <AppText variant="caption">{`${league.city.name} · ${formatMoney(league.buyIn, league.currency)} buy-in`}</AppText>

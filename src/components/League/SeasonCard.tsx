@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { League } from '../../store/api/generated/leagues';
 import { colors } from '../../theme/colors';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import ProgressRing from '../Feedback/ProgressRing';
 import { useCopyInviteCode } from '../Invite/useCopyInviteCode';
 import Card from '../Layout/Card';
@@ -36,30 +37,36 @@ function SeasonCard({
           <Trophy size={22} color={colors.highlight} />
         </ProgressRing>
       )}
-      <View className="flex-1">
-        <AppText variant="caption">{`Season ${season.number}`}</AppText>
-        <AppText variant="cardTitle">
-          {formatSeasonDay(season.dayNumber)}
-        </AppText>
-      </View>
-      <Pressable
-        role="button"
-        aria-label={`Copy invite code ${inviteCode}`}
-        className="min-h-11 items-end justify-center active:opacity-60"
-        onPress={copyInviteCode}
-      >
-        <AppText variant="caption">Invite code</AppText>
-        <View className="flex-row items-center gap-1.5">
+      <View className="flex-1 flex-row gap-3">
+        <View className="flex-1">
+          <AppText variant="caption">{`Season ${season.number}`}</AppText>
           <AppText
-            weight="extrabold"
-            color="highlight"
-            className="tracking-[1.5px]"
+            variant="cardTitle"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           >
-            {inviteCode}
+            {formatSeasonDay(season.dayNumber)}
           </AppText>
-          <Copy size={15} color={colors.highlight} />
         </View>
-      </Pressable>
+        <Pressable
+          role="button"
+          aria-label={`Copy invite code ${inviteCode}`}
+          className="min-h-11 items-end active:opacity-60"
+          onPress={copyInviteCode}
+        >
+          <AppText variant="caption">Invite code</AppText>
+          <View className="grow flex-row items-center gap-1.5">
+            <AppText
+              weight="extrabold"
+              color="highlight"
+              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+              className="tracking-[1.5px]"
+            >
+              {inviteCode}
+            </AppText>
+            <Copy size={15} color={colors.highlight} />
+          </View>
+        </Pressable>
+      </View>
     </Card>
   );
 }

@@ -47,7 +47,11 @@ export default function LeaveLeagueRow({
         iconColor="loss"
         title={`${verb} league`}
         titleColor="loss"
-        subtitle={mustHandOver && 'Hand over your role first.'}
+        subtitle={
+          mustHandOver
+            ? 'Hand over your role first'
+            : isOffline && 'Needs a connection'
+        }
         hasChevron={false}
         isDisabled={isOffline || mustHandOver}
         onPress={() => setIsConfirming(true)}

@@ -3,10 +3,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import ChampionHero from '../../components/Archive/ChampionHero';
+import StandingsSkeleton from '../../components/Archive/StandingsSkeleton';
 import EmptyView from '../../components/Feedback/EmptyView';
 import Notice from '../../components/Feedback/Notice';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
-import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
@@ -77,7 +77,7 @@ export default function ArchivedSeasonScreen({
           message={
             season.isProvisional
               ? PROVISIONAL_MESSAGE
-              : 'The league played no sessions in this season.'
+              : 'Nobody played in this season.'
           }
         />
       </ScreenScrollView>
@@ -98,14 +98,12 @@ export default function ArchivedSeasonScreen({
         errorTitle="Couldn’t load the season"
         skeleton={
           <>
-            <View className="items-center gap-3 pb-4">
+            <View className="items-center gap-3 pb-1">
               <SkeletonBlock width={96} height={96} radius={48} />
               <SkeletonBlock width={70} height={12} />
               <SkeletonBlock width={200} height={30} />
             </View>
-            <SkeletonBlock width={120} height={22} />
-            <SkeletonBlock height={46} />
-            <SkeletonRows />
+            <StandingsSkeleton />
           </>
         }
       >

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import EmptyView from '../../components/Feedback/EmptyView';
 import Notice from '../../components/Feedback/Notice';
+import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
@@ -13,6 +14,14 @@ import SuccessorRow from '../../components/LeagueSettings/SuccessorRow';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useListMembersQuery } from '../../store/api/memberEndpoints';
+
+const ROLE_NOTICE = (
+  <Notice
+    icon={Crown}
+    color="highlight"
+    message="The commissioner approves players, starts and ends sessions, and edits the league."
+  />
+);
 
 export default function HandOverLeagueScreen({
   navigation,
@@ -36,6 +45,12 @@ export default function HandOverLeagueScreen({
       <LeagueQueryView
         query={membersQuery}
         errorTitle="Couldn’t load the members"
+        skeleton={
+          <>
+            {ROLE_NOTICE}
+            <SkeletonRows />
+          </>
+        }
       >
         {members => (
           <PagedList
@@ -52,11 +67,7 @@ export default function HandOverLeagueScreen({
             onRefresh={membersQuery.refetch}
             header={
               <>
-                <Notice
-                  icon={Crown}
-                  color="highlight"
-                  message="The commissioner approves players, starts and ends sessions, and edits the league."
-                />
+                {ROLE_NOTICE}
                 <ConnectionHint action="Handing over" />
               </>
             }

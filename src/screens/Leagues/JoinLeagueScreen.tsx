@@ -94,7 +94,7 @@ export default function JoinLeagueScreen({
         <TextField
           label="Invite code"
           icon={Ticket}
-          placeholder="Type a code or paste a link"
+          placeholder="Code or invite link"
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

@@ -2,6 +2,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import ActionButton from '../../components/Button/ActionButton';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import EmptyView from '../../components/Feedback/EmptyView';
@@ -14,6 +15,7 @@ import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import LeagueTitle from '../../components/League/LeagueTitle';
 import MutationConfirmSheet from '../../components/Sheet/MutationConfirmSheet';
 import Pill from '../../components/Text/Pill';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { hasErrorStatus } from '../../store/api/apiError';
@@ -22,9 +24,22 @@ import {
   useGetJoinRequestQuery,
   useWithdrawJoinRequestMutation,
 } from '../../store/api/joinRequestEndpoints';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { showInfoToast } from '../../utils/toasts';
 
 const HEADER = <ScreenHeader title="Join request" />;
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={78} />
+    <View className="grow items-center justify-center gap-3">
+      <SkeletonBlock width={128} height={128} radius={64} />
+      <SkeletonBlock width={220} height={22} />
+      <SkeletonBlock width={270} height={14} />
+    </View>
+    <SkeletonBlock height={54} radius={27} />
+  </>
+);
 
 interface WaitingViewProps {
   league: LeagueProfile;
@@ -38,6 +53,7 @@ function WaitingView({
   onWithdrawn,
 }: WaitingViewProps): ReactNode {
   const isOffline = useIsOffline();
+  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <ScreenLayout
@@ -57,9 +73,10 @@ function WaitingView({
       <ScreenScrollView>
         <Card variant="hero" className="flex-row items-center gap-3">
           <LeagueTitle league={league} />
-          <Pill hasDot label="Pending" color="highlight" />
+          {!hasLargeText && <Pill hasDot label="Pending" color="highlight" />}
         </Card>
         <EmptyView
+          isCompact={hasLargeText}
           icon={Hourglass}
           title="Waiting for commissioner"
           message="No need to stay here. The league appears in your list as soon as they let you in."
@@ -128,7 +145,7 @@ export default function JoinRequestScreen({
       <QueryView
         query={requestQuery}
         errorTitle="Couldn’t load your request"
-        skeleton={<SkeletonBlock height={78} />}
+        skeleton={SKELETON}
       >
         {({ league }) => (
           <ScreenScrollView>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import AllTimeStandings from '../../components/Archive/AllTimeStandings';
 import ArchivedSeasonList from '../../components/Archive/ArchivedSeasonList';
 import FishHistory from '../../components/Archive/FishHistory';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import SegmentedControl from '../../components/Input/SegmentedControl';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
@@ -32,7 +33,12 @@ export default function LeagueArchiveScreen({
       <LeagueQueryView
         query={leagueQuery}
         errorTitle="Couldn’t load the archive"
-        skeleton={<CardSkeletons height={148} />}
+        skeleton={
+          <>
+            <SkeletonBlock height={46} />
+            <CardSkeletons height={148} />
+          </>
+        }
       >
         {league => (
           <>

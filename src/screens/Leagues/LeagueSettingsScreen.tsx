@@ -9,6 +9,7 @@ import ListRow from '../../components/Layout/ListRow';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import HeadingSkeleton from '../../components/League/HeadingSkeleton';
 import LeagueQueryView from '../../components/League/LeagueQueryView';
 import { useLeague } from '../../components/League/useLeague';
 import LeagueOverviewCard from '../../components/LeagueSettings/LeagueOverviewCard';
@@ -33,6 +34,7 @@ export default function LeagueSettingsScreen({
         skeleton={
           <>
             <SkeletonBlock height={108} />
+            <HeadingSkeleton />
             <SkeletonRows />
           </>
         }
@@ -64,9 +66,6 @@ export default function LeagueSettingsScreen({
             <ListGroup className="mt-2">
               <LeaveLeagueRow league={league} />
             </ListGroup>
-            {!league.isCommissioner && (
-              <ConnectionHint action="Leaving the league" />
-            )}
           </ScreenScrollView>
         )}
       </LeagueQueryView>
