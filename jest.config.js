@@ -1,7 +1,12 @@
 const { availableParallelism } = require('node:os');
 
-// A worker's memory grows to almost 2 GB.
+// A worker uses up to 1 GB.
 const MAX_WORKER_COUNT = 4;
+
+// V8 frees a finished file's sandbox only after several full collections, which are rare under the
+// default heap limit. A worker then reaches 2 GB, and takes longer to exit than Jest's 500 ms.
+const WORKER_HEAP_LIMIT_MB = 768;
+process.env.NODE_OPTIONS = `--max-old-space-size=${WORKER_HEAP_LIMIT_MB} ${process.env.NODE_OPTIONS ?? ''}`;
 
 // Workers inherit the time zone. The start time is a Thursday, 19:00 in it.
 process.env.TZ = 'America/Chicago';
