@@ -14,7 +14,7 @@ function replyWithEntry({ body }) {
   return { ...body, sessionId: 'first', revision: 1 };
 }
 
-async function startPhone(server) {
+async function startRuntime(server) {
   const services = createFakeServices(server);
   return { services, runtime: await startTestRuntime(services) };
 }
@@ -36,8 +36,8 @@ async function enqueueEntry(runtime, id = 'entry', sessionId = 'first') {
 }
 
 /** Leaves one unsent entry in the phone's storage. */
-async function createPhoneWithStoredEntry(server) {
-  const { services, runtime } = await startPhone(server.setReachable(false));
+async function createServicesWithStoredEntry(server) {
+  const { services, runtime } = await startRuntime(server.setReachable(false));
   await enqueueEntry(runtime);
   runtime.stop();
   server.setReachable(true);
@@ -53,7 +53,7 @@ function listSentIds(server, route = ROUTE) {
 }
 
 it('removes a write once the server has saved it', async () => {
-  const { runtime } = await startPhone(
+  const { runtime } = await startRuntime(
     new FakeServer().reply(ROUTE, replyWithEntry),
   );
 
@@ -64,7 +64,7 @@ it('removes a write once the server has saved it', async () => {
 
 it('holds a write until the earlier one of its session is answered', async () => {
   const server = new FakeServer().hold(ROUTE);
-  const { runtime } = await startPhone(server);
+  const { runtime } = await startRuntime(server);
 
   await enqueueEntry(runtime, 'earlier');
   await enqueueEntry(runtime, 'later');
@@ -74,7 +74,7 @@ it('holds a write until the earlier one of its session is answered', async () =>
 
 it('sends another session’s write past a stuck one', async () => {
   const server = new FakeServer().hold(ROUTE);
-  const { runtime } = await startPhone(server);
+  const { runtime } = await startRuntime(server);
 
   await enqueueEntry(runtime, 'stuck', 'first');
   await enqueueEntry(runtime, 'independent', 'second');
@@ -95,7 +95,7 @@ it.each([
   ],
 ])('sends the same id again after %s', async (_name, response) => {
   const server = new FakeServer().handle(ROUTE, () => response);
-  const { runtime } = await startPhone(server);
+  const { runtime } = await startRuntime(server);
   await jest.advanceTimersByTimeAsync(0);
   await enqueueEntry(runtime);
 
@@ -108,7 +108,7 @@ it.each([
 
 it('pauses after 401 and keeps the write pending', async () => {
   const server = new FakeServer().refuse(ROUTE, 401, 'Sign in again.');
-  const { runtime } = await startPhone(server);
+  const { runtime } = await startRuntime(server);
 
   await enqueueEntry(runtime);
   await jest.advanceTimersByTimeAsync(LONGER_THAN_ANY_RETRY_DELAY_MS);
@@ -119,7 +119,7 @@ it('pauses after 401 and keeps the write pending', async () => {
 
 it('keeps a refused write and its message across a restart', async () => {
   const server = new FakeServer().refuse(ROUTE, 409, 'This session is locked.');
-  const { runtime, services } = await startPhone(server);
+  const { runtime, services } = await startRuntime(server);
   await enqueueEntry(runtime);
   runtime.stop();
 
@@ -134,7 +134,7 @@ it('keeps a refused write and its message across a restart', async () => {
 
 it('sends the write that follows a refused one', async () => {
   const server = new FakeServer().refuse(ROUTE, 403, 'Not yours.');
-  const { runtime } = await startPhone(server);
+  const { runtime } = await startRuntime(server);
 
   await Promise.all([
     enqueueEntry(runtime, 'refused'),
@@ -148,7 +148,7 @@ it('sends at once when the phone regains its network', async () => {
   const server = new FakeServer()
     .reply(ROUTE, replyWithEntry)
     .setReachable(false);
-  const { runtime, services } = await startPhone(server);
+  const { runtime, services } = await startRuntime(server);
   await enqueueEntry(runtime);
 
   server.setReachable(true);
@@ -162,7 +162,7 @@ it('sends at once when the phone regains its network', async () => {
 
 it('sends a stored write with the token of the user’s next sign-in', async () => {
   const server = new FakeServer().reply(ROUTE, replyWithEntry);
-  const services = await createPhoneWithStoredEntry(server);
+  const services = await createServicesWithStoredEntry(server);
 
   await startTestRuntime(services, { userId: VIEWER_ID, authToken: 'renewed' });
   await jest.advanceTimersByTimeAsync(0);
@@ -174,7 +174,7 @@ it('sends a stored write with the token of the user’s next sign-in', async () 
 
 it('neither shows nor sends a stored write for a second user', async () => {
   const server = new FakeServer().reply(ROUTE, replyWithEntry);
-  const services = await createPhoneWithStoredEntry(server);
+  const services = await createServicesWithStoredEntry(server);
 
   const runtime = await startTestRuntime(services, {
     userId: 'second',
@@ -187,7 +187,7 @@ it('neither shows nor sends a stored write for a second user', async () => {
 });
 
 it('keeps a stored write while a second user has the phone', async () => {
-  const services = await createPhoneWithStoredEntry(
+  const services = await createServicesWithStoredEntry(
     new FakeServer().hold(ROUTE),
   );
   const secondRuntime = await startTestRuntime(services, {
@@ -232,7 +232,7 @@ it('sets an unreadable queue aside instead of overwriting it', async () => {
 });
 
 it('keeps nothing in the store about a sent write', async () => {
-  const { runtime } = await startPhone(
+  const { runtime } = await startRuntime(
     new FakeServer().reply(ROUTE, replyWithEntry),
   );
 
@@ -243,7 +243,7 @@ it('keeps nothing in the store about a sent write', async () => {
 
 it('sends no heartbeat in answer to the one that ends the offline state', async () => {
   const server = new FakeServer().handle(ROUTE, () => null);
-  const { runtime } = await startPhone(server);
+  const { runtime } = await startRuntime(server);
   await enqueueEntry(runtime);
 
   await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS);

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { PermissionStatus } from '../../../src/services/deviceServices';
 import { generatedApi as friendsApi } from '../../../src/store/api/generated/friends';
 import { HOUR_MS } from '../../../src/utils/formatTime';
@@ -27,8 +26,7 @@ async function publishNotification(server: FakeServer) {
     type: 'notification.created',
     notification: { ...NOTIFICATION_TEXT, link: LINK },
   });
-  // The listener awaits only resolved promises, so it has finished by the next turn of the event loop.
-  await setImmediate();
+  await jest.advanceTimersByTimeAsync(0);
 }
 
 it('displays a pushed notification', async () => {
@@ -66,7 +64,7 @@ it('does not display a notification that the phone has already scheduled', async
 it('does not ask for the permission at launch', async () => {
   const { services } = await startRuntime('undetermined');
 
-  await setImmediate();
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(services.notifications.requestPermission).not.toHaveBeenCalled();
 });
@@ -82,7 +80,7 @@ it.each([
     await store.dispatch(
       friendsApi.endpoints.sendFriendRequest.initiate({ userId: 'maya' }),
     );
-    await setImmediate();
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(services.notifications.requestPermission).toHaveBeenCalledTimes(
       expectedCount,
