@@ -26,8 +26,12 @@ export function createDataSourceOptions(
 
 /** Adds the compiled entities and migrations, for use outside the Nest application. */
 export function createMigrationOptions(databaseUrl: string): DataSourceOptions {
+  const options = createDataSourceOptions(databaseUrl);
   return {
-    ...createDataSourceOptions(databaseUrl),
+    ...options,
+    // To read the schema, TypeORM sends a query per enum column on one connection without waiting.
+    // pg deprecates that outside its pipeline mode.
+    extra: { ...options.extra, pipeline: true },
     entities: [join(import.meta.dirname, '../**/*.entity.js')],
     migrations: [join(import.meta.dirname, 'migrations/*.js')],
   };
