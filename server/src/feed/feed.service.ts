@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { Any, EntityManager } from 'typeorm';
+import { EntityManager } from 'typeorm';
 import {
   createPage,
   decodeCursor,
@@ -8,14 +8,10 @@ import {
   timeCursorSchema,
 } from '../common/paging.js';
 import { FriendsService } from '../friends/friends.service.js';
-import { findResultsBySessionId } from '../sessions/find-results.js';
-import { FeedPost } from './feed-post.entity.js';
 import { type FeedViewer, loadFeedViewer } from './feed-viewer.js';
 import type { FeedItem } from './feed.schemas.js';
-import {
-  findVisiblePostKeys,
-  type PostReference,
-} from './find-visible-post-keys.js';
+import { findVisiblePostKeys } from './find-visible-post-keys.js';
+import { listPostDetails } from './post-details.js';
 import { renderPost } from './render-post.js';
 
 @Injectable()
@@ -41,12 +37,12 @@ export class FeedService {
       cursorKey,
       limit + 1,
     );
-    const { items: references, nextCursor } = createPage(
-      keys,
-      limit,
-      ({ time, id }) => ({ time, id }),
+    const { items: pageKeys, nextCursor } = createPage(keys, limit, key => key);
+    const posts = await listPostDetails(
+      this.manager,
+      pageKeys.map(key => key.id),
     );
-    const items = await this.renderPosts(viewer, references);
+    const items = posts.flatMap(post => renderPost(post, viewer) ?? []);
 
     // Rendering can omit every post of a page, which the app would take for an empty feed.
     if (items.length === 0 && nextCursor !== null) {
@@ -61,39 +57,5 @@ export class FeedService {
       this.friends.listBlockedIds(this.manager, userId),
     ]);
     return loadFeedViewer(this.manager, viewer, blockedIds);
-  }
-
-  private async renderPosts(
-    viewer: FeedViewer,
-    references: PostReference[],
-  ): Promise<FeedItem[]> {
-    const [resultsBySessionId, posts] = await Promise.all([
-      findResultsBySessionId(
-        this.manager,
-        references.flatMap(({ sessionId }) => sessionId ?? []),
-      ),
-      this.findPosts(references.map(({ id }) => id)),
-    ]);
-    for (const session of posts.flatMap(post => post.session ?? [])) {
-      session.results = resultsBySessionId.get(session.id) ?? [];
-    }
-    return posts.flatMap(post => renderPost(post, viewer) ?? []);
-  }
-
-  private findPosts(postIds: string[]): Promise<FeedPost[]> {
-    return this.manager
-      .createQueryBuilder(FeedPost, 'post')
-      .innerJoin('post.author', 'author')
-      .leftJoinAndSelect('post.session', 'session')
-      .leftJoin('session.league', 'league')
-      .addSelect(['author.id', 'author.displayName', 'author.verified'])
-      .addSelect([
-        'league.name',
-        'league.currencyCode',
-        'league.currencyExponent',
-      ])
-      .where({ id: Any(postIds) })
-      .orderBy({ 'post.createdAt': 'DESC', 'post.id': 'DESC' })
-      .getMany();
   }
 }

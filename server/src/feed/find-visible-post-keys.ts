@@ -7,10 +7,6 @@ export interface PostKey {
   id: string;
 }
 
-export interface PostReference extends PostKey {
-  sessionId: string | null;
-}
-
 const IS_BEFORE_CURSOR = '(post."createdAt", post.id) < (:time, :id)';
 
 const IS_AUTHOR_BLOCKED = 'post."authorId" = ANY(:blockedIds)';
@@ -48,7 +44,7 @@ function selectNewestPosts(
   // size to have fewer posts than that, and sort them all instead of reading the index in order.
   return `
     SELECT newest.* FROM unnest(CAST(${sourceIds} AS uuid[])) source(id), LATERAL (
-      SELECT post."createdAt" AS time, post.id, post."sessionId" FROM feed_post post
+      SELECT post."createdAt" AS time, post.id FROM feed_post post
       WHERE ${condition} AND ${cursor ? IS_BEFORE_CURSOR : 'TRUE'}
         AND NOT ${IS_AUTHOR_BLOCKED} AND NOT ${REVEALS_HIDDEN_MONEY} AND NOT ${IS_DUPLICATE_RECAP}
       ORDER BY post."createdAt" DESC, post.id DESC
@@ -66,7 +62,7 @@ export function findVisiblePostKeys(
   viewer: FeedViewer,
   cursor: PostKey | null,
   rowCount: number,
-): Promise<PostReference[]> {
+): Promise<PostKey[]> {
   const isByAuthor = `post."authorId" = source.id AND ${CAN_BE_ON_PAGE}`;
   const sourceQueries = [
     'SELECT * FROM league_post',
@@ -98,5 +94,5 @@ export function findVisiblePostKeys(
       blockedIds: viewer.blockedIds,
       moneyBadgeCodes: MONEY_BADGE_CODES,
     })
-    .getRawMany<PostReference>();
+    .getRawMany<PostKey>();
 }

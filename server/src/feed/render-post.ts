@@ -1,46 +1,51 @@
 import { toBadgeSummary } from '../badges/badge.schemas.js';
 import { canViewMoney } from '../friends/money-visibility.js';
-import { toCurrency } from '../leagues/currency.schemas.js';
-import { getMembershipName } from '../memberships/league-player.schemas.js';
+import { getPlayerName } from '../memberships/league-player.schemas.js';
 import { convertTenthsToHours } from '../sessions/hours.js';
-import type { Result } from '../sessions/result.entity.js';
-import type { Session } from '../sessions/session.entity.js';
-import { toPlayerSummary } from '../users/player-summary.js';
-import type { FeedPost } from './feed-post.entity.js';
 import type { FeedViewer } from './feed-viewer.js';
-import {
-  type FeedItem,
-  type PostHeader,
-  toSessionLink,
-} from './feed.schemas.js';
+import type { FeedItem, PostHeader, SessionLink } from './feed.schemas.js';
+import type { PostDetails, PostResult, PostSession } from './post-details.js';
 
-function isLeagueMember(viewer: FeedViewer, session: Session): boolean {
+function isLeagueMember(viewer: FeedViewer, session: PostSession): boolean {
   return viewer.leagueIds.includes(session.leagueId);
 }
 
-function findUserResult(session: Session, userId: string): Result | undefined {
-  return session.results.find(result => result.membership.userId === userId);
+function findUserResult(
+  session: PostSession,
+  userId: string,
+): PostResult | undefined {
+  return session.results.find(result => result.user?.id === userId);
 }
 
 function canViewNet(
   viewer: FeedViewer,
-  session: Session,
-  result: Result,
+  session: PostSession,
+  result: PostResult,
 ): boolean {
   if (isLeagueMember(viewer, session)) {
     return true;
   }
   // With two players, one net reveals the other. A guest has no setting that could allow it.
   const revealedResults =
-    session.results.length === 2 ? session.results : [result];
+    session.playerCount === 2 ? session.results : [result];
   return revealedResults.every(
-    ({ membership: { user } }) => user !== null && canViewMoney(viewer, user),
+    ({ user }) => user !== null && canViewMoney(viewer, user),
   );
+}
+
+function renderSessionLink(
+  session: PostSession,
+  viewer: FeedViewer,
+): SessionLink | null {
+  const { id, status, localDate, leagueName } = session;
+  return isLeagueMember(viewer, session)
+    ? { id, status, localDate, leagueName }
+    : null;
 }
 
 function renderBigWin(
   header: PostHeader,
-  session: Session,
+  session: PostSession,
   viewer: FeedViewer,
 ): FeedItem | null {
   const result = findUserResult(session, header.author.id);
@@ -51,7 +56,7 @@ function renderBigWin(
     ...header,
     kind: 'bigWin',
     net: result.net,
-    currency: toCurrency(session.league),
+    currency: session.currency,
     buyInMultiple: Math.floor((10 * result.net) / session.buyIn) / 10,
     hours: convertTenthsToHours(result.hoursTenths),
   };
@@ -59,47 +64,41 @@ function renderBigWin(
 
 function renderRecap(
   header: PostHeader,
-  session: Session,
+  session: PostSession,
   viewer: FeedViewer,
 ): FeedItem {
-  const { results, startedAt, endedAt, league } = session;
+  const { results, currency, playerCount, durationMs } = session;
   const authorResult = findUserResult(session, header.author.id);
   const visibleResult =
     authorResult && canViewNet(viewer, session, authorResult)
-      ? { net: authorResult.net, currency: toCurrency(league) }
+      ? { net: authorResult.net, currency }
       : { net: null, currency: null };
   const dinnerWinnerNames = results
     .filter(result => result.isDinner)
-    .map(result => getMembershipName(result.membership))
+    .map(getPlayerName)
     .sort();
 
   return {
     ...header,
     kind: 'recap',
-    playerCount: results.length,
-    durationMs: endedAt && endedAt.getTime() - startedAt.getTime(),
+    playerCount,
+    durationMs,
     dinnerWinnerNames: isLeagueMember(viewer, session) ? dinnerWinnerNames : [],
     authorResult: authorResult ? visibleResult : null,
   };
 }
 
-/**
- * Returns `post` as `viewer` may see it, or null if they may see none of it.
- * `post.session` must have its league, results, memberships and users loaded.
- */
+/** Returns `post` as `viewer` may see it, or null if they may see none of it. */
 export function renderPost(
-  post: FeedPost,
+  post: PostDetails,
   viewer: FeedViewer,
 ): FeedItem | null {
-  const { session } = post;
+  const { author, session } = post;
   const header: PostHeader = {
     id: post.id,
-    author: toPlayerSummary(post.author),
-    isOwn: post.authorId === viewer.id,
-    session:
-      session && isLeagueMember(viewer, session)
-        ? toSessionLink(session)
-        : null,
+    author,
+    isOwn: author.id === viewer.id,
+    session: session && renderSessionLink(session, viewer),
     createdAt: post.createdAt.toISOString(),
   };
 

@@ -17,11 +17,11 @@ export const leaguePlayerSchema = z
   .meta({ id: 'LeaguePlayer' });
 export type LeaguePlayer = z.infer<typeof leaguePlayerSchema>;
 
-/** Requires `membership.user` to be loaded. */
-export function getMembershipName(membership: Membership): string {
-  return (
-    membership.user?.displayName ?? membership.guestName ?? DELETED_PLAYER_NAME
-  );
+export function getPlayerName(player: {
+  user: { displayName: string | null } | null;
+  guestName: string | null;
+}): string {
+  return player.user?.displayName ?? player.guestName ?? DELETED_PLAYER_NAME;
 }
 
 /** Requires `membership.user` to be loaded. */
@@ -29,7 +29,7 @@ export function toLeaguePlayer(membership: Membership): LeaguePlayer {
   return {
     membershipId: membership.id,
     userId: membership.userId,
-    displayName: getMembershipName(membership),
+    displayName: getPlayerName(membership),
     kind: membership.kind,
     verified: membership.user?.verified ?? false,
   };
