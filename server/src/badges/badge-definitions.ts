@@ -10,7 +10,9 @@ export interface BadgeMetrics {
   bestNetInBuyIns: number;
   longestWinStreak: number;
   seasonWinCount: number;
+  /** Counted up to 1, because no badge needs more. */
   matchWinCount: number;
+  /** Counted up to 1 too. */
   overtimeWinCount: number;
   handsTrained: number;
 }
@@ -109,16 +111,10 @@ export const BADGE_CODES = Object.keys(BADGE_DEFINITIONS) as BadgeCode[];
 /** These reveal the size of a win, so only a viewer who passes `canViewMoney` sees them. */
 export const MONEY_BADGE_CODES: readonly BadgeCode[] = ['theHaul'];
 
-function listCodesMeasuredBy(...metrics: (keyof BadgeMetrics)[]): BadgeCode[] {
-  return BADGE_CODES.filter(code =>
-    metrics.includes(BADGE_DEFINITIONS[code].metric),
-  );
-}
-
-export const WIN_STREAK_BADGE_CODES = listCodesMeasuredBy('longestWinStreak');
-export const MATCH_BADGE_CODES = listCodesMeasuredBy(
-  'matchWinCount',
-  'overtimeWinCount',
+export const MATCH_BADGE_CODES = BADGE_CODES.filter(code =>
+  ['matchWinCount', 'overtimeWinCount'].includes(
+    BADGE_DEFINITIONS[code].metric,
+  ),
 );
 
 export function listDueBadgeCodes(metrics: BadgeMetrics): BadgeCode[] {

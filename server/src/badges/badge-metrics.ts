@@ -1,15 +1,9 @@
 import type { EntityManager } from 'typeorm';
-import {
-  type BadgeCode,
-  type BadgeMetrics,
-  MATCH_BADGE_CODES,
-  WIN_STREAK_BADGE_CODES,
-} from './badge-definitions.js';
-import { type BadgeKey, includesBadge } from './badge.entity.js';
+import type { BadgeMetrics } from './badge-definitions.js';
 
 type MetricsRow = { userId: string } & Partial<BadgeMetrics>;
 
-export const EMPTY_METRICS: BadgeMetrics = {
+const EMPTY_METRICS: BadgeMetrics = {
   hourCount: 0,
   sessionCount: 0,
   dinnerCount: 0,
@@ -27,7 +21,7 @@ export const EMPTY_METRICS: BadgeMetrics = {
 // A season with an open session is provisional and has no champion yet.
 const STANDINGS_SQL = `
   SELECT membership."userId",
-    (coalesce(sum(standing."hoursTenths"), 0) / 10)::integer AS "hourCount",
+    (coalesce(sum(standing."hoursTenths"), 0) / 10)::double precision AS "hourCount",
     sum(standing."sessionCount")::integer AS "sessionCount",
     sum(standing."dinnerCount")::integer AS "dinnerCount",
     count(DISTINCT standing."leagueId")::integer AS "leagueCount",
@@ -48,68 +42,39 @@ const STANDINGS_SQL = `
   WHERE membership."userId" = ANY($1)
   GROUP BY membership."userId"`;
 
-// Consecutive wins share the number of earlier nights without a win, which identifies their streak.
 const WIN_STREAKS_SQL = `
-  WITH night AS (
-    SELECT membership."userId", result.net,
-      count(*) FILTER (WHERE result.net <= 0) OVER (
-        PARTITION BY membership."userId" ORDER BY session."startedAt", session.id
-      ) AS "streakIndex"
-    FROM membership
-    JOIN result ON result."membershipId" = membership.id
-    JOIN session ON session.id = result."sessionId"
-    WHERE membership."userId" = ANY($1)
-  ), streak AS (
-    SELECT "userId", count(*) AS "winCount"
-    FROM night
-    WHERE net > 0
-    GROUP BY "userId", "streakIndex"
-  )
-  SELECT "userId", max("winCount")::integer AS "longestWinStreak"
-  FROM streak
-  GROUP BY "userId"`;
+  SELECT "userId", "longestWinStreak" FROM lifetime_totals WHERE "userId" = ANY($1)`;
 
 // A mirror's win carries its owner's id, but the owner did not play it.
+const WON_MATCHES_SQL = `
+  SELECT FROM match WHERE "winnerId" = player.id AND (kind <> 'mirror' OR "winnerId" = "player1Id")`;
+
 const MATCHES_SQL = `
-  SELECT "winnerId" AS "userId",
-    count(*)::integer AS "matchWinCount",
-    count(*) FILTER (WHERE "endReason" = 'overtime')::integer AS "overtimeWinCount"
-  FROM match
-  WHERE "winnerId" = ANY($1) AND (kind <> 'mirror' OR "winnerId" = "player1Id")
-  GROUP BY "winnerId"`;
+  SELECT player.id AS "userId",
+    EXISTS (${WON_MATCHES_SQL})::integer AS "matchWinCount",
+    EXISTS (${WON_MATCHES_SQL} AND "endReason" = 'overtime')::integer AS "overtimeWinCount"
+  FROM unnest($1::uuid[]) AS player (id)`;
 
 const MIRRORS_SQL = `
   SELECT "userId", "handsTrained" FROM mirror_profile WHERE "userId" = ANY($1)`;
 
-/**
- * Omits a user who has played nothing. Two queries read a user's whole history, so each skips the
- * users whose `earnedBadges` include every badge that it decides. Those metrics are then zero.
- */
-export async function findBadgeMetrics(
+/** Has an item for each of `userIds`. */
+export async function getMetricsByUserId(
   manager: EntityManager,
   userIds: string[],
-  earnedBadges: BadgeKey[],
-): Promise<Map<string, BadgeMetrics>> {
-  function listUserIdsLacking(codes: BadgeCode[]): string[] {
-    return userIds.filter(userId =>
-      codes.some(code => !includesBadge(earnedBadges, { userId, code })),
-    );
-  }
-
-  const queries: [sql: string, userIds: string[]][] = [
-    [STANDINGS_SQL, userIds],
-    [MIRRORS_SQL, userIds],
-    [WIN_STREAKS_SQL, listUserIdsLacking(WIN_STREAK_BADGE_CODES)],
-    [MATCHES_SQL, listUserIdsLacking(MATCH_BADGE_CODES)],
-  ];
-  const metricsByUserId = new Map<string, BadgeMetrics>();
-  for (const [sql, queriedUserIds] of queries) {
-    const rows = await manager.query<MetricsRow[]>(sql, [queriedUserIds]);
+): Promise<Record<string, BadgeMetrics>> {
+  const metricsByUserId = Object.fromEntries(
+    userIds.map(userId => [userId, EMPTY_METRICS]),
+  );
+  for (const sql of [
+    STANDINGS_SQL,
+    WIN_STREAKS_SQL,
+    MATCHES_SQL,
+    MIRRORS_SQL,
+  ]) {
+    const rows = await manager.query<MetricsRow[]>(sql, [userIds]);
     for (const { userId, ...metrics } of rows) {
-      metricsByUserId.set(userId, {
-        ...(metricsByUserId.get(userId) ?? EMPTY_METRICS),
-        ...metrics,
-      });
+      metricsByUserId[userId] = { ...metricsByUserId[userId], ...metrics };
     }
   }
   return metricsByUserId;

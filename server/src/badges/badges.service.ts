@@ -12,7 +12,7 @@ import {
   listDueBadgeCodes,
   MATCH_BADGE_CODES,
 } from './badge-definitions.js';
-import { EMPTY_METRICS, findBadgeMetrics } from './badge-metrics.js';
+import { getMetricsByUserId } from './badge-metrics.js';
 import { Badge, type BadgeKey, includesBadge } from './badge.entity.js';
 import { type PlayerBadge, toBadgeSummary } from './badge.schemas.js';
 
@@ -21,22 +21,20 @@ interface AwardOptions {
   isSilent?: boolean;
 }
 
-/** May omit any of `earnedBadges`. */
 async function listDueBadges(
   manager: EntityManager,
   userIds: string[],
-  earnedBadges: BadgeKey[],
 ): Promise<BadgeKey[]> {
-  const metricsByUserId = await findBadgeMetrics(
-    manager,
-    userIds,
-    earnedBadges,
-  );
+  const metricsByUserId = await getMetricsByUserId(manager, userIds);
   // Sorted, so that concurrent awards lock their keys in the same order.
-  return userIds.toSorted().flatMap(userId => {
-    const metrics = metricsByUserId.get(userId) ?? EMPTY_METRICS;
-    return listDueBadgeCodes(metrics).map(code => ({ userId, code }));
-  });
+  return userIds
+    .toSorted()
+    .flatMap(userId =>
+      listDueBadgeCodes(metricsByUserId[userId]).map(code => ({
+        userId,
+        code,
+      })),
+    );
 }
 
 @Injectable()
@@ -48,14 +46,14 @@ export class BadgesService {
     private readonly notificationsService: NotificationsService,
   ) {}
 
-  /** Idempotent. It reads standings, so call it after they are recomputed. */
+  /** Idempotent. It reads standings and lifetime totals, so call it after both are updated. */
   async awardDueBadges(
     manager: EntityManager,
     userIds: string[],
     { isSilent = false }: AwardOptions = {},
   ): Promise<void> {
     const earnedBadges = await manager.findBy(Badge, { userId: In(userIds) });
-    const dueBadges = await listDueBadges(manager, userIds, earnedBadges);
+    const dueBadges = await listDueBadges(manager, userIds);
     const newBadges = await this.insertMissingBadges(
       manager,
       dueBadges.filter(badge => !includesBadge(earnedBadges, badge)),
@@ -82,7 +80,7 @@ export class BadgesService {
       // A match is deleted with the opponent's account, and its badge remains.
       code: Not(In(MATCH_BADGE_CODES)),
     });
-    const dueBadges = await listDueBadges(manager, userIds, []);
+    const dueBadges = await listDueBadges(manager, userIds);
     for (const { userId, code } of storedBadges) {
       if (!includesBadge(dueBadges, { userId, code })) {
         await manager.delete(Badge, { userId, code });
@@ -101,12 +99,8 @@ export class BadgesService {
     userId: string,
   ): Promise<PlayerBadge[]> {
     const earnedBadges = await manager.findBy(Badge, { userId });
-    const metricsByUserId = await findBadgeMetrics(
-      manager,
-      [userId],
-      earnedBadges,
-    );
-    const metrics = metricsByUserId.get(userId) ?? EMPTY_METRICS;
+    const metricsByUserId = await getMetricsByUserId(manager, [userId]);
+    const metrics = metricsByUserId[userId];
 
     return BADGE_CODES.map(code => {
       const { metric, target } = BADGE_DEFINITIONS[code];

@@ -1,4 +1,4 @@
-import { DataSource } from 'typeorm';
+import { AdvancedConsoleLogger, DataSource } from 'typeorm';
 import { createMigrationOptions } from './data-source-options.js';
 
 const databaseUrl = process.env.DATABASE_URL;
@@ -7,4 +7,8 @@ if (!databaseUrl) {
 }
 
 /** The data source of the TypeORM command line. */
-export default new DataSource(createMigrationOptions(databaseUrl));
+export default new DataSource({
+  ...createMigrationOptions(databaseUrl),
+  // The default logger prints each query's parameters, and those of a backfill are amounts.
+  logger: new AdvancedConsoleLogger(['schema']),
+});

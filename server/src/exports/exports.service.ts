@@ -31,7 +31,7 @@ export class ExportsService {
       const today = getLocalDate(this.clock.now(), league.timeZone);
       return {
         fileName: createExportFileName(league.name, today),
-        ...(await createResultsCsv(manager, league)),
+        ...(await createResultsCsv(manager, leagueId)),
       };
     });
   }

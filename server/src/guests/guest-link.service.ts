@@ -3,11 +3,13 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { BadgesService } from '../badges/badges.service.js';
 import { Entry } from '../entries/entry.entity.js';
 import { PlayerNotInLeagueException } from '../entries/entry.exceptions.js';
+import { saveExportLines } from '../exports/export-lines.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
 import { lockLeague } from '../leagues/lock-league.js';
 import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
+import { refreshLifetimeTotals } from '../profiles/refresh-lifetime-totals.js';
 import { Result } from '../sessions/result.entity.js';
 import { Session } from '../sessions/session.entity.js';
 import { StandingsService } from '../standings/standings.service.js';
@@ -57,9 +59,15 @@ export class GuestLinkService {
       }
       await this.assertLinkable(manager, link);
 
+      const results = await manager.findBy(Result, { membershipId: guestId });
       await manager.update(Entry, { membershipId: guestId }, { membershipId });
       await manager.update(Result, { membershipId: guestId }, { membershipId });
       await this.standingsService.recomputeLeague(manager, leagueId);
+      await refreshLifetimeTotals(manager, [member.userId]);
+      await saveExportLines(
+        manager,
+        results.map(result => result.sessionId),
+      );
       await this.membershipsService.deleteGuests(manager, [guestId]);
       await this.badgesService.awardDueBadges(manager, [member.userId]);
       await this.leagueEvents.publishLeagueUpdated(manager, leagueId);

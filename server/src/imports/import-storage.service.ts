@@ -6,6 +6,7 @@ import { LeagueEventsService } from '../leagues/league-events.service.js';
 import type { League } from '../leagues/league.entity.js';
 import { Membership } from '../memberships/membership.entity.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
+import { refreshLifetimeTotals } from '../profiles/refresh-lifetime-totals.js';
 import { SeasonsService } from '../seasons/seasons.service.js';
 import { Result } from '../sessions/result.entity.js';
 import { Session } from '../sessions/session.entity.js';
@@ -99,6 +100,7 @@ export class ImportStorageService {
       player => player.leaguePlayer?.userId ?? [],
     );
     await this.standings.recomputeLeague(manager, leagueId);
+    await refreshLifetimeTotals(manager, userIds);
     await this.badges.awardDueBadges(manager, userIds, { isSilent: true });
     await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
     return historyImport;
@@ -121,6 +123,7 @@ export class ImportStorageService {
     await manager.delete(HistoryImport, { id });
 
     await this.standings.recomputeLeague(manager, leagueId);
+    await refreshLifetimeTotals(manager, userIds);
     await this.badges.revokeUnearnedBadges(manager, userIds);
     await this.deleteUnusedGuests(manager, guestMembershipIds);
     await this.leagueEvents.publishLeagueUpdated(manager, leagueId);

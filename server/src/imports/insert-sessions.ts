@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { markDinners } from '@homefelt/domain';
 import type { EntityManager } from 'typeorm';
+import { saveExportLines } from '../exports/export-lines.js';
 import type { League } from '../leagues/league.entity.js';
 import type { Season } from '../seasons/season.entity.js';
 import type { HistoryImport } from './history-import.entity.js';
@@ -60,5 +61,9 @@ export async function insertSessions(
   await manager.query(
     'INSERT INTO result SELECT * FROM json_populate_recordset(NULL::result, $1)',
     [JSON.stringify(resultRows)],
+  );
+  await saveExportLines(
+    manager,
+    sessionRows.map(session => session.id),
   );
 }

@@ -23,6 +23,7 @@ export type MatchKind = (typeof MATCH_KINDS)[number];
 @Check('match_winner_check', '"winnerId" IN ("player1Id", "player2Id")')
 @Index('match_player1_idx', ['player1Id', 'kind'])
 @Index('match_player2_idx', ['player2Id', 'kind'])
+@Index('match_winner_reason_idx', ['winnerId', 'endReason'])
 @Index('match_live_player1_key', ['player1Id'], {
   unique: true,
   where: '"endedAt" IS NULL',
@@ -53,7 +54,6 @@ export class Match {
   player2: Relation<User> | null;
 
   /** A mirror's win carries its owner's id. Null while live, if void, and if a training bot won. */
-  @Index('match_winner_idx')
   @Column('uuid', { nullable: true })
   winnerId: string | null;
 

@@ -1,38 +1,35 @@
-import { sumByMonth } from './monthly-values.js';
+import { groupBy } from '../common/group-by.js';
+import type {
+  LeagueTotals,
+  LifetimeTotalsRow,
+} from './lifetime-totals.entity.js';
 import type { PlayedLeague } from './played-leagues.js';
-import { type PlayerResult, sumNets } from './player-results.js';
 import type { LeagueNet, MoneyStats } from './profile.schemas.js';
-import { calculateProfitPoints } from './profit-points.js';
 
-function filterByLeagues(
-  results: PlayerResult[],
+function sumLeagueTotals(
+  { totalsByLeagueId }: LifetimeTotalsRow,
   leagues: PlayedLeague[],
-): PlayerResult[] {
-  const leagueIds = new Set(leagues.map(league => league.id));
-  return results.filter(result => leagueIds.has(result.leagueId));
+): LeagueTotals {
+  const sum = { net: 0, sessionCount: 0 };
+  for (const { id } of leagues) {
+    sum.net += totalsByLeagueId[id].net;
+    sum.sessionCount += totalsByLeagueId[id].sessionCount;
+  }
+  return sum;
 }
 
-function toLeagueNet(
-  league: LeagueNet['league'],
-  results: PlayerResult[],
-): LeagueNet {
-  return { league, net: sumNets(results), sessionCount: results.length };
-}
-
-function calculateLeagueNets(
-  results: PlayerResult[],
+function listLeagueNets(
+  totals: LifetimeTotalsRow,
   leagues: PlayedLeague[],
 ): LeagueNet[] {
   const visibleNets = leagues
     .filter(league => league.isVisible)
-    .map(league =>
-      toLeagueNet(
-        { id: league.id, name: league.name },
-        filterByLeagues(results, [league]),
-      ),
-    );
+    .map(({ id, name }) => ({
+      league: { id, name },
+      ...totals.totalsByLeagueId[id],
+    }));
   const hiddenLeagues = leagues.filter(league => !league.isVisible);
-  const hiddenNet = toLeagueNet(null, filterByLeagues(results, hiddenLeagues));
+  const hiddenNet = { league: null, ...sumLeagueTotals(totals, hiddenLeagues) };
 
   return [...visibleNets, hiddenNet]
     .filter(leagueNet => leagueNet.sessionCount > 0)
@@ -40,29 +37,21 @@ function calculateLeagueNets(
 }
 
 /** Returns one item per currency with results, most played first. Nothing is added across currencies. */
-export function calculateMoneyStats(
-  results: PlayerResult[],
+export function toMoneyStats(
+  totals: LifetimeTotalsRow,
   leagues: PlayedLeague[],
 ): MoneyStats[] {
-  const currenciesByCode = new Map(
-    leagues.map(({ currency }) => [currency.code, currency]),
+  const leaguesByCurrencyCode = groupBy(
+    leagues.filter(league => league.id in totals.totalsByLeagueId),
+    league => league.currency.code,
   );
 
-  return [...currenciesByCode.values()]
-    .map(currency => {
-      const currencyLeagues = leagues.filter(
-        league => league.currency.code === currency.code,
-      );
-      const currencyResults = filterByLeagues(results, currencyLeagues);
-      return {
-        currency,
-        net: sumNets(currencyResults),
-        sessionCount: currencyResults.length,
-        profitPoints: calculateProfitPoints(currencyResults),
-        monthlyNets: sumByMonth(currencyResults, 'net'),
-        leagueNets: calculateLeagueNets(currencyResults, currencyLeagues),
-      };
-    })
-    .filter(stats => stats.sessionCount > 0)
+  return [...leaguesByCurrencyCode]
+    .map(([currencyCode, currencyLeagues]) => ({
+      currency: currencyLeagues[0].currency,
+      ...sumLeagueTotals(totals, currencyLeagues),
+      ...totals.chartsByCurrencyCode[currencyCode],
+      leagueNets: listLeagueNets(totals, currencyLeagues),
+    }))
     .sort((first, second) => second.sessionCount - first.sessionCount);
 }

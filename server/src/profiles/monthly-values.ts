@@ -1,33 +1,29 @@
-import { DateTime } from 'luxon';
+import { getCalendarMonth, getPreviousMonth } from '@homefelt/domain';
 import type { PlayerResult } from './player-results.js';
 import type { MonthlyValue } from './profile.schemas.js';
 
 const MONTH_COUNT = 12;
-const MONTH_FORMAT = 'yyyy-MM';
 
-/** Sums `field` over the twelve months that end with the last of `results`, oldest first. */
-export function sumByMonth(
+/**
+ * Adds `field` of each of `results` to its month, and returns the twelve months that end with the
+ * latest one, oldest first. `results` must not be empty.
+ */
+export function addToMonthlyValues(
+  monthlyValues: MonthlyValue[],
   results: PlayerResult[],
   field: 'net' | 'hoursTenths',
 ): MonthlyValue[] {
-  const lastResult = results.at(-1);
-  if (!lastResult) {
-    return [];
-  }
-
-  const sumsByMonth = new Map<string, number>();
+  const sumsByMonth = new Map(
+    monthlyValues.map(({ month, value }) => [month, value]),
+  );
   for (const result of results) {
-    const month = result.date.slice(0, MONTH_FORMAT.length);
+    const month = getCalendarMonth(result.date);
     sumsByMonth.set(month, (sumsByMonth.get(month) ?? 0) + result[field]);
   }
 
-  const firstMonth = DateTime.fromISO(lastResult.date, { zone: 'utc' })
-    .startOf('month')
-    .minus({ months: MONTH_COUNT - 1 });
-  return Array.from({ length: MONTH_COUNT }, (_, monthIndex) => {
-    const month = firstMonth
-      .plus({ months: monthIndex })
-      .toFormat(MONTH_FORMAT);
-    return { month, value: sumsByMonth.get(month) ?? 0 };
-  });
+  const months = [...sumsByMonth.keys()].sort().slice(-1);
+  while (months.length < MONTH_COUNT) {
+    months.unshift(getPreviousMonth(months[0]));
+  }
+  return months.map(month => ({ month, value: sumsByMonth.get(month) ?? 0 }));
 }

@@ -1,8 +1,11 @@
 import type { EntityManager } from 'typeorm';
-import { Result } from '../sessions/result.entity.js';
+import type { LifetimeTotalsRow } from './lifetime-totals.entity.js';
 
 export interface PlayerResult {
+  userId: string;
   leagueId: string;
+  currencyCode: string;
+  startedAt: Date;
   /** The session's date in its league's time zone. */
   date: string;
   net: number;
@@ -11,28 +14,32 @@ export interface PlayerResult {
   isDinner: boolean;
 }
 
-/** Lists the results of `userId` in every league, oldest first. */
-export function listPlayerResults(
-  manager: EntityManager,
-  userId: string,
-): Promise<PlayerResult[]> {
-  return (
-    manager
-      .createQueryBuilder(Result, 'result')
-      .innerJoin('result.membership', 'membership')
-      .innerJoin('result.session', 'session')
-      .select('membership.leagueId', 'leagueId')
-      .addSelect('CAST(session.localDate AS text)', 'date')
-      // The driver returns a bigint as a string. A double holds any net exactly.
-      .addSelect('CAST(result.net AS double precision)', 'net')
-      .addSelect('COALESCE(result.hoursTenths, 0)', 'hoursTenths')
-      .addSelect('result.isDinner', 'isDinner')
-      .where('membership.userId = :userId', { userId })
-      .orderBy({ 'session.startedAt': 'ASC', 'session.id': 'ASC' })
-      .getRawMany<PlayerResult>()
-  );
-}
+// OFFSET 0 fixes the join order. The planner would otherwise start from all of a membership's results.
+const SELECT_LATER_RESULTS = `
+  SELECT player."userId", membership."leagueId", league."currencyCode", session."startedAt",
+    session."localDate"::text AS date, result.net::double precision,
+    coalesce(result."hoursTenths", 0) AS "hoursTenths", result."isDinner"
+  FROM unnest($1::uuid[], $2::timestamptz[]) AS player ("userId", "lastStartedAt")
+  JOIN membership ON membership."userId" = player."userId"
+  JOIN league ON league.id = membership."leagueId"
+  CROSS JOIN LATERAL (
+    SELECT * FROM session
+    WHERE "leagueId" = league.id AND "startedAt" > coalesce(player."lastStartedAt", '-infinity')
+    OFFSET 0
+  ) AS session
+  CROSS JOIN LATERAL (
+    SELECT * FROM result WHERE "sessionId" = session.id AND "membershipId" = membership.id
+    OFFSET 0
+  ) AS result
+  ORDER BY session."startedAt", session.id`;
 
-export function sumNets(results: PlayerResult[]): number {
-  return results.reduce((sum, result) => sum + result.net, 0);
+/** Lists each player's results in the sessions that started after their `lastStartedAt`, oldest first. */
+export function listLaterResults(
+  manager: EntityManager,
+  players: Pick<LifetimeTotalsRow, 'userId' | 'lastStartedAt'>[],
+): Promise<PlayerResult[]> {
+  return manager.query(SELECT_LATER_RESULTS, [
+    players.map(player => player.userId),
+    players.map(player => player.lastStartedAt),
+  ]);
 }

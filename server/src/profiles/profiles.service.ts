@@ -10,10 +10,11 @@ import { canViewMoney } from '../friends/money-visibility.js';
 import { findRelationships } from '../friends/relationships.js';
 import { Membership } from '../memberships/membership.entity.js';
 import { User } from '../users/user.entity.js';
-import { calculateLifetimeStats } from './lifetime-stats.js';
-import { calculateMoneyStats } from './money-stats.js';
+import { toLifetimeStats } from './lifetime-stats.js';
+import { LifetimeTotals } from './lifetime-totals.entity.js';
+import { createEmptyTotals } from './lifetime-totals.js';
+import { toMoneyStats } from './money-stats.js';
 import { toPlayedLeagues } from './played-leagues.js';
-import { listPlayerResults } from './player-results.js';
 import type { PlayerProfile } from './profile.schemas.js';
 
 @Injectable()
@@ -26,9 +27,9 @@ export class ProfilesService {
 
   async getProfile(viewerId: string, userId: string): Promise<PlayerProfile> {
     const { manager } = this.dataSource;
-    const [results, player, relationships, friendIds, memberships] =
+    const [storedTotals, player, relationships, friendIds, memberships] =
       await Promise.all([
-        listPlayerResults(manager, userId),
+        manager.findOneBy(LifetimeTotals, { userId }),
         this.getPlayer(userId),
         findRelationships(manager, viewerId, [userId]),
         this.friendsService.listFriendIds(manager, userId),
@@ -39,6 +40,7 @@ export class ProfilesService {
         }),
       ]);
 
+    const totals = storedTotals ?? createEmptyTotals(userId);
     const relationship = relationships.get(userId) ?? 'none';
     const viewer = {
       id: viewerId,
@@ -50,9 +52,9 @@ export class ProfilesService {
       ...toRelatedPlayer(player, relationship),
       friendCount: friendIds.length,
       leagueCount: leagues.filter(league => league.isCurrent).length,
-      stats: calculateLifetimeStats(results),
+      stats: toLifetimeStats(totals),
       money: canViewMoney(viewer, player)
-        ? calculateMoneyStats(results, leagues)
+        ? toMoneyStats(totals, leagues)
         : null,
     };
   }

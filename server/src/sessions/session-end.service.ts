@@ -8,9 +8,11 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { BadgesService } from '../badges/badges.service.js';
 import { Clock } from '../clock/clock.js';
 import { Entry } from '../entries/entry.entity.js';
+import { saveExportLines } from '../exports/export-lines.js';
 import { FeedPostsService } from '../feed/feed-posts.service.js';
 import { FishService } from '../fish/fish.service.js';
 import { toCurrency } from '../leagues/currency.schemas.js';
+import { refreshLifetimeTotals } from '../profiles/refresh-lifetime-totals.js';
 import { SeasonsService } from '../seasons/seasons.service.js';
 import { StandingsService } from '../standings/standings.service.js';
 import { listSessionResults } from './list-session-results.js';
@@ -141,13 +143,13 @@ export class SessionEndService {
     if (seasonId === null) {
       throw new Error(`session ${sessionId} was open without a seasonId`);
     }
+    const userIds = results.flatMap(result => result.userId ?? []);
     await this.standingsService.recomputeSeason(manager, leagueId, seasonId);
+    await refreshLifetimeTotals(manager, userIds);
+    await saveExportLines(manager, [sessionId]);
     await this.fishService.recomputeMonth(manager, leagueId, localDate);
     await this.feedPostsService.createBigWinPosts(manager, sessionId);
-    await this.badgesService.awardDueBadges(
-      manager,
-      results.flatMap(result => result.userId ?? []),
-    );
+    await this.badgesService.awardDueBadges(manager, userIds);
     await this.seasonsService.awardChampionsIfArchived(manager, seasonId);
     await this.sessionEvents.publishStatusChange(
       manager,

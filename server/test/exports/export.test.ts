@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { ExportLines } from '../../src/exports/export-lines.entity.js';
 import type { ResultsExport } from '../../src/exports/export.schemas.js';
 import { MembershipsService } from '../../src/memberships/memberships.service.js';
+import { createTestHistory } from '../support/history-factories.js';
 import {
   createHistoryCsv,
   createTestImport,
@@ -15,6 +17,7 @@ import {
 import {
   createTestGuest,
   playTestSession,
+  sendGuestLink,
 } from '../support/session-factories.js';
 import { startTestServer } from '../support/test-server.js';
 import { createTestUser } from '../support/user-factories.js';
@@ -128,6 +131,48 @@ describe('export', () => {
 
     expect(csv).toContain(',Former player,');
     expect(csv).toContain(',Former player 2,');
+  });
+
+  it.each([
+    ['JPY', '2000,2005,5,1.5,JPY'],
+    ['USD', '20.00,20.05,0.05,1.5,USD'],
+    ['KWD', '2.000,2.005,0.005,1.5,KWD'],
+  ])(
+    'writes amounts with the decimals of %s',
+    async (currency, expectedCells) => {
+      const { league, player } = await createTestHistory(server, [5], {
+        currency,
+        hours: 1.5,
+      });
+
+      const { csv } = await getExport(league);
+
+      expect(csv.split('\r\n')[1]).toBe(
+        `2026-01-15,1,${player.displayName},${expectedCells}`,
+      );
+    },
+  );
+
+  it('names the member to whom a guest was linked', async () => {
+    const { league, player, opponent } = await createTestHistory(server, []);
+    const guest = await createTestGuest(league);
+    await playTestSession(server, league, [
+      { player: guest, net: 500 },
+      { player: opponent, net: -500 },
+    ]);
+    await sendGuestLink(league, guest, player).expect(204);
+
+    const { csv } = await getExport(league);
+
+    expect(csv).toContain(`,${player.displayName},20.00,25.00,`);
+  });
+
+  it('includes a session that was locked without storing its lines', async () => {
+    const league = await createLeagueWithHistory();
+    const expectedExport = await getExport(league);
+    await server.manager.deleteAll(ExportLines);
+
+    expect(await getExport(league)).toEqual(expectedExport);
   });
 
   it('is open to any member', async () => {

@@ -6,6 +6,7 @@ import {
   lockTestSession,
   logOutcomes,
   playTestSession,
+  sendGuestLink,
   type TestTable,
 } from '../support/session-factories.js';
 import { startTestServer } from '../support/test-server.js';
@@ -13,12 +14,10 @@ import { startTestServer } from '../support/test-server.js';
 const server = await startTestServer();
 
 function sendLinkToMember(
-  { league, commissioner, member }: TestTable,
+  { league, member }: TestTable,
   guest: { membershipId: string },
 ): Test {
-  return commissioner.api
-    .post(`/leagues/${league.id}/guests/${guest.membershipId}/link`)
-    .send({ membershipId: member.membershipId });
+  return sendGuestLink(league, guest, member);
 }
 
 describe('POST /leagues/:leagueId/guests/:guestId/link', () => {

@@ -1,5 +1,4 @@
 import { execSync } from 'node:child_process';
-import type { MigrationInterface } from 'typeorm';
 import type { TestProject } from 'vitest/node';
 import {
   createDatabaseIfMissing,
@@ -8,6 +7,7 @@ import {
   runMigrations,
 } from '../../dev/database-admin.js';
 import { createDataSourceOptions } from '../../src/database/data-source-options.js';
+import { MIGRATIONS } from './migrations.js';
 import { generateTestDatabaseUrl } from './test-database-url.js';
 
 declare module 'vitest' {
@@ -16,19 +16,11 @@ declare module 'vitest' {
   }
 }
 
-type MigrationModule = Record<string, new () => MigrationInterface>;
-
-// TypeORM's own glob loader bypasses Vitest and cannot import TypeScript.
-const migrationModules = import.meta.glob<MigrationModule>(
-  '../../src/database/migrations/*.ts',
-  { eager: true },
-);
-
 async function createTemplateDatabase(templateUrl: string): Promise<void> {
   await createDatabaseIfMissing(templateUrl);
   await runMigrations({
     ...createDataSourceOptions(templateUrl),
-    migrations: Object.values(migrationModules).flatMap(Object.values),
+    migrations: MIGRATIONS,
   });
 }
 

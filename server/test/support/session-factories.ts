@@ -184,3 +184,13 @@ export async function createTestGuest(
     .expect(201);
   return body;
 }
+
+export function sendGuestLink(
+  league: TestLeague,
+  guest: Player,
+  member: Player,
+): Test {
+  return league.commissioner.api
+    .post(`/leagues/${league.id}/guests/${guest.membershipId}/link`)
+    .send({ membershipId: member.membershipId });
+}

@@ -38,3 +38,7 @@ export function getNextMonth(month: CalendarMonth): CalendarMonth {
     addCalendarDays(getFirstDateOfMonth(month), LONGEST_MONTH_DAYS),
   );
 }
+
+export function getPreviousMonth(month: CalendarMonth): CalendarMonth {
+  return getCalendarMonth(addCalendarDays(getFirstDateOfMonth(month), -1));
+}

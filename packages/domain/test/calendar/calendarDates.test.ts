@@ -3,6 +3,7 @@ import {
   addCalendarDays,
   countDaysBetween,
   getNextMonth,
+  getPreviousMonth,
 } from '../../src/index.ts';
 
 describe('addCalendarDays', () => {
@@ -35,5 +36,14 @@ describe('getNextMonth', () => {
     ['2027-12', '2028-01'],
   ])('follows %s with %s', (month, expectedMonth) => {
     expect(getNextMonth(month)).toBe(expectedMonth);
+  });
+});
+
+describe('getPreviousMonth', () => {
+  it.each([
+    ['2027-03', '2027-02'],
+    ['2028-01', '2027-12'],
+  ])('precedes %s with %s', (month, expectedMonth) => {
+    expect(getPreviousMonth(month)).toBe(expectedMonth);
   });
 });
