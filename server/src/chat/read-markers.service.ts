@@ -20,11 +20,8 @@ export class ReadMarkersService {
     leagueId: string,
   ): Promise<UnreadMessages> {
     const { manager } = this.dataSource;
-    const { id: membershipId } = await this.leagueAccess.assertActiveMember(
-      manager,
-      userId,
-      leagueId,
-    );
+    const { viewerMembershipId: membershipId } =
+      await this.leagueAccess.assertActiveMember(manager, userId, leagueId);
     const marker = await manager.findOneBy(ReadMarker, { membershipId });
 
     const unreadRows = await selectVisibleMessages(manager, userId, leagueId)
@@ -45,11 +42,8 @@ export class ReadMarkersService {
     messageId: string,
   ): Promise<void> {
     const { manager } = this.dataSource;
-    const { id: membershipId } = await this.leagueAccess.assertActiveMember(
-      manager,
-      userId,
-      leagueId,
-    );
+    const { viewerMembershipId: membershipId } =
+      await this.leagueAccess.assertActiveMember(manager, userId, leagueId);
     const message = await manager.findOneBy(Message, {
       id: messageId,
       leagueId,

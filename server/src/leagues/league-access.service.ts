@@ -1,11 +1,51 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { runPreparedStatement } from '../database/prepared-statement.js';
 import { ChannelAccessService } from '../events/channel-access.service.js';
 import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
+import type { League } from './league.entity.js';
 import {
   CommissionerOnlyException,
   LeagueNotFoundException,
 } from './league.exceptions.js';
+
+/** A league, without its relations, and the membership of the user who asked for it. */
+export interface LeagueAccess {
+  league: League;
+  viewerMembershipId: string;
+}
+
+interface AccessRow extends League {
+  viewerMembershipId: string;
+}
+
+// Without the cast, pg returns a bigint as a string.
+const SELECT_ACCESS = {
+  name: 'selectLeagueAccess',
+  text: `
+    SELECT league.id, name, "buyIn"::double precision, "currencyCode", "currencyExponent", "isPublic",
+      "cityId", "timeZone", "inviteCode", "commissionerId", "createdAt", "nextFishMonth", "nextFishAt",
+      membership.id AS "viewerMembershipId"
+    FROM membership
+    JOIN league ON league.id = membership."leagueId"
+    WHERE membership."userId" = $1 AND membership."leagueId" = $2 AND membership.status = 'active'`,
+};
+
+async function findAccess(
+  manager: EntityManager,
+  userId: string,
+  leagueId: string,
+): Promise<LeagueAccess | null> {
+  const [row] = await runPreparedStatement<AccessRow>(manager, SELECT_ACCESS, [
+    userId,
+    leagueId,
+  ]);
+  if (!row) {
+    return null;
+  }
+  const { viewerMembershipId, ...league } = row;
+  return { league, viewerMembershipId };
+}
 
 @Injectable()
 export class LeagueAccessService implements OnModuleInit {
@@ -15,37 +55,22 @@ export class LeagueAccessService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.channelAccess.registerAuthorizer('league', (userId, leagueId) =>
-      this.isActiveMember(this.dataSource.manager, userId, leagueId),
+    this.channelAccess.registerAuthorizer('league', async (userId, leagueId) =>
+      Boolean(await findAccess(this.dataSource.manager, userId, leagueId)),
     );
   }
 
-  isActiveMember(
-    manager: EntityManager,
-    userId: string,
-    leagueId: string,
-  ): Promise<boolean> {
-    return manager.existsBy(Membership, { leagueId, userId, ...ACTIVE_MEMBER });
-  }
-
-  /**
-   * Returns the user's membership with its `league` loaded. Anyone else gets the
-   * same answer as for an unknown `leagueId`.
-   */
+  /** Anyone but an active member gets the same answer as for an unknown `leagueId`. */
   async assertActiveMember(
     manager: EntityManager,
     userId: string,
     leagueId: string,
-  ): Promise<Membership> {
-    // `findOne` with a relation would take two queries.
-    const [membership] = await manager.find(Membership, {
-      where: { leagueId, userId, ...ACTIVE_MEMBER },
-      relations: { league: true },
-    });
-    if (!membership) {
+  ): Promise<LeagueAccess> {
+    const access = await findAccess(manager, userId, leagueId);
+    if (!access) {
       throw new LeagueNotFoundException();
     }
-    return membership;
+    return access;
   }
 
   /** As `assertActiveMember`, and refuses the other members. */
@@ -53,12 +78,12 @@ export class LeagueAccessService implements OnModuleInit {
     manager: EntityManager,
     userId: string,
     leagueId: string,
-  ): Promise<Membership> {
-    const membership = await this.assertActiveMember(manager, userId, leagueId);
-    if (membership.league.commissionerId !== userId) {
+  ): Promise<LeagueAccess> {
+    const access = await this.assertActiveMember(manager, userId, leagueId);
+    if (access.league.commissionerId !== userId) {
       throw new CommissionerOnlyException();
     }
-    return membership;
+    return access;
   }
 
   async listActiveUserIds(

@@ -25,7 +25,7 @@ export class LeagueDetailsService {
 
   async getLeague(userId: string, leagueId: string): Promise<LeagueDetails> {
     const { manager } = this.dataSource;
-    const { id: membershipId, league } =
+    const { league, viewerMembershipId } =
       await this.leagueAccess.assertActiveMember(manager, userId, leagueId);
 
     const [city, season, memberships, openSession, hasSessions, latestFish] =
@@ -51,7 +51,7 @@ export class LeagueDetailsService {
       timeZone: league.timeZone,
       inviteCode: league.inviteCode,
       inviteUrl: `${this.config.publicUrl}/join/${league.inviteCode}`,
-      membershipId,
+      membershipId: viewerMembershipId,
       isCommissioner,
       memberCount: memberships.length - requests.length,
       pendingRequestCount: isCommissioner ? requests.length : 0,

@@ -1,9 +1,9 @@
 import { toCurrency } from '../leagues/currency.schemas.js';
+import type { LeagueAccess } from '../leagues/league-access.service.js';
 import {
   comparePlayerNames,
   toLeaguePlayer,
 } from '../memberships/league-player.schemas.js';
-import type { Membership } from '../memberships/membership.entity.js';
 import { convertTenthsToHours } from './hours.js';
 import type { Result } from './result.entity.js';
 import type { SessionAccess } from './session-access.service.js';
@@ -78,17 +78,17 @@ export function toSessionRecap(
   };
 }
 
-/** Requires `viewer.league`, and each result's `membership.user`, to be loaded. */
+/** Requires each result's `membership.user` to be loaded. */
 export function toSessionSummary(
   session: SessionRow,
   results: Result[],
-  viewer: Membership,
+  { league, viewerMembershipId }: LeagueAccess,
 ): SessionSummary {
   const viewerResult = results.find(
-    result => result.membershipId === viewer.id,
+    result => result.membershipId === viewerMembershipId,
   );
   return {
-    ...toSessionFields(session, viewer.league),
+    ...toSessionFields(session, league),
     playerCount: results.length,
     winners: results
       .filter(result => result.isDinner)

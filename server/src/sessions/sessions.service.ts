@@ -58,7 +58,7 @@ export class SessionsService {
     query: SessionListQuery,
   ): Promise<Page<SessionSummary>> {
     const { manager } = this.dataSource;
-    const viewer = await this.leagueAccess.assertActiveMember(
+    const access = await this.leagueAccess.assertActiveMember(
       manager,
       userId,
       leagueId,
@@ -72,7 +72,7 @@ export class SessionsService {
       toSessionSummary(
         session,
         resultsBySessionId.get(session.id) ?? [],
-        viewer,
+        access,
       ),
     );
     return { ...page, items };
