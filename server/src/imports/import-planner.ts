@@ -20,6 +20,7 @@ const WORKER_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 function listStoredSessions(
   manager: EntityManager,
   leagueId: string,
+  localDates: string[],
 ): Promise<StoredSessionRow[]> {
   return manager
     .createQueryBuilder(Session, 'session')
@@ -32,6 +33,7 @@ function listStoredSessions(
       'netsByMembershipId',
     )
     .where('session.leagueId = :leagueId', { leagueId })
+    .andWhere('session.localDate = ANY(:localDates)', { localDates })
     .groupBy('session.id')
     .addGroupBy('imported.sessionId')
     .getRawMany<StoredSessionRow>();
@@ -58,7 +60,7 @@ export class ImportPlanner implements OnApplicationShutdown {
     league: League,
     { text, options }: PreviewImportRequest,
   ): Promise<ImportPlan> {
-    const outcome = await this.workerPool.run({
+    const input = {
       text,
       options,
       currency: toCurrency(league),
@@ -66,8 +68,23 @@ export class ImportPlanner implements OnApplicationShutdown {
       timeZone: league.timeZone,
       now: this.clock.now(),
       roster: await listRoster(manager, league.id),
-      storedSessionRows: await listStoredSessions(manager, league.id),
-    });
+    };
+    // The first plan reveals the file's dates, so that the rest of the history is not read.
+    const plan = await this.runWorker({ ...input, storedSessionRows: [] });
+    const localDates =
+      plan.changes?.newSessions.map(session => session.localDate) ?? [];
+    const storedSessionRows = await listStoredSessions(
+      manager,
+      league.id,
+      localDates,
+    );
+    return storedSessionRows.length === 0
+      ? plan
+      : this.runWorker({ ...input, storedSessionRows });
+  }
+
+  private async runWorker(input: PlanInput): Promise<ImportPlan> {
+    const outcome = await this.workerPool.run(input);
     if (outcome.kind === 'refused') {
       throw new ApiException(outcome.status, outcome.code, outcome.message);
     }

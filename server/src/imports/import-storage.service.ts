@@ -85,13 +85,14 @@ export class ImportStorageService {
       createdAt: now,
     });
     await manager.insert(HistoryImport, historyImport);
+    const currentSeason = await this.seasons.getCurrentSeason(
+      manager,
+      leagueId,
+      now,
+    );
     await insertSessions(manager, newSessions, {
       league,
-      currentSeason: await this.seasons.getCurrentSeason(
-        manager,
-        leagueId,
-        now,
-      ),
+      currentSeason,
       historyImport,
       membershipIdsByName,
     });
@@ -99,7 +100,13 @@ export class ImportStorageService {
     const userIds = players.flatMap(
       player => player.leaguePlayer?.userId ?? [],
     );
-    await this.standings.recomputeLeague(manager, leagueId);
+    if (
+      newSessions.every(session => session.localDate >= currentSeason.startDate)
+    ) {
+      await this.standings.recomputeSeason(manager, leagueId, currentSeason.id);
+    } else {
+      await this.standings.recomputeLeague(manager, leagueId);
+    }
     await refreshLifetimeTotals(manager, userIds);
     await this.badges.awardDueBadges(manager, userIds, { isSilent: true });
     await this.leagueEvents.publishLeagueUpdated(manager, leagueId);

@@ -16,6 +16,16 @@ export class ImportTooLargeException extends ApiException {
   }
 }
 
+export class ImportsBusyException extends ApiException {
+  constructor() {
+    super(
+      HttpStatus.TOO_MANY_REQUESTS,
+      'IMPORTS_BUSY',
+      'Other imports are running. Try again in a moment.',
+    );
+  }
+}
+
 export class IncompleteImportException extends ApiException {
   constructor() {
     super(

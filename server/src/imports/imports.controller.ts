@@ -12,6 +12,7 @@ import { CurrentUserId } from '../auth/current-user.decorator.js';
 import { BodyLimit } from '../common/body-limit.js';
 import { IdParam } from '../common/id-param.decorator.js';
 import { Responds, RespondsNoContent } from '../common/responds.decorator.js';
+import { ImportLimiter } from './import-limiter.js';
 import {
   type ImportPreview,
   importPreviewSchema,
@@ -34,7 +35,10 @@ const IMPORT_BODY_LIMIT_BYTES = 3 * MAX_IMPORT_BYTE_COUNT;
 @ApiTags('imports')
 @Controller('leagues/:leagueId/imports')
 export class ImportsController {
-  constructor(private readonly imports: ImportsService) {}
+  constructor(
+    private readonly imports: ImportsService,
+    private readonly importLimiter: ImportLimiter,
+  ) {}
 
   @Post('preview')
   @BodyLimit(IMPORT_BODY_LIMIT_BYTES)
@@ -44,7 +48,9 @@ export class ImportsController {
     @IdParam('leagueId') leagueId: string,
     @Body({ schema: previewImportRequestSchema }) request: PreviewImportRequest,
   ): Promise<ImportPreview> {
-    return this.imports.previewImport(userId, leagueId, request);
+    return this.importLimiter.runWithinLimit(() =>
+      this.imports.previewImport(userId, leagueId, request),
+    );
   }
 
   @Post()
@@ -55,7 +61,9 @@ export class ImportsController {
     @IdParam('leagueId') leagueId: string,
     @Body({ schema: createImportRequestSchema }) request: CreateImportRequest,
   ): Promise<HistoryImportResponse> {
-    return this.imports.createImport(userId, leagueId, request);
+    return this.importLimiter.runWithinLimit(() =>
+      this.imports.createImport(userId, leagueId, request),
+    );
   }
 
   @Get('latest')

@@ -6,6 +6,7 @@ import { MembershipsModule } from '../memberships/memberships.module.js';
 import { SeasonsModule } from '../seasons/seasons.module.js';
 import { StandingsModule } from '../standings/standings.module.js';
 import { HistoryImport } from './history-import.entity.js';
+import { ImportLimiter } from './import-limiter.js';
 import { ImportPlanner } from './import-planner.js';
 import { ImportStorageService } from './import-storage.service.js';
 import { ImportedSession } from './imported-session.entity.js';
@@ -22,6 +23,11 @@ import { ImportsService } from './imports.service.js';
     StandingsModule,
   ],
   controllers: [ImportsController],
-  providers: [ImportPlanner, ImportsService, ImportStorageService],
+  providers: [
+    ImportLimiter,
+    ImportPlanner,
+    ImportsService,
+    ImportStorageService,
+  ],
 })
 export class ImportsModule {}

@@ -35,6 +35,23 @@ describe('the buy-in columns of a list', () => {
     expect(history.sessions?.[0].results[0].buyInTotal).toBe(200);
   });
 
+  it.each([
+    ['Buy-in,Rebuys,Out', '6000000,1,0'],
+    ['In,Out,In,Out', '1,6000000,1,6000000'],
+  ])(
+    'leaves out a row whose %s of %s total over 10,000,000',
+    (headers, cells) => {
+      const history = parseLines([
+        `Date,Player,${headers}`,
+        `2025-06-14,Ana,${cells}`,
+      ]);
+
+      expect(describeWarnings(history)).toEqual([
+        '2: This row’s total is too large, so its session is left out.',
+      ]);
+    },
+  );
+
   it('adds up two pairs of In and Out', () => {
     const history = parseLines([
       'Date,Player,In,Out,In,Out',

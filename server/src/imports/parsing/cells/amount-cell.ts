@@ -69,6 +69,10 @@ export function isNegativeAmount(cellText: string): boolean {
   return isAmountLike(cellText) && splitSign(cellText).sign < 0;
 }
 
+export function isAmountTooLarge(amount: number, currency: Currency): boolean {
+  return amount > convertToMinorUnits(MAX_ENTRY_WHOLE_UNITS, currency);
+}
+
 /** Finds how the file's other amounts say that a cell such as "1.500" is read. */
 export function detectDecimalSeparator(
   cells: string[],
@@ -139,7 +143,7 @@ export function parseAmountCell(
   const unitExponent = isInCents ? CENTS_EXPONENT : 0;
   const divisor = 10 ** (PARSE_EXPONENT + unitExponent - currency.exponent);
   const amount = Math.round(parsed.amount / divisor);
-  if (amount > convertToMinorUnits(MAX_ENTRY_WHOLE_UNITS, currency)) {
+  if (isAmountTooLarge(amount, currency)) {
     return { isValid: false, reason: 'is too large' };
   }
   return {

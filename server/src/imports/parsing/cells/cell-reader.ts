@@ -7,6 +7,7 @@ import {
   type WarningLog,
 } from '../warning-log.js';
 import {
+  isAmountTooLarge,
   isBlankAmount,
   parseAmountCell,
   type AmountFormat,
@@ -75,6 +76,16 @@ export class CellReader {
     return amounts.length === 0
       ? null
       : amounts.reduce((total, amount) => total + amount);
+  }
+
+  /** For a sum or product of cells, each of which is within the limit. */
+  assertTotalWithinLimit(row: Row, total: number): void {
+    if (isAmountTooLarge(total, this.formats.amount.currency)) {
+      throw new UnreadableCellError(
+        row.rowNumber,
+        'This row’s total is too large, so its session is left out.',
+      );
+    }
   }
 
   assertLeagueCurrency(row: Row, columnIndex: number): void {

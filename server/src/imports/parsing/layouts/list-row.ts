@@ -92,6 +92,10 @@ function readAmounts(
   const cashOut = cellReader.sumAmounts(row, columns.cashOuts);
   const buyInTotal = readBuyInTotal(row, columns, context);
 
+  cellReader.assertTotalWithinLimit(
+    row,
+    Math.max(buyInTotal ?? 0, cashOut ?? 0),
+  );
   if (cashOut !== null && cashOut < 0) {
     throw new UnreadableCellError(
       row.rowNumber,
