@@ -1,7 +1,9 @@
-import { DataSource } from 'typeorm';
+import { DataSource, LessThan } from 'typeorm';
+import { addMilliseconds, DAY_MS } from '../../src/clock/durations.js';
 import type { AppConfig } from '../../src/config/app-config.js';
 import { createApp } from '../../src/create-app.js';
 import { JobRunner } from '../../src/jobs/job-runner.js';
+import { Notification } from '../../src/notifications/notification.entity.js';
 import { User } from '../../src/users/user.entity.js';
 import { OffsetClock } from '../offset-clock.js';
 import { DEMO_USER_IDS, type DemoContext } from './demo-context.js';
@@ -38,6 +40,14 @@ async function runSeeds(
   }
   clock.setTime(now);
   await app.get(JobRunner).runJobs();
+
+  // The seeds and jobs notified the demo players for a year. Only the last day stays unread.
+  const { manager } = app.get(DataSource);
+  await manager.update(
+    Notification,
+    { createdAt: LessThan(addMilliseconds(now, -DAY_MS)) },
+    { isRead: true },
+  );
 }
 
 /** Seeds a database that has no users. Its application runs no scheduler, because the seeds move the clock. */

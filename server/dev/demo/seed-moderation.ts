@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { EntityManager, LessThan } from 'typeorm';
 import { MessagesService } from '../../src/chat/messages.service.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/clock/durations.js';
 import { OwnPostsService } from '../../src/feed/own-posts.service.js';
-import { Notification } from '../../src/notifications/notification.entity.js';
 import { ReportsService } from '../../src/reports/reports.service.js';
 import { VerificationReviewService } from '../../src/verification/verification-review.service.js';
 import { VerificationService } from '../../src/verification/verification.service.js';
@@ -105,22 +103,7 @@ async function seedReports({
   });
 }
 
-/** The earlier seeds notified the demo players for a year; only the last day stays unread. */
-async function markOldNotificationsRead({
-  app,
-  now,
-}: DemoContext): Promise<void> {
-  await app
-    .get(EntityManager)
-    .update(
-      Notification,
-      { createdAt: LessThan(addMilliseconds(now, -DAY_MS)) },
-      { isRead: true },
-    );
-}
-
 export async function seedModeration(context: DemoContext): Promise<void> {
   await seedVerifications(context);
   await seedReports(context);
-  await markOldNotificationsRead(context);
 }

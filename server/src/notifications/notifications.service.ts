@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.js';
+import { addMilliseconds, DAY_MS } from '../clock/durations.js';
 import { Notification, type NotificationKind } from './notification.entity.js';
 import { PushDispatcher } from './push-dispatcher.js';
 
@@ -17,6 +18,14 @@ export interface NotificationContent {
   actorId?: string;
 }
 
+interface NotifyOptions {
+  /** When it should have been sent, if that was earlier than now. The list shows this time. */
+  dueAt?: Date;
+}
+
+/** A notification that is this late is only stored, so that catching up sends no burst of stale pushes. */
+const MAX_PUSH_DELAY_MS = DAY_MS;
+
 @Injectable()
 export class NotificationsService {
   constructor(
@@ -29,8 +38,10 @@ export class NotificationsService {
     manager: EntityManager,
     userIds: string[],
     content: NotificationContent,
+    { dueAt }: NotifyOptions = {},
   ): Promise<void> {
-    const createdAt = this.clock.now();
+    const now = this.clock.now();
+    const createdAt = dueAt ?? now;
     const rows = userIds.map(userId => ({
       ...content,
       id: content.id ?? randomUUID(),
@@ -38,6 +49,9 @@ export class NotificationsService {
       createdAt,
     }));
     await manager.insert(Notification, rows);
+    if (addMilliseconds(createdAt, MAX_PUSH_DELAY_MS) <= now) {
+      return;
+    }
 
     const pushes = rows.map(({ id, userId, title, body, link }) => ({
       userId,

@@ -1,12 +1,22 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, LessThanOrEqual } from 'typeorm';
 import { JobRunner } from '../jobs/job-runner.js';
-import { NotificationsService } from '../notifications/notifications.service.js';
+import {
+  type NotificationContent,
+  NotificationsService,
+} from '../notifications/notifications.service.js';
 import { Rundown } from './rundown.entity.js';
 
-function formatSummary({ winCount, lossCount, handCount }: Rundown): string {
+function describeRundown(rundown: Rundown): NotificationContent {
+  const { id, winCount, lossCount, handCount } = rundown;
   const hands = handCount === 1 ? '1 hand' : `${handCount} hands`;
-  return `Your mirror went ${winCount}–${lossCount} over ${hands}.`;
+  return {
+    id,
+    kind: 'rundown',
+    title: 'Your daily rundown',
+    body: `Your mirror went ${winCount}–${lossCount} over ${hands}.`,
+    link: 'homefelt://mirror',
+  };
 }
 
 @Injectable()
@@ -34,15 +44,15 @@ export class RundownSender implements OnModuleInit {
   }
 
   private async sendRundown(rundown: Rundown): Promise<void> {
+    const { id, ownerId, dueAt } = rundown;
     await this.dataSource.transaction(async manager => {
-      await manager.update(Rundown, rundown.id, { isSent: true });
-      await this.notificationsService.notify(manager, [rundown.ownerId], {
-        id: rundown.id,
-        kind: 'rundown',
-        title: 'Your daily rundown',
-        body: formatSummary(rundown),
-        link: 'homefelt://mirror',
-      });
+      await manager.update(Rundown, id, { isSent: true });
+      await this.notificationsService.notify(
+        manager,
+        [ownerId],
+        describeRundown(rundown),
+        { dueAt },
+      );
     });
   }
 }

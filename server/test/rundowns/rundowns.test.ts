@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { FakePushGateway } from '../../dev/fake-push-gateway.js';
-import { DAY_MS } from '../../src/clock/durations.js';
+import { DAY_MS, HOUR_MS } from '../../src/clock/durations.js';
 import type { CurrentRundowns } from '../../src/rundowns/rundown.schemas.js';
 import {
   type MirrorMatchResult,
   RundownsService,
 } from '../../src/rundowns/rundowns.service.js';
 import { createTestFriendship } from '../support/friend-factories.js';
+import { listInbox } from '../support/notification-factories.js';
 import { startTestServer } from '../support/test-server.js';
 import { connectTestSocket } from '../support/test-socket.js';
 import { createTestUser, type TestUser } from '../support/user-factories.js';
@@ -97,18 +98,41 @@ describe('the rundown job', () => {
     ]);
   });
 
-  it('sends each missed day after downtime', async () => {
-    const owner = await createTestUser(server);
-    await recordMirrorMatch(owner);
-    server.clock.setTime(CHICAGO_DUE_AT);
-    await recordMirrorMatch(owner, { isMirrorWin: false, handsPlayed: 1 });
+  describe('after missing two mornings', () => {
+    async function createOwnerWithTwoRundowns(): Promise<TestUser> {
+      const owner = await createTestUser(server);
+      await recordMirrorMatch(owner);
+      server.clock.setTime(CHICAGO_DUE_AT);
+      await recordMirrorMatch(owner, { isMirrorWin: false, handsPlayed: 1 });
+      return owner;
+    }
 
-    await runJobsAt(CHICAGO_DUE_AT, 3 * DAY_MS);
+    it('lists each rundown under its own 09:00', async () => {
+      const owner = await createOwnerWithTwoRundowns();
 
-    expect(pushGateway.listPayloads(owner.id)).toMatchObject([
-      { body: 'Your mirror went 1–0 over 10 hands.' },
-      { body: 'Your mirror went 0–1 over 1 hand.' },
-    ]);
+      await runJobsAt(CHICAGO_DUE_AT, 3 * DAY_MS);
+
+      expect(await listInbox(owner)).toMatchObject([
+        {
+          body: 'Your mirror went 0–1 over 1 hand.',
+          createdAt: '2026-01-17T15:00:00.000Z',
+        },
+        {
+          body: 'Your mirror went 1–0 over 10 hands.',
+          createdAt: CHICAGO_DUE_AT,
+        },
+      ]);
+    });
+
+    it('pushes only the rundown of the last 24 hours', async () => {
+      const owner = await createOwnerWithTwoRundowns();
+
+      await runJobsAt(CHICAGO_DUE_AT, DAY_MS + HOUR_MS);
+
+      expect(pushGateway.listPayloads(owner.id)).toMatchObject([
+        { body: 'Your mirror went 0–1 over 1 hand.' },
+      ]);
+    });
   });
 
   it('pushes under the id that the app schedules', async () => {
