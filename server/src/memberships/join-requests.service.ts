@@ -6,6 +6,7 @@ import {
   Not,
 } from 'typeorm';
 import { Clock } from '../clock/clock.js';
+import { Block } from '../friends/block.entity.js';
 import { League } from '../leagues/league.entity.js';
 import { LeagueNotFoundException } from '../leagues/league.exceptions.js';
 import { lockLeague } from '../leagues/lock-league.js';
@@ -15,7 +16,10 @@ import { findMembershipForUpdate } from './find-membership-for-update.js';
 import { InviteLookupService } from './invite-lookup.service.js';
 import { describeJoinRequest } from './membership-notifications.js';
 import { Membership } from './membership.entity.js';
-import { JoinRequestClosedException } from './membership.exceptions.js';
+import {
+  JoinRequestClosedException,
+  JoinRequestRefusedException,
+} from './membership.exceptions.js';
 import {
   type JoinRequest,
   type JoinTarget,
@@ -115,6 +119,10 @@ export class JoinRequestsService {
     });
     if (existingMembership && existingMembership.status !== 'removed') {
       return existingMembership.id;
+    }
+    const block = { blockerId: league.commissionerId, blockedId: userId };
+    if (await manager.existsBy(Block, block)) {
+      throw new JoinRequestRefusedException();
     }
 
     const membership =

@@ -11,6 +11,16 @@ export class JoinRequestClosedException extends ApiException {
   }
 }
 
+export class JoinRequestRefusedException extends ApiException {
+  constructor() {
+    super(
+      HttpStatus.FORBIDDEN,
+      'JOIN_REQUEST_REFUSED',
+      'You can’t request a seat in this league.',
+    );
+  }
+}
+
 export class NotAMemberException extends ApiException {
   constructor() {
     super(

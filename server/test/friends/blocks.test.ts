@@ -5,6 +5,7 @@ import {
   createTestFriendship,
 } from '../support/friend-factories.js';
 import { createTestHistory } from '../support/history-factories.js';
+import { createTestLeague } from '../support/league-factories.js';
 import { getRelationship } from '../support/profile-queries.js';
 import { startTestServer } from '../support/test-server.js';
 import { createTestUser, type TestUser } from '../support/user-factories.js';
@@ -44,6 +45,20 @@ it('refuses a friend request from a blocked player', async () => {
   );
 
   expect(response.body.code).toBe('FRIEND_REQUEST_REFUSED');
+});
+
+it('refuses a join request from a player whom the commissioner has blocked', async () => {
+  const league = await createTestLeague(server, {
+    commissioner: blocker,
+    isPublic: true,
+  });
+  await createTestBlock(blocker, blockedUser);
+
+  const response = await blockedUser.api
+    .post('/join-requests')
+    .send({ leagueId: league.id });
+
+  expect(response.body.code).toBe('JOIN_REQUEST_REFUSED');
 });
 
 it('leaves no request when one races the block', async () => {
