@@ -114,6 +114,20 @@ describe('export', () => {
     expect(response.body.code).toBe('NOTHING_TO_IMPORT');
   });
 
+  it('recognizes its own sessions of a guest whose name has an emoji', async () => {
+    const league = await createTestLeague(server);
+    await playTestSession(server, league, [
+      { player: await createTestGuest(league, 'Ray ♠\uFE0F'), net: 500 },
+      { player: league.commissioner, net: -500 },
+    ]);
+
+    const response = await sendImport(league, {
+      text: (await getExport(league)).csv,
+    });
+
+    expect(response.body.code).toBe('NOTHING_TO_IMPORT');
+  });
+
   it('numbers deleted accounts, so that they stay separate players', async () => {
     const league = await createTestLeague(server);
     const winner = await addTestMember(server, league);

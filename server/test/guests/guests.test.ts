@@ -42,13 +42,16 @@ describe('POST /leagues/:leagueId/guests', () => {
     expect(body.code).toBe('GUEST_NAME_TAKEN');
   });
 
-  it.each([' ', 'x'.repeat(21)])('refuses the name "%s"', async displayName => {
-    const league = await createTestLeague(server);
+  it.each([' ', '\u200B', 'x'.repeat(21)])(
+    'refuses the name "%s"',
+    async displayName => {
+      const league = await createTestLeague(server);
 
-    const { body } = await sendGuest(league, displayName);
+      const { body } = await sendGuest(league, displayName);
 
-    expect(body.message).toBe('Use 1 to 20 characters.');
-  });
+      expect(body.message).toBe('Use 1 to 20 characters.');
+    },
+  );
 });
 
 describe('a guest who has played', () => {

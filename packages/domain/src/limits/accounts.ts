@@ -5,22 +5,29 @@ export const MIN_DISPLAY_NAME_LENGTH = 3;
 export const MAX_DISPLAY_NAME_LENGTH = 20;
 
 // U+2800, the blank Braille pattern, is invisible but belongs to none of these classes.
-const INVISIBLE_CHARACTER =
-  /[\p{Cc}\p{Cf}\p{Cs}\p{Co}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]/u;
+const INVISIBLE_CHARACTERS =
+  /[\p{Cc}\p{Cf}\p{Cs}\p{Co}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]/gu;
 
 /** The form in which a display name is stored and shown. */
 export function cleanDisplayName(displayName: string): string {
   return displayName.normalize('NFC').trim().replace(/\s+/g, ' ');
 }
 
-/** The form in which display names are compared. */
+/** As `cleanDisplayName`, for a guest's or an imported name. An emoji can contain an invisible character. */
+export function toVisibleName(name: string): string {
+  return cleanDisplayName(
+    name.replace(/\s/g, ' ').replace(INVISIBLE_CHARACTERS, ''),
+  );
+}
+
+/** The form in which names are compared. */
 export function normalizeDisplayName(displayName: string): string {
-  return cleanDisplayName(displayName.normalize('NFKC').toLowerCase());
+  return toVisibleName(displayName.normalize('NFKC').toLowerCase());
 }
 
 /** Returns the message to show beside the field, or null if `displayName` is valid. */
 export function getDisplayNameError(displayName: string): string | null {
-  if (INVISIBLE_CHARACTER.test(displayName)) {
+  if (displayName.match(INVISIBLE_CHARACTERS)) {
     return 'Use only visible characters.';
   }
   const codePointCount = [...cleanDisplayName(displayName)].length;

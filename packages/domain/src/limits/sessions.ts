@@ -1,7 +1,11 @@
 import type { EntryType } from '../ledger/entry.ts';
 import { convertToMinorUnits, type Currency } from '../money/currency.ts';
 import { formatMoney } from '../money/formatMoney.ts';
-import { cleanDisplayName, MAX_DISPLAY_NAME_LENGTH } from './accounts.ts';
+import {
+  cleanDisplayName,
+  MAX_DISPLAY_NAME_LENGTH,
+  toVisibleName,
+} from './accounts.ts';
 
 export const MAX_ENTRY_WHOLE_UNITS = 10_000_000;
 
@@ -24,7 +28,10 @@ export function getEntryAmountError(
 /** Returns the message to show beside the field, or null if `guestName` is valid. */
 export function getGuestNameError(guestName: string): string | null {
   const codePointCount = [...cleanDisplayName(guestName)].length;
-  if (codePointCount === 0 || codePointCount > MAX_DISPLAY_NAME_LENGTH) {
+  if (
+    toVisibleName(guestName) === '' ||
+    codePointCount > MAX_DISPLAY_NAME_LENGTH
+  ) {
     return `Use 1 to ${MAX_DISPLAY_NAME_LENGTH} characters.`;
   }
   return null;

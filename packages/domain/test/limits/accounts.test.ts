@@ -32,10 +32,12 @@ describe('getDisplayNameError', () => {
 });
 
 describe('normalizeDisplayName', () => {
-  it.each(['RIVER RAT', ' River   Rat ', 'Ｒｉｖｅｒ\u3000Ｒａｔ'])(
-    'reduces "%s" to "river rat"',
-    displayName => {
-      expect(normalizeDisplayName(displayName)).toBe('river rat');
-    },
-  );
+  it.each([
+    'RIVER RAT',
+    ' River   Rat ',
+    'River\tRat\uFE0F',
+    'Ｒｉｖｅｒ\u3000Ｒａｔ',
+  ])('reduces "%s" to "river rat"', displayName => {
+    expect(normalizeDisplayName(displayName)).toBe('river rat');
+  });
 });
