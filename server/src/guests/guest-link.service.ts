@@ -10,6 +10,7 @@ import { lockLeague } from '../leagues/lock-league.js';
 import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
 import { refreshLifetimeTotals } from '../profiles/refresh-lifetime-totals.js';
+import { SeasonsService } from '../seasons/seasons.service.js';
 import { Result } from '../sessions/result.entity.js';
 import { Session } from '../sessions/session.entity.js';
 import { StandingsService } from '../standings/standings.service.js';
@@ -34,6 +35,7 @@ export class GuestLinkService {
     private readonly leagueEvents: LeagueEventsService,
     private readonly membershipsService: MembershipsService,
     private readonly standingsService: StandingsService,
+    private readonly seasonsService: SeasonsService,
     private readonly badgesService: BadgesService,
   ) {}
 
@@ -59,19 +61,27 @@ export class GuestLinkService {
       }
       await this.assertLinkable(manager, link);
 
-      const results = await manager.findBy(Result, { membershipId: guestId });
-      await manager.update(Entry, { membershipId: guestId }, { membershipId });
-      await manager.update(Result, { membershipId: guestId }, { membershipId });
-      await this.standingsService.recomputeLeague(manager, leagueId);
-      await refreshLifetimeTotals(manager, [member.userId]);
-      await saveExportLines(
-        manager,
-        results.map(result => result.sessionId),
-      );
+      await this.moveHistory(manager, link);
       await this.membershipsService.deleteGuests(manager, [guestId]);
+      await refreshLifetimeTotals(manager, [member.userId]);
       await this.badgesService.awardDueBadges(manager, [member.userId]);
+      await this.seasonsService.awardArchivedChampions(manager, leagueId);
       await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
     });
+  }
+
+  private async moveHistory(
+    manager: EntityManager,
+    { leagueId, guestId, membershipId }: GuestLink,
+  ): Promise<void> {
+    const results = await manager.findBy(Result, { membershipId: guestId });
+    await manager.update(Entry, { membershipId: guestId }, { membershipId });
+    await manager.update(Result, { membershipId: guestId }, { membershipId });
+    await saveExportLines(
+      manager,
+      results.map(result => result.sessionId),
+    );
+    await this.standingsService.recomputeLeague(manager, leagueId);
   }
 
   private async assertLinkable(

@@ -17,6 +17,7 @@ import { JobRunner } from '../jobs/job-runner.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
 import { getLocalDate, getStartOfDate } from '../leagues/league-time.js';
 import type { League } from '../leagues/league.entity.js';
+import { lockLeague } from '../leagues/lock-league.js';
 import { StandingsQueryService } from '../standings/standings-query.service.js';
 import { Season } from './season.entity.js';
 
@@ -96,13 +97,27 @@ export class SeasonsService implements OnModuleInit {
     });
   }
 
-  /** Call after a session's results are in the standings: a late lock makes a provisional season final. */
-  async awardChampionsIfArchived(
+  /**
+   * Call after a change that can give an archived season a champion: the end of its last
+   * session, or a rewrite of its standings. Without `seasonId`, it covers the whole archive.
+   */
+  async awardArchivedChampions(
     manager: EntityManager,
-    seasonId: string,
+    leagueId: string,
+    seasonId: string | null = null,
   ): Promise<void> {
-    if (await manager.existsBy(Season, { id: seasonId, status: 'archived' })) {
-      await this.awardChampions(manager, [seasonId]);
+    // The rollover takes the same lock, so it either sees the change or has archived the season.
+    await lockLeague(manager, leagueId);
+    const seasons = await manager.findBy(Season, {
+      leagueId,
+      status: 'archived',
+      ...(seasonId && { id: seasonId }),
+    });
+    if (seasons.length > 0) {
+      await this.awardChampions(
+        manager,
+        seasons.map(season => season.id),
+      );
     }
   }
 

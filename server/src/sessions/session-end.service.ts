@@ -108,6 +108,11 @@ export class SessionEndService {
     session: SessionRow,
   ): Promise<void> {
     await manager.delete(Session, session.id);
+    await this.seasonsService.awardArchivedChampions(
+      manager,
+      session.leagueId,
+      session.seasonId,
+    );
     await this.sessionEvents.publishStatusChange(
       manager,
       session,
@@ -150,7 +155,11 @@ export class SessionEndService {
     await this.fishService.recomputeMonth(manager, leagueId, localDate);
     await this.feedPostsService.createBigWinPosts(manager, sessionId);
     await this.badgesService.awardDueBadges(manager, userIds);
-    await this.seasonsService.awardChampionsIfArchived(manager, seasonId);
+    await this.seasonsService.awardArchivedChampions(
+      manager,
+      leagueId,
+      seasonId,
+    );
     await this.sessionEvents.publishStatusChange(
       manager,
       session,

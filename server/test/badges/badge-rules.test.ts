@@ -8,7 +8,11 @@ import { MirrorProfile } from '../../src/mirrors/mirror-profile.entity.js';
 import { createTestHistory } from '../support/history-factories.js';
 import { findBadge } from '../support/profile-queries.js';
 import {
+  createTestGuest,
   lockTestSession,
+  playTestSession,
+  sendEndSession,
+  sendGuestLink,
   startTestSession,
 } from '../support/session-factories.js';
 import { addTestMember } from '../support/league-factories.js';
@@ -101,6 +105,35 @@ describe('Season Champion', () => {
     await server.runJobs();
 
     expect(await hasEarned(player, 'seasonChampion')).toBe(false);
+  });
+
+  it('goes to the leader when that session is discarded', async () => {
+    const { league, player } = await createTestHistory(server, [500]);
+    const session = await startTestSession(league);
+    server.clock.advanceBy(101 * DAY_MS);
+    await server.runJobs();
+
+    await sendEndSession(session);
+
+    expect(await hasEarned(player, 'seasonChampion')).toBe(true);
+  });
+
+  it('goes to a member who becomes the leader when a guest is linked', async () => {
+    const { league, player, opponent } = await createTestHistory(
+      server,
+      [-500],
+    );
+    const guest = await createTestGuest(league);
+    await playTestSession(server, league, [
+      { player, net: 900 },
+      { player: guest, net: -900 },
+    ]);
+    server.clock.advanceBy(101 * DAY_MS);
+    await server.runJobs();
+
+    await sendGuestLink(league, guest, opponent).expect(204);
+
+    expect(await hasEarned(player, 'seasonChampion')).toBe(true);
   });
 
   it('goes to a leader who sat out that session once it locks', async () => {
