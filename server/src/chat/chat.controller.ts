@@ -28,6 +28,7 @@ import {
   type UnreadMessages,
   unreadMessagesSchema,
 } from './chat.schemas.js';
+import { MessageListService } from './message-list.service.js';
 import { MessagesService } from './messages.service.js';
 import { ReadMarkersService } from './read-markers.service.js';
 
@@ -35,6 +36,7 @@ import { ReadMarkersService } from './read-markers.service.js';
 @Controller('leagues/:leagueId/messages')
 export class ChatController {
   constructor(
+    private readonly messageListService: MessageListService,
     private readonly messagesService: MessagesService,
     private readonly readMarkersService: ReadMarkersService,
   ) {}
@@ -46,7 +48,7 @@ export class ChatController {
     @IdParam('leagueId') leagueId: string,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<MessageResponse>> {
-    return this.messagesService.listMessages(userId, leagueId, query);
+    return this.messageListService.listMessages(userId, leagueId, query);
   }
 
   @Post()

@@ -4,6 +4,7 @@ import { FriendsModule } from '../friends/friends.module.js';
 import { LeagueAccessModule } from '../leagues/league-access.module.js';
 import { ChatController } from './chat.controller.js';
 import { MessageLike } from './message-like.entity.js';
+import { MessageListService } from './message-list.service.js';
 import { Message } from './message.entity.js';
 import { MessagesService } from './messages.service.js';
 import { ReadMarker } from './read-marker.entity.js';
@@ -16,7 +17,7 @@ import { ReadMarkersService } from './read-markers.service.js';
     LeagueAccessModule,
   ],
   controllers: [ChatController],
-  providers: [MessagesService, ReadMarkersService],
+  providers: [MessageListService, MessagesService, ReadMarkersService],
   exports: [MessagesService],
 })
 export class ChatModule {}

@@ -1,13 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, In, LessThan } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { IdTakenException } from '../common/id-taken.exception.js';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-} from '../common/paging.js';
 import { EventPublisher } from '../events/event-publisher.js';
 import { FriendsService } from '../friends/friends.service.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
@@ -19,12 +13,10 @@ import {
 import {
   type CreateMessageRequest,
   type MessageResponse,
-  sequenceSchema,
   toMessageResponse,
 } from './chat.schemas.js';
 import { MessageLike } from './message-like.entity.js';
 import { Message } from './message.entity.js';
-import { selectVisibleMessages } from './visible-messages.js';
 
 async function loadMessageResponse(
   manager: EntityManager,
@@ -38,6 +30,7 @@ async function loadMessageResponse(
   return toMessageResponse(message, likes);
 }
 
+/** Writes messages and their likes. */
 @Injectable()
 export class MessagesService {
   constructor(
@@ -47,37 +40,6 @@ export class MessagesService {
     private readonly leagueAccess: LeagueAccessService,
     private readonly friendsService: FriendsService,
   ) {}
-
-  async listMessages(
-    userId: string,
-    leagueId: string,
-    { cursor, limit }: PageQuery,
-  ): Promise<Page<MessageResponse>> {
-    const { manager } = this.dataSource;
-    await this.leagueAccess.assertActiveMember(manager, userId, leagueId);
-
-    const query = selectVisibleMessages(manager, userId, leagueId)
-      .innerJoin('message.author', 'author')
-      .addSelect(['author.id', 'author.displayName', 'author.verified'])
-      .limit(limit + 1);
-    if (cursor !== undefined) {
-      query.andWhere({
-        sequence: LessThan(decodeCursor(cursor, sequenceSchema)),
-      });
-    }
-    const { items, nextCursor } = createPage(
-      await query.getMany(),
-      limit,
-      message => message.sequence,
-    );
-    const likes = await manager.findBy(MessageLike, {
-      messageId: In(items.map(message => message.id)),
-    });
-    return {
-      items: items.map(message => toMessageResponse(message, likes)),
-      nextCursor,
-    };
-  }
 
   /** A replay returns the stored message and publishes nothing. */
   createMessage(

@@ -6,7 +6,6 @@ import { PlayerNotInLeagueException } from '../entries/entry.exceptions.js';
 import { saveExportLines } from '../exports/export-lines.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { LeagueEventsService } from '../leagues/league-events.service.js';
-import { lockLeague } from '../leagues/lock-league.js';
 import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
 import { MembershipsService } from '../memberships/memberships.service.js';
 import { refreshLifetimeTotals } from '../profiles/refresh-lifetime-totals.js';
@@ -48,8 +47,7 @@ export class GuestLinkService {
         where: { leagueId, status: 'open' },
         lock: { mode: 'for_no_key_update' },
       });
-      await lockLeague(manager, leagueId);
-      await this.leagueAccess.assertCommissioner(manager, userId, leagueId);
+      await this.leagueAccess.lockAsCommissioner(manager, userId, leagueId);
 
       const member = await manager.findOneBy(Membership, {
         ...ACTIVE_MEMBER,

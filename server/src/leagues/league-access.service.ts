@@ -8,6 +8,7 @@ import {
   CommissionerOnlyException,
   LeagueNotFoundException,
 } from './league.exceptions.js';
+import { lockLeague } from './lock-league.js';
 
 /** A league, without its relations, and the membership of the user who asked for it. */
 export interface LeagueAccess {
@@ -84,6 +85,16 @@ export class LeagueAccessService implements OnModuleInit {
       throw new CommissionerOnlyException();
     }
     return access;
+  }
+
+  /** As `assertCommissioner`, and holds the league's lock until the transaction ends. */
+  async lockAsCommissioner(
+    manager: EntityManager,
+    userId: string,
+    leagueId: string,
+  ): Promise<LeagueAccess> {
+    await lockLeague(manager, leagueId);
+    return this.assertCommissioner(manager, userId, leagueId);
   }
 
   async listActiveUserIds(
