@@ -5,11 +5,15 @@ import { createTestMessage } from '../support/chat-factories.js';
 import { createTestBadBeat } from '../support/feed-factories.js';
 import {
   createTestBlock,
+  createTestFriends,
   createTestFriendship,
 } from '../support/friend-factories.js';
 import { createTestHistory } from '../support/history-factories.js';
 import { createTestLeague } from '../support/league-factories.js';
-import { startTestMatch } from '../support/match-factories.js';
+import {
+  startTestMatch,
+  startTestMirrorMatch,
+} from '../support/match-factories.js';
 import { sendReport } from '../support/report-factories.js';
 import { playTestSession } from '../support/session-factories.js';
 import { startTestServer } from '../support/test-server.js';
@@ -125,6 +129,16 @@ it('gives a live match to the opponent', async () => {
 
   const { match } = await opponent.socket.waitForEvent('match.action');
   expect(match.outcome).toMatchObject({ reason: 'left', winnerSeatIndex: 1 });
+});
+
+it('gives a live match against the account’s mirror to its opponent', async () => {
+  const [user, owner] = await createTestFriends(server);
+  const player = await startTestMirrorMatch(server, user, owner);
+
+  await owner.api.delete('/me').expect(204);
+
+  const { match } = await player.socket.waitForEvent('match.action');
+  expect(match.outcome).toEqual({ reason: 'left', winnerSeatIndex: 0 });
 });
 
 it('refuses a commissioner whose league has other members', async () => {

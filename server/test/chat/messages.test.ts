@@ -156,14 +156,22 @@ it('delivers a like to the other members', async () => {
   });
 });
 
-it('hides a blocked member’s messages from lists and events', async () => {
+it('does not list a blocked member’s messages', async () => {
+  const { league, author, reader } = await createTestChat();
+  await createTestBlock(reader, author);
+
+  await createTestMessage(league, author);
+
+  expect((await listMessages(league, reader)).items).toEqual([]);
+});
+
+it('does not deliver a blocked member’s messages', async () => {
   const { league, author, reader, readerSocket } = await createTestChat();
   await createTestBlock(reader, author);
 
   await createTestMessage(league, author);
 
   await readerSocket.flushEvents(server);
-  expect((await listMessages(league, reader)).items).toEqual([]);
   expect(readerSocket.listEvents('message.created')).toEqual([]);
 });
 

@@ -82,16 +82,28 @@ describe('session links', () => {
     ]);
   });
 
-  it('gives a friend outside the league neither the link nor access', async () => {
-    const { session, member } = await createTestTable(server);
-    const friend = await createTestUser(server);
-    await createTestFriendship(member, friend);
+  describe('for a friend outside the league', () => {
+    async function createLinkedPost() {
+      const { session, member } = await createTestTable(server);
+      const friend = await createTestUser(server);
+      await createTestFriendship(member, friend);
+      await createTestBadBeat(member, { sessionId: session.id });
+      return { session, friend };
+    }
 
-    await createTestBadBeat(member, { sessionId: session.id });
+    it('omits the link', async () => {
+      const { friend } = await createLinkedPost();
 
-    const response = await friend.api.get(`/sessions/${session.id}/entries`);
-    expect(await listFeedItems(friend)).toMatchObject([{ session: null }]);
-    expect(response.status).toBe(404);
+      expect(await listFeedItems(friend)).toMatchObject([{ session: null }]);
+    });
+
+    it('grants no access to the session', async () => {
+      const { session, friend } = await createLinkedPost();
+
+      const response = await friend.api.get(`/sessions/${session.id}/entries`);
+
+      expect(response.status).toBe(404);
+    });
   });
 
   it('refuses a link to a session of another league', async () => {

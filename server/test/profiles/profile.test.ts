@@ -132,17 +132,20 @@ it('shows a stranger hours but no money by default', async () => {
   });
 });
 
-it('counts neither pending friends nor pending memberships', async () => {
+it('does not count a pending friend', async () => {
   const player = await createTestUser(server);
   await createTestFriendship(player, await createTestUser(server));
   await createTestFriendRequest(player, await createTestUser(server));
+
+  expect(await getProfile(player)).toMatchObject({ friendCount: 1 });
+});
+
+it('does not count a league in which the player is pending', async () => {
+  const player = await createTestUser(server);
   await createTestLeague(server, { commissioner: player });
   await addPendingMember(server, await createTestLeague(server), player);
 
-  expect(await getProfile(player)).toMatchObject({
-    friendCount: 1,
-    leagueCount: 1,
-  });
+  expect(await getProfile(player)).toMatchObject({ leagueCount: 1 });
 });
 
 it('answers 404 for a user without a profile', async () => {
