@@ -187,7 +187,7 @@ test('table loading and error', async ({
   await serveMatch(phone, {});
   await phone.network.holdResponse('GET /matches/match');
   await phone.launchApp({ player });
-  await page.getByRole('heading', { name: 'Heads-up match' }).waitFor();
+  await page.getByText('Finding your seat…').waitFor();
   await captureScreen('loading');
 
   await phone.network.failResponse('GET /matches/match');

@@ -1,4 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import LiveMatchScreen from '../../../src/screens/Play/LiveMatchScreen';
 import type { LiveMatch } from '../../../src/store/api/generated/matches';
 import {
@@ -129,6 +134,23 @@ describe('actions', () => {
     ).toBeOnTheScreen();
     expect(
       await screen.findByRole('button', { name: 'Call 10' }),
+    ).toBeEnabled();
+  });
+
+  it('keeps the chosen bet size when sending it fails', async () => {
+    const { server } = await renderMatch();
+    server.handle(
+      ACTION_ROUTE,
+      () => new Promise(resolve => setTimeout(resolve, 2000, null)),
+    );
+    await fireEventAsync(screen.getByLabelText('Bet size'), 'valueChange', 310);
+
+    await pressButton('Raise to 310');
+    await screen.findByText('Sending your move…');
+    await advanceTime(1000);
+
+    expect(
+      await screen.findByRole('button', { name: 'Raise to 310' }),
     ).toBeEnabled();
   });
 

@@ -87,12 +87,13 @@ export default function HeadsUpTable({
           opponent={opponent}
           turnTimer={turnTimer}
         />
-        {legalActions !== null && !isSubmitting ? (
+        {legalActions !== null ? (
           <TurnControls
             key={`${handNumber}-${hand.actions.length}`}
             view={view}
             legalActions={legalActions}
             status={status}
+            isSubmitting={isSubmitting}
             onAction={onAction}
           />
         ) : (
@@ -100,7 +101,6 @@ export default function HeadsUpTable({
             hand={hand}
             frame={playback.frame}
             opponentName={opponent.name}
-            isSubmitting={isSubmitting}
           />
         )}
       </TableScreenLayout>

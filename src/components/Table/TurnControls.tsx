@@ -5,6 +5,7 @@ import {
   type SeatView,
 } from '@homefelt/domain';
 import { useState, type ReactNode } from 'react';
+import { useIsSlow } from '../../hooks/useIsSlow';
 import ConfirmSheet from '../Sheet/ConfirmSheet';
 import BetButton from './BetButton';
 import BetSizePicker from './BetSizePicker';
@@ -16,6 +17,8 @@ interface TurnControlsProps {
   view: SeatView;
   legalActions: LegalActions;
   status: string;
+  /** Disables the controls and keeps the bet size for a retry. */
+  isSubmitting: boolean;
   onAction(action: PlayerAction): void;
 }
 
@@ -24,10 +27,16 @@ export default function TurnControls({
   view,
   legalActions,
   status,
+  isSubmitting,
   onAction,
 }: TurnControlsProps): ReactNode {
   const [betSize, setBetSize] = useState(DEFAULT_BET_SIZE);
   const [isConfirmingFold, setIsConfirmingFold] = useState(false);
+  const isSubmissionSlow = useIsSlow(isSubmitting);
+
+  if (isSubmitting) {
+    return <ControlPanel header={isSubmissionSlow && 'Sending your move…'} />;
+  }
 
   const { hand, isOvertimeHand } = view;
   const { callAmount } = legalActions;
@@ -37,7 +46,10 @@ export default function TurnControls({
   const canRaise = range !== null && raiseTo !== null;
   const canChooseSize = canRaise && range.minRaiseTo < range.maxRaiseTo;
 
-  const handleFold = (): void => onAction({ type: 'fold' });
+  const handleFold = (): void => {
+    setIsConfirmingFold(false);
+    onAction({ type: 'fold' });
+  };
   const handleFoldPress = isOvertimeHand
     ? () => setIsConfirmingFold(true)
     : handleFold;
