@@ -32,7 +32,7 @@ async function submitNote(note: string) {
     await screen.findByLabelText('Note for the reviewer'),
     note,
   );
-  await pressButton('Request the gold check');
+  await pressButton('Send request');
 }
 
 async function renderSentRequest() {
@@ -75,6 +75,16 @@ it('sends the note', async () => {
 
 it('shows a sent request as pending', async () => {
   await renderSentRequest();
+
+  expect(await screen.findByText('Waiting for review')).toBeOnTheScreen();
+});
+
+it('shows a sent request as pending before the refetch answers', async () => {
+  const { server } = await renderVerification();
+  await screen.findByText('Get the gold check');
+  server.reply(REQUEST_ROUTE, PENDING_STATE).hold(STATE_ROUTE);
+
+  await submitNote(NOTE);
 
   expect(await screen.findByText('Waiting for review')).toBeOnTheScreen();
 });
@@ -133,7 +143,7 @@ it('offers no request to a verified user', async () => {
   await renderVerification({ status: 'approved' });
 
   expect(await screen.findByText('You’re verified')).toBeOnTheScreen();
-  expect(screen.queryByText('Request the gold check')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Send request')).not.toBeOnTheScreen();
 });
 
 it('shows the reason for a rejection', async () => {

@@ -40,7 +40,7 @@ export default function VerificationDetails({
       return (
         <>
           {noteField}
-          {renderNamePreview('How other players would see you')}
+          {renderNamePreview('How others would see you')}
         </>
       );
     case 'pending':
@@ -74,7 +74,7 @@ export default function VerificationDetails({
     case 'approved':
       return (
         <>
-          {renderNamePreview('How other players see you')}
+          {renderNamePreview('How others see you')}
           <Notice message="Changing your display name removes the check until you’re verified again." />
         </>
       );

@@ -15,8 +15,7 @@ const HEADINGS: Record<
 > = {
   none: {
     title: 'Get the gold check',
-    message:
-      'It tells every table that you’re a real person, confirmed by Homefelt.',
+    message: 'It tells every table that Homefelt knows you’re a real person.',
   },
   pending: {
     title: 'Waiting for review',
@@ -34,42 +33,66 @@ const HEADINGS: Record<
 
 interface VerificationHeroProps {
   status: VerificationState['status'];
+  /** Puts the text beside a smaller avatar. */
+  isCompact: boolean;
 }
 
-function renderStatusMark(status: VerificationState['status']): ReactNode {
+function renderStatusMark(
+  status: VerificationState['status'],
+  size: number,
+): ReactNode {
   switch (status) {
     case 'pending':
-      return <IconTile icon={Hourglass} color="info" size={32} />;
+      return <IconTile icon={Hourglass} color="info" size={size} />;
     case 'rejected':
-      return <IconTile icon={X} color="loss" size={32} />;
+      return <IconTile icon={X} color="loss" size={size} />;
     default:
-      return <VerifiedCheck size={32} />;
+      return <VerifiedCheck size={size} />;
   }
 }
 
 export default function VerificationHero({
   status,
+  isCompact,
 }: VerificationHeroProps): ReactNode {
   const { id, profile } = useAccount();
+  const { title, message } = HEADINGS[status];
 
-  return (
-    <View className="items-center gap-1 py-3">
-      <View aria-hidden className="mb-3">
-        <PlayerAvatar
-          id={id}
-          name={profile.displayName}
-          size={88}
-          ringColor={status === 'approved' ? 'highlight' : 'outlineStrong'}
-        />
-        <View className="absolute -bottom-1.5 -right-2 overflow-hidden rounded-full border-[3px] border-background bg-background">
-          {renderStatusMark(status)}
+  const avatar = (
+    <View aria-hidden>
+      <PlayerAvatar
+        id={id}
+        name={profile.displayName}
+        size={isCompact ? 60 : 88}
+        ringColor={status === 'approved' ? 'highlight' : 'outlineStrong'}
+      />
+      <View className="absolute -bottom-1.5 -right-2 overflow-hidden rounded-full border-[3px] border-background bg-background">
+        {renderStatusMark(status, isCompact ? 24 : 32)}
+      </View>
+    </View>
+  );
+
+  if (isCompact) {
+    return (
+      <View className="mb-1 flex-row items-center gap-4">
+        {avatar}
+        <View className="flex-1 gap-0.5">
+          <AppText variant="heading" role="heading">
+            {title}
+          </AppText>
+          <AppText variant="caption">{message}</AppText>
         </View>
       </View>
-      <AppText variant="cardTitle" role="heading" className="text-center">
-        {HEADINGS[status].title}
+    );
+  }
+  return (
+    <View className="items-center gap-1 py-3">
+      {avatar}
+      <AppText variant="cardTitle" role="heading" className="mt-3 text-center">
+        {title}
       </AppText>
       <AppText color="foregroundMuted" className="max-w-[300px] text-center">
-        {HEADINGS[status].message}
+        {message}
       </AppText>
     </View>
   );

@@ -5,6 +5,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import ActionButton from '../../components/Button/ActionButton';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
@@ -25,6 +26,9 @@ import {
 } from '../../store/api/verificationEndpoints';
 import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
 
+/** In a shorter window, the full hero pushes the note's error under the footer. */
+const MIN_FULL_HERO_WINDOW_HEIGHT = 740;
+
 const noteFormSchema = z.object({
   note: createTextFieldSchema({
     minLength: MIN_VERIFICATION_NOTE_LENGTH,
@@ -34,6 +38,7 @@ const noteFormSchema = z.object({
 
 export default function VerificationScreen(): ReactNode {
   const isOffline = useIsOffline();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_WINDOW_HEIGHT;
   const query = useGetVerificationStateQuery();
   const [requestVerification, { isLoading, error }] =
     useRequestVerificationMutation();
@@ -64,7 +69,7 @@ export default function VerificationScreen(): ReactNode {
           <>
             <ConnectionHint action="Sending a request" />
             <ActionButton
-              label="Request the gold check"
+              label="Send request"
               isDisabled={isOffline}
               isSubmitting={isLoading}
               onPress={handleRequest}
@@ -76,11 +81,11 @@ export default function VerificationScreen(): ReactNode {
       <QueryView
         query={query}
         errorTitle="Couldn’t load your verification"
-        skeleton={<VerificationSkeleton />}
+        skeleton={<VerificationSkeleton isCompact={isCompact} />}
       >
         {state => (
           <ScreenScrollView onRefresh={query.refetch}>
-            <VerificationHero status={state.status} />
+            <VerificationHero status={state.status} isCompact={isCompact} />
             <VerificationDetails
               state={state}
               noteField={
@@ -89,7 +94,7 @@ export default function VerificationScreen(): ReactNode {
                   name="note"
                   label="Note for the reviewer"
                   placeholder="Who you are, where you play and who can vouch for you"
-                  hint="Only Homefelt’s reviewers read it."
+                  hint="Only reviewers read it."
                   maxCount={MAX_VERIFICATION_NOTE_LENGTH}
                   error={error ? getErrorMessage(error) : undefined}
                   multiline

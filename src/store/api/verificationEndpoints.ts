@@ -14,7 +14,23 @@ export const {
   .enhanceEndpoints({
     endpoints: {
       getVerificationState: { providesTags: ['Verification'] },
-      requestVerification: { invalidatesTags: ['Verification'] },
+      requestVerification: {
+        invalidatesTags: ['Verification'],
+        // The form closes on the reply, so a slow or failed refetch does not offer it again.
+        onQueryStarted(_arg, { dispatch, queryFulfilled }) {
+          queryFulfilled.then(
+            ({ data: state }) =>
+              dispatch(
+                generatedApi.util.updateQueryData(
+                  'getVerificationState',
+                  undefined,
+                  () => state,
+                ),
+              ),
+            () => undefined,
+          );
+        },
+      },
       approveVerification: { invalidatesTags: ['Verification'] },
       rejectVerification: { invalidatesTags: ['Verification'] },
     },
