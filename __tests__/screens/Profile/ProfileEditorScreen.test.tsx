@@ -26,16 +26,36 @@ async function saveName(displayName: string) {
   await pressButton('Save');
 }
 
-it('saves a new name and goes back', async () => {
+it('sends the name and the city', async () => {
   const server = createServer();
-  const { hasGoneBack } = await renderScreen(ProfileEditorScreen, { server });
+  await renderScreen(ProfileEditorScreen, { server });
+
+  await saveName('SewerRat');
+
+  expect(server.getRequests(SAVE_ROUTE)).toMatchObject([
+    { body: { displayName: 'SewerRat', cityId: AUSTIN.id } },
+  ]);
+});
+
+it('goes back after saving', async () => {
+  const { hasGoneBack } = await renderScreen(ProfileEditorScreen, {
+    server: createServer(),
+  });
 
   await saveName('SewerRat');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
-  expect(server.getRequests(SAVE_ROUTE)).toMatchObject([
-    { body: { displayName: 'SewerRat', cityId: AUSTIN.id } },
-  ]);
+});
+
+it('asks before Back leaves a save that has no reply yet', async () => {
+  await renderScreen(ProfileEditorScreen, {
+    server: createServer().hold(SAVE_ROUTE),
+  });
+  await saveName('SewerRat');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
 it('keeps a taken name and shows the server’s message', async () => {

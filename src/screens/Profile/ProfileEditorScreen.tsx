@@ -1,5 +1,6 @@
 import { cleanDisplayName } from '@homefelt/domain';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import ProfileFields from '../../components/Auth/ProfileFields';
@@ -17,14 +18,15 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useEditProfileMutation } from '../../store/api/accountEndpoints';
 import { getErrorMessage, hasErrorStatus } from '../../store/api/apiError';
-import { showErrorToast } from '../../utils/toasts';
+import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 
 export default function ProfileEditorScreen({
   navigation,
 }: ScreenProps<'ProfileEditor'>): ReactNode {
   const { id, profile } = useAccount();
   const isOffline = useIsOffline();
-  const [editProfile] = useEditProfileMutation();
+  const isFocused = useIsFocused();
+  const [editProfile, { isSuccess }] = useEditProfileMutation();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const form = useProfileForm({
     displayName: profile.displayName,
@@ -36,13 +38,20 @@ export default function ProfileEditorScreen({
   const losesCheck =
     profile.verified && cleanDisplayName(typedName) !== profile.displayName;
 
+  // Runs after the render in which `DiscardGuard` stops blocking.
+  useEffect(() => {
+    if (isSuccess && isFocused) {
+      navigation.goBack();
+    }
+  }, [isSuccess, isFocused, navigation]);
+
   const handleSave = form.handleSubmit(async ({ displayName, city }) => {
     setIsWarningOpen(false);
     const { error } = await editProfile({
       editProfileRequest: { displayName, cityId: city.id },
     });
     if (!error) {
-      navigation.goBack();
+      showSuccessToast('Profile saved');
     } else if (hasErrorStatus(error, 409)) {
       form.setError('displayName', { message: getErrorMessage(error) });
     } else {
@@ -81,7 +90,7 @@ export default function ProfileEditorScreen({
         onConfirm={handleSave}
         onClose={() => setIsWarningOpen(false)}
       />
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSuccess} />
     </ScreenLayout>
   );
 }
