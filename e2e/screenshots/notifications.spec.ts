@@ -1,4 +1,6 @@
+import type { InboxPage } from '../../src/store/api/generated/notifications';
 import { test } from '../support/screenshotFixtures';
+import { LONG_LEAGUE_NAME } from './extremeValues';
 
 test('notification list', async ({
   phone,
@@ -43,4 +45,31 @@ test('notification list without content', async ({
   await phone.network.restoreResponses();
   await page.getByRole('button', { name: 'Retry' }).click();
   await captureScreen('empty');
+});
+
+test('old notifications with long names', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
+  await phone.network.editResponse<InboxPage>(
+    'GET /notifications',
+    ({ items }) => ({
+      items: items.map(notification => ({
+        ...notification,
+        kind: 'commissionerAssigned',
+        actor: null,
+        title: 'You’re the commissioner',
+        body: `${LONG_LEAGUE_NAME} is yours to run.`,
+        createdAt: '2025-12-22T18:00:00.000Z',
+      })),
+      nextCursor: null,
+    }),
+  );
+  await phone.launchApp({ player, link: 'notifications' });
+  await page.getByLabel('Mark all as read').waitFor();
+  await captureScreen('extreme');
+  await captureLargeText('extreme');
 });

@@ -40,7 +40,7 @@ it('says what failed to load', async () => {
   });
 
   expect(
-    await screen.findByText('Couldn’t load your notifications'),
+    await screen.findByText('Couldn’t load notifications'),
   ).toBeOnTheScreen();
 });
 

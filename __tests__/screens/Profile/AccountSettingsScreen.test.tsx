@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { enqueueWrite } from '../../../src/offline/enqueueWrite';
 import AccountSettingsScreen from '../../../src/screens/Profile/AccountSettingsScreen';
+import type { PermissionStatus } from '../../../src/services/deviceServices';
 import { createAccount } from '../../fixtures/account';
+import { createFakeServices } from '../../support/createFakeServices';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
@@ -54,4 +56,40 @@ it('warns about unsent writes before signing out', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText('1 change not sent yet')).toBeOnTheScreen();
+});
+
+describe('the notifications row', () => {
+  function renderSettings(permission: PermissionStatus) {
+    const services = createFakeServices(new FakeServer());
+    services.notifications.getPermission.mockResolvedValue(permission);
+    return renderScreen(AccountSettingsScreen, { services });
+  }
+
+  it.each([
+    ['granted', 'On'],
+    ['denied', 'Off'],
+    ['undetermined', 'Off'],
+  ] as const)(
+    'shows the %s permission as "%s"',
+    async (permission, expectedText) => {
+      await renderSettings(permission);
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    ['granted', 'openSettings'],
+    ['denied', 'openSettings'],
+    ['undetermined', 'requestPermission'],
+  ] as const)(
+    'with the %s permission, calls %s',
+    async (permission, expectedMethod) => {
+      const { services } = await renderSettings(permission);
+
+      await pressButton('Notifications');
+
+      expect(services.notifications[expectedMethod]).toHaveBeenCalled();
+    },
+  );
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { InboxNotification } from '../../store/api/generated/notifications';
 import { formatAge } from '../../utils/formatTime';
 import IconTile from '../Layout/IconTile';
@@ -19,8 +20,15 @@ export default function InboxRow({
   nowMs,
   onPress,
 }: InboxRowProps): ReactNode {
+  // On a narrow screen, a date beside the title would leave the title no room.
+  const isNarrow = useIsNarrow();
   const { kind, actor, title, body, isRead, createdAt } = notification;
   const age = formatAge(createdAt, nowMs);
+  const ageText = (
+    <AppText variant="caption" color="foregroundSubtle">
+      {age}
+    </AppText>
+  );
 
   return (
     <ListRow
@@ -50,13 +58,19 @@ export default function InboxRow({
           >
             {title}
           </AppText>
-          <AppText variant="caption" color="foregroundSubtle">
-            {age}
-          </AppText>
+          {!isNarrow && ageText}
           {!isRead && <View className="h-2 w-2 rounded-full bg-highlight" />}
         </View>
       }
-      subtitle={body}
+      subtitle={
+        isNarrow ? (
+          <AppText variant="caption">
+            {body} {ageText}
+          </AppText>
+        ) : (
+          body
+        )
+      }
     />
   );
 }

@@ -14,8 +14,8 @@ export default function NotificationBanner({
   className?: string;
 }): ReactNode {
   const isNarrow = useIsNarrow();
-  const { status, enableNotifications } = useNotificationPermission();
-  if (status === null || status === 'granted') {
+  const { isOff, changePermission } = useNotificationPermission();
+  if (!isOff) {
     return null;
   }
 
@@ -34,7 +34,7 @@ export default function NotificationBanner({
           <LinkButton
             label="Turn on"
             accessibilityLabel="Turn on notifications"
-            onPress={enableNotifications}
+            onPress={changePermission}
           />
         }
       />

@@ -4,10 +4,10 @@ import type { PermissionStatus } from '../../services/deviceServices';
 import { useServices } from '../../services/ServicesContext';
 
 interface NotificationPermission {
-  /** Null until the phone has answered. */
-  status: PermissionStatus | null;
-  /** Shows the system prompt, or the system settings once the prompt has been denied. */
-  enableNotifications(): Promise<void>;
+  /** False until the phone has answered. */
+  isOff: boolean;
+  /** Shows the system prompt, or the system settings once the prompt has been answered. */
+  changePermission(): Promise<void>;
 }
 
 export function useNotificationPermission(): NotificationPermission {
@@ -24,13 +24,14 @@ export function useNotificationPermission(): NotificationPermission {
     }, [notifications, lifecycle]),
   );
 
-  const enableNotifications = async (): Promise<void> => {
-    if (status === 'denied') {
-      await notifications.openSettings();
-    } else {
+  const changePermission = async (): Promise<void> => {
+    // iOS lists no notification setting for an app that has not prompted yet.
+    if (status === 'undetermined') {
       setStatus(await notifications.requestPermission());
+    } else {
+      await notifications.openSettings();
     }
   };
 
-  return { status, enableNotifications };
+  return { isOff: status !== null && status !== 'granted', changePermission };
 }

@@ -71,7 +71,7 @@ export default function NotificationsScreen({
         />
       }
     >
-      <QueryView query={query} errorTitle="Couldn’t load your notifications">
+      <QueryView query={query} errorTitle="Couldn’t load notifications">
         {({ pages }) => (
           <PagedList
             isGrouped

@@ -13,18 +13,18 @@ import ListRow from '../../components/Layout/ListRow';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
+import { useNotificationPermission } from '../../components/Notifications/useNotificationPermission';
 import SignOutSheet from '../../components/Profile/SignOutSheet';
 import { VISIBILITY_OPTIONS } from '../../components/Profile/visibilityOptions';
 import AppText from '../../components/Text/AppText';
 import SectionHeading from '../../components/Text/SectionHeading';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
-import { useServices } from '../../services/ServicesContext';
 
 export default function AccountSettingsScreen({
   navigation: { navigate },
 }: ScreenProps<'AccountSettings'>): ReactNode {
-  const { notifications } = useServices();
+  const permission = useNotificationPermission();
   const { email, isAdmin, profile } = useAccount();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
@@ -53,8 +53,8 @@ export default function AccountSettingsScreen({
             icon={Bell}
             iconColor="info"
             title="Notifications"
-            subtitle="Opens your phone’s settings"
-            onPress={() => notifications.openSettings()}
+            subtitle={permission.isOff ? 'Off' : 'On'}
+            onPress={permission.changePermission}
           />
           {isAdmin && (
             <ListRow
