@@ -1,7 +1,7 @@
 import type { RelatedPlayerPage } from '../../src/store/api/generated/friends';
 import { SMALL_DISPLAY } from '../support/displays';
 import { test } from '../support/screenshotFixtures';
-import { pressButton } from '../support/sessions';
+import { createLeagueWithMembers, pressButton } from '../support/sessions';
 
 test('friends', async ({
   phone,
@@ -77,4 +77,25 @@ test('refused request with long names', async ({
   await phone.launchApp({ player, link: 'friends' });
   await pressButton(page, /^Accept/);
   await captureScreen('refused');
+});
+
+test('suggestions without friends', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+}) => {
+  const { league } = await createLeagueWithMembers(server, [
+    'Rounder',
+    'Maya',
+    'Theo',
+    'Priya',
+  ]);
+  await phone.launchApp({ player: league.commissioner, link: 'friends' });
+  await page.getByText('From your leagues').waitFor();
+  await captureScreen('suggestions-only');
+
+  await pressButton(page, /^Add friend: Maya/);
+  await page.getByRole('heading', { name: 'Requests' }).waitFor();
+  await captureScreen('request-sent');
 });

@@ -12,6 +12,7 @@ const FRIEND_PAGE = createPlayerPage([
 const REQUEST_PAGE = createPlayerPage([
   createRelatedPlayer({ relationship: 'requestReceived' }),
 ]);
+const SUGGESTION = { ...createRelatedPlayer(), leagueName: 'Thursday Game' };
 
 function createServer() {
   return new FakeServer()
@@ -83,13 +84,32 @@ it('moves an accepted request to the friends', async () => {
 });
 
 it('names the league of a suggested player', async () => {
-  const suggestion = { ...createRelatedPlayer(), leagueName: 'Thursday Game' };
-
   await renderScreen(FriendsScreen, {
-    server: createServer().reply('GET /friend-suggestions', [suggestion]),
+    server: createServer().reply('GET /friend-suggestions', [SUGGESTION]),
   });
 
   expect(await screen.findByText('Thursday Game')).toBeOnTheScreen();
+});
+
+it('shows suggestions instead of the empty view', async () => {
+  await renderScreen(FriendsScreen, {
+    server: createServer().reply('GET /friend-suggestions', [SUGGESTION]),
+  });
+  await screen.findByText('From your leagues');
+
+  expect(screen.queryByText('No friends yet')).not.toBeOnTheScreen();
+});
+
+it('confirms a request sent to a suggested player', async () => {
+  await renderScreen(FriendsScreen, {
+    server: createServer()
+      .reply('GET /friend-suggestions', [SUGGESTION])
+      .reply('POST /users/maya/friend-request'),
+  });
+
+  await pressButton('Add friend: Maya');
+
+  expect(await screen.findByText('Friend request sent')).toBeOnTheScreen();
 });
 
 it('offers to add a player found by name', async () => {

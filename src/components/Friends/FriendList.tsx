@@ -26,6 +26,7 @@ export default function FriendList({
     ...requests.filter(player => player.relationship === 'requestReceived'),
     ...requests.filter(player => player.relationship === 'requestSent'),
   ];
+  const hasOtherPlayers = requests.length > 0 || suggestions.length > 0;
 
   const requestSection = requests.length > 0 && (
     <>
@@ -73,12 +74,14 @@ export default function FriendList({
       header={requestSection}
       footer={suggestionSection}
       empty={
-        <EmptyView
-          icon={Users}
-          title="No friends yet"
-          message="Friends share a feed, play heads-up and take on each other’s mirrors."
-          action={{ label: 'Search by name', onPress: onSearch }}
-        />
+        !hasOtherPlayers && (
+          <EmptyView
+            icon={Users}
+            title="No friends yet"
+            message="Friends share a feed, play heads-up and take on each other’s mirrors."
+            action={{ label: 'Search by name', onPress: onSearch }}
+          />
+        )
       }
     />
   );

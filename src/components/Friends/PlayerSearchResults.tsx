@@ -21,6 +21,7 @@ export default function PlayerSearchResults({
       {players => (
         <PagedList
           isGrouped
+          keyboardDismissMode="on-drag"
           data={players}
           renderItem={({ item }) => (
             <RelatedPlayerRow

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useFontScale } from '../../hooks/useFontScale';
 import type {
   RelatedPlayer,
   Relationship,
 } from '../../store/api/generated/friends';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import ActionButton from '../Button/ActionButton';
 import IconButton from '../Button/IconButton';
 import ListRow from '../Layout/ListRow';
@@ -64,10 +66,12 @@ export default function RelatedPlayerRow({
   const navigation = useNavigation();
   const actions = useRelationshipActions(player);
   const { id, displayName, verified, cityName, relationship } = player;
+  // At a large text size, the name needs the avatar's width beside the buttons.
+  const hasAvatar = useFontScale() <= MAX_DISPLAY_FONT_SCALE;
 
   return (
     <ListRow
-      left={<PlayerAvatar id={id} name={displayName} />}
+      left={hasAvatar && <PlayerAvatar id={id} name={displayName} />}
       title={<PlayerName name={displayName} isVerified={verified} />}
       subtitle={subtitle ?? STATUS_TEXTS[relationship] ?? cityName}
       onPress={() => navigation.navigate('PlayerProfile', { userId: id })}

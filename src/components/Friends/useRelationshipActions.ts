@@ -16,7 +16,7 @@ import type {
   RelatedPlayer,
   Relationship,
 } from '../../store/api/generated/friends';
-import { showErrorToast } from '../../utils/toasts';
+import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 
 interface ActionDefinition {
   label: string;
@@ -25,6 +25,7 @@ interface ActionDefinition {
   icon: LucideIcon;
   variant: 'primary' | 'secondary';
   mutation: 'sendRequest' | 'acceptRequest' | 'deleteRequest' | 'unblockPlayer';
+  successMessage: string;
 }
 
 export interface RelationshipAction extends ActionDefinition {
@@ -43,6 +44,7 @@ const ACTIONS_BY_RELATIONSHIP: Record<Relationship, ActionDefinition[]> = {
       icon: UserPlus,
       variant: 'primary',
       mutation: 'sendRequest',
+      successMessage: 'Friend request sent',
     },
   ],
   requestSent: [
@@ -52,6 +54,7 @@ const ACTIONS_BY_RELATIONSHIP: Record<Relationship, ActionDefinition[]> = {
       icon: X,
       variant: 'secondary',
       mutation: 'deleteRequest',
+      successMessage: 'Request withdrawn',
     },
   ],
   requestReceived: [
@@ -61,6 +64,7 @@ const ACTIONS_BY_RELATIONSHIP: Record<Relationship, ActionDefinition[]> = {
       icon: X,
       variant: 'secondary',
       mutation: 'deleteRequest',
+      successMessage: 'Request declined',
     },
     {
       label: 'Accept',
@@ -68,6 +72,7 @@ const ACTIONS_BY_RELATIONSHIP: Record<Relationship, ActionDefinition[]> = {
       icon: Check,
       variant: 'primary',
       mutation: 'acceptRequest',
+      successMessage: 'You’re now friends',
     },
   ],
   blocked: [
@@ -77,6 +82,7 @@ const ACTIONS_BY_RELATIONSHIP: Record<Relationship, ActionDefinition[]> = {
       icon: Undo2,
       variant: 'secondary',
       mutation: 'unblockPlayer',
+      successMessage: 'Player unblocked',
     },
   ],
 };
@@ -106,6 +112,8 @@ export function useRelationshipActions(
     setPendingAction(null);
     if (error) {
       showErrorToast(getErrorMessage(error));
+    } else {
+      showSuccessToast(action.successMessage);
     }
   };
 

@@ -19,6 +19,7 @@ export default function FriendsScreen(): ReactNode {
       <SearchField
         ref={searchFieldRef}
         label="Search players by name"
+        placeholder="Search players"
         maxLength={MAX_DISPLAY_NAME_LENGTH}
         value={searchText}
         onChangeText={setSearchText}
