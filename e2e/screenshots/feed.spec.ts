@@ -1,8 +1,6 @@
 import type { FeedItem, FeedPage } from '../../src/store/api/generated/feed';
 import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Wolfgang Maximiliano';
-const LARGE_NET = 999_999_950;
+import { LARGE_NET, LONG_LEAGUE_NAME, LONG_PLAYER_NAME } from './extremeValues';
 
 function pickOnePostPerKind(posts: FeedItem[]): FeedItem[] {
   return ['bigWin', 'recap', 'achievement', 'badBeat'].flatMap(
@@ -13,14 +11,14 @@ function pickOnePostPerKind(posts: FeedItem[]): FeedItem[] {
 function toExtremePost(post: FeedItem): FeedItem {
   return {
     ...post,
-    author: { ...post.author, displayName: LONG_NAME, verified: true },
+    author: { ...post.author, displayName: LONG_PLAYER_NAME, verified: true },
     session: post.session && {
       ...post.session,
-      leagueName: 'Barton Springs Wednesday Big Game',
+      leagueName: LONG_LEAGUE_NAME,
     },
     ...(post.kind === 'bigWin' && { net: LARGE_NET, buyInMultiple: 999.9 }),
     ...(post.kind === 'recap' && {
-      dinnerWinnerNames: [LONG_NAME, LONG_NAME],
+      dinnerWinnerNames: [LONG_PLAYER_NAME, LONG_PLAYER_NAME],
       playerCount: 12,
       authorResult: { net: -LARGE_NET, currency: { code: 'USD', exponent: 2 } },
     }),
@@ -44,9 +42,14 @@ test('feed and its sheets', async ({
   await captureScreen('post-options');
 
   await page.getByRole('button', { name: 'Report post' }).click();
-  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await captureScreen('report-reasons');
+  await page.getByRole('button', { name: 'Offensive content' }).click();
   await captureScreen('report');
   await captureLargeText('report');
+
+  await phone.network.failResponse('POST /reports');
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await captureScreen('report-refused');
 
   await phone.restartApp('feed');
   await page.getByLabel('Options for RiverRat’s post').first().click();
@@ -88,6 +91,30 @@ test('feed extremes', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('feed-offline');
 });
 
+test('cards of a friend outside the league', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
+  await phone.network.editResponse<FeedPage>('GET /feed', ({ items }) => ({
+    items: pickOnePostPerKind(items).map(post => ({
+      ...post,
+      session: null,
+      ...(post.kind === 'recap' && {
+        dinnerWinnerNames: [],
+        authorResult: { net: null, currency: null },
+      }),
+    })),
+    nextCursor: null,
+  }));
+  await phone.launchApp({ player, link: 'feed' });
+  await page.getByTestId('feed-list').waitFor();
+  await captureScreen('feed-outside-league');
+  await captureLargeText('feed-outside-league');
+});
+
 test('bad beat composer', async ({
   phone,
   page,
@@ -121,4 +148,13 @@ test('bad beat composer', async ({
   await postButton.waitFor();
   await phone.setAirplaneMode(true);
   await captureScreen('compose-offline');
+
+  await page.getByRole('button', { name: 'Link a session' }).click();
+  await page.getByRole('button', { name: 'Retry' }).last().waitFor();
+  await captureScreen('compose-session-picker-error');
+
+  await phone.network.replaceResponse('GET /feed/linkable-sessions', []);
+  await phone.setAirplaneMode(false);
+  await page.getByText('No sessions yet').waitFor();
+  await captureScreen('compose-session-picker-empty');
 });

@@ -33,10 +33,21 @@ test('verification', async ({
   await captureScreen('verification');
   await captureLargeText('verification');
 
-  await page.getByRole('button', { name: 'Request the gold check' }).click();
+  const sendButton = page.getByRole('button', { name: 'Send request' });
+  await sendButton.click();
   await phone.setAirplaneMode(true);
   await captureScreen('verification-invalid-offline');
   await phone.setAirplaneMode(false);
+
+  await page.getByLabel('Note for the reviewer').fill(NOTE);
+  await phone.network.failResponse('POST /me/verification');
+  await sendButton.click();
+  await captureScreen('verification-refused');
+
+  await phone.network.holdResponse('POST /me/verification');
+  await sendButton.click();
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('verification-submitting');
 
   for (const state of REQUESTED_STATES) {
     await phone.network.replaceResponse('GET /me/verification', state);
@@ -88,7 +99,7 @@ test('admin queues', async ({
   await page.getByLabel('Reject Priya').click();
   await captureScreen('admin-reject');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByLabel('Close sheet').click({ position: { x: 10, y: 10 } });
   await page.getByRole('tab', { name: 'Reports' }).click();
   await captureScreen('admin-reports');
   await captureLargeText('admin-reports');

@@ -48,13 +48,13 @@ it('moves back and says why when the server refuses', async () => {
   ).not.toBeChecked();
 });
 
-it('offers another try when its state fails to load', async () => {
+it('offers a retry when its state fails to load', async () => {
   await renderScreen(RowScreen, {
     server: new FakeServer().refuse(STATE_ROUTE, 500, 'Failed.'),
   });
 
   expect(
-    await screen.findByRole('button', { name: 'Try again' }),
+    await screen.findByRole('button', { name: 'Retry' }),
   ).toBeOnTheScreen();
 });
 

@@ -7,6 +7,7 @@ import {
   createSinglePage,
 } from '../../fixtures/community';
 import { FakeServer } from '../../support/FakeServer';
+import { loseConnection } from '../../support/loseConnection';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
 
@@ -136,6 +137,24 @@ describe('a report', () => {
     await pressButton('Dismiss');
 
     expect(await screen.findByText('No open reports')).toBeOnTheScreen();
+  });
+
+  it('shows that another admin has handled it, after it leaves the queue', async () => {
+    const server = await renderReport();
+    server.refuse('POST /admin/reports/report/uphold', 404, 'Already handled.');
+    await pressButton('Remove');
+
+    await pressButton('Remove post');
+
+    await screen.findByText('No open reports');
+    expect(screen.getByText('Already handled.')).toBeOnTheScreen();
+  });
+
+  it('cannot be decided while offline', async () => {
+    await loseConnection(await renderReport());
+
+    expect(screen.getByRole('button', { name: 'Dismiss' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
   });
 
   it.each([

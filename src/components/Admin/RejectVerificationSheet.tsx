@@ -8,8 +8,10 @@ import type { PendingVerification } from '../../store/api/generated/verification
 import { useRejectVerificationMutation } from '../../store/api/verificationEndpoints';
 import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
+import ActionButton from '../Button/ActionButton';
 import FormTextField from '../Input/FormTextField';
-import ConfirmSheet from '../Sheet/ConfirmSheet';
+import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 
 const rejectionFormSchema = z.object({
   reason: createTextFieldSchema({ maxLength: MAX_REJECTION_REASON_LENGTH }),
@@ -46,14 +48,10 @@ export default function RejectVerificationSheet({
   });
 
   return (
-    <ConfirmSheet
+    <Sheet
       isOpen={isOpen}
       title={`Reject ${player.displayName}?`}
-      message="They’ll be told, and can ask again."
-      confirmLabel="Reject request"
-      isSubmitting={isLoading}
-
-      onConfirm={handleConfirm}
+      subtitle="They see the reason and can ask again."
       onClose={onClose}
     >
       <FormTextField
@@ -61,9 +59,16 @@ export default function RejectVerificationSheet({
         name="reason"
         label="Reason (optional)"
         placeholder="What was missing?"
-        hint="The player sees this."
         enterKeyHint="done"
       />
-    </ConfirmSheet>
+      <SheetFooter>
+        <ActionButton
+          label="Reject request"
+          variant="destructive"
+          isSubmitting={isLoading}
+          onPress={handleConfirm}
+        />
+      </SheetFooter>
+    </Sheet>
   );
 }

@@ -4,10 +4,7 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../store/api/apiError';
 import type { OpenReport } from '../../store/api/generated/reports';
-import {
-  useDismissReportMutation,
-  useUpholdReportMutation,
-} from '../../store/api/reportEndpoints';
+import { useDismissReportMutation } from '../../store/api/reportEndpoints';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
 import AuthorHeader from '../Feed/AuthorHeader';
@@ -15,10 +12,10 @@ import ConnectionHint from '../Feedback/ConnectionHint';
 import Card from '../Layout/Card';
 import QuotedText from '../Moderation/QuotedText';
 import { REPORT_REASON_LABELS } from '../Moderation/reportReasons';
-import MutationConfirmSheet from '../Sheet/MutationConfirmSheet';
 import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
 import { REPORT_TARGET_LABELS } from './reportTargetLabels';
+import UpholdReportSheet from './UpholdReportSheet';
 
 const GENERATED_POST_TEXT = 'A recap, big win or achievement card.';
 
@@ -30,7 +27,6 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const [dismissReport, dismissal] = useDismissReportMutation();
-  const [upholdReport] = useUpholdReportMutation();
   const labels = REPORT_TARGET_LABELS[report.target.kind];
 
   const handleDismiss = async (): Promise<void> => {
@@ -89,17 +85,9 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
           onPress={() => setIsConfirming(true)}
         />
       </View>
-      <MutationConfirmSheet
+      <UpholdReportSheet
+        report={report}
         isOpen={isConfirming}
-        title={`${labels.confirmLabel}?`}
-        message={labels.consequence}
-        confirmLabel={labels.confirmLabel}
-        runMutation={() => upholdReport({ reportId: report.id })}
-        onSuccess={() =>
-          showSuccessToast(
-            `Done. ${report.reportedPlayer.displayName} has been told.`,
-          )
-        }
         onClose={() => setIsConfirming(false)}
       />
     </Card>

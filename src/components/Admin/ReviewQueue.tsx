@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { radii, sizes } from '../../theme/metrics';
 import AuthorCardSkeleton from '../Feed/AuthorCardSkeleton';
 import EmptyView from '../Feedback/EmptyView';
 import QueryView, { type QueryResult } from '../Feedback/QueryView';
+import SkeletonBlock from '../Feedback/SkeletonBlock';
 import type { Paging } from '../Layout/NextPageStatus';
 import PagedList from '../Layout/PagedList';
 
@@ -25,7 +28,16 @@ export default function ReviewQueue<Item>({
     <QueryView
       query={query}
       errorTitle={errorTitle}
-      skeleton={<AuthorCardSkeleton />}
+      skeleton={
+        <AuthorCardSkeleton>
+          <SkeletonBlock height={106} radius={radii.field} />
+          <SkeletonBlock width="60%" height={14} />
+          <View className="flex-row justify-between">
+            <SkeletonBlock width="48%" height={sizes.touchTarget} />
+            <SkeletonBlock width="48%" height={sizes.touchTarget} />
+          </View>
+        </AuthorCardSkeleton>
+      }
     >
       {({ pages }) => (
         <PagedList

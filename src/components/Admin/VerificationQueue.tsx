@@ -14,7 +14,7 @@ export default function VerificationQueue(): ReactNode {
       emptyState={{
         icon: BadgeCheck,
         title: 'No one is waiting',
-        message: 'New requests for the gold check show up here.',
+        message: 'Gold check requests show up here.',
       }}
       getKey={request => request.player.id}
       renderCard={request => <VerificationRequestCard request={request} />}

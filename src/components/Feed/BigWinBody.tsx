@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { BigWinPost } from '../../store/api/generated/feed';
 import { colors } from '../../theme/colors';
 import { formatCount } from '../../utils/formatCount';
@@ -16,14 +17,12 @@ interface BigWinBodyProps {
 export default function BigWinBody({
   post: { net, currency, buyInMultiple, hours },
 }: BigWinBodyProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const buyIns = formatCount(buyInMultiple, 'buy-in');
 
   return (
-    <View
-      accessible
-      className="flex-row flex-wrap items-center justify-between gap-y-2"
-    >
-      <View className="shrink">
+    <View accessible className="flex-row items-center gap-2">
+      <View className="flex-1">
         <NetText
           net={net}
           currency={currency}
@@ -34,7 +33,7 @@ export default function BigWinBody({
           {hours ? `${buyIns} in ${formatCount(hours, 'hour')}` : buyIns}
         </AppText>
       </View>
-      <ChipRow size={42} chipColors={CHIP_COLORS} />
+      <ChipRow size={isNarrow ? 32 : 42} chipColors={CHIP_COLORS} />
     </View>
   );
 }

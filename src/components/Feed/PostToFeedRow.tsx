@@ -45,7 +45,7 @@ export default function PostToFeedRow({
         <ListRow
           title={TITLE}
           subtitle="Couldn’t check whether it’s posted"
-          actions={<LinkButton label="Try again" onPress={refetch} />}
+          actions={<LinkButton label="Retry" onPress={refetch} />}
         />
       </ListGroup>
     );

@@ -1,12 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { FlatList } from 'react-native';
 import ActionButton from '../../components/Button/ActionButton';
 import AuthorCardSkeleton from '../../components/Feed/AuthorCardSkeleton';
 import EmptyFeed from '../../components/Feed/EmptyFeed';
 import FeedCard from '../../components/Feed/FeedCard';
 import PostOptionsSheet from '../../components/Feed/PostOptionsSheet';
 import QueryView from '../../components/Feedback/QueryView';
+import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import PagedList from '../../components/Layout/PagedList';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import TabHeader from '../../components/Layout/TabHeader';
@@ -18,8 +20,19 @@ export default function FeedScreen(): ReactNode {
   const navigation = useNavigation();
   const query = useFeedPagesInfiniteQuery();
   const [selectedPost, setSelectedPost] = useState<FeedItem | null>(null);
+  const listRef = useRef<FlatList<FeedItem>>(null);
+  const newestPost = query.data?.pages[0].items.at(0);
+  const newOwnPostId = newestPost?.isOwn ? newestPost.id : null;
 
   useRefetchOnFocus(query.refetch);
+  useScrollToTop(listRef);
+
+  // Brings the post that the user has just made into view.
+  useEffect(() => {
+    if (newOwnPostId !== null) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [newOwnPostId]);
 
   return (
     <ScreenLayout
@@ -42,10 +55,17 @@ export default function FeedScreen(): ReactNode {
       <QueryView
         query={query}
         errorTitle="Couldn’t load your feed"
-        skeleton={<AuthorCardSkeleton />}
+        skeleton={
+          <AuthorCardSkeleton>
+            <SkeletonBlock height={14} />
+            <SkeletonBlock width="75%" height={14} />
+            <SkeletonBlock width="45%" height={12} />
+          </AuthorCardSkeleton>
+        }
       >
         {({ pages }) => (
           <PagedList
+            ref={listRef}
             testID="feed-list"
             data={pages.flatMap(page => page.items)}
             renderItem={({ item }) => (
