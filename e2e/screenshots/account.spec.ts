@@ -82,6 +82,9 @@ test('blocked list and deletion', async ({
   await pressButton(page, 'Back');
   await pressButton(page, 'Delete account');
   await captureScreen('delete');
+  await phone.setAirplaneMode(true);
+  await captureScreen('delete-offline');
+  await phone.setAirplaneMode(false);
   await pressButton(page, 'Delete my account');
   await captureScreen('delete-confirmation');
   await pressButton(page, 'Delete for good');
@@ -109,6 +112,13 @@ test('slow account controls', async ({
   await page.getByRole('radio', { name: 'Only me' }).click();
   await page.getByLabel('Saving').waitFor();
   await captureScreen('visibility-submitting');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /Name and city/);
+  await page.getByLabel('Display name').fill('Rounder');
+  await pressButton(page, 'Save');
+  await page.getByLabel('Working').waitFor();
+  await captureScreen('editor-submitting');
 });
 
 test('refused deletion', async ({ server, phone, page, captureScreen }) => {

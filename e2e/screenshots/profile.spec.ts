@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type {
   MoneyStats,
   PlayerProfile,
 } from '../../src/store/api/generated/profiles';
+import { applyPhoneTextSizes } from '../support/applyPhoneTextSizes';
 import { SMALL_DISPLAY } from '../support/displays';
 import type { Phone } from '../support/Phone';
 import {
@@ -16,6 +18,7 @@ import {
   logCashOuts,
   pressButton,
 } from '../support/sessions';
+import { waitForStableLayout } from '../support/waitForStableLayout';
 
 const LONG_NAME = 'WWWinnerMcMoneymaker';
 
@@ -52,14 +55,16 @@ function createExtremeMoneyStats(stats: MoneyStats, code: string): MoneyStats {
 async function showChart(phone: Phone, pageNumber: number): Promise<void> {
   await swipeLeft(phone.page.getByTestId('chart-carousel'));
   await phone.page.getByLabel(`Page ${pageNumber} of`).waitFor();
-  await scrollToEnd(phone);
+  await scrollToCharts(phone);
 }
 
-/** Scrolls on the small display, where the content's end is further down. */
-async function scrollToEnd(phone: Phone): Promise<void> {
+/** Scrolls on the small display, where the content scrolls further. */
+async function scrollToCharts(phone: Phone): Promise<void> {
   await phone.setDisplay(SMALL_DISPLAY);
+  await waitForStableLayout(phone.page);
+  await applyPhoneTextSizes(phone.page);
   await phone.page
-    .getByRole('heading', { name: 'Badges' })
+    .getByTestId('chart-carousel')
     .evaluate(element => element.scrollIntoView());
 }
 
@@ -77,19 +82,35 @@ test('own profile', async ({
 
   await page.getByLabel('Profit graph').click();
   await captureScreen('graph-touched');
-
-  await scrollToEnd(phone);
-  await captureScreen('chart-monthly');
-  for (const [index, name] of [
-    'outcomes',
-    'hours',
-    'leagues',
-    'head2head',
-  ].entries()) {
-    await showChart(phone, index + 2);
-    await captureScreen(`chart-${name}`);
-  }
 });
+
+for (const [suffix, fontScale] of [
+  ['', 1],
+  ['-large-text', 2],
+] as const) {
+  test(`charts at font scale ${fontScale}`, async ({
+    phone,
+    page,
+    player,
+    captureScreen,
+  }) => {
+    await phone.launchApp({ player, link: 'profile', fontScale });
+    await page.getByText('Lifetime profit').waitFor();
+    await phone.network.waitUntilIdle();
+    await scrollToCharts(phone);
+    await captureScreen(`chart-monthly${suffix}`);
+
+    for (const [index, name] of [
+      'outcomes',
+      'hours',
+      'leagues',
+      'head2head',
+    ].entries()) {
+      await showChart(phone, index + 2);
+      await captureScreen(`chart-${name}${suffix}`);
+    }
+  });
+}
 
 test('own profile states', async ({ phone, page, player, captureScreen }) => {
   await phone.network.holdResponse('GET /users/:id');
@@ -113,11 +134,24 @@ test('own profile states', async ({ phone, page, player, captureScreen }) => {
   await captureScreen('own-offline-notifications-off');
 });
 
-test('short histories', async ({ server, phone, page, captureScreen }) => {
+test('short histories', async ({
+  server,
+  phone,
+  page,
+  captureScreen,
+  captureLargeText,
+}) => {
   const session = await createOpenSession(server, ['Maya', 'Theo']);
   await phone.launchApp({ player: session.players[0], link: 'profile' });
   await page.getByText('No sessions yet').waitFor();
   await captureScreen('own-empty');
+
+  await pressButton(page, 'See all badges');
+  await captureScreen('badges-empty');
+  await captureLargeText('badges-empty');
+  await phone.restartApp('profile');
+  await page.getByText('No sessions yet').waitFor();
+  await phone.network.waitForSocket();
 
   await server.advanceClock(20 * 60_000);
   await logCashOuts(session, [3500, 500]);
@@ -148,6 +182,7 @@ test('extreme profile', async ({
         ...profile.stats,
         sessionCount: 2500,
         winCount: 1201,
+        winRate: 1201 / 2500,
         lossCount: 1288,
         hours: 10_482.5,
         dinnerCount: 1024,
@@ -164,7 +199,7 @@ test('extreme profile', async ({
   await captureScreen('extreme');
   await captureLargeText('extreme');
 
-  await scrollToEnd(phone);
+  await scrollToCharts(phone);
   await captureScreen('extreme-monthly');
   await showChart(phone, 2);
   await captureScreen('extreme-outcomes');
@@ -210,6 +245,12 @@ test('blocked player', async ({ server, phone, page, captureScreen }) => {
   await phone.launchApp({ player, link: `players/${id}` });
   await page.getByRole('button', { name: 'Unblock' }).waitFor();
   await captureScreen('blocked');
+});
+
+test('deleted player', async ({ phone, page, player, captureScreen }) => {
+  await phone.launchApp({ player, link: `players/${randomUUID()}` });
+  await page.getByRole('button', { name: 'Go back' }).waitFor();
+  await captureScreen('other-deleted');
 });
 
 test('badges', async ({

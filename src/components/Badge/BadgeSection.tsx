@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import type {
   BadgeCode,
   PlayerBadge,
@@ -13,7 +14,7 @@ import BadgeSheet from './BadgeSheet';
 import BadgeTile from './BadgeTile';
 import { sortBadges } from './sortBadges';
 
-const TILE_COUNT = 4;
+const MAX_TILE_COUNT = 4;
 
 interface BadgeSectionProps {
   userId: string;
@@ -26,6 +27,7 @@ export default function BadgeSection({
 }: BadgeSectionProps): ReactNode {
   const navigation = useNavigation();
   const [selectedCode, setSelectedCode] = useState<BadgeCode | null>(null);
+  const tileCount = Math.round(MAX_TILE_COUNT / useFontScale());
 
   return (
     <>
@@ -48,7 +50,7 @@ export default function BadgeSection({
         {badges => (
           <View className="-mx-2 flex-row">
             {sortBadges(badges)
-              .slice(0, TILE_COUNT)
+              .slice(0, tileCount)
               .map(badge => (
                 <BadgeTile
                   key={badge.code}

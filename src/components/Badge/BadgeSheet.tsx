@@ -4,6 +4,7 @@ import type { PlayerBadge } from '../../store/api/generated/profiles';
 import { formatDay } from '../../utils/formatTime';
 import ActionButton from '../Button/ActionButton';
 import Sheet from '../Sheet/Sheet';
+import SheetFooter from '../Sheet/SheetFooter';
 import Pill from '../Text/Pill';
 import BadgeBurst from './BadgeBurst';
 import BadgeCaption from './BadgeCaption';
@@ -41,7 +42,9 @@ export default function BadgeSheet({
           </>
         )}
       </View>
-      <ActionButton label="Done" variant="secondary" onPress={onClose} />
+      <SheetFooter>
+        <ActionButton label="Done" variant="secondary" onPress={onClose} />
+      </SheetFooter>
     </Sheet>
   );
 }

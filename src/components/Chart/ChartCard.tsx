@@ -21,7 +21,7 @@ export default function ChartCard({
         <AppText
           weight="bold"
           role="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           className="shrink"
         >
           {title}

@@ -2,8 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { MonthlyValue } from '../../store/api/generated/profiles';
 import { colors, type ColorName } from '../../theme/colors';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatWithPattern } from '../../utils/formatTime';
 import AppText from '../Text/AppText';
 import ChartCard from './ChartCard';
@@ -31,6 +33,7 @@ export default function MonthlyBarChart({
   getColor,
 }: MonthlyBarChartProps): ReactNode {
   const width = useChartWidth();
+  const height = CHART_HEIGHT * useFontScale();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
 
   const selectedIndex = touchedIndex ?? months.length - 1;
@@ -64,17 +67,17 @@ export default function MonthlyBarChart({
         selectedIndex={selectedIndex}
         onSelect={setTouchedIndex}
       >
-        <Svg width={width} height={CHART_HEIGHT}>
+        <Svg width={width} height={height}>
           <ZeroLine
             y={scaleValue(0, valueDomain, [
-              CHART_HEIGHT - PADDING.bottom,
+              height - PADDING.bottom,
               PADDING.top,
             ])}
           />
           <VictoryBar
             standalone={false}
             width={width}
-            height={CHART_HEIGHT}
+            height={height}
             padding={PADDING}
             data={bars}
             domain={{ x: [0, width], y: valueDomain }}
@@ -93,6 +96,7 @@ export default function MonthlyBarChart({
             <AppText
               key={month}
               variant="pill"
+              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
               color={
                 month === selected.month ? 'foreground' : 'foregroundSubtle'
               }

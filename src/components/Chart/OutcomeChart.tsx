@@ -4,6 +4,7 @@ import Svg from 'react-native-svg';
 import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 import type { LifetimeStats } from '../../store/api/generated/profiles';
 import { colors } from '../../theme/colors';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatInteger } from '../../utils/formatCount';
 import { formatPercent } from '../../utils/formatStats';
 import AppText from '../Text/AppText';
@@ -68,12 +69,17 @@ export default function OutcomeChart({
               />
               <AppText
                 color="foregroundMuted"
+                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
                 numberOfLines={1}
                 className="flex-1"
               >
                 {name}
               </AppText>
-              <AppText weight="bold" isTabular>
+              <AppText
+                weight="bold"
+                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+                isTabular
+              >
                 {formatInteger(count)}
               </AppText>
             </View>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { PlayerProfile } from '../../store/api/generated/profiles';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import PlayerAvatar from '../Player/PlayerAvatar';
 import PlayerName from '../Player/PlayerName';
@@ -18,6 +20,10 @@ export default function ProfileIdentity({
   counts,
   right,
 }: ProfileIdentityProps): ReactNode {
+  // This is the Profile tab's header, so its text grows only as much as a header's.
+  const nameVariant =
+    useFontScale() > MAX_DISPLAY_FONT_SCALE ? 'heading' : 'cardTitle';
+
   return (
     <View className="flex-row items-center gap-3">
       <PlayerAvatar
@@ -31,7 +37,7 @@ export default function ProfileIdentity({
           <PlayerName
             name={player.displayName}
             isVerified={player.verified}
-            variant="cardTitle"
+            variant={nameVariant}
             numberOfLines={2}
           />
         </View>
@@ -40,12 +46,18 @@ export default function ProfileIdentity({
             variant="caption"
             color="foreground"
             weight="medium"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
             numberOfLines={1}
           >
             {player.cityName}
           </AppText>
           {counts && (
-            <AppText variant="caption">
+            <AppText
+              variant="caption"
+              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {formatCount(counts.friendCount, 'friend')} ·{' '}
               {formatCount(counts.leagueCount, 'league')}
             </AppText>

@@ -3,14 +3,17 @@ import { View } from 'react-native';
 import { CHART_PAGE_HEIGHT } from '../Chart/ChartCarousel';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 
+interface ProfileSkeletonProps {
+  /** The Profile tab has the identity in its header, and a row that opens Friends. */
+  variant: 'tab' | 'player';
+}
+
 export default function ProfileSkeleton({
-  hasIdentity = false,
-}: {
-  hasIdentity?: boolean;
-}): ReactNode {
+  variant,
+}: ProfileSkeletonProps): ReactNode {
   return (
     <>
-      {hasIdentity && (
+      {variant === 'player' && (
         <View className="flex-row items-center gap-3">
           <SkeletonBlock width={68} height={68} radius={34} />
           <View className="flex-1 gap-2">
@@ -21,6 +24,7 @@ export default function ProfileSkeleton({
       )}
       <SkeletonBlock height={230} />
       <SkeletonBlock height={66} />
+      {variant === 'tab' && <SkeletonBlock height={60} />}
       <SkeletonBlock width={110} height={20} />
       <SkeletonBlock height={CHART_PAGE_HEIGHT} />
     </>

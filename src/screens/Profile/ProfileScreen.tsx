@@ -45,7 +45,7 @@ export default function ProfileScreen(): ReactNode {
       <QueryView
         query={profileQuery}
         errorTitle="Couldn’t load your stats"
-        skeleton={<ProfileSkeleton />}
+        skeleton={<ProfileSkeleton variant="tab" />}
       >
         {profile => (
           <ScreenScrollView onRefresh={refetchAll}>

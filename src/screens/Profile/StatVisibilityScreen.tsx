@@ -57,7 +57,7 @@ export default function StatVisibilityScreen(): ReactNode {
           This covers your profit, your graphs, your big wins and The Haul
           badge.
         </AppText>
-        <ListGroup role="radiogroup">
+        <ListGroup role="radiogroup" aria-label="Visibility">
           {Object.values(VISIBILITY_OPTIONS).map(
             ({ value, label, description, icon }) => (
               <OptionRow
@@ -78,7 +78,7 @@ export default function StatVisibilityScreen(): ReactNode {
           <ListRow
             icon={Trophy}
             iconColor="highlight"
-            title="Your leagues keep their books"
+            title="Leagues keep their books"
             subtitle="Members always see a league’s money in its standings, sessions and feed cards."
             className="py-1"
           />

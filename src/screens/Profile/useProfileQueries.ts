@@ -1,6 +1,5 @@
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { QueryResult } from '../../components/Feedback/QueryView';
-import { hasErrorStatus } from '../../store/api/apiError';
 import type {
   PlayerBadge,
   PlayerProfile,
@@ -24,9 +23,5 @@ export function useProfileQueries(userId: string): ProfileQueries {
   // Sessions also lock in leagues whose channels this phone is not subscribed to.
   useRefetchOnFocus(refetchAll);
 
-  // A deleted player's cached profile must not win over the error.
-  const data = hasErrorStatus(profileQuery.error, 404)
-    ? undefined
-    : profileQuery.data;
-  return { profileQuery: { ...profileQuery, data }, badgeQuery, refetchAll };
+  return { profileQuery, badgeQuery, refetchAll };
 }
