@@ -1,5 +1,4 @@
 import type { RelatedPlayerPage } from '../../src/store/api/generated/friends';
-import { SMALL_DISPLAY } from '../support/displays';
 import { test } from '../support/screenshotFixtures';
 import { createLeagueWithMembers, pressButton } from '../support/sessions';
 
@@ -15,11 +14,7 @@ test('friends', async ({
   await captureScreen('list');
   await captureLargeText('list');
 
-  await phone.setDisplay(SMALL_DISPLAY);
-  await page
-    .getByText('From your leagues')
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen('suggestions');
+  await captureScreen('suggestions', page.getByText('From your leagues'));
 
   const searchField = page.getByLabel('Search players by name');
   await searchField.fill('Ma');

@@ -1,11 +1,9 @@
+import type { Locator } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type {
   MoneyStats,
   PlayerProfile,
 } from '../../src/store/api/generated/profiles';
-import { applyPhoneTextSizes } from '../support/applyPhoneTextSizes';
-import { SMALL_DISPLAY } from '../support/displays';
-import type { Phone } from '../support/Phone';
 import {
   createWinningPlayer,
   findPlayerId,
@@ -18,9 +16,9 @@ import {
   logCashOuts,
   pressButton,
 } from '../support/sessions';
-import { waitForStableLayout } from '../support/waitForStableLayout';
 
 const LONG_NAME = 'WWWinnerMcMoneymaker';
+const CHART_NAMES = ['monthly', 'outcomes', 'hours', 'leagues', 'head2head'];
 
 /** 2,500 sessions with seven-digit amounts, reduced as the server reduces them. */
 function createExtremeMoneyStats(stats: MoneyStats, code: string): MoneyStats {
@@ -52,20 +50,12 @@ function createExtremeMoneyStats(stats: MoneyStats, code: string): MoneyStats {
   };
 }
 
-async function showChart(phone: Phone, pageNumber: number): Promise<void> {
-  await swipeLeft(phone.page.getByTestId('chart-carousel'));
-  await phone.page.getByLabel(`Page ${pageNumber} of`).waitFor();
-  await scrollToCharts(phone);
-}
-
-/** Scrolls on the small display, where the content scrolls further. */
-async function scrollToCharts(phone: Phone): Promise<void> {
-  await phone.setDisplay(SMALL_DISPLAY);
-  await waitForStableLayout(phone.page);
-  await applyPhoneTextSizes(phone.page);
-  await phone.page
-    .getByTestId('chart-carousel')
-    .evaluate(element => element.scrollIntoView());
+async function swipeToPage(
+  carousel: Locator,
+  pageNumber: number,
+): Promise<void> {
+  await swipeLeft(carousel);
+  await carousel.page().getByLabel(`Page ${pageNumber} of`).waitFor();
 }
 
 test('own profile', async ({
@@ -84,33 +74,26 @@ test('own profile', async ({
   await captureScreen('graph-touched');
 });
 
-for (const [suffix, fontScale] of [
-  ['', 1],
-  ['-large-text', 2],
-] as const) {
-  test(`charts at font scale ${fontScale}`, async ({
-    phone,
-    page,
-    player,
-    captureScreen,
-  }) => {
-    await phone.launchApp({ player, link: 'profile', fontScale });
-    await page.getByText('Lifetime profit').waitFor();
-    await phone.network.waitUntilIdle();
-    await scrollToCharts(phone);
-    await captureScreen(`chart-monthly${suffix}`);
+test('charts', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
+  test.slow();
+  await phone.launchApp({ player, link: 'profile' });
+  const carousel = page.getByTestId('chart-carousel');
+  await carousel.waitFor();
 
-    for (const [index, name] of [
-      'outcomes',
-      'hours',
-      'leagues',
-      'head2head',
-    ].entries()) {
-      await showChart(phone, index + 2);
-      await captureScreen(`chart-${name}${suffix}`);
+  for (const [index, name] of CHART_NAMES.entries()) {
+    if (index > 0) {
+      await swipeToPage(carousel, index + 1);
     }
-  });
-}
+    await captureLargeText(`chart-${name}`, carousel);
+    await captureScreen(`chart-${name}`, carousel);
+  }
+});
 
 test('own profile states', async ({ phone, page, player, captureScreen }) => {
   await phone.network.holdResponse('GET /users/:id');
@@ -199,13 +182,13 @@ test('extreme profile', async ({
   await captureScreen('extreme');
   await captureLargeText('extreme');
 
-  await scrollToCharts(phone);
-  await captureScreen('extreme-monthly');
-  await showChart(phone, 2);
-  await captureScreen('extreme-outcomes');
-  await showChart(phone, 3);
-  await showChart(phone, 4);
-  await captureScreen('extreme-leagues');
+  const carousel = page.getByTestId('chart-carousel');
+  await captureScreen('extreme-monthly', carousel);
+  await swipeToPage(carousel, 2);
+  await captureScreen('extreme-outcomes', carousel);
+  await swipeToPage(carousel, 3);
+  await swipeToPage(carousel, 4);
+  await captureScreen('extreme-leagues', carousel);
 });
 
 test('other players', async ({ phone, page, player, captureScreen }) => {

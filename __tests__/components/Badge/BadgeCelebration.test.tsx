@@ -48,7 +48,7 @@ it('marks a new badge with its name and a haptic', async () => {
   expect(haptics.trigger).toHaveBeenCalledWith('success');
 });
 
-it('goes away by itself', async () => {
+it('closes after CELEBRATION_DURATION_MS', async () => {
   await earnBadges();
 
   await act(() => jest.advanceTimersByTimeAsync(CELEBRATION_DURATION_MS));

@@ -116,11 +116,20 @@ it('offers to add a player found by name', async () => {
   const server = createServer().reply('GET /users', [createRelatedPlayer()]);
   await renderScreen(FriendsScreen, { server });
 
-  searchPlayers(' ma ');
+  searchPlayers('ma');
 
   expect(
     await screen.findByRole('button', { name: 'Add friend: Maya' }),
   ).toBeEnabled();
+});
+
+it('trims the search text', async () => {
+  const server = createServer().reply('GET /users', []);
+  await renderScreen(FriendsScreen, { server });
+
+  searchPlayers(' ma ');
+
+  await screen.findByText('No players found');
   expect(server.getRequests('GET /users')).toMatchObject([
     { params: { query: 'ma' } },
   ]);

@@ -19,7 +19,7 @@ it('says that league members always see the league’s money', async () => {
   ).toBeOnTheScreen();
 });
 
-it('ticks an option once the server has saved it', async () => {
+it('checks an option once the server has saved it', async () => {
   const server = new FakeServer().reply(
     SAVE_ROUTE,
     createAccountWithProfile({ statVisibility: 'me' }),
@@ -31,6 +31,14 @@ it('ticks an option once the server has saved it', async () => {
   expect(
     await screen.findByRole('radio', { name: 'Only me', checked: true }),
   ).toBeOnTheScreen();
+});
+
+it('sends the chosen option', async () => {
+  const server = new FakeServer().hold(SAVE_ROUTE);
+  await renderScreen(StatVisibilityScreen, { server });
+
+  await fireEventAsync.press(getOption('Only me'));
+
   expect(server.getRequests(SAVE_ROUTE)).toMatchObject([
     { body: { statVisibility: 'me' } },
   ]);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type {
   BadgeCode,
   PlayerBadge,
@@ -14,8 +14,6 @@ import BadgeSheet from './BadgeSheet';
 import BadgeTile from './BadgeTile';
 import { sortBadges } from './sortBadges';
 
-const MAX_TILE_COUNT = 4;
-
 interface BadgeSectionProps {
   userId: string;
   query: QueryResult<PlayerBadge[]>;
@@ -27,7 +25,7 @@ export default function BadgeSection({
 }: BadgeSectionProps): ReactNode {
   const navigation = useNavigation();
   const [selectedCode, setSelectedCode] = useState<BadgeCode | null>(null);
-  const tileCount = Math.round(MAX_TILE_COUNT / useFontScale());
+  const tileCount = useHasLargeText() ? 3 : 4;
 
   return (
     <>

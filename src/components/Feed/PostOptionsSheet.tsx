@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useDeleteFeedPostMutation } from '../../store/api/feedEndpoints';
 import type { FeedItem } from '../../store/api/generated/feed';
 import { showSuccessToast } from '../../utils/toasts';
-import ConnectionHint from '../Feedback/ConnectionHint';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
 import ReportSheet from '../Moderation/ReportSheet';
@@ -81,9 +80,7 @@ export default function PostOptionsSheet({
             runMutation={() => deletePost({ postId: actionPost.id })}
             onSuccess={() => showSuccessToast('Post deleted')}
             onClose={handleActionClose}
-          >
-            <ConnectionHint action="Deleting" />
-          </MutationConfirmSheet>
+          />
           <ReportSheet
             target={
               action === 'report' ? { kind: 'post', id: actionPost.id } : null

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
   useFriendPagesInfiniteQuery,
   useFriendRequestPagesInfiniteQuery,
 } from '../../store/api/friendEndpoints';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
@@ -24,7 +23,7 @@ export default function FriendsLink(): ReactNode {
   const receivedCount = requests.filter(
     player => player.relationship === 'requestReceived',
   ).length;
-  const hasAvatars = useFontScale() <= MAX_DISPLAY_FONT_SCALE;
+  const hasAvatars = !useHasLargeText();
   const avatars = friends
     .slice(0, AVATAR_COUNT)
     .map(({ id, displayName }) => ({ id, name: displayName }));

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type {
   RelatedPlayer,
   Relationship,
 } from '../../store/api/generated/friends';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import ActionButton from '../Button/ActionButton';
 import IconButton from '../Button/IconButton';
 import ListRow from '../Layout/ListRow';
@@ -67,7 +66,7 @@ export default function RelatedPlayerRow({
   const actions = useRelationshipActions(player);
   const { id, displayName, verified, cityName, relationship } = player;
   // At a large text size, the name needs the avatar's width beside the buttons.
-  const hasAvatar = useFontScale() <= MAX_DISPLAY_FONT_SCALE;
+  const hasAvatar = !useHasLargeText();
 
   return (
     <ListRow

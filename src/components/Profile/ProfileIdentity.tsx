@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { PlayerProfile } from '../../store/api/generated/profiles';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
@@ -21,8 +21,7 @@ export default function ProfileIdentity({
   right,
 }: ProfileIdentityProps): ReactNode {
   // This is the Profile tab's header, so its text grows only as much as a header's.
-  const nameVariant =
-    useFontScale() > MAX_DISPLAY_FONT_SCALE ? 'heading' : 'cardTitle';
+  const nameVariant = useHasLargeText() ? 'heading' : 'cardTitle';
 
   return (
     <View className="flex-row items-center gap-3">

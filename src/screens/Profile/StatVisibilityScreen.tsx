@@ -27,7 +27,7 @@ export default function StatVisibilityScreen(): ReactNode {
   const [editProfile, { isLoading }] = useEditProfileMutation();
   const isSlow = useIsSlow(isLoading);
 
-  // Not optimistic: the tick must never claim more privacy than the server enforces.
+  // Not optimistic: the checked option must never claim more privacy than the server enforces.
   const handleSelect = async (
     statVisibility: StatVisibility,
   ): Promise<void> => {
