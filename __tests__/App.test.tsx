@@ -122,6 +122,23 @@ it('opens the link that launched the app', async () => {
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
 
+it('returns to the leagues on Retry after the launch link’s screen fails', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const services = createFakeServices(
+    createAuthServer().reply('GET /leagues/league', { name: 'Without a city' }),
+  );
+  services.deepLinks.getInitialUrl.mockResolvedValue(
+    'homefelt://leagues/league',
+  );
+  await renderSignedInApp(services);
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Leagues' }),
+  ).toBeOnTheScreen();
+});
+
 it('opens a link received while signed out after sign-in', async () => {
   const services = await renderSignedOutApp();
   await act(async () =>

@@ -3,12 +3,15 @@ import { AuthContext } from '../hooks/useAuth';
 import { useAuthState } from '../hooks/useAuthState';
 import SignedInApp from './SignedInApp';
 import SignedOutApp from './SignedOutApp';
-import { usePendingLink } from './usePendingLink';
+import type { PendingLink } from './usePendingLink';
 
 /** The splash screen stays up while `state` is loading. */
-export default function RootNavigator(): ReactNode {
+export default function RootNavigator({
+  pendingLink,
+}: {
+  pendingLink: PendingLink;
+}): ReactNode {
   const { state, auth } = useAuthState();
-  const pendingLink = usePendingLink();
 
   return (
     <AuthContext value={auth}>

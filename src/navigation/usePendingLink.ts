@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../services/ServicesContext';
+import type { DeviceServices } from '../services/deviceServices';
 
 export interface PendingLink {
   url: string | null;
@@ -10,8 +10,10 @@ export interface PendingLink {
  * The latest link from outside the app that has not been opened yet. It is
  * held above the navigators, so a link received while signed out survives sign-in.
  */
-export function usePendingLink(): PendingLink {
-  const { deepLinks, notifications } = useServices();
+export function usePendingLink({
+  deepLinks,
+  notifications,
+}: DeviceServices): PendingLink {
   const [url, setUrl] = useState<string | null>(null);
 
   useEffect(() => {
