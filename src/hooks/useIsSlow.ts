@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export const SPINNER_DELAY_MS = 1000;
+const SPINNER_DELAY_MS = 1000;
 
 /** True once `isPending` has stayed true for `SPINNER_DELAY_MS`. */
 export function useIsSlow(isPending: boolean): boolean {

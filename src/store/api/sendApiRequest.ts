@@ -14,7 +14,7 @@ import {
   type ApiError,
 } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The request shape that the generated endpoints produce. */
 interface ApiRequest {
