@@ -12,11 +12,7 @@ export interface Stat {
 
 function StatCell({ label, value, color }: Stat): ReactNode {
   return (
-    <View
-      accessible
-      aria-label={`${label}: ${value}`}
-      className="grow items-center"
-    >
+    <View accessible aria-label={`${label}: ${value}`} className="items-center">
       <AppText variant="heading" color={color} isTabular>
         {value}
       </AppText>
@@ -39,7 +35,7 @@ export default function StatStrip({
       {halves.map((half, index) => (
         <View
           key={index}
-          className="max-w-full flex-row flex-wrap gap-2"
+          className="max-w-full flex-row flex-wrap justify-around gap-2"
           style={{ flexGrow: half.length }}
         >
           {half.map(stat => (
