@@ -28,7 +28,8 @@ export default function ProgressRing({
         size={size}
         thickness={thickness}
         borderWidth={0}
-        strokeCap="round"
+        // A round cap draws a dot at zero.
+        strokeCap={progress > 0 ? 'round' : 'butt'}
         color={resolveColor(color)}
         unfilledColor={getTint('foreground')}
       />

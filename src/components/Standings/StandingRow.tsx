@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import type { Standing } from '../../store/api/generated/standings';
 import { colors } from '../../theme/colors';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import { formatHours, formatPercent } from '../../utils/formatStats';
 import LeaguePlayerRow from '../League/LeaguePlayerRow';
@@ -37,7 +38,12 @@ function Position({ position }: { position: number }): ReactNode {
       {position === 1 ? (
         <Crown size={18} color={colors.highlight} fill={colors.highlight} />
       ) : (
-        <AppText weight="semibold" color="foregroundMuted" isTabular>
+        <AppText
+          weight="semibold"
+          color="foregroundMuted"
+          isTabular
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        >
           {position}
         </AppText>
       )}

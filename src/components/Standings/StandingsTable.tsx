@@ -2,6 +2,7 @@ import { formatNet, type Currency } from '@homefelt/domain';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Standing } from '../../store/api/generated/standings';
 import { colors } from '../../theme/colors';
@@ -36,11 +37,13 @@ function StandingsTable({
   const [sortKey, setSortKey] = useState<StandingSortKey>('net');
   const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const drawnRowCount = useDeferredValue(rowCount, INITIAL_ROW_COUNT);
   const rows = orderStandings(standings, sortKey).slice(0, drawnRowCount);
   const hasLongNet = standings.some(
     ({ net }) => formatNet(net, currency).length > MAX_NET_LENGTH_WITH_AVATARS,
   );
+  const hasAvatars = !hasLargeText && !(isNarrow && hasLongNet);
 
   return (
     <>
@@ -63,7 +66,7 @@ function StandingsTable({
                 standing={standing}
                 position={index + 1}
                 isNarrow={isNarrow}
-                hasAvatar={!(isNarrow && hasLongNet)}
+                hasAvatar={hasAvatars}
                 sortKey={sortKey}
                 currency={currency}
               />
