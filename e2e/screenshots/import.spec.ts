@@ -106,6 +106,9 @@ test('import columns and questions', async ({
   await page.getByRole('radio', { name: 'Cash-out' }).click();
   await captureScreen('columns');
   await captureLargeText('columns');
+  await pressButton(page, 'Back');
+  await captureScreen('columns-discard');
+  await pressButton(page, 'Keep editing');
 
   await pressButton(page, 'Continue');
   await page.getByRole('radio', { name: 'March 6' }).click();

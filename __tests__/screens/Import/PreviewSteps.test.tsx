@@ -98,6 +98,17 @@ describe('import columns', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
+  it('asks before a changed column is lost', async () => {
+    await renderPreview();
+    await pressButton(/Columns/);
+    await pressButton(/Saldo/);
+    await selectOption('Cash-out');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('moves a role to the chosen column', async () => {
     const { server } = await renderPreview({
       ...createImportPreview(),

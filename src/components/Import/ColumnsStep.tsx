@@ -11,6 +11,7 @@ import OptionRow from '../Input/OptionRow';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
 import PagedList from '../Layout/PagedList';
+import ConfirmSheet from '../Sheet/ConfirmSheet';
 import Sheet from '../Sheet/Sheet';
 import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
@@ -38,18 +39,25 @@ export default function ColumnsStep({
 }: ColumnsStepProps): ReactNode {
   const [roles, setRoles] = useState(columns.map(column => column.role));
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const rolesError = getColumnRolesError(roles);
+  const hasChanges = columns.some(({ role }, index) => role !== roles[index]);
 
   const handleSelect = (columnIndex: number, role: ImportColumnRole): void => {
     setRoles(assignColumnRole(roles, columnIndex, role));
     setEditedIndex(null);
   };
 
+  const handleDiscard = (): void => {
+    setIsConfirmingBack(false);
+    onBack();
+  };
+
   return (
     <StepLayout
       title="Columns"
       subtitle={sourceName}
-      onBack={onBack}
+      onBack={hasChanges ? () => setIsConfirmingBack(true) : onBack}
       footer={
         <ActionButton
           label="Continue"
@@ -121,6 +129,15 @@ export default function ColumnsStep({
           </ListGroup>
         )}
       </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirmingBack}
+        title="Discard changes?"
+        message="The columns you matched here will be lost."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={handleDiscard}
+        onClose={() => setIsConfirmingBack(false)}
+      />
     </StepLayout>
   );
 }
