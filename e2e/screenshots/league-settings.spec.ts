@@ -52,6 +52,10 @@ test('settings of a commissioner', async ({
   await phone.setAirplaneMode(true);
   await captureScreen('settings-commissioner-offline');
   await phone.setAirplaneMode(false);
+  await captureScreen(
+    'settings-bottom',
+    page.getByRole('button', { name: 'Leave league' }),
+  );
 
   await pressButton('Replace invite code');
   await captureScreen('settings-replace-code');

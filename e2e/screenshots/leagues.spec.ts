@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type {
   League,
   LeagueSummary,
@@ -7,19 +6,6 @@ import type { Standing } from '../../src/store/api/generated/standings';
 import { createLeague, findLeague } from '../support/leagues';
 import { test } from '../support/screenshotFixtures';
 import { LARGE_NET, LONG_LEAGUE_NAME, LONG_PLAYER_NAME } from './extremeValues';
-
-/** Scrolls to the Fish now, and again after each change of display. */
-function scrollToFish(page: Page): Promise<void> {
-  return page
-    .getByTestId('fish-of-the-month')
-    .locator('..')
-    .evaluate(content => {
-      const observer = new ResizeObserver(() =>
-        content.scrollIntoView({ block: 'end' }),
-      );
-      observer.observe(content, { box: 'border-box' });
-    });
-}
 
 test('leagues tab', async ({
   phone,
@@ -130,9 +116,9 @@ test('league home', async ({
   await page.getByRole('tab', { name: 'Dinners' }).click();
   await captureScreen('home-dinners');
 
-  await scrollToFish(page);
-  await captureScreen('home-fish');
-  await captureLargeText('home-fish');
+  const fishCard = page.getByTestId('fish-of-the-month');
+  await captureScreen('home-fish', fishCard);
+  await captureLargeText('home-fish', fishCard);
 
   await page.getByRole('button', { name: 'Invite players' }).click();
   await captureScreen('home-invite');
@@ -168,8 +154,10 @@ test('league home with extreme values', async ({
   await captureScreen('home-extreme');
 
   await phone.setAirplaneMode(true);
-  await scrollToFish(page);
-  await captureScreen('home-offline-no-fish');
+  await captureScreen(
+    'home-offline-no-fish',
+    page.getByTestId('fish-of-the-month'),
+  );
 });
 
 test('a new league', async ({ server, phone, page, captureScreen }) => {

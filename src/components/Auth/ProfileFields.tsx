@@ -20,7 +20,7 @@ export default function ProfileFields({ form }: ProfileFieldsProps): ReactNode {
         name="displayName"
         label="Display name"
         icon={UserRound}
-        placeholder="Your table name"
+        placeholder="Your nickname"
         hint="Shown in standings and chat."
         maxCount={MAX_DISPLAY_NAME_LENGTH}
         autoComplete="nickname"

@@ -65,8 +65,8 @@ export default function DoneStep({
             It’s in the books
           </AppText>
           <AppText color="foregroundMuted" className="text-center">
-            Every night counts all-time. This season’s also count in its
-            standings.
+            These nights now count in the all-time standings and in everyone’s
+            stats.
           </AppText>
         </View>
         <StatStrip

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import SegmentedControl from '../Input/SegmentedControl';
 import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
@@ -82,6 +83,7 @@ function ExampleRow({
             weight={isHeader ? 'semibold' : 'medium'}
             color={isHeader ? 'foregroundMuted' : getCellColor(cellText)}
             isTabular
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
             numberOfLines={1}
             adjustsFontSizeToFit
           >

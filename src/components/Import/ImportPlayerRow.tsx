@@ -66,6 +66,7 @@ export default function ImportPlayerRow({
           )}
         </>
       }
+      hasChevron={false}
       onPress={onPress}
     />
   );

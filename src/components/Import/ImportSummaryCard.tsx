@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ImportSummary } from '../../store/api/generated/imports';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import { formatWithPattern } from '../../utils/formatTime';
 import ChipRow from '../Artwork/ChipRow';
@@ -22,7 +21,7 @@ export default function ImportSummaryCard({
 }: {
   summary: ImportSummary;
 }): ReactNode {
-  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <Card variant="hero">
       <AppText variant="caption">{formatDateRange(summary)}</AppText>

@@ -1,12 +1,11 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServices } from '../../services/ServicesContext';
 import { useGetLatestImportQuery } from '../../store/api/importEndpoints';
 import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import HexMedal from '../Artwork/HexMedal';
 import ActionButton from '../Button/ActionButton';
 import ConnectionHint from '../Feedback/ConnectionHint';
@@ -31,7 +30,7 @@ interface SourceStepProps {
 }
 
 function IntroductionCard(): ReactNode {
-  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <Card variant="hero" className="flex-row items-center gap-3">
       <View className="flex-1 gap-1">

@@ -3,10 +3,12 @@ import Fish from 'lucide-react-native/icons/fish';
 import FishOff from 'lucide-react-native/icons/fish-off';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../hooks/useAccount';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type {
   FishOfTheMonth,
   LeaguePlayer,
 } from '../../store/api/generated/leagues';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import ListRow from '../Layout/ListRow';
 import PlayerName from '../Player/PlayerName';
 import AppText from '../Text/AppText';
@@ -28,12 +30,17 @@ function FishPlayerRow({
 }: FishRowsProps & { player: LeaguePlayer }): ReactNode {
   const account = useAccount();
   const openProfile = useOpenProfile(player);
+  const hasLargeText = useHasLargeText();
   return (
     <ListRow
-      icon={Fish}
+      icon={hasLargeText ? undefined : Fish}
       iconColor="info"
       title={
-        <AppText variant="caption" color="info">
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          color="info"
+        >
           {caption}
         </AppText>
       }
@@ -63,7 +70,14 @@ export default function FishRows(props: FishRowsProps): ReactNode {
     <ListRow
       icon={FishOff}
       iconColor="foregroundMuted"
-      title={<AppText variant="caption">{caption}</AppText>}
+      title={
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        >
+          {caption}
+        </AppText>
+      }
       subtitle={<AppText weight="bold">Nobody qualified</AppText>}
       className="py-1"
     />

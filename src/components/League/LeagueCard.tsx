@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { LeagueSummary } from '../../store/api/generated/leagues';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import ProgressBar from '../Feedback/ProgressBar';
 import Card from '../Layout/Card';
@@ -25,7 +24,7 @@ interface LeagueCardProps {
 }
 
 function SeasonFigures({ league }: LeagueCardProps): ReactNode {
-  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   if (league.viewerStanding === null) {
     return (
       <AppText color="foregroundMuted">

@@ -27,10 +27,12 @@ export default function LeaguePlayerRow({
   return (
     <ListRow
       left={
-        <View className="flex-row items-center gap-2">
-          {left}
-          {hasAvatar && <PlayerAvatar {...toAvatar(player)} />}
-        </View>
+        (hasAvatar || left) && (
+          <View className="flex-row items-center gap-2">
+            {left}
+            {hasAvatar && <PlayerAvatar {...toAvatar(player)} />}
+          </View>
+        )
       }
       title={
         <PlayerName

@@ -57,13 +57,15 @@ export default function CurrencySearch({
         onChangeText={setSearchText}
       />
       <View className="min-h-[296px]">
-        <QueryView
-          isInline
-          query={currenciesQuery}
-          errorTitle="Couldn’t load the currencies"
-        >
-          {renderCurrencies}
-        </QueryView>
+        <View>
+          <QueryView
+            isInline
+            query={currenciesQuery}
+            errorTitle="Couldn’t load the currencies"
+          >
+            {renderCurrencies}
+          </QueryView>
+        </View>
       </View>
     </>
   );

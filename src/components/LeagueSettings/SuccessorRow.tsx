@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { Member } from '../../store/api/generated/members';
 import { useHandOverLeagueMutation } from '../../store/api/leagueEndpoints';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { showSuccessToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
 import LeaguePlayerRow from '../League/LeaguePlayerRow';
@@ -23,7 +22,7 @@ export default function SuccessorRow({
 }: SuccessorRowProps): ReactNode {
   const { membershipId, displayName } = member;
   const isOffline = useIsOffline();
-  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
   const [handOverLeague] = useHandOverLeagueMutation();
 

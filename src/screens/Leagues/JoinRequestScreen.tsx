@@ -15,7 +15,7 @@ import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import LeagueTitle from '../../components/League/LeagueTitle';
 import MutationConfirmSheet from '../../components/Sheet/MutationConfirmSheet';
 import Pill from '../../components/Text/Pill';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { hasErrorStatus } from '../../store/api/apiError';
@@ -24,7 +24,6 @@ import {
   useGetJoinRequestQuery,
   useWithdrawJoinRequestMutation,
 } from '../../store/api/joinRequestEndpoints';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { showInfoToast } from '../../utils/toasts';
 
 const HEADER = <ScreenHeader title="Join request" />;
@@ -53,7 +52,7 @@ function WaitingView({
   onWithdrawn,
 }: WaitingViewProps): ReactNode {
   const isOffline = useIsOffline();
-  const hasLargeText = useFontScale() > MAX_DISPLAY_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <ScreenLayout
