@@ -34,8 +34,7 @@ it('checks an option once the server has saved it', async () => {
 });
 
 it('sends the chosen option', async () => {
-  const server = new FakeServer().hold(SAVE_ROUTE);
-  await renderScreen(StatVisibilityScreen, { server });
+  const { server } = await renderScreen(StatVisibilityScreen);
 
   await fireEventAsync.press(getOption('Only me'));
 
