@@ -17,7 +17,7 @@ export default function ChartCard({
 }: ChartCardProps): ReactNode {
   return (
     <Card className="flex-1 gap-2">
-      <View className="flex-row items-start justify-between gap-3">
+      <View className="flex-row items-baseline justify-between gap-3">
         <AppText
           weight="bold"
           role="heading"

@@ -26,6 +26,7 @@ export default function FriendList({
     ...requests.filter(player => player.relationship === 'requestReceived'),
     ...requests.filter(player => player.relationship === 'requestSent'),
   ];
+  const hasFriends = friends.length > 0;
   const hasOtherPlayers = requests.length > 0 || suggestions.length > 0;
 
   const requestSection = requests.length > 0 && (
@@ -44,7 +45,7 @@ export default function FriendList({
         )}
       </ListGroup>
       <ConnectionHint action="Answering a request" />
-      {friends.length > 0 && <SectionHeading title="Your friends" />}
+      {hasFriends && <SectionHeading title="Your friends" />}
     </>
   );
 
@@ -64,6 +65,13 @@ export default function FriendList({
     </>
   );
 
+  const otherSections = hasOtherPlayers && (
+    <>
+      {requestSection}
+      {suggestionSection}
+    </>
+  );
+
   return (
     <PagedList
       isGrouped
@@ -71,8 +79,8 @@ export default function FriendList({
       paging={friendPaging}
       onRefresh={onRefresh}
       renderItem={({ item }) => <RelatedPlayerRow player={item} />}
-      header={requestSection}
-      footer={suggestionSection}
+      header={hasFriends ? requestSection : otherSections}
+      footer={hasFriends && suggestionSection}
       empty={
         !hasOtherPlayers && (
           <EmptyView

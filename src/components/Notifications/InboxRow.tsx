@@ -9,6 +9,8 @@ import PlayerAvatar from '../Player/PlayerAvatar';
 import AppText from '../Text/AppText';
 import { NOTIFICATION_ICONS } from './notificationIcons';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface InboxRowProps {
   notification: InboxNotification;
   nowMs: number;
@@ -26,7 +28,7 @@ export default function InboxRow({
   const age = formatAge(createdAt, nowMs);
   const ageText = (
     <AppText variant="caption" color="foregroundSubtle">
-      {age}
+      {age.replaceAll(' ', NO_BREAK_SPACE)}
     </AppText>
   );
 
