@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { runPreparedStatement } from '../database/prepared-statement.js';
 
 // A migration runs this file too, so it uses no entity.
 
@@ -11,6 +12,17 @@ const FORMAT_LINES = `(
     '' ORDER BY net DESC, "membershipId")
   FROM league, trim_scale(0.1 ^ league."currencyExponent") AS unit (size), result
   WHERE league.id = session."leagueId" AND result."sessionId" = session.id)`;
+
+// A session has no stored lines if a process of an earlier release locked it after the migration.
+const SELECT_LINES = {
+  name: 'selectExportLines',
+  text: `
+    SELECT "localDate"::text,
+      coalesce((SELECT text FROM export_lines WHERE "sessionId" = session.id), ${FORMAT_LINES}) AS text
+    FROM session
+    WHERE "leagueId" = $1 AND status = 'locked'
+    ORDER BY "startedAt", id`,
+};
 
 interface SessionLines {
   localDate: string;
@@ -42,17 +54,10 @@ export async function backfillExportLines(
   );
 }
 
-/** Oldest session first. A session has no stored lines if a process of an earlier release locked it. */
+/** Oldest session first. */
 export function listExportLines(
   manager: EntityManager,
   leagueId: string,
 ): Promise<SessionLines[]> {
-  return manager.query(
-    `SELECT "localDate"::text,
-       coalesce((SELECT text FROM export_lines WHERE "sessionId" = session.id), ${FORMAT_LINES}) AS text
-     FROM session
-     WHERE "leagueId" = $1 AND status = 'locked'
-     ORDER BY "startedAt", id`,
-    [leagueId],
-  );
+  return runPreparedStatement<SessionLines>(manager, SELECT_LINES, [leagueId]);
 }
