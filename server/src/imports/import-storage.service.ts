@@ -35,6 +35,17 @@ async function listImportedUserIds(
   return rows.map(row => row.userId);
 }
 
+/** Totalling a large file's results for all users at once would block the event loop. */
+async function refreshTotalsPerUser(
+  manager: EntityManager,
+  userIds: string[],
+): Promise<void> {
+  // Sorted, because every writer locks users in the order of their ids.
+  for (const userId of userIds.toSorted()) {
+    await refreshLifetimeTotals(manager, [userId]);
+  }
+}
+
 /** Writes and deletes imports for a caller that has checked access and holds `lockLeague`. */
 @Injectable()
 export class ImportStorageService {
@@ -107,7 +118,7 @@ export class ImportStorageService {
     } else {
       await this.standings.recomputeLeague(manager, leagueId);
     }
-    await refreshLifetimeTotals(manager, userIds);
+    await refreshTotalsPerUser(manager, userIds);
     await this.badges.awardDueBadges(manager, userIds, { isSilent: true });
     await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
     return historyImport;
@@ -130,7 +141,7 @@ export class ImportStorageService {
     await manager.delete(HistoryImport, { id });
 
     await this.standings.recomputeLeague(manager, leagueId);
-    await refreshLifetimeTotals(manager, userIds);
+    await refreshTotalsPerUser(manager, userIds);
     await this.badges.revokeUnearnedBadges(manager, userIds);
     await this.deleteUnusedGuests(manager, guestMembershipIds);
     await this.leagueEvents.publishLeagueUpdated(manager, leagueId);
