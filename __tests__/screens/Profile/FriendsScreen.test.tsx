@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import FriendsScreen from '../../../src/screens/Profile/FriendsScreen';
 import { createPlayerPage, createRelatedPlayer } from '../../fixtures/players';
+import { advanceTime } from '../../support/advanceTime';
 import { FakeServer } from '../../support/FakeServer';
 import { loseConnection } from '../../support/loseConnection';
 import { pressButton } from '../../support/pressButton';
@@ -111,6 +112,36 @@ it('confirms a request sent to a suggested player', async () => {
 
   expect(await screen.findByText('Friend request sent')).toBeOnTheScreen();
 });
+
+it.each([
+  [100, 0],
+  [1000, 1],
+])(
+  'when Cancel is pressed %i ms after Add, sends %i cancellations',
+  async (delayMs, expectedCount) => {
+    const server = createServer()
+      .reply('GET /friend-suggestions', [SUGGESTION])
+      .reply('POST /users/maya/friend-request');
+    await renderScreen(FriendsScreen, { server });
+    await screen.findByText('From your leagues');
+    server
+      .reply('GET /friend-suggestions', [])
+      .reply(
+        'GET /friend-requests',
+        createPlayerPage([
+          createRelatedPlayer({ relationship: 'requestSent' }),
+        ]),
+      );
+    await pressButton('Add friend: Maya');
+    await advanceTime(delayMs);
+
+    await pressButton('Cancel request: Maya');
+
+    expect(
+      server.getRequests('DELETE /users/maya/friend-request'),
+    ).toHaveLength(expectedCount);
+  },
+);
 
 it('offers to add a player found by name', async () => {
   const server = createServer().reply('GET /users', [createRelatedPlayer()]);

@@ -18,6 +18,10 @@ import type {
 } from '../../store/api/generated/friends';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+/** Gives every row the start time of the latest action in any row. */
+const SHARED_RESULT = { fixedCacheKey: 'relationshipAction' };
+
 interface ActionDefinition {
   label: string;
   /** Replaces `label` in a list row. Null leaves only the icon. */
@@ -92,10 +96,11 @@ export function useRelationshipActions(
   player: RelatedPlayer,
 ): RelationshipAction[] {
   const isOffline = useIsOffline();
-  const [sendRequest] = useSendFriendRequestMutation();
-  const [acceptRequest] = useAcceptFriendRequestMutation();
-  const [deleteRequest] = useDeleteFriendRequestMutation();
-  const [unblockPlayer] = useUnblockPlayerMutation();
+  const [sendRequest, { startedTimeStamp: lastActionTimeMs = 0 }] =
+    useSendFriendRequestMutation(SHARED_RESULT);
+  const [acceptRequest] = useAcceptFriendRequestMutation(SHARED_RESULT);
+  const [deleteRequest] = useDeleteFriendRequestMutation(SHARED_RESULT);
+  const [unblockPlayer] = useUnblockPlayerMutation(SHARED_RESULT);
   const [pendingAction, setPendingAction] = useState<ActionDefinition | null>(
     null,
   );
@@ -107,6 +112,10 @@ export function useRelationshipActions(
   };
 
   const handlePress = async (action: ActionDefinition): Promise<void> => {
+    // An action replaces its button, so a double tap would land on Cancel or on the next player's button.
+    if (Math.abs(Date.now() - lastActionTimeMs) < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
     setPendingAction(action);
     const { error } = await mutations[action.mutation]({ userId: player.id });
     setPendingAction(null);
