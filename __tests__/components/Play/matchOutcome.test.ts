@@ -13,7 +13,7 @@ it.each([
     'Maya wins',
     'You were disconnected for too long and forfeited.',
   ],
-  [null, 'void', 'No result', 'You both disconnected, so it doesn’t count.'],
+  [null, 'void', 'No result', 'You both lost the connection.'],
 ] as const)(
   'explains winnerSeatIndex %s with reason %s',
   (winnerSeatIndex, reason, title, explanation) => {

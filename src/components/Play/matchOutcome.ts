@@ -15,7 +15,7 @@ export function summarizeOutcome(
     return {
       kind: 'void',
       title: 'No result',
-      explanation: 'You both disconnected, so it doesn’t count.',
+      explanation: 'You both lost the connection.',
     };
   }
   if (winnerSeatIndex === viewerSeatIndex) {

@@ -85,7 +85,7 @@ export default function MirrorScreen(): ReactNode {
 
             <SectionHeading
               title="How you play"
-              right={<AppText variant="caption">Only you see this</AppText>}
+              right={<AppText variant="caption">Private</AppText>}
             />
             <TendenciesCard profile={mirror} />
           </ScreenScrollView>
