@@ -24,7 +24,7 @@ const SELECT_LINES = {
     ORDER BY "startedAt", id`,
 };
 
-interface SessionLines {
+export interface SessionLines {
   localDate: string;
   text: string;
 }
