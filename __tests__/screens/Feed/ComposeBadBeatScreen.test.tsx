@@ -123,6 +123,34 @@ it('retries with the same id', async () => {
   expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
+describe('a story edited after a failure', () => {
+  async function postEditedStory() {
+    const server = new FakeServer().refuse(POST_ROUTE, 500, 'Try again.');
+    await renderScreen(ComposeBadBeatScreen, { server });
+    await typeStory();
+    await pressButton('Post to feed');
+    await screen.findByText('Try again.');
+    await typeStory('Aces cracked twice.');
+    await pressButton('Post to feed');
+    const postIds = server.getRequests(POST_ROUTE).map(({ body }) => body.id);
+    return { server, postIds };
+  }
+
+  it('is sent with a new id', async () => {
+    const { postIds } = await postEditedStory();
+
+    expect(new Set(postIds).size).toBe(2);
+  });
+
+  it('deletes the earlier attempt', async () => {
+    const { server, postIds } = await postEditedStory();
+
+    expect(server.getRequests(`DELETE /feed/posts/${postIds[0]}`)).toHaveLength(
+      1,
+    );
+  });
+});
+
 it('says that posting needs a connection', async () => {
   const { services } = await renderScreen(ComposeBadBeatScreen);
 

@@ -1,8 +1,7 @@
 import { MAX_BAD_BEAT_LENGTH } from '@homefelt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsFocused } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -16,10 +15,13 @@ import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import { useGoBackWhenFinished } from '../../hooks/useGoBackWhenFinished';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import type { ScreenProps } from '../../navigation/rootStack';
 import { getErrorMessage } from '../../store/api/apiError';
-import { useCreateBadBeatMutation } from '../../store/api/feedEndpoints';
+import {
+  useCreateBadBeatMutation,
+  useDeleteFeedPostMutation,
+} from '../../store/api/feedEndpoints';
 import type { SessionLink } from '../../store/api/generated/feed';
 import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
 import { showSuccessToast } from '../../utils/toasts';
@@ -32,34 +34,37 @@ const badBeatFormSchema = z.object({
   }),
 });
 
-export default function ComposeBadBeatScreen({
-  navigation,
-}: ScreenProps<'ComposeBadBeat'>): ReactNode {
+export default function ComposeBadBeatScreen(): ReactNode {
   const isOffline = useIsOffline();
-  const isFocused = useIsFocused();
-  // One id for the screen's lifetime, so that a retry after a lost response posts once.
-  const [id] = useState(() => createUuid());
   const [session, setSession] = useState<SessionLink | null>(null);
-  const [createBadBeat, { isLoading, isSuccess, error }] =
+  const [createBadBeat, { isLoading, isSuccess, error, originalArgs }] =
     useCreateBadBeatMutation();
+  const [deletePost] = useDeleteFeedPostMutation();
   const form = useForm({
     resolver: zodResolver(badBeatFormSchema),
     defaultValues: { body: '' },
   });
 
-  // Runs after the render in which `DiscardGuard` stops blocking.
-  useEffect(() => {
-    if (isSuccess && isFocused) {
-      showSuccessToast('Posted. Our condolences.');
-      navigation.goBack();
-    }
-  }, [isSuccess, isFocused, navigation]);
+  useGoBackWhenFinished(isSuccess);
 
-  const handlePost = form.handleSubmit(({ body }) =>
-    createBadBeat({
-      createBadBeatRequest: { id, body, sessionId: session?.id },
-    }),
-  );
+  const handlePost = form.handleSubmit(async ({ body }) => {
+    // A failed attempt may have been saved, with only its response lost.
+    const failedRequest = originalArgs?.createBadBeatRequest;
+    const sessionId = session?.id;
+    const isUnchanged =
+      failedRequest?.body === body && failedRequest.sessionId === sessionId;
+    if (failedRequest && !isUnchanged) {
+      deletePost({ postId: failedRequest.id });
+    }
+
+    const id = isUnchanged ? failedRequest.id : createUuid();
+    const result = await createBadBeat({
+      createBadBeatRequest: { id, body, sessionId },
+    });
+    if (!result.error) {
+      showSuccessToast('Posted. Our condolences.');
+    }
+  });
 
   return (
     <ScreenLayout

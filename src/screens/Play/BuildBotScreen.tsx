@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import BotFields from '../../components/Bot/BotFields';
@@ -10,6 +9,7 @@ import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import { useGoBackWhenFinished } from '../../hooks/useGoBackWhenFinished';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { getErrorMessage } from '../../store/api/apiError';
@@ -27,14 +27,8 @@ export default function BuildBotScreen({
   const { control, formState, getValues, handleSubmit } = useBotForm(bot);
   const [saveBot] = useSaveBotMutation();
   const isOffline = useIsOffline();
-  const isFocused = useIsFocused();
 
-  // An effect, because `DiscardGuard` must render as inactive first.
-  useEffect(() => {
-    if (isFinished && isFocused) {
-      navigation.goBack();
-    }
-  }, [isFinished, isFocused, navigation]);
+  useGoBackWhenFinished(isFinished);
 
   const handleSave = handleSubmit(async saveBotRequest => {
     const { error } = await saveBot({ botId, saveBotRequest });

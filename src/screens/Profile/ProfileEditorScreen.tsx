@@ -1,6 +1,5 @@
 import { cleanDisplayName } from '@homefelt/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import ProfileFields from '../../components/Auth/ProfileFields';
@@ -14,18 +13,15 @@ import PlayerAvatar from '../../components/Player/PlayerAvatar';
 import ConfirmSheet from '../../components/Sheet/ConfirmSheet';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
 import { useAccount } from '../../hooks/useAccount';
+import { useGoBackWhenFinished } from '../../hooks/useGoBackWhenFinished';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import type { ScreenProps } from '../../navigation/rootStack';
 import { useEditProfileMutation } from '../../store/api/accountEndpoints';
 import { getErrorMessage, hasErrorStatus } from '../../store/api/apiError';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 
-export default function ProfileEditorScreen({
-  navigation,
-}: ScreenProps<'ProfileEditor'>): ReactNode {
+export default function ProfileEditorScreen(): ReactNode {
   const { id, profile } = useAccount();
   const isOffline = useIsOffline();
-  const isFocused = useIsFocused();
   const [editProfile, { isSuccess }] = useEditProfileMutation();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
   const form = useProfileForm({
@@ -38,12 +34,7 @@ export default function ProfileEditorScreen({
   const losesCheck =
     profile.verified && cleanDisplayName(typedName) !== profile.displayName;
 
-  // Runs after the render in which `DiscardGuard` stops blocking.
-  useEffect(() => {
-    if (isSuccess && isFocused) {
-      navigation.goBack();
-    }
-  }, [isSuccess, isFocused, navigation]);
+  useGoBackWhenFinished(isSuccess);
 
   const handleSave = form.handleSubmit(async ({ displayName, city }) => {
     setIsWarningOpen(false);
