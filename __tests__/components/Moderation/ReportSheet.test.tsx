@@ -64,6 +64,16 @@ it('sends a changed reason with the earlier note', async () => {
   ]);
 });
 
+it('requires details for "Something else"', async () => {
+  await renderScreen(ReportingScreen);
+  await pressButton('first');
+  await pressButton('Something else');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Say what happened.')).toBeOnTheScreen();
+});
+
 it('disables sending while offline', async () => {
   const server = new FakeServer();
   await fillReport(server);

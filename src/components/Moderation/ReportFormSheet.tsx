@@ -25,10 +25,15 @@ import SheetFooter from '../Sheet/SheetFooter';
 import ErrorText from '../Text/ErrorText';
 import { REPORT_REASON_LABELS, REPORT_REASONS } from './reportReasons';
 
-const reportFormSchema = z.object({
-  reason: z.enum(REPORT_REASONS),
-  note: createTextFieldSchema({ maxLength: MAX_REPORT_NOTE_LENGTH }),
-});
+const reportFormSchema = z
+  .object({
+    reason: z.enum(REPORT_REASONS),
+    note: createTextFieldSchema({ maxLength: MAX_REPORT_NOTE_LENGTH }),
+  })
+  .refine(({ reason, note }) => reason !== 'other' || note !== '', {
+    path: ['note'],
+    message: 'Say what happened.',
+  });
 
 interface ReportFormSheetProps {
   target: ReportTarget;
@@ -50,9 +55,12 @@ export default function ReportFormSheet({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { note: '' },
   });
+  const noteLabel =
+    form.getValues('reason') === 'other' ? 'Details' : 'Details (optional)';
 
   const handleReasonSelect = (reason: ReportReason): void => {
     form.setValue('reason', reason);
+    form.clearErrors();
     setIsChoosingReason(false);
   };
 
@@ -108,10 +116,10 @@ export default function ReportFormSheet({
           <FormTextField
             control={form.control}
             name="note"
-            label="Details (optional)"
+            label={noteLabel}
             isLabelHidden
             icon={MessageSquareText}
-            placeholder="Details (optional)"
+            placeholder={noteLabel}
             enterKeyHint="done"
           />
           <SheetFooter>
