@@ -7,7 +7,7 @@ import EmptyView from '../Feedback/EmptyView';
 import QueryView, { type QueryResult } from '../Feedback/QueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import type { Paging } from '../Layout/NextPageStatus';
-import PagedList from '../Layout/PagedList';
+import PagedList, { CARDS_PER_SCREEN } from '../Layout/PagedList';
 
 interface ReviewQueueProps<Item> {
   query: QueryResult<{ pages: { items: Item[] }[] }> & Paging;
@@ -41,6 +41,7 @@ export default function ReviewQueue<Item>({
     >
       {({ pages }) => (
         <PagedList
+          initialNumToRender={CARDS_PER_SCREEN}
           data={pages.flatMap(page => page.items)}
           keyExtractor={getKey}
           renderItem={({ item }) => renderCard(item)}

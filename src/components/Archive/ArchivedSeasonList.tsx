@@ -5,7 +5,7 @@ import { useArchivedSeasonPagesInfiniteQuery } from '../../store/api/seasonEndpo
 import { formatWithPattern } from '../../utils/formatTime';
 import EmptyView from '../Feedback/EmptyView';
 import QueryView from '../Feedback/QueryView';
-import PagedList from '../Layout/PagedList';
+import PagedList, { CARDS_PER_SCREEN } from '../Layout/PagedList';
 import CardSkeletons from '../League/CardSkeletons';
 import ArchivedSeasonCard from './ArchivedSeasonCard';
 
@@ -27,6 +27,7 @@ export default function ArchivedSeasonList({
     >
       {({ pages }) => (
         <PagedList
+          initialNumToRender={CARDS_PER_SCREEN}
           data={pages.flatMap(page => page.items)}
           keyExtractor={season => season.id}
           renderItem={({ item }) => (

@@ -12,6 +12,9 @@ import NextPageStatus, { type Paging } from './NextPageStatus';
 import { useContentStyle } from './useContentStyle';
 import { useRefreshControl } from './useRefreshControl';
 
+/** The `initialNumToRender` of a list of cards. The default of 10 suits rows. */
+export const CARDS_PER_SCREEN = 5;
+
 interface PagedListProps<Item> extends Omit<
   FlatListProps<Item>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent'

@@ -9,7 +9,7 @@ import FeedCard from '../../components/Feed/FeedCard';
 import PostOptionsSheet from '../../components/Feed/PostOptionsSheet';
 import QueryView from '../../components/Feedback/QueryView';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
-import PagedList from '../../components/Layout/PagedList';
+import PagedList, { CARDS_PER_SCREEN } from '../../components/Layout/PagedList';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import TabHeader from '../../components/Layout/TabHeader';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -67,6 +67,7 @@ export default function FeedScreen(): ReactNode {
           <PagedList
             ref={listRef}
             testID="feed-list"
+            initialNumToRender={CARDS_PER_SCREEN}
             data={pages.flatMap(page => page.items)}
             renderItem={({ item }) => (
               <FeedCard post={item} onOptionsPress={setSelectedPost} />

@@ -6,7 +6,7 @@ import CityField from '../../components/City/CityField';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import EmptyView from '../../components/Feedback/EmptyView';
 import QueryView from '../../components/Feedback/QueryView';
-import PagedList from '../../components/Layout/PagedList';
+import PagedList, { CARDS_PER_SCREEN } from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import CardSkeletons from '../../components/League/CardSkeletons';
@@ -47,6 +47,7 @@ export default function FindTableScreen({
       >
         {({ pages }) => (
           <PagedList
+            initialNumToRender={CARDS_PER_SCREEN}
             data={pages.flatMap(page => page.items)}
             keyExtractor={league => league.id}
             renderItem={({ item }) => <PublicLeagueCard league={item} />}
