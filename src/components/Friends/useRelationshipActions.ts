@@ -16,9 +16,9 @@ import type {
   RelatedPlayer,
   Relationship,
 } from '../../store/api/generated/friends';
+import { isDoubleTap } from '../../utils/isDoubleTap';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
 /** Gives every row the start time of the latest action in any row. */
 const SHARED_RESULT = { fixedCacheKey: 'relationshipAction' };
 
@@ -113,7 +113,7 @@ export function useRelationshipActions(
 
   const handlePress = async (action: ActionDefinition): Promise<void> => {
     // An action replaces its button, so a double tap would land on Cancel or on the next player's button.
-    if (Math.abs(Date.now() - lastActionTimeMs) < DOUBLE_TAP_INTERVAL_MS) {
+    if (isDoubleTap(lastActionTimeMs)) {
       return;
     }
     setPendingAction(action);

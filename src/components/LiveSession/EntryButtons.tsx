@@ -8,12 +8,11 @@ import {
   getPlayer,
   type LiveSession,
 } from '../../store/ledger/liveSession';
+import { isDoubleTap } from '../../utils/isDoubleTap';
 import ActionButton from '../Button/ActionButton';
 import { getNextBuyIn } from './nextBuyIn';
 import { useEntryActions } from './useEntryActions';
 import type { SessionSheet } from './useSheetStack';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface EntryButtonsProps {
   session: LiveSession;
@@ -37,9 +36,7 @@ export default function EntryButtons({
 
   const handleBuyIn = (): void => {
     // A double tap would log two entries, and Undo would remove only one.
-    if (
-      Math.abs(Date.now() - lastBuyInTimeMs.current) < DOUBLE_TAP_INTERVAL_MS
-    ) {
+    if (isDoubleTap(lastBuyInTimeMs.current)) {
       return;
     }
     lastBuyInTimeMs.current = Date.now();

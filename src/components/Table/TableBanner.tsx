@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getTint, resolveColor, type ThemeColor } from '../../theme/themeColor';
 import TableLabel from './TableLabel';
-import { useAnnouncement } from './useAnnouncement';
 
 interface TableBannerProps {
   icon: LucideIcon;

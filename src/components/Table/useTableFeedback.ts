@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../services/ServicesContext';
-import { useAnnouncement } from './useAnnouncement';
 
 interface TableFeedbackState {
   status: string;

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 
 interface ErrorTextProps {
@@ -11,12 +11,7 @@ export default function ErrorText({
   message,
   className,
 }: ErrorTextProps): ReactNode {
-  // iOS has no live regions, so VoiceOver would not read a new error.
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;
