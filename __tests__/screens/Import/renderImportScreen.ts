@@ -1,3 +1,4 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import ImportHistoryScreen from '../../../src/screens/Import/ImportHistoryScreen';
 import type { PickedFile } from '../../../src/services/deviceServices';
 import {
@@ -43,4 +44,18 @@ export async function renderWithPickedFile(
   });
   await pressButton('Choose file');
   return rendered;
+}
+
+export function renderPreview(preview = createImportPreview()) {
+  return renderWithPickedFile(
+    createImportServer().reply(PREVIEW_ROUTE, preview),
+  );
+}
+
+export async function selectOption(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
+}
+
+export function getLatestPreviewBody(server: FakeServer): unknown {
+  return server.getRequests(PREVIEW_ROUTE).at(-1)?.body;
 }

@@ -8,7 +8,7 @@ import QueryView from '../Feedback/QueryView';
 import ScreenScrollView from '../Layout/ScreenScrollView';
 import StandingsTable from '../Standings/StandingsTable';
 import SectionHeading from '../Text/SectionHeading';
-import StandingsSkeleton from './StandingsSkeleton';
+import StandingsTableSkeleton from './StandingsTableSkeleton';
 
 export default function AllTimeStandings({
   league,
@@ -26,7 +26,7 @@ export default function AllTimeStandings({
     <QueryView
       query={standingsQuery}
       errorTitle="Couldn’t load the all-time table"
-      skeleton={<StandingsSkeleton />}
+      skeleton={<StandingsTableSkeleton />}
     >
       {standings => (
         <ScreenScrollView onRefresh={standingsQuery.refetch}>

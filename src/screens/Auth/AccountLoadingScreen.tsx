@@ -5,7 +5,7 @@ import QueryView, {
 } from '../../components/Feedback/QueryView';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import TabHeader from '../../components/Layout/TabHeader';
-import LeagueListSkeleton from '../../components/League/LeagueListSkeleton';
+import LeaguesTabSkeleton from '../../components/League/LeaguesTabSkeleton';
 import { useAuth } from '../../hooks/useAuth';
 
 interface AccountLoadingScreenProps {
@@ -29,7 +29,7 @@ export default function AccountLoadingScreen({
       <QueryView
         query={query}
         errorTitle="Couldn’t load your account"
-        skeleton={<LeagueListSkeleton />}
+        skeleton={<LeaguesTabSkeleton />}
       >
         {() => null}
       </QueryView>

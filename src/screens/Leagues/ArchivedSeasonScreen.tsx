@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import ChampionHero from '../../components/Archive/ChampionHero';
-import StandingsSkeleton from '../../components/Archive/StandingsSkeleton';
+import StandingsTableSkeleton from '../../components/Archive/StandingsTableSkeleton';
 import EmptyView from '../../components/Feedback/EmptyView';
 import Notice from '../../components/Feedback/Notice';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
@@ -103,7 +103,7 @@ export default function ArchivedSeasonScreen({
               <SkeletonBlock width={70} height={12} />
               <SkeletonBlock width={200} height={30} />
             </View>
-            <StandingsSkeleton />
+            <StandingsTableSkeleton />
           </>
         }
       >

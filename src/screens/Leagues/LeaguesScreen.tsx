@@ -9,7 +9,7 @@ import TabHeader from '../../components/Layout/TabHeader';
 import AddLeagueActions from '../../components/League/AddLeagueActions';
 import JoinRequestList from '../../components/League/JoinRequestList';
 import LeagueCard from '../../components/League/LeagueCard';
-import LeagueListSkeleton from '../../components/League/LeagueListSkeleton';
+import LeaguesTabSkeleton from '../../components/League/LeaguesTabSkeleton';
 import NoLeaguesView from '../../components/League/NoLeaguesView';
 import { useSeasonDayRefetch } from '../../components/League/useSeasonDayRefetch';
 import NotificationBell from '../../components/Notifications/NotificationBell';
@@ -36,7 +36,7 @@ export default function LeaguesScreen(): ReactNode {
             isInline
             query={joinRequestsQuery}
             errorTitle={ERROR_TITLE}
-            skeleton={<LeagueListSkeleton />}
+            skeleton={<LeaguesTabSkeleton />}
           >
             {() => <NoLeaguesView />}
           </QueryView>
@@ -73,7 +73,7 @@ export default function LeaguesScreen(): ReactNode {
       <QueryView
         query={leaguesQuery}
         errorTitle={ERROR_TITLE}
-        skeleton={<LeagueListSkeleton />}
+        skeleton={<LeaguesTabSkeleton />}
       >
         {renderLeagues}
       </QueryView>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import CardSkeletons from './CardSkeletons';
 
-export default function LeagueListSkeleton(): ReactNode {
+export default function LeaguesTabSkeleton(): ReactNode {
   return (
     <>
       <View className="flex-row justify-between">

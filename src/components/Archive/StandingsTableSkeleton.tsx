@@ -4,7 +4,7 @@ import SkeletonBlock from '../Feedback/SkeletonBlock';
 import SkeletonRows from '../Feedback/SkeletonRows';
 import HeadingSkeleton from '../League/HeadingSkeleton';
 
-export default function StandingsSkeleton(): ReactNode {
+export default function StandingsTableSkeleton(): ReactNode {
   return (
     <>
       <HeadingSkeleton />
