@@ -61,6 +61,7 @@ function FishPlayerRow({
 /** One month's outcome: a row for each tied player, or one that says nobody qualified. */
 export default function FishRows(props: FishRowsProps): ReactNode {
   const { fish, caption } = props;
+  const hasLargeText = useHasLargeText();
   if (fish.players.length > 0) {
     return fish.players.map(player => (
       <FishPlayerRow key={player.membershipId} player={player} {...props} />
@@ -68,7 +69,7 @@ export default function FishRows(props: FishRowsProps): ReactNode {
   }
   return (
     <ListRow
-      icon={FishOff}
+      icon={hasLargeText ? undefined : FishOff}
       iconColor="foregroundMuted"
       title={
         <AppText

@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../navigation/rootStack';
 import { useChannel } from '../../realtime/useChannel';
 import type { ArchivedSeason } from '../../store/api/generated/seasons';
 import { useGetArchivedSeasonQuery } from '../../store/api/seasonEndpoints';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 
 const PROVISIONAL_MESSAGE =
@@ -44,7 +45,10 @@ function SeasonResults({ season }: SeasonResultsProps): ReactNode {
       <SectionHeading
         title={isProvisional ? 'Standings so far' : 'Final standings'}
         right={
-          <AppText variant="caption">
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          >
             {formatCount(season.sessionCount, 'session')}
           </AppText>
         }

@@ -55,7 +55,7 @@ export default function LeagueSettingsScreen({
                 <ListRow
                   icon={FileSpreadsheet}
                   title="Import history"
-                  subtitle="From a spreadsheet or Poker Now"
+                  subtitle="Spreadsheet or Poker Now"
                   onPress={() =>
                     navigation.navigate('ImportHistory', { leagueId })
                   }
