@@ -7,8 +7,8 @@ import EmptyView from '../Feedback/EmptyView';
 import QueryView from '../Feedback/QueryView';
 import ScreenScrollView from '../Layout/ScreenScrollView';
 import StandingsTable from '../Standings/StandingsTable';
+import StandingsTableSkeleton from '../Standings/StandingsTableSkeleton';
 import SectionHeading from '../Text/SectionHeading';
-import StandingsTableSkeleton from './StandingsTableSkeleton';
 
 export default function AllTimeStandings({
   league,

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useListFriendRecordsQuery } from '../../store/api/head2headEndpoints';
 import LinkButton from '../Button/LinkButton';
 import ChartCard from '../Chart/ChartCard';
+import SectionQueryView from '../Feedback/SectionQueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import RecordBars from './RecordBars';
-import SectionQueryView from './SectionQueryView';
 
 /** The viewer's record against friends and their mirrors, as a page of Your Game. */
 export default function Head2HeadChart(): ReactNode {

@@ -5,6 +5,7 @@ import type {
 } from '../../store/api/generated/matches';
 import { useListMatchHandsQuery } from '../../store/api/matchEndpoints';
 import ConnectionHint from '../Feedback/ConnectionHint';
+import SectionQueryView from '../Feedback/SectionQueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import SkeletonRows from '../Feedback/SkeletonRows';
 import ChallengeButton from './ChallengeButton';
@@ -13,7 +14,6 @@ import { getLiveOpponent } from './matchPlayers';
 import MatchResultView from './MatchResultView';
 import MatchStats from './MatchStats';
 import MirrorMatchButton from './MirrorMatchButton';
-import SectionQueryView from './SectionQueryView';
 
 interface LiveMatchResultProps {
   match: LiveMatch;

@@ -6,8 +6,8 @@ import type { SessionSummary } from '../../store/api/generated/sessions';
 import { useListSessionPagesInfiniteQuery } from '../../store/api/sessionEndpoints';
 import { formatWithPattern } from '../../utils/formatTime';
 import EmptyView from '../Feedback/EmptyView';
+import HeadingSkeleton from '../Feedback/HeadingSkeleton';
 import QueryView from '../Feedback/QueryView';
-import SkeletonBlock from '../Feedback/SkeletonBlock';
 import SkeletonRows from '../Feedback/SkeletonRows';
 import ListGroupItem from '../Layout/ListGroupItem';
 import PagedList from '../Layout/PagedList';
@@ -74,8 +74,8 @@ export default function SessionList({
             query={query}
             errorTitle="Couldn’t load the sessions"
             skeleton={
-              <View className="gap-3 pt-2">
-                <SkeletonBlock width={120} height={22} />
+              <View className="gap-3">
+                <HeadingSkeleton />
                 <SkeletonRows rowCount={7} />
               </View>
             }

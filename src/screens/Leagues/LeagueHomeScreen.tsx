@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import IconButton from '../../components/Button/IconButton';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
-import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import InviteSheet from '../../components/Invite/InviteSheet';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
@@ -16,6 +15,7 @@ import SeasonCard from '../../components/League/SeasonCard';
 import { useLeague } from '../../components/League/useLeague';
 import LiveSessionBanner from '../../components/Session/LiveSessionBanner';
 import CurrentStandings from '../../components/Standings/CurrentStandings';
+import StandingsTableSkeleton from '../../components/Standings/StandingsTableSkeleton';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ScreenProps } from '../../navigation/rootStack';
 import type { League } from '../../store/api/generated/leagues';
@@ -76,9 +76,7 @@ export default function LeagueHomeScreen({
           <>
             <SkeletonBlock height={84} />
             <SkeletonBlock height={44} />
-            <SkeletonBlock height={22} width={100} />
-            <SkeletonBlock height={46} />
-            <SkeletonRows />
+            <StandingsTableSkeleton />
           </>
         }
       >

@@ -1,6 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
+import HeadingSkeleton from '../../components/Feedback/HeadingSkeleton';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import ExportResultsRow from '../../components/Import/ExportResultsRow';
@@ -9,7 +10,6 @@ import ListRow from '../../components/Layout/ListRow';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
-import HeadingSkeleton from '../../components/League/HeadingSkeleton';
 import LeagueQueryView from '../../components/League/LeagueQueryView';
 import { useLeague } from '../../components/League/useLeague';
 import LeagueOverviewCard from '../../components/LeagueSettings/LeagueOverviewCard';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import PagedList from '../../components/Layout/PagedList';
+import PagedList, { CARDS_PER_SCREEN } from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import HandReviewCard from '../../components/Play/HandReviewCard';
@@ -21,7 +21,7 @@ export default function HandReviewScreen({
       <PagedList
         data={hands}
         keyExtractor={(_hand, index) => String(index)}
-        initialNumToRender={5}
+        initialNumToRender={CARDS_PER_SCREEN}
         renderItem={({ item, index }) => (
           <HandReviewCard
             hand={item}

@@ -1,6 +1,7 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
 import QueryView from '../../components/Feedback/QueryView';
+import SectionQueryView from '../../components/Feedback/SectionQueryView';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
@@ -12,7 +13,6 @@ import MedalHeroSkeleton from '../../components/Mirror/MedalHeroSkeleton';
 import RundownCard from '../../components/Mirror/RundownCard';
 import TendenciesCard from '../../components/Mirror/TendenciesCard';
 import TierProgressCard from '../../components/Mirror/TierProgressCard';
-import SectionQueryView from '../../components/Play/SectionQueryView';
 import AppText from '../../components/Text/AppText';
 import SectionHeading from '../../components/Text/SectionHeading';
 import {

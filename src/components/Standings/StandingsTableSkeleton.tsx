@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { radii } from '../../theme/metrics';
+import HeadingSkeleton from '../Feedback/HeadingSkeleton';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import SkeletonRows from '../Feedback/SkeletonRows';
-import HeadingSkeleton from '../League/HeadingSkeleton';
 
 export default function StandingsTableSkeleton(): ReactNode {
   return (

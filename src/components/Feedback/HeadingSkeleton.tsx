@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import SkeletonBlock from '../Feedback/SkeletonBlock';
+import SkeletonBlock from './SkeletonBlock';
 
 /** The skeleton of a `SectionHeading`. */
 export default function HeadingSkeleton(): ReactNode {

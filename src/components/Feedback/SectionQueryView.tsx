@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import LoadingView from '../Feedback/LoadingView';
-import type { QueryResult } from '../Feedback/QueryView';
+import LoadingView from './LoadingView';
+import type { QueryResult } from './QueryView';
 import RetryRow from './RetryRow';
 
 interface SectionQueryViewProps<Data> {
