@@ -46,10 +46,10 @@ export default function CodeField({
         <TextInput
           aria-label="Sign-in code"
           autoFocus
-          caretHidden
           autoComplete="one-time-code"
           inputMode="numeric"
           keyboardAppearance="dark"
+          // Hides the caret. `caretHidden` would also disable the Paste menu.
           selectionColor="transparent"
           style={[StyleSheet.absoluteFill, styles.input]}
           value={value}
