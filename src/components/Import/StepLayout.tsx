@@ -1,9 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import ScreenHeader from '../Layout/ScreenHeader';
 import ScreenLayout from '../Layout/ScreenLayout';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+import DiscardGuard from '../Sheet/DiscardGuard';
 
 interface StepLayoutProps {
   title: string;
@@ -22,15 +20,6 @@ export default function StepLayout({
   onBack,
   children,
 }: StepLayoutProps): ReactNode {
-  const navigation = useNavigation();
-  usePreventRemove(true, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) {
-      onBack();
-    } else {
-      navigation.dispatch(action);
-    }
-  });
-
   return (
     <ScreenLayout
       header={
@@ -39,6 +28,11 @@ export default function StepLayout({
       footer={footer}
     >
       {children}
+      <DiscardGuard
+        hasUnsavedChanges
+        message="Nothing has been imported yet."
+        onBack={onBack}
+      />
     </ScreenLayout>
   );
 }

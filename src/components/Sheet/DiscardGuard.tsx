@@ -6,15 +6,20 @@ interface DiscardGuardProps {
   /** Must be false by the time a successful save leaves the screen. */
   hasUnsavedChanges: boolean;
   message?: string;
+  /** Replaces the question for a back button or gesture. A link still asks. */
+  onBack?(): void;
 }
 
-/** Asks before a back button or gesture leaves a screen with unsaved input. */
+/** Asks before a back button, gesture or link leaves a screen with unsaved input. */
 export default function DiscardGuard({
   hasUnsavedChanges,
   message = 'What you entered here won’t be saved.',
+  onBack,
 }: DiscardGuardProps): ReactNode {
-  const { isConfirming, confirmExit, cancelExit } =
-    useExitGuard(hasUnsavedChanges);
+  const { isConfirming, confirmExit, cancelExit } = useExitGuard(
+    hasUnsavedChanges,
+    onBack,
+  );
 
   return (
     <ConfirmSheet
