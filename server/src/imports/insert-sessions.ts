@@ -7,6 +7,8 @@ import type { Season } from '../seasons/season.entity.js';
 import type { HistoryImport } from './history-import.entity.js';
 import type { PlannedSession } from './planning/plan-sessions.js';
 
+const INSERT_BATCH_SIZE = 250;
+
 export interface ImportDestination {
   league: League;
   currentSeason: Season;
@@ -15,7 +17,7 @@ export interface ImportDestination {
 }
 
 /** Sends each table's rows as one JSON value, because a statement takes at most 65,535 parameters. */
-export async function insertSessions(
+async function insertBatch(
   manager: EntityManager,
   plannedSessions: PlannedSession[],
   destination: ImportDestination,
@@ -66,4 +68,23 @@ export async function insertSessions(
     manager,
     sessionRows.map(session => session.id),
   );
+}
+
+/** Inserts in batches, because serializing all rows of a large import at once blocks the event loop. */
+export async function insertSessions(
+  manager: EntityManager,
+  plannedSessions: PlannedSession[],
+  destination: ImportDestination,
+): Promise<void> {
+  for (
+    let index = 0;
+    index < plannedSessions.length;
+    index += INSERT_BATCH_SIZE
+  ) {
+    await insertBatch(
+      manager,
+      plannedSessions.slice(index, index + INSERT_BATCH_SIZE),
+      destination,
+    );
+  }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_IMPORT_BYTE_COUNT } from '@homefelt/domain';
+import { addCalendarDays, MAX_IMPORT_BYTE_COUNT } from '@homefelt/domain';
 import { describe, expect, it, vi } from 'vitest';
 import { Badge } from '../../src/badges/badge.entity.js';
 import { Membership } from '../../src/memberships/membership.entity.js';
@@ -39,6 +39,23 @@ describe('import', () => {
     expect(await listAllTimeStandings(league)).toMatchObject([
       { displayName: 'Ana', kind: 'guest', net: 1000, dinnerCount: 1 },
       { displayName: 'Ben', kind: 'guest', net: -1000, dinnerCount: 0 },
+    ]);
+  });
+
+  it('stores every session of a file that needs several insert batches', async () => {
+    const league = await createTestLeague(server);
+    const sessions = Array.from({ length: 600 }, (_, index) => [
+      addCalendarDays('2024-01-01', index),
+      { Ana: 1, Ben: -1 },
+    ]);
+
+    await createTestImport(league, {
+      text: createHistoryCsv(Object.fromEntries(sessions)),
+    });
+
+    expect(await listAllTimeStandings(league)).toMatchObject([
+      { displayName: 'Ana', net: 60_000 },
+      { displayName: 'Ben', net: -60_000 },
     ]);
   });
 
