@@ -24,7 +24,7 @@ const SELECT_LINES = {
     ORDER BY "startedAt", id`,
 };
 
-export interface SessionLines {
+interface SessionLines {
   localDate: string;
   text: string;
 }

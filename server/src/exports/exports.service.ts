@@ -1,12 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../clock/clock.js';
-import { listRoster } from '../imports/planning/roster.js';
 import { LeagueAccessService } from '../leagues/league-access.service.js';
 import { getLocalDate } from '../leagues/league-time.js';
-import { listExportLines } from './export-lines.js';
 import type { ResultsExport } from './export.schemas.js';
-import { formatResultsCsv } from './results-csv.js';
+import { createResultsCsv } from './results-csv.js';
 
 /** "Büro Runde" gives "Büro-Runde-results-2026-03-05.csv". */
 function createExportFileName(leagueName: string, localDate: string): string {
@@ -22,25 +20,19 @@ export class ExportsService {
     private readonly leagueAccess: LeagueAccessService,
   ) {}
 
-  async exportResults(
-    userId: string,
-    leagueId: string,
-  ): Promise<ResultsExport> {
-    const { manager } = this.dataSource;
-    const { league } = await this.leagueAccess.assertActiveMember(
-      manager,
-      userId,
-      leagueId,
-    );
-    const [sessions, roster] = await Promise.all([
-      listExportLines(manager, leagueId),
-      listRoster(manager, leagueId),
-    ]);
-    const today = getLocalDate(this.clock.now(), league.timeZone);
-    return {
-      fileName: createExportFileName(league.name, today),
-      csv: formatResultsCsv(sessions, roster),
-      sessionCount: sessions.length,
-    };
+  exportResults(userId: string, leagueId: string): Promise<ResultsExport> {
+    // One snapshot, so that the roster has the player of every result.
+    return this.dataSource.transaction('REPEATABLE READ', async manager => {
+      const { league } = await this.leagueAccess.assertActiveMember(
+        manager,
+        userId,
+        leagueId,
+      );
+      const today = getLocalDate(this.clock.now(), league.timeZone);
+      return {
+        fileName: createExportFileName(league.name, today),
+        ...(await createResultsCsv(manager, leagueId)),
+      };
+    });
   }
 }

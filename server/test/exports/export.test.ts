@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { ExportLines } from '../../src/exports/export-lines.entity.js';
 import type { ResultsExport } from '../../src/exports/export.schemas.js';
@@ -188,22 +187,6 @@ describe('export', () => {
     await server.manager.deleteAll(ExportLines);
 
     expect(await getExport(league)).toEqual(expectedExport);
-  });
-
-  it('asks for a retry rather than write a result without its name', async () => {
-    const league = await createTestLeague(server);
-    const session = await playTestSession(server, league, [
-      { player: league.commissioner, net: 0 },
-    ]);
-    await server.manager.update(ExportLines, session.id, {
-      text: `${randomUUID()},,,0.00,,USD\r\n`,
-    });
-
-    const response = await league.commissioner.api.get(
-      `/leagues/${league.id}/export`,
-    );
-
-    expect(response.body.code).toBe('RESULTS_CHANGED');
   });
 
   it('is open to any member', async () => {
