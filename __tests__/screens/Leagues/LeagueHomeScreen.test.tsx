@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import Crown from 'lucide-react-native/icons/crown';
 import QRCode from 'react-native-qrcode-svg';
 import LeagueHomeScreen from '../../../src/screens/Leagues/LeagueHomeScreen';
 import {
@@ -105,6 +106,19 @@ describe('the standings', () => {
     fireEvent.press(screen.getByText('Show more players'));
 
     expect(screen.getByText('Player 26')).toBeOnTheScreen();
+  });
+
+  it('crown each player tied for the most money', async () => {
+    await renderHome({
+      standings: [
+        createStanding('Maya', { rank: 1, net: 500 }),
+        createStanding('Theo', { rank: 2, net: 500 }),
+        createStanding('Ray', { rank: 3, net: -1000 }),
+      ],
+    });
+    await screen.findByText('Ray');
+
+    expect(screen.UNSAFE_getAllByType(Crown)).toHaveLength(2);
   });
 
   it('mark a guest', async () => {

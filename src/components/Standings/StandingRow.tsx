@@ -25,17 +25,22 @@ interface StandingFiguresProps {
 interface StandingRowProps extends StandingFiguresProps {
   /** From 1, in the order of `sortKey`. */
   position: number;
+  /** First, or tied with the first for money, as co-champions are. */
+  isLeader: boolean;
   hasAvatar: boolean;
 }
 
-function Position({ position }: { position: number }): ReactNode {
+function Position({
+  position,
+  isLeader,
+}: Pick<StandingRowProps, 'position' | 'isLeader'>): ReactNode {
   return (
     <View
       role="img"
       aria-label={formatOrdinal(position)}
       className="min-w-5 items-center"
     >
-      {position === 1 ? (
+      {isLeader ? (
         <Crown size={18} color={colors.highlight} fill={colors.highlight} />
       ) : (
         <AppText
@@ -113,6 +118,7 @@ function OtherFigures({
 
 function StandingRow({
   position,
+  isLeader,
   hasAvatar,
   ...figuresProps
 }: StandingRowProps): ReactNode {
@@ -125,7 +131,7 @@ function StandingRow({
       hasAvatar={hasAvatar}
       hasPills={!isNarrow}
       isHighlighted={standing.userId === account.id}
-      left={<Position position={position} />}
+      left={<Position position={position} isLeader={isLeader} />}
       subtitle={<OtherFigures {...figuresProps} />}
       right={<SortedFigure {...figuresProps} />}
     />

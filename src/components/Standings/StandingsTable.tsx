@@ -65,6 +65,9 @@ function StandingsTable({
               <StandingRow
                 standing={standing}
                 position={index + 1}
+                isLeader={
+                  sortKey === 'net' ? standing.net === rows[0].net : index === 0
+                }
                 isNarrow={isNarrow}
                 hasAvatar={hasAvatars}
                 sortKey={sortKey}
