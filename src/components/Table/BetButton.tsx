@@ -20,6 +20,7 @@ interface BetButtonProps {
   label: string;
   /** Omit it to disable the button. */
   onPress?(): void;
+  isSubmitting?: boolean;
 }
 
 /** Each kind has a fixed share of the row, so that no button moves under the thumb. */
@@ -27,17 +28,19 @@ export default function BetButton({
   kind,
   label,
   onPress,
+  isSubmitting = false,
 }: BetButtonProps): ReactNode {
+  const isDisabled = !onPress || isSubmitting;
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={!onPress}
+      disabled={isDisabled}
       onPress={onPress}
       className={clsx(
         'h-[52px] items-center justify-center rounded-full border px-2 active:opacity-70',
         KINDS[kind].className,
-        !onPress && 'opacity-30',
+        isDisabled && 'opacity-30',
       )}
     >
       <TableLabel weight="bold" color={KINDS[kind].color} adjustsFontSizeToFit>

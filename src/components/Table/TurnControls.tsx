@@ -34,10 +34,6 @@ export default function TurnControls({
   const [isConfirmingFold, setIsConfirmingFold] = useState(false);
   const isSubmissionSlow = useIsSlow(isSubmitting);
 
-  if (isSubmitting) {
-    return <ControlPanel header={isSubmissionSlow && 'Sending your move…'} />;
-  }
-
   const { hand, isOvertimeHand } = view;
   const { callAmount } = legalActions;
   const checkOrCall = getCheckOrCall(legalActions);
@@ -54,24 +50,24 @@ export default function TurnControls({
     ? () => setIsConfirmingFold(true)
     : handleFold;
 
+  const submissionText = isSubmissionSlow && 'Sending your move…';
+  const prompt = canChooseSize ? (
+    <BetSizePicker
+      betSize={betSize}
+      raiseTo={raiseTo}
+      range={range}
+      onChange={setBetSize}
+    />
+  ) : (
+    status || 'Your move'
+  );
+
   return (
-    <ControlPanel
-      header={
-        canChooseSize ? (
-          <BetSizePicker
-            betSize={betSize}
-            raiseTo={raiseTo}
-            range={range}
-            onChange={setBetSize}
-          />
-        ) : (
-          status || 'Your move'
-        )
-      }
-    >
+    <ControlPanel header={isSubmitting ? submissionText : prompt}>
       <BetButton
         kind="fold"
         label="Fold"
+        isSubmitting={isSubmitting}
         onPress={callAmount > 0 ? handleFoldPress : undefined}
       />
       <BetButton
@@ -81,6 +77,7 @@ export default function TurnControls({
           amount: callAmount,
           isAllIn: false,
         })}
+        isSubmitting={isSubmitting}
         onPress={() => onAction(checkOrCall)}
       />
       {canRaise ? (
@@ -91,6 +88,7 @@ export default function TurnControls({
             amount: raiseTo,
             isAllIn: raiseTo === range.maxRaiseTo,
           })}
+          isSubmitting={isSubmitting}
           onPress={() => onAction({ type: 'raise', raiseTo })}
         />
       ) : (
