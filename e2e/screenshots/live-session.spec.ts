@@ -165,7 +165,7 @@ test('re-entry and duplicates', async ({
   ]);
   await phone.launchApp({ player, link });
   await page.getByText('Possible duplicate').waitFor();
-  await captureScreen('duplicate');
+  await captureScreen('duplicate', page.getByText('Possible duplicate'));
   await pressButton(page, 'End session');
   await captureScreen('end-blocked');
   await pressSheetButton(page, 'Cash out Maya');

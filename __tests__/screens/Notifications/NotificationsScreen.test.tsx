@@ -55,7 +55,7 @@ it('shows the offline banner without a connection', async () => {
 it('suggests finding friends when empty', async () => {
   const { navigations } = await renderInbox();
 
-  await pressButton('Find friends');
+  await pressButton('Add friends');
 
   expect(navigations).toMatchObject([{ name: 'Friends' }]);
 });

@@ -27,9 +27,9 @@ const SPARKLES = [
   { transform: 'translate(62 12) scale(0.5)', color: colors.foreground },
 ];
 const CARDS = [
-  { rank: 'A', suit: 'spades' },
-  { rank: 'K', suit: 'hearts' },
-  { rank: 'Q', suit: 'clubs' },
+  { rank: 'A', suit: 'hearts' },
+  { rank: 'K', suit: 'spades' },
+  { rank: 'Q', suit: 'diamonds' },
 ] as const;
 const CHIPS = [
   { left: 30, top: 94, diameter: 24, color: colors.loss },

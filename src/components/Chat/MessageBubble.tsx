@@ -38,6 +38,9 @@ export default function MessageBubble({
   const { author, text } = message;
   const statusText = getStatusText(message);
   const statusWidth = STATUS_WIDTH * useFontScale();
+  const isRefused = Boolean(message.write?.refusalMessage);
+  const ownFillClass = isRefused ? 'bg-loss/15' : 'bg-brandDeep';
+  const ownStatusColor = isRefused ? 'loss' : 'foreground';
 
   const gesture = Gesture.Race(
     Gesture.Tap()
@@ -63,7 +66,9 @@ export default function MessageBubble({
         onAccessibilityAction={handleAccessibilityAction}
         className={clsx(
           'rounded-[18px] px-3.5 py-2',
-          isOwn ? 'rounded-br-md bg-brandDeep' : 'rounded-bl-md bg-cardRaised',
+          isOwn
+            ? ['rounded-br-md', ownFillClass]
+            : 'rounded-bl-md bg-cardRaised',
         )}
       >
         {hasAuthorName && (
@@ -84,7 +89,7 @@ export default function MessageBubble({
           <AppText
             variant="pill"
             weight="regular"
-            color={isOwn ? 'foreground' : 'foregroundMuted'}
+            color={isOwn ? ownStatusColor : 'foregroundMuted'}
             className="absolute bottom-0 right-0"
           >
             {statusText}

@@ -12,7 +12,7 @@ interface RecapStatProps {
 
 function RecapStat({ label, children }: RecapStatProps): ReactNode {
   return (
-    <View accessible className="min-w-[28%] max-w-full grow">
+    <View accessible className="min-w-[29%] max-w-full">
       {children}
       <AppText variant="caption">{label}</AppText>
     </View>

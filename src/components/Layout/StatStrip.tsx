@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ThemeColor } from '../../theme/themeColor';
 import AppText from '../Text/AppText';
 import Card from './Card';
@@ -10,9 +11,21 @@ export interface Stat {
   color?: ThemeColor;
 }
 
-function StatCell({ label, value, color }: Stat): ReactNode {
+/** Four cells of large text take two rows. Equal widths align their columns. */
+const GRID_CELL_WIDTH = 112;
+
+interface StatCellProps extends Stat {
+  minWidth: number;
+}
+
+function StatCell({ label, value, color, minWidth }: StatCellProps): ReactNode {
   return (
-    <View accessible aria-label={`${label}: ${value}`} className="items-center">
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      className="items-center"
+      style={{ minWidth }}
+    >
       <AppText variant="heading" color={color} isTabular>
         {value}
       </AppText>
@@ -27,6 +40,7 @@ export default function StatStrip({
 }: {
   stats: readonly Stat[];
 }): ReactNode {
+  const isGrid = useHasLargeText() && stats.length === 4;
   const middleIndex = Math.ceil(stats.length / 2);
   const halves = [stats.slice(0, middleIndex), stats.slice(middleIndex)];
 
@@ -39,7 +53,11 @@ export default function StatStrip({
           style={{ flexGrow: half.length }}
         >
           {half.map(stat => (
-            <StatCell key={stat.label} {...stat} />
+            <StatCell
+              key={stat.label}
+              {...stat}
+              minWidth={isGrid ? GRID_CELL_WIDTH : 0}
+            />
           ))}
         </View>
       ))}

@@ -22,7 +22,7 @@ function CommissionerButtons({
         icon={isNarrow ? undefined : UserPlus}
         variant="secondary"
         size="compact"
-        className="min-w-[42%] max-w-full grow"
+        className="min-w-[48%] max-w-full grow"
         onPress={() => onOpenSheet({ kind: 'addPlayer' })}
       />
       <ActionButton
@@ -30,7 +30,7 @@ function CommissionerButtons({
         icon={isNarrow ? undefined : Lock}
         variant="secondary"
         size="compact"
-        className="min-w-[42%] max-w-full grow"
+        className="min-w-[48%] max-w-full grow"
         onPress={() => onOpenSheet({ kind: 'end' })}
       />
     </View>

@@ -1,4 +1,5 @@
 import { formatMoney } from '@homefelt/domain';
+import clsx from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +14,8 @@ import ActionButton from '../Button/ActionButton';
 import { getNextBuyIn } from './nextBuyIn';
 import { useEntryActions } from './useEntryActions';
 import type { SessionSheet } from './useSheetStack';
+
+const MAX_LABEL_LENGTH_WITH_ICON = 12;
 
 interface EntryButtonsProps {
   session: LiveSession;
@@ -34,6 +37,14 @@ export default function EntryButtons({
   const { type, actionLabel } = getNextBuyIn(session, membershipId);
   const lastBuyInTimeMs = useRef(0);
 
+  const buyInLabel = `${actionLabel} ${formatMoney(session.buyIn, session.currency)}`;
+  const hasIcon = !isNarrow && buyInLabel.length <= MAX_LABEL_LENGTH_WITH_ICON;
+  // Equal halves where the labels fit, and stacked where they do not.
+  const buttonClass = clsx(
+    'max-w-full grow',
+    isNarrow ? 'min-w-[43%]' : 'min-w-[48%]',
+  );
+
   const handleBuyIn = (): void => {
     // A double tap would log two entries, and Undo would remove only one.
     if (isDoubleTap(lastBuyInTimeMs.current)) {
@@ -52,22 +63,22 @@ export default function EntryButtons({
             participant.status === 'cashedOut' ? 'Edit cash-out' : 'Cash out'
           }
           variant="secondary"
-          className="min-w-[42%] max-w-full grow"
+          className={buttonClass}
           onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}
         />
       ) : (
         <ActionButton
           label="Other amount"
           variant="secondary"
-          className="min-w-[42%] max-w-full grow"
+          className={buttonClass}
           onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}
         />
       )}
       {getPlayer(session, membershipId).isActive && (
         <ActionButton
-          label={`${actionLabel} ${formatMoney(session.buyIn, session.currency)}`}
-          icon={isNarrow ? undefined : Plus}
-          className="min-w-[42%] max-w-full grow"
+          label={buyInLabel}
+          icon={hasIcon ? Plus : undefined}
+          className={buttonClass}
           onPress={handleBuyIn}
         />
       )}

@@ -15,6 +15,7 @@ import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import ErrorText from '../../components/Text/ErrorText';
 import { useGoBackWhenFinished } from '../../hooks/useGoBackWhenFinished';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../store/api/apiError';
@@ -74,6 +75,10 @@ export default function ComposeBadBeatScreen(): ReactNode {
       }
       footer={
         <>
+          <ErrorText
+            message={error ? getErrorMessage(error) : undefined}
+            className="text-center"
+          />
           <ConnectionHint action="Posting" />
           <ActionButton
             label="Post to feed"
@@ -91,7 +96,6 @@ export default function ComposeBadBeatScreen(): ReactNode {
           label="What happened?"
           placeholder="Aces, all in before the flop, and then…"
           maxCount={MAX_BAD_BEAT_LENGTH}
-          error={error ? getErrorMessage(error) : undefined}
           style={styles.story}
           multiline
           autoFocus

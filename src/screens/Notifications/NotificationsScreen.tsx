@@ -91,9 +91,9 @@ export default function NotificationsScreen({
               <EmptyView
                 icon={Bell}
                 title="Nothing yet"
-                message="Game nights, seat requests and friend requests show up here."
+                message="Game nights, join requests and friend requests show up here."
                 action={{
-                  label: 'Find friends',
+                  label: 'Add friends',
                   onPress: () => navigation.navigate('Friends'),
                 }}
               />

@@ -15,6 +15,7 @@ import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import ErrorText from '../../components/Text/ErrorText';
 import VerificationDetails from '../../components/Verification/VerificationDetails';
 import VerificationHero from '../../components/Verification/VerificationHero';
 import VerificationSkeleton from '../../components/Verification/VerificationSkeleton';
@@ -67,6 +68,10 @@ export default function VerificationScreen(): ReactNode {
       footer={
         canRequest && (
           <>
+            <ErrorText
+              message={error ? getErrorMessage(error) : undefined}
+              className="text-center"
+            />
             <ConnectionHint action="Sending a request" />
             <ActionButton
               label="Send request"
@@ -96,7 +101,6 @@ export default function VerificationScreen(): ReactNode {
                   placeholder="Who you are, where you play and who can vouch for you"
                   hint="Only reviewers read it."
                   maxCount={MAX_VERIFICATION_NOTE_LENGTH}
-                  error={error ? getErrorMessage(error) : undefined}
                   multiline
                 />
               }
