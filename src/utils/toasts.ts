@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -19,11 +20,14 @@ const LONG_DURATION_MS = 6000;
 
 function presentToast(content: ToastContent): void {
   const needsAttention = content.kind === 'error' || content.action;
-  Toast.show({
-    type: 'message',
-    props: content,
-    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
+  // The change that the toast reports is drawn first.
+  startTransition(() =>
+    Toast.show({
+      type: 'message',
+      props: content,
+      visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    }),
+  );
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 

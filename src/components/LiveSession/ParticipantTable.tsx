@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { getPlayer, type LiveSession } from '../../store/ledger/liveSession';
 import ListGroup from '../Layout/ListGroup';
-import AppText from '../Text/AppText';
 import ParticipantRow from './ParticipantRow';
+import ParticipantTableHeader from './ParticipantTableHeader';
 import type { SessionSheet } from './useSheetStack';
-import { COLUMN_LABELS, useTableLayout } from './useTableLayout';
+import { useTableLayout } from './useTableLayout';
 
 interface ParticipantTableProps {
   session: LiveSession;
@@ -40,27 +39,7 @@ export default function ParticipantTable({
 
   return (
     <ListGroup>
-      <View aria-hidden className="flex-row flex-wrap px-3.5 py-2.5">
-        <AppText
-          variant="caption"
-          className="grow"
-          style={{ flexBasis: layout.minPlayerWidth }}
-        >
-          Player
-        </AppText>
-        <View className="ml-auto max-w-full flex-row">
-          {COLUMN_LABELS.map((label, index) => (
-            <AppText
-              key={label}
-              variant="caption"
-              className="shrink text-right"
-              style={{ width: layout.columnWidths[index] }}
-            >
-              {label}
-            </AppText>
-          ))}
-        </View>
-      </View>
+      <ParticipantTableHeader layout={layout} />
       {orderedParticipants.map(participant => (
         <ParticipantRow
           key={participant.membershipId}

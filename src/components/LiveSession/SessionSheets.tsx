@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import AddPlayerSheet from './AddPlayerSheet';
 import BalanceSheet from './BalanceSheet';
 import BuyInSheet from './BuyInSheet';
@@ -9,7 +9,7 @@ import EndSheet from './EndSheet';
 import PlayerSheet from './PlayerSheet';
 import type { SessionSheetProps } from './useSheetStack';
 
-export default function SessionSheets(props: SessionSheetProps): ReactNode {
+function SessionSheets(props: SessionSheetProps): ReactNode {
   return (
     <>
       <PlayerSheet {...props} />
@@ -23,3 +23,10 @@ export default function SessionSheets(props: SessionSheetProps): ReactNode {
     </>
   );
 }
+
+// While every sheet is closed, an entry need not re-render them.
+export default memo(
+  SessionSheets,
+  (previousProps, nextProps) =>
+    !previousProps.sheets.topSheet && !nextProps.sheets.topSheet,
+);
