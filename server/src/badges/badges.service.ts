@@ -27,14 +27,12 @@ async function listDueBadges(
 ): Promise<BadgeKey[]> {
   const metricsByUserId = await getMetricsByUserId(manager, userIds);
   // Sorted, so that concurrent awards lock their keys in the same order.
-  return userIds
-    .toSorted()
-    .flatMap(userId =>
-      listDueBadgeCodes(metricsByUserId[userId]).map(code => ({
-        userId,
-        code,
-      })),
-    );
+  return userIds.toSorted().flatMap(userId =>
+    listDueBadgeCodes(metricsByUserId[userId]).map(code => ({
+      userId,
+      code,
+    })),
+  );
 }
 
 @Injectable()
