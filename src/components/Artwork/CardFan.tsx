@@ -11,6 +11,8 @@ interface CardFanProps {
   spreadDegrees?: number;
   /** Fraction of `cardWidth` that adjacent cards share. */
   overlapRatio?: number;
+  /** Set it to false where other artwork would cover a part of each suit symbol. */
+  hasPips?: boolean;
 }
 
 const ARC_DROP_RATIO = 0.1;
@@ -20,6 +22,7 @@ export default function CardFan({
   cardWidth,
   spreadDegrees = 22,
   overlapRatio = 0.2,
+  hasPips = true,
 }: CardFanProps): ReactNode {
   const overlap = cardWidth * overlapRatio;
   const centerIndex = (cards.length - 1) / 2;
@@ -35,7 +38,7 @@ export default function CardFan({
         return (
           <View key={index} style={{ marginLeft: -overlap, transform }}>
             {card ? (
-              <PlayingCard {...card} width={cardWidth} />
+              <PlayingCard {...card} width={cardWidth} hasPip={hasPips} />
             ) : (
               <CardBack width={cardWidth} />
             )}

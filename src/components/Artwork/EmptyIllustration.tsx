@@ -90,6 +90,7 @@ export default function EmptyIllustration({
           cardWidth={44 * scale}
           spreadDegrees={22}
           overlapRatio={0.45}
+          hasPips={false}
         />
       </View>
       {CHIPS.map(chip => (

@@ -14,6 +14,7 @@ export interface CardFace {
 
 interface PlayingCardProps extends CardFace {
   width: number;
+  hasPip?: boolean;
 }
 
 const SPOKEN_RANKS: Record<string, string> = {
@@ -23,7 +24,12 @@ const SPOKEN_RANKS: Record<string, string> = {
   A: 'Ace',
 };
 
-function PlayingCard({ rank, suit, width }: PlayingCardProps): ReactNode {
+function PlayingCard({
+  rank,
+  suit,
+  width,
+  hasPip = true,
+}: PlayingCardProps): ReactNode {
   const isRed = suit === 'hearts' || suit === 'diamonds';
   const color = isRed ? artworkColors.redSuit : artworkColors.blackSuit;
   const rankStyle = {
@@ -42,13 +48,15 @@ function PlayingCard({ rank, suit, width }: PlayingCardProps): ReactNode {
       aria-label={`${SPOKEN_RANKS[rank] ?? rank} of ${suit}`}
       style={[styles.card, getCardFrame(width)]}
     >
-      <Svg width="100%" height="100%" viewBox="0 0 100 140">
-        <Path
-          d={SUIT_PATHS[suit]}
-          fill={color}
-          transform="translate(35 74) scale(0.54)"
-        />
-      </Svg>
+      {hasPip && (
+        <Svg width="100%" height="100%" viewBox="0 0 100 140">
+          <Path
+            d={SUIT_PATHS[suit]}
+            fill={color}
+            transform="translate(35 74) scale(0.54)"
+          />
+        </Svg>
+      )}
       <Text allowFontScaling={false} style={[styles.rank, rankStyle]}>
         {rank}
       </Text>

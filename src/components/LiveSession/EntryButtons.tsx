@@ -68,7 +68,7 @@ export default function EntryButtons({
         />
       ) : (
         <ActionButton
-          label="Other amount"
+          label={isNarrow ? 'Custom' : 'Other amount'}
           variant="secondary"
           className={buttonClass}
           onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}

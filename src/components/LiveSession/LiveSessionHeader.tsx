@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useServerTime } from '../../hooks/useServerTime';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import {
   formatClock,
   formatTimeOfDay,
@@ -19,6 +20,7 @@ function SessionClock({ startedAt }: { startedAt: string }): ReactNode {
     <Pill
       hasDot
       color="profit"
+      maxFontScale={MAX_DISPLAY_FONT_SCALE}
       label={formatClock(nowMs - Date.parse(startedAt))}
     />
   );

@@ -6,12 +6,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import DealtCard from './DealtCard';
-import { getCardEmphasis } from './showdown';
+import { getCardEmphasis, type CardEmphasis } from './showdown';
 import type { Point } from './tableLayout';
 
 const CARD_ROTATIONS = ['-5deg', '5deg'];
 const CARD_INTERVAL_MS = 140;
-const FOLDED_OPACITY = 0.25;
 const FOLDED_SCALE = 0.85;
 
 interface HoleCardsProps {
@@ -31,10 +30,15 @@ export default function HoleCards({
   isFolded,
   winningCards,
 }: HoleCardsProps): ReactNode {
+  // Folded face-up cards stay, dimmed. Translucent ones would show the table's rail.
+  const isHidden = isFolded && cards === null;
   const foldStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isFolded ? FOLDED_OPACITY : 1),
+    opacity: withTiming(isHidden ? 0 : 1),
     transform: [{ scale: withTiming(isFolded ? FOLDED_SCALE : 1) }],
   }));
+
+  const getEmphasis = (card: Card): CardEmphasis =>
+    isFolded ? 'dimmed' : getCardEmphasis(card, winningCards);
 
   return (
     <Animated.View style={[styles.row, foldStyle]}>
@@ -47,9 +51,7 @@ export default function HoleCards({
           <DealtCard
             card={cards ? cards[index] : null}
             width={cardWidth}
-            emphasis={
-              cards ? getCardEmphasis(cards[index], winningCards) : 'normal'
-            }
+            emphasis={cards ? getEmphasis(cards[index]) : 'normal'}
             origin={deckOffset}
             delayMs={index * CARD_INTERVAL_MS}
           />

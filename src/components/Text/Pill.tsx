@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/metrics';
 import { getTint, resolveColor, type ThemeColor } from '../../theme/themeColor';
 import AppText from './AppText';
 
@@ -10,6 +11,7 @@ interface PillProps {
   color?: ThemeColor;
   icon?: LucideIcon;
   hasDot?: boolean;
+  maxFontScale?: number;
   className?: string;
 }
 
@@ -18,6 +20,7 @@ function Pill({
   color = 'foregroundMuted',
   icon: Icon,
   hasDot = false,
+  maxFontScale = MAX_FONT_SCALE,
   className,
 }: PillProps): ReactNode {
   return (
@@ -39,6 +42,7 @@ function Pill({
         variant="pill"
         color={color}
         isTabular
+        maxFontSizeMultiplier={maxFontScale}
         numberOfLines={1}
         className="shrink"
       >
