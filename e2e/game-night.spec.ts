@@ -64,7 +64,7 @@ test('locks a session with a guest, a re-entry, an offline phone and 1.50 missin
     await pressSheetButton(page, 'Cash out');
     await submitChipCount(page, '50');
     await getParticipantRow(page, reenteringMember).click();
-    await pressSheetButton(page, 'Back in $20');
+    await pressSheetButton(page, 'Buy in $20');
   });
 
   await test.step('reconnect the phone', async () => {

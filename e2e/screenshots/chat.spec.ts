@@ -32,10 +32,10 @@ test('chat', async ({
   await phone.network.failResponse('POST /leagues/:id/messages', {
     status: 404,
     code: 'LEAGUE_NOT_FOUND',
-    message: 'No league found',
+    message: 'You’re not in this league.',
   });
   await phone.setAirplaneMode(false);
-  await page.getByText('No league found').waitFor();
+  await page.getByText('You’re not in this league.').waitFor();
   await captureScreen('chat-refused');
 });
 

@@ -119,7 +119,10 @@ test('import columns and questions', async ({
   await captureScreen('question-year');
   await pressButton(page, 'Continue');
   await page.getByText('How the file is read').waitFor();
-  await captureScreen('preview-answers');
+  await captureScreen(
+    'preview-answers',
+    page.getByText('How the file is read'),
+  );
 });
 
 test('import of a Poker Now ledger', async ({

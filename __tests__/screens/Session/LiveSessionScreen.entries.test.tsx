@@ -23,7 +23,7 @@ describe('the one-tap button', () => {
   it.each([
     ['Buy in $20', 'buyin', []],
     ['Rebuy $20', 'rebuy', [VIEWER_BUY_IN]],
-    ['Back in $20', 'buyin', [VIEWER_BUY_IN, VIEWER_CASH_OUT]],
+    ['Buy in $20', 'buyin', [VIEWER_BUY_IN, VIEWER_CASH_OUT]],
   ])('reads "%s" and logs a %s', async (label, type, entries) => {
     const { server } = await renderLiveSession(createSessionServer(entries));
 

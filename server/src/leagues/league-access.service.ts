@@ -6,7 +6,7 @@ import { ACTIVE_MEMBER, Membership } from '../memberships/membership.entity.js';
 import type { League } from './league.entity.js';
 import {
   CommissionerOnlyException,
-  LeagueNotFoundException,
+  NoLeagueAccessException,
 } from './league.exceptions.js';
 import { lockLeague } from './lock-league.js';
 
@@ -69,7 +69,7 @@ export class LeagueAccessService implements OnModuleInit {
   ): Promise<LeagueAccess> {
     const access = await findAccess(manager, userId, leagueId);
     if (!access) {
-      throw new LeagueNotFoundException();
+      throw new NoLeagueAccessException();
     }
     return access;
   }

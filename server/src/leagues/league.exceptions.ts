@@ -8,6 +8,17 @@ export class LeagueNotFoundException extends ApiException {
   }
 }
 
+/** An unknown league gets it too, so it does not reveal that a league exists. */
+export class NoLeagueAccessException extends ApiException {
+  constructor() {
+    super(
+      HttpStatus.NOT_FOUND,
+      'LEAGUE_NOT_FOUND',
+      'You’re not in this league.',
+    );
+  }
+}
+
 export class CommissionerOnlyException extends ApiException {
   constructor() {
     super(

@@ -41,7 +41,7 @@ export function renderJoinPage(inviteCode: string): string {
     <p>Take a seat in a home poker league.</p>
     <p class="code">${inviteCode}</p>
     <a href="homefelt://join/${inviteCode}">Open in Homefelt</a>
-    <p>Nothing happens? Install Homefelt, tap Join by code and enter this code.</p>`);
+    <p>No app yet? Install Homefelt, tap “Join by code” and enter the code above.</p>`);
 }
 
 export function renderBrokenLinkPage(): string {

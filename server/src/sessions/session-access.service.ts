@@ -3,7 +3,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { runPreparedStatement } from '../database/prepared-statement.js';
 import { ChannelAccessService } from '../events/channel-access.service.js';
 import type { League } from '../leagues/league.entity.js';
-import { LeagueNotFoundException } from '../leagues/league.exceptions.js';
+import { NoLeagueAccessException } from '../leagues/league.exceptions.js';
 import type { SessionRow } from './session.entity.js';
 import { SessionNotFoundException } from './session.exceptions.js';
 
@@ -53,7 +53,7 @@ function toSessionAccess(
   }
   const { league, viewerMembershipId, ...session } = row;
   if (viewerMembershipId === null) {
-    throw new LeagueNotFoundException();
+    throw new NoLeagueAccessException();
   }
   const isCommissioner = league.commissionerId === userId;
   return { session, league, viewerMembershipId, isCommissioner };

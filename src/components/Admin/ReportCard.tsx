@@ -58,7 +58,7 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
             color="loss"
           />
           <AppText variant="caption">
-            from {report.reporter.displayName}
+            Reported by {report.reporter.displayName}
           </AppText>
         </View>
         {report.note !== '' && (

@@ -11,7 +11,7 @@ import PagedList from '../Layout/PagedList';
 import FishRows from '../League/FishRows';
 import AppText from '../Text/AppText';
 
-const FISH_RULE = `Named on the 1st: the member with the month’s lowest net, from at least ${FISH_MIN_SESSION_COUNT} sessions.`;
+const FISH_RULE = `Fish of the Month goes to the member with the lowest net over ${FISH_MIN_SESSION_COUNT} or more sessions.`;
 
 const RULE_CAPTION = <AppText variant="caption">{FISH_RULE}</AppText>;
 

@@ -60,7 +60,7 @@ export default function ActionButton({
         'flex-row items-center justify-center gap-2 rounded-full border px-4 py-1 active:opacity-70',
         VARIANTS[variant].className,
         SIZES[size].className,
-        isInactive && 'opacity-50',
+        isInactive && !isSlow && 'opacity-50',
         className,
       )}
     >

@@ -50,7 +50,7 @@ export default function IconButton({
       className={clsx(
         'h-11 w-11 items-center justify-center active:opacity-60',
         VARIANT_CLASSES[variant],
-        isInactive && 'opacity-50',
+        isInactive && !isSlow && 'opacity-50',
         className,
       )}
     >
@@ -59,7 +59,7 @@ export default function IconButton({
       ) : (
         <Icon size={20} color={resolveColor(color)} />
       )}
-      <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />
+      <CountBadge count={badgeCount} className="absolute -top-1 right-0" />
     </Pressable>
   );
 }

@@ -13,7 +13,7 @@ import LinkButton from '../Button/LinkButton';
 import { useTopScreen } from '../Layout/useTopScreen';
 import AppText from '../Text/AppText';
 
-/** How far the toast extends past the header's content on each side. */
+/** How far the toast extends past the header's content at its top and left. */
 const OVERHANG = 4;
 const BACK_BUTTON_CLEARANCE = sizes.touchTarget + spacing.gap;
 
@@ -32,7 +32,7 @@ export default function ToastCard({
   const safeArea = useSafeAreaInsets();
   const hasBackButton = useTopScreen().stackIndex > 0;
   const { Icon, color } = KINDS[kind];
-  const sideMargin = spacing.screenMargin - OVERHANG;
+  const leftMargin = spacing.screenMargin - OVERHANG;
 
   return (
     <Pressable
@@ -43,8 +43,8 @@ export default function ToastCard({
       className="min-h-[52px] flex-row items-center gap-2 self-stretch rounded-2xl border border-outlineStrong bg-cardRaised px-3"
       style={{
         marginTop: safeArea.top + OVERHANG,
-        marginLeft: sideMargin + (hasBackButton ? BACK_BUTTON_CLEARANCE : 0),
-        marginRight: sideMargin,
+        marginLeft: leftMargin + (hasBackButton ? BACK_BUTTON_CLEARANCE : 0),
+        marginRight: spacing.screenMargin,
         boxShadow: artworkShadows.card,
       }}
     >

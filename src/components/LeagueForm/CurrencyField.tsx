@@ -33,7 +33,7 @@ export default function CurrencyField({
         label="Currency"
         icon={isNarrow ? undefined : Banknote}
         text={value.code}
-        hint={isLocked ? 'Fixed after a session.' : undefined}
+        hint={isLocked ? 'Can’t change now.' : undefined}
         isDisabled={isLocked}
         onPress={() => setIsSearching(true)}
       />

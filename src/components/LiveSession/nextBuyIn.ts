@@ -14,10 +14,7 @@ export function getNextBuyIn(
   membershipId: string,
 ): NextBuyIn {
   const participant = findParticipant(session, membershipId);
-  if (!participant) {
-    return { type: 'buyin', actionLabel: 'Buy in' };
-  }
-  return participant.status === 'cashedOut'
-    ? { type: 'buyin', actionLabel: 'Back in' }
+  return !participant || participant.status === 'cashedOut'
+    ? { type: 'buyin', actionLabel: 'Buy in' }
     : { type: 'rebuy', actionLabel: 'Rebuy' };
 }

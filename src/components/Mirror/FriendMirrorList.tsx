@@ -30,6 +30,7 @@ export default function FriendMirrorList({
           message="Take on a friend’s mirror, even while they sleep."
           action={{
             label: 'Add friends',
+            variant: 'secondary',
             onPress: () => navigation.navigate('Friends'),
           }}
         />

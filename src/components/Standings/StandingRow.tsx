@@ -88,10 +88,15 @@ function OtherFigures({
   isNarrow,
 }: StandingFiguresProps): ReactNode {
   const { net, winRate, hours, dinnerCount, sessionCount } = standing;
+  // A narrow row has no room for the pill beside the name.
+  const hasGuestCaption = isNarrow && standing.kind === 'guest';
   if (sortKey !== 'net') {
+    const detail = hasGuestCaption
+      ? 'Guest'
+      : formatCount(sessionCount, 'session');
     return (
       <AppText variant="caption" numberOfLines={1}>
-        {`${formatNet(net, currency)} · ${formatCount(sessionCount, 'session')}`}
+        {`${formatNet(net, currency)} · ${detail}`}
       </AppText>
     );
   }
@@ -100,7 +105,7 @@ function OtherFigures({
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       <AppText variant="caption" numberOfLines={1} className="shrink">
-        {`${formatPercent(winRate)} wins${hoursText}`}
+        {`${hasGuestCaption ? 'Guest · ' : ''}${formatPercent(winRate)} wins${hoursText}`}
       </AppText>
       {dinnerCount > 0 && (
         <View

@@ -129,7 +129,7 @@ export default function JoinRequestScreen({
           <EmptyView
             icon={DoorClosed}
             title="No seat this time"
-            message="The commissioner declined your request. Ask again, or find another game."
+            message="The commissioner declined your request. Try another game near you."
             action={{
               label: 'Find a Table',
               onPress: () => navigation.replace('FindTable'),
