@@ -101,7 +101,10 @@ for (const state of ['empty', 'loading', 'error'] as const) {
     await interceptors[state]();
     await phone.launchApp({ player, link: 'play' });
     await page.getByRole('button', HEAD2HEAD_BUTTON).waitFor();
-    await captureScreen(`hub-${state}`);
+    // The hub does not wait for data, so it has no loading state.
+    if (state !== 'loading') {
+      await captureScreen(`hub-${state}`);
+    }
 
     await page.getByRole('button', HEAD2HEAD_BUTTON).click();
     await captureScreen(`head2head-${state}`);

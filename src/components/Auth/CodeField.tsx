@@ -10,6 +10,8 @@ interface CodeFieldProps {
   value: string;
   onChange(code: string): void;
   error?: string;
+  /** False when `error` is not about the code, such as a lost connection. */
+  isInvalid: boolean;
 }
 
 /** One invisible input over six boxes, so that paste and autofill work. */
@@ -17,9 +19,10 @@ export default function CodeField({
   value,
   onChange,
   error,
+  isInvalid,
 }: CodeFieldProps): ReactNode {
   const getBorderClass = (digitIndex: number): string => {
-    if (error) {
+    if (isInvalid) {
       return 'border-loss';
     }
     return digitIndex === value.length ? 'border-brandText' : 'border-outline';

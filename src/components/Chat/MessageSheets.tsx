@@ -104,6 +104,7 @@ export default function MessageSheets({
               icon={Flag}
               iconColor="highlight"
               title="Report message"
+              subtitle="Ask a moderator to look at it"
               onPress={() => setStep('report')}
             />
           )}
@@ -111,7 +112,8 @@ export default function MessageSheets({
             <ListRow
               icon={Ban}
               iconColor="loss"
-              title="Block player"
+              title={`Block ${message?.author.displayName}`}
+              subtitle="Hide their posts and chat"
               onPress={() => setStep('block')}
             />
           )}

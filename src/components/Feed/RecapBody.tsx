@@ -1,5 +1,7 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { RecapPost } from '../../store/api/generated/feed';
 import { formatDuration } from '../../utils/formatTime';
 import AppText from '../Text/AppText';
@@ -11,8 +13,9 @@ interface RecapStatProps {
 }
 
 function RecapStat({ label, children }: RecapStatProps): ReactNode {
+  const widthClass = useHasLargeText() ? 'min-w-[45%]' : 'min-w-[29%]';
   return (
-    <View accessible className="min-w-[29%] max-w-full">
+    <View accessible className={clsx('max-w-full', widthClass)}>
       {children}
       <AppText variant="caption">{label}</AppText>
     </View>

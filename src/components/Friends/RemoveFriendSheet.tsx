@@ -21,7 +21,7 @@ export default function RemoveFriendSheet({
     <MutationConfirmSheet
       isOpen={isOpen}
       title={`Remove ${friend.displayName}?`}
-      message="You’ll no longer see each other’s friends-only stats, challenge each other or play each other’s mirrors."
+      message="You’ll no longer share friends-only stats, challenges or mirrors."
       confirmLabel="Remove friend"
       runMutation={() => removeFriend({ userId: friend.id })}
       onSuccess={() => showSuccessToast('Friend removed')}

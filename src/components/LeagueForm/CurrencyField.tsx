@@ -33,7 +33,7 @@ export default function CurrencyField({
         label="Currency"
         icon={isNarrow ? undefined : Banknote}
         text={value.code}
-        hint={isLocked ? 'Can’t change now.' : undefined}
+        hint={isLocked ? 'Locked after the first session.' : undefined}
         isDisabled={isLocked}
         onPress={() => setIsSearching(true)}
       />

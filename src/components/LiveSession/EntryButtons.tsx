@@ -15,7 +15,7 @@ import { getNextBuyIn } from './nextBuyIn';
 import { useEntryActions } from './useEntryActions';
 import type { SessionSheet } from './useSheetStack';
 
-const MAX_LABEL_LENGTH_WITH_ICON = 12;
+const MAX_SHORT_LABEL_LENGTH = 11;
 
 interface EntryButtonsProps {
   session: LiveSession;
@@ -38,11 +38,13 @@ export default function EntryButtons({
   const lastBuyInTimeMs = useRef(0);
 
   const buyInLabel = `${actionLabel} ${formatMoney(session.buyIn, session.currency)}`;
-  const hasIcon = !isNarrow && buyInLabel.length <= MAX_LABEL_LENGTH_WITH_ICON;
-  // Equal halves where the labels fit, and stacked where they do not.
+  const isLabelLong = buyInLabel.length > MAX_SHORT_LABEL_LENGTH;
+  const hasCashedOut = participant?.status === 'cashedOut';
+  const hasIcon = !isNarrow && !isLabelLong;
+  const hasEqualWidths = !isNarrow || (!isLabelLong && !hasCashedOut);
   const buttonClass = clsx(
     'max-w-full grow',
-    isNarrow ? 'min-w-[43%]' : 'min-w-[48%]',
+    hasEqualWidths ? 'min-w-[48%]' : 'min-w-[43%]',
   );
 
   const handleBuyIn = (): void => {
@@ -59,9 +61,7 @@ export default function EntryButtons({
     <View className="flex-row flex-wrap gap-2.5">
       {participant ? (
         <ActionButton
-          label={
-            participant.status === 'cashedOut' ? 'Edit cash-out' : 'Cash out'
-          }
+          label={hasCashedOut ? 'Edit cash-out' : 'Cash out'}
           variant="secondary"
           className={buttonClass}
           onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}

@@ -46,7 +46,11 @@ export default function HandActionLog({
               isTabular
               className="shrink text-right"
             >
-              {formatActionLabel(action)}
+              {/* A call's amount is only what it added, so "All-in" would understate the bet. */}
+              {formatActionLabel({
+                ...action,
+                isAllIn: action.isAllIn && action.type !== 'call',
+              })}
             </AppText>
           </View>
         ))}

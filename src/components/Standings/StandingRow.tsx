@@ -105,7 +105,9 @@ function OtherFigures({
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       <AppText variant="caption" numberOfLines={1} className="shrink">
-        {`${hasGuestCaption ? 'Guest · ' : ''}${formatPercent(winRate)} wins${hoursText}`}
+        {hasGuestCaption
+          ? 'Guest'
+          : `${formatPercent(winRate)} wins${hoursText}`}
       </AppText>
       {dinnerCount > 0 && (
         <View

@@ -82,6 +82,7 @@ export default function EnterCodeScreen({
         <CodeField
           value={code}
           onChange={handleChange}
+          isInvalid={hasErrorStatus(verification.error, 401)}
           error={
             verification.isError
               ? getErrorMessage(verification.error)

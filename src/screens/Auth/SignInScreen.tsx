@@ -13,6 +13,7 @@ import FormTextField from '../../components/Input/FormTextField';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import AppText from '../../components/Text/AppText';
+import ErrorText from '../../components/Text/ErrorText';
 import { useFontScale } from '../../hooks/useFontScale';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useRequestCodeMutation } from '../../store/api/accountEndpoints';
@@ -50,7 +51,10 @@ export default function SignInScreen({
     // The code that was sent moments ago is still valid.
     const hasRecentCode = isApiError(error) && error.code === 'RESEND_TOO_SOON';
     if (error && !hasRecentCode) {
-      form.setError('email', { message: getErrorMessage(error) });
+      const isEmailRefused = hasErrorStatus(error, 400);
+      form.setError(isEmailRefused ? 'email' : 'root', {
+        message: getErrorMessage(error),
+      });
       return;
     }
     navigation.navigate('EnterCode', { email });
@@ -70,6 +74,10 @@ export default function SignInScreen({
         autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={() => handleSubmit()}
+      />
+      <ErrorText
+        message={form.formState.errors.root?.message}
+        className="text-center"
       />
       <ActionButton
         label={
