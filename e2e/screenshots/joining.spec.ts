@@ -168,7 +168,7 @@ test('Find a Table', async ({
     }),
   );
   await phone.launchApp({ player, link: 'find-a-table' });
-  await page.getByText('Requested').waitFor();
+  await page.getByText('Pending').waitFor();
   await captureScreen('find');
   await captureLargeText('find');
 

@@ -147,7 +147,7 @@ test('empty admin queues', async ({ server, phone, page, captureScreen }) => {
     player: await server.signInDemoPlayer('Admin'),
     link: 'admin',
   });
-  await page.getByText('No one is waiting').waitFor();
+  await page.getByText('Nobody is waiting').waitFor();
   await captureScreen('admin-verifications-empty');
 
   await page.getByRole('tab', { name: 'Reports' }).click();

@@ -33,7 +33,7 @@ it('shows no queue to a user who is not an admin', async () => {
 });
 
 describe.each([
-  ['Verification', VERIFICATIONS_ROUTE, 'No one is waiting'],
+  ['Verification', VERIFICATIONS_ROUTE, 'Nobody is waiting'],
   ['Reports', REPORTS_ROUTE, 'No open reports'],
 ])('the %s queue', (queueName, route, emptyTitle) => {
   it('shows a skeleton while loading', async () => {
@@ -90,7 +90,7 @@ describe('a verification request', () => {
 
     await pressButton('Approve Theo');
 
-    expect(await screen.findByText('No one is waiting')).toBeOnTheScreen();
+    expect(await screen.findByText('Nobody is waiting')).toBeOnTheScreen();
   });
 
   it('shows why an approval was refused', async () => {

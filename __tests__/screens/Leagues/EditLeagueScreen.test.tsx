@@ -37,6 +37,14 @@ it('saves a change together with the other values', async () => {
   });
 });
 
+it('disables saving until a value changes', async () => {
+  await renderForm();
+
+  expect(
+    await screen.findByRole('button', { name: 'Save changes' }),
+  ).toBeDisabled();
+});
+
 it('goes back after saving', async () => {
   const { hasGoneBack } = await renderForm();
   await renameLeague('Friday Game');

@@ -69,7 +69,7 @@ it('marks a league as requested', async () => {
 
   await pressButton('Request seat in Thursday Game');
 
-  expect(await screen.findByText('Requested')).toBeOnTheScreen();
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
 });
 
 it('shows why a request is refused', async () => {

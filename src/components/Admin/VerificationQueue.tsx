@@ -13,7 +13,7 @@ export default function VerificationQueue(): ReactNode {
       errorTitle="Couldn’t load the requests"
       emptyState={{
         icon: BadgeCheck,
-        title: 'No one is waiting',
+        title: 'Nobody is waiting',
         message: 'Gold check requests show up here.',
       }}
       getKey={request => request.player.id}

@@ -10,10 +10,17 @@ import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
 
 function formatDateRange({ firstDate, lastDate }: ImportSummary): string {
-  return [...new Set([firstDate, lastDate])]
-    .filter(date => date !== null)
-    .map(date => formatWithPattern(date, 'MMM d, yyyy'))
-    .join(' – ');
+  if (firstDate === null || lastDate === null) {
+    return '';
+  }
+  const lastText = formatWithPattern(lastDate, 'MMM d, yyyy');
+  if (firstDate === lastDate) {
+    return lastText;
+  }
+  const isOneYear =
+    formatWithPattern(firstDate, 'yyyy') ===
+    formatWithPattern(lastDate, 'yyyy');
+  return `${formatWithPattern(firstDate, isOneYear ? 'MMM d' : 'MMM d, yyyy')} – ${lastText}`;
 }
 
 export default function ImportSummaryCard({

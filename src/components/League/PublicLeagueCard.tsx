@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -49,7 +48,7 @@ function SeatAction({ league }: PublicLeagueCardProps): ReactNode {
         />
       );
     case 'pending':
-      return <Pill icon={Hourglass} label="Requested" color="highlight" />;
+      return <Pill hasDot label="Pending" color="highlight" />;
     case 'active':
       return (
         <ActionButton

@@ -21,6 +21,8 @@ interface LeagueFormLayoutProps {
   header: ReactNode;
   defaultValues: LeagueFormValues;
   isCurrencyLocked?: boolean;
+  /** Disables the button until a value differs from `defaultValues`. */
+  isChangeRequired?: boolean;
   submitLabel: string;
   /** Rejects with the server's refusal. */
   saveLeague(fields: LeagueFields): Promise<unknown>;
@@ -34,6 +36,7 @@ export default function LeagueFormLayout({
   header,
   defaultValues,
   isCurrencyLocked = false,
+  isChangeRequired = false,
   submitLabel,
   saveLeague,
   onSaved,
@@ -64,7 +67,7 @@ export default function LeagueFormLayout({
           <ConnectionHint action="Saving a league" />
           <ActionButton
             label={submitLabel}
-            isDisabled={isOffline}
+            isDisabled={isOffline || (isChangeRequired && !isDirty)}
             isSubmitting={isSubmitting}
             onPress={handleSubmit}
           />

@@ -47,6 +47,7 @@ export default function HandReviewCard({
             <AppText weight="bold">Hand {handNumber}</AppText>
             <AppText variant="caption">Blinds {formatBlinds(hand)}</AppText>
           </View>
+          <AppText variant="caption">Net</AppText>
           <AppText variant="heading" color={getNetColor(net)} isTabular>
             {formatChipNet(net)}
           </AppText>

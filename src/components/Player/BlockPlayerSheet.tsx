@@ -19,7 +19,7 @@ export default function BlockPlayerSheet({
     <MutationConfirmSheet
       isOpen={player !== null}
       title={`Block ${player?.displayName}?`}
-      message="This ends any friendship, hides their messages and posts, and stops their requests and challenges. Standings don’t change, and they aren’t told."
+      message="This ends any friendship, hides their messages and posts, and stops their requests and challenges. They aren’t told, and standings don’t change."
       confirmLabel="Block"
       runMutation={async () =>
         player ? blockPlayer({ userId: player.id }) : {}

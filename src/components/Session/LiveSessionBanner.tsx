@@ -1,49 +1,23 @@
-import { formatMoney } from '@homefelt/domain';
 import { useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { League } from '../../store/api/generated/leagues';
-import ActionButton from '../Button/ActionButton';
-import Sheet from '../Sheet/Sheet';
 import OpenSessionCard from './OpenSessionCard';
 import RefusedWriteList from './RefusedWriteList';
-import StartSessionForm from './StartSessionForm';
 
-/** The league's open session, or the commissioner's button that starts one. */
+/** The league's open session, and the refused writes of any of its sessions. */
 function LiveSessionBanner({ league }: { league: League }): ReactNode {
   const navigation = useNavigation();
-  const [isStartSheetOpen, setIsStartSheetOpen] = useState(false);
-  const { openSessionId } = league;
-
-  const handleOpenSession = (sessionId: string): void => {
-    setIsStartSheetOpen(false);
-    navigation.navigate('LiveSession', { sessionId });
-  };
+  const { openSessionId: sessionId } = league;
 
   return (
     <>
       <RefusedWriteList scopeId={league.id} currency={league.currency} />
-      {openSessionId !== null && (
+      {sessionId !== null && (
         <OpenSessionCard
-          sessionId={openSessionId}
-          onPress={() => handleOpenSession(openSessionId)}
+          sessionId={sessionId}
+          onPress={() => navigation.navigate('LiveSession', { sessionId })}
         />
       )}
-      {openSessionId === null && league.isCommissioner && (
-        <ActionButton
-          label="Start session"
-          icon={Play}
-          onPress={() => setIsStartSheetOpen(true)}
-        />
-      )}
-      <Sheet
-        isOpen={isStartSheetOpen}
-        title="Start a session"
-        subtitle={`Everyone you pick buys in for ${formatMoney(league.buyIn, league.currency)}.`}
-        onClose={() => setIsStartSheetOpen(false)}
-      >
-        <StartSessionForm leagueId={league.id} onStarted={handleOpenSession} />
-      </Sheet>
     </>
   );
 }

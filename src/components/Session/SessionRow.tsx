@@ -45,7 +45,11 @@ function SessionRow({ session }: { session: SessionSummary }): ReactNode {
       title={
         <View className="flex-row items-center gap-1.5">
           <Drumstick size={15} color={colors.highlight} />
-          <AppText weight="bold" numberOfLines={1} className="flex-1">
+          <AppText
+            weight="bold"
+            numberOfLines={session.winners.length > 1 ? 2 : 1}
+            className="flex-1"
+          >
             {formatWinnerNames(session.winners)}
           </AppText>
         </View>

@@ -45,6 +45,7 @@ export default function EditLeagueScreen({
       header={header}
       defaultValues={toLeagueFormValues(league)}
       isCurrencyLocked={league.hasSessions}
+      isChangeRequired
       submitLabel="Save changes"
       saveLeague={editLeagueRequest =>
         editLeague({ leagueId, editLeagueRequest }).unwrap()

@@ -14,6 +14,9 @@ import LeagueQueryView from '../../components/League/LeagueQueryView';
 import SeasonCard from '../../components/League/SeasonCard';
 import { useLeague } from '../../components/League/useLeague';
 import LiveSessionBanner from '../../components/Session/LiveSessionBanner';
+import StartSessionButton, {
+  canStartSession,
+} from '../../components/Session/StartSessionButton';
 import CurrentStandings from '../../components/Standings/CurrentStandings';
 import StandingsTableSkeleton from '../../components/Standings/StandingsTableSkeleton';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -84,6 +87,7 @@ export default function LeagueHomeScreen({
           <ScreenScrollView onRefresh={handleRefresh}>
             <SeasonCard league={league} />
             <LiveSessionBanner league={league} />
+            {canStartSession(league) && <StartSessionButton league={league} />}
             <LeagueLinks leagueId={leagueId} />
             <CurrentStandings
               league={league}

@@ -5,6 +5,9 @@ import LeagueQueryView from '../../components/League/LeagueQueryView';
 import { useLeague } from '../../components/League/useLeague';
 import LiveSessionBanner from '../../components/Session/LiveSessionBanner';
 import SessionList from '../../components/Session/SessionList';
+import StartSessionButton, {
+  canStartSession,
+} from '../../components/Session/StartSessionButton';
 import type { ScreenProps } from '../../navigation/rootStack';
 
 export default function SessionsScreen({
@@ -17,6 +20,12 @@ export default function SessionsScreen({
     <ScreenLayout
       header={
         <ScreenHeader title="Sessions" subtitle={leagueQuery.data?.name} />
+      }
+      footer={
+        leagueQuery.data &&
+        canStartSession(leagueQuery.data) && (
+          <StartSessionButton league={leagueQuery.data} />
+        )
       }
     >
       <LeagueQueryView
