@@ -118,11 +118,8 @@ test('import columns and questions', async ({
   await page.getByRole('radio', { name: '2025' }).click();
   await captureScreen('question-year');
   await pressButton(page, 'Continue');
-  await page.getByText('How the file is read').waitFor();
-  await captureScreen(
-    'preview-answers',
-    page.getByText('How the file is read'),
-  );
+  await page.getByText('How it’s read').waitFor();
+  await captureScreen('preview-answers', page.getByText('How it’s read'));
 });
 
 test('import of a Poker Now ledger', async ({

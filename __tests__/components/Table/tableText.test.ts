@@ -23,7 +23,7 @@ it.each([
 
 it.each([
   { smallBlind: 20, expectedText: 'Level 2 · 40/80 in 0:24' },
-  { smallBlind: 10, expectedText: 'Level 2 · 20/40 next hand' },
+  { smallBlind: 10, expectedText: '20/40 next hand' },
 ])(
   'reads "$expectedText" in a hand with a small blind of $smallBlind',
   ({ smallBlind, expectedText }) => {

@@ -172,7 +172,7 @@ describe('import preview', () => {
   });
 
   it.each([
-    [4, 'Nothing new in this file'],
+    [4, 'Nothing new here'],
     [0, 'No sessions found'],
   ])(
     'offers no import for %i known and no new sessions',

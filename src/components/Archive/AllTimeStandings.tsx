@@ -25,7 +25,7 @@ export default function AllTimeStandings({
   return (
     <QueryView
       query={standingsQuery}
-      errorTitle="Couldn’t load the all-time table"
+      errorTitle="Couldn’t load the standings"
       skeleton={<StandingsTableSkeleton />}
     >
       {standings => (
@@ -42,7 +42,7 @@ export default function AllTimeStandings({
             <EmptyView
               icon={Trophy}
               title="No results yet"
-              message="Every session adds to this table."
+              message="Every session adds to these standings."
               action={league.isCommissioner ? importAction : undefined}
             />
           )}

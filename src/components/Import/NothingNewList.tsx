@@ -20,14 +20,14 @@ export default function NothingNewList({
     summary.knownSessionCount > 0 ? (
       <EmptyView
         icon={FileCheck}
-        title="Nothing new in this file"
-        message={`The league already has its ${formatCount(summary.knownSessionCount, 'session')}.`}
+        title="Nothing new here"
+        message={`${formatCount(summary.knownSessionCount, 'session')} already in the league.`}
       />
     ) : (
       <EmptyView
         icon={FileSearch}
         title="No sessions found"
-        message="Check how the file is read, below."
+        message="Check how it’s read, below."
       />
     );
 

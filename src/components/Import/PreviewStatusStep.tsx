@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { getErrorMessage, hasErrorStatus } from '../../store/api/apiError';
+import ActionButton from '../Button/ActionButton';
 import EmptyView from '../Feedback/EmptyView';
 import ErrorView from '../Feedback/ErrorView';
 import LoadingView from '../Feedback/LoadingView';
@@ -36,7 +37,6 @@ export default function PreviewStatusStep({
       icon={FileX}
       title="That can’t be imported"
       message={getErrorMessage(error)}
-      action={{ label: getChangeSourceLabel(source), onPress: onBack }}
     />
   ) : (
     <ErrorView
@@ -51,6 +51,11 @@ export default function PreviewStatusStep({
       title="Preview"
       subtitle={getSourceName(source.fileName)}
       onBack={onBack}
+      footer={
+        isFileRefused && (
+          <ActionButton label={getChangeSourceLabel(source)} onPress={onBack} />
+        )
+      }
     >
       {error === undefined ? (
         <LoadingView>

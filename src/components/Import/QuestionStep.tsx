@@ -41,7 +41,7 @@ export default function QuestionStep({
     <>
       <Card variant="hero" className="flex-row items-center gap-3">
         <View className="flex-1">
-          <AppText variant="caption">Your file says</AppText>
+          <AppText variant="caption">Written as</AppText>
           <AppText variant="title" isTabular numberOfLines={2}>
             {question.cellText}
           </AppText>

@@ -31,7 +31,7 @@ export default function ReadingSettings({
 
   return (
     <>
-      <SectionHeading title="How the file is read" />
+      <SectionHeading title="How it’s read" />
       <ListGroup>
         {columns.length > 0 && (
           <ListRow

@@ -23,8 +23,7 @@ export const QUESTION_TOPICS = {
     icon: CalendarDays,
     name: 'Dates',
     prompt: 'Which day is this?',
-    explanation:
-      'The file doesn’t show whether the day or the month comes first.',
+    explanation: 'Either the day or the month could come first.',
   },
   year: {
     icon: Calendar,

@@ -68,7 +68,10 @@ function BalanceForm({
         />
       )}
       <SheetFooter>
-        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ErrorText
+          message={error ? getErrorMessage(error) : undefined}
+          className="text-center"
+        />
         <ConnectionHint action="Balancing the table" />
         <ActionButton
           label={

@@ -99,7 +99,10 @@ export default function EndSessionForm({
         />
       )}
       <SheetFooter>
-        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ErrorText
+          message={error ? getErrorMessage(error) : undefined}
+          className="text-center"
+        />
         <ConnectionHint action="Ending a session" />
         <ActionButton
           {...(hasResults ? LOCK_BUTTON : DISCARD_BUTTON)}

@@ -123,7 +123,10 @@ export default function ReportFormSheet({
             enterKeyHint="done"
           />
           <SheetFooter>
-            <ErrorText message={error ? getErrorMessage(error) : undefined} />
+            <ErrorText
+              message={error ? getErrorMessage(error) : undefined}
+              className="text-center"
+            />
             <ConnectionHint action="Reporting" />
             <ActionButton
               label="Send report"

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import Swords from 'lucide-react-native/icons/swords';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import CardFan from '../Artwork/CardFan';
@@ -54,7 +54,7 @@ export default function ChallengeHero({
       </View>
       {isOffline ? (
         <View className="min-h-11 justify-center">
-          <Pill icon={WifiOff} label="Needs a connection" color="highlight" />
+          <Pill icon={CloudOff} label="Needs a connection" color="highlight" />
         </View>
       ) : (
         <ActionButton

@@ -71,7 +71,10 @@ export default function LinkGuestForm({
         )}
       </QueryView>
       <SheetFooter>
-        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ErrorText
+          message={error ? getErrorMessage(error) : undefined}
+          className="text-center"
+        />
         <ConnectionHint action="Linking a guest" />
         <ActionButton
           label={member ? `Link to ${member.displayName}` : 'Pick a member'}

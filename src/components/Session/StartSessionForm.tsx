@@ -93,7 +93,10 @@ export default function StartSessionForm({
         )}
       </QueryView>
       <SheetFooter>
-        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ErrorText
+          message={error ? getErrorMessage(error) : undefined}
+          className="text-center"
+        />
         <ConnectionHint action="Starting a session" />
         <ActionButton
           label={

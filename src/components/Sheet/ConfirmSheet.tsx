@@ -39,7 +39,7 @@ export default function ConfirmSheet({
     <Sheet isOpen={isOpen} title={title} subtitle={message} onClose={onClose}>
       {children}
       <SheetFooter>
-        <ErrorText message={error} />
+        <ErrorText message={error} className="text-center" />
         <ActionButton
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}

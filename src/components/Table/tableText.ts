@@ -104,7 +104,7 @@ export function describeBlindLevel(
   handBlinds: Blinds,
 ): string {
   if (blinds.bigBlind > handBlinds.bigBlind) {
-    return `Level ${level} · ${formatBlinds(blinds)} next hand`;
+    return `${formatBlinds(blinds)} next hand`;
   }
   if (nextLevel === null) {
     return `Level ${level}`;

@@ -12,6 +12,7 @@ import LeagueQueryView from '../../components/League/LeagueQueryView';
 import { useLeague } from '../../components/League/useLeague';
 import RemoveMemberButton from '../../components/LeagueSettings/RemoveMemberButton';
 import AppText from '../../components/Text/AppText';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/rootStack';
 import type { Member } from '../../store/api/generated/members';
 import { useListMembersQuery } from '../../store/api/memberEndpoints';
@@ -35,6 +36,7 @@ export default function LeagueMembersScreen({
   const { leagueId } = route.params;
   const league = useLeague(leagueId).data;
   const membersQuery = useListMembersQuery({ leagueId });
+  const isOffline = useIsOffline();
   const [isInviting, setIsInviting] = useState(false);
   const canManage = league?.isCommissioner ?? false;
 
@@ -70,7 +72,6 @@ export default function LeagueMembersScreen({
       footer={
         league && (
           <>
-            {canManage && <ConnectionHint action="Removing a member" />}
             <ActionButton
               label="Invite players"
               icon={UserPlus}
@@ -96,6 +97,10 @@ export default function LeagueMembersScreen({
             keyExtractor={member => member.membershipId}
             renderItem={({ item }) => renderMember(item)}
             onRefresh={membersQuery.refetch}
+            header={
+              canManage &&
+              isOffline && <ConnectionHint action="Removing a member" />
+            }
           />
         )}
       </LeagueQueryView>
