@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import Crown from 'lucide-react-native/icons/crown';
 import QRCode from 'react-native-qrcode-svg';
 import LeagueHomeScreen from '../../../src/screens/Leagues/LeagueHomeScreen';
@@ -189,7 +194,7 @@ describe('the invite', () => {
 
   it('is shared as a link', async () => {
     const { services } = await renderHome();
-    await pressButton('Invite friends');
+    await fireEventAsync.press(await screen.findByText('Invite players'));
 
     await pressButton('Share link');
 
@@ -201,7 +206,7 @@ describe('the invite', () => {
   it('is shown as a QR code of the link', async () => {
     await renderHome();
 
-    await pressButton('Invite friends');
+    await fireEventAsync.press(await screen.findByText('Invite players'));
 
     const frame = await screen.findByLabelText('Invite QR code');
     expect(frame.findByType(QRCode).props.value).toBe(createLeague().inviteUrl);

@@ -27,7 +27,7 @@ export default function NothingNewList({
       <EmptyView
         icon={FileSearch}
         title="No sessions found"
-        message="Check how it’s read, below."
+        message="Check the details below."
       />
     );
 

@@ -37,7 +37,7 @@ export default function ProfileIdentity({
             name={player.displayName}
             isVerified={player.verified}
             variant={nameVariant}
-            numberOfLines={2}
+            numberOfLines={player.displayName.includes(' ') ? 2 : 1}
           />
         </View>
         <View className="flex-row flex-wrap gap-x-2.5">

@@ -35,7 +35,7 @@ export default function CurrentStandings({
           title="No results yet"
           message="They appear when the first session ends."
           action={{
-            label: 'Invite friends',
+            label: 'Invite players',
             icon: UserPlus,
             variant: 'secondary',
             onPress: onInvite,

@@ -39,7 +39,7 @@ export default function FaceUpCard({
       />
       {emphasis === 'dimmed' && (
         <View
-          className="absolute inset-0 bg-heroStart/55"
+          className="absolute inset-0 bg-heroStart/35"
           style={{ borderRadius }}
         />
       )}
