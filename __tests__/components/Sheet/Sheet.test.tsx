@@ -36,6 +36,14 @@ it('closes on a press outside it', async () => {
   expect(screen.queryByText('Cash out')).not.toBeOnTheScreen();
 });
 
+it('closes on a press of its close button', async () => {
+  await renderScreen(SheetScreen);
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Cash out')).not.toBeOnTheScreen();
+});
+
 it('consumes Android’s back button and closes', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderScreen(SheetScreen);

@@ -2,7 +2,6 @@ import { MAX_REJECTION_REASON_LENGTH } from '@homefelt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { getErrorMessage } from '../../store/api/apiError';
 import type { PendingVerification } from '../../store/api/generated/verification';
@@ -63,22 +62,12 @@ export default function RejectVerificationSheet({
         enterKeyHint="done"
       />
       <SheetFooter>
-        <View className="flex-row flex-wrap gap-3">
-          <ActionButton
-            label="Cancel"
-            variant="secondary"
-            className="grow"
-            isDisabled={isLoading}
-            onPress={onClose}
-          />
-          <ActionButton
-            label="Reject request"
-            variant="destructive"
-            className="grow"
-            isSubmitting={isLoading}
-            onPress={handleConfirm}
-          />
-        </View>
+        <ActionButton
+          label="Reject request"
+          variant="destructive"
+          isSubmitting={isLoading}
+          onPress={handleConfirm}
+        />
       </SheetFooter>
     </Sheet>
   );

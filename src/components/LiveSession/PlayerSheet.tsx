@@ -1,6 +1,7 @@
 import { listActiveEntries } from '@homefelt/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { SessionPlayer } from '../../store/api/generated/entries';
 import { findParticipant, getPlayer } from '../../store/ledger/liveSession';
 import LinkButton from '../Button/LinkButton';
@@ -10,6 +11,7 @@ import StatStrip from '../Layout/StatStrip';
 import PlayerName from '../Player/PlayerName';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
 import Sheet from '../Sheet/Sheet';
+import SheetCloseButton from '../Sheet/SheetCloseButton';
 import SheetFooter from '../Sheet/SheetFooter';
 import EntryButtons from './EntryButtons';
 import { getNextBuyIn } from './nextBuyIn';
@@ -37,27 +39,32 @@ function PlayerDetails({
 
   return (
     <>
-      <ListRow
-        left={<SessionPlayerAvatar player={player} size={48} />}
-        title={
-          <PlayerName
-            name={player.displayName}
-            variant="cardTitle"
-            isVerified={player.verified}
-            isViewer={isViewer}
-            isGuest={player.kind === 'guest'}
-          />
-        }
-        subtitle={
-          participant ? describeStatus(participant) : 'Not at the table'
-        }
-        className="-mx-3.5 -mt-2"
-        onPress={
-          userId === null
-            ? undefined
-            : () => navigation.navigate('PlayerProfile', { userId })
-        }
-      />
+      <View className="-ml-3.5 -mt-2 flex-row items-center">
+        <ListRow
+          left={<SessionPlayerAvatar player={player} size={48} />}
+          title={
+            <PlayerName
+              name={player.displayName}
+              variant="cardTitle"
+              isVerified={player.verified}
+              isViewer={isViewer}
+              isGuest={player.kind === 'guest'}
+            />
+          }
+          subtitle={
+            participant ? describeStatus(participant) : 'Not at the table'
+          }
+          hasChevron={false}
+          accessibilityHint="Opens their profile"
+          className="-mr-3.5 flex-1"
+          onPress={
+            userId === null
+              ? undefined
+              : () => navigation.navigate('PlayerProfile', { userId })
+          }
+        />
+        <SheetCloseButton onPress={sheets.popSheet} />
+      </View>
       {participant && (
         <>
           <StatStrip stats={listFigures(participant, session.currency)} />

@@ -60,6 +60,7 @@ export default function IncomingChallengeSheet(): ReactNode {
       title={challenge && `${challenge.challenger.displayName} challenges you`}
       subtitle="Heads-up hold’em, starting as soon as you accept."
       canDragToClose={false}
+      hasCloseButton={false}
       onClose={handleDecline}
     >
       {challenge && (

@@ -36,7 +36,13 @@ export default function ConfirmSheet({
   children,
 }: ConfirmSheetProps): ReactNode {
   return (
-    <Sheet isOpen={isOpen} title={title} subtitle={message} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={title}
+      subtitle={message}
+      hasCloseButton={false}
+      onClose={onClose}
+    >
       {children}
       <SheetFooter>
         <ErrorText message={error} className="text-center" />

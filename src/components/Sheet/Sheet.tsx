@@ -8,12 +8,14 @@ import { useSheetPresence } from './useSheetPresence';
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called on a drag down, a press outside the sheet, Android's back button and the screen's blur. */
+  /** Called on the close button, a drag down, a press outside the sheet, Android's back button and the screen's blur. */
   onClose(): void;
   title?: string;
   subtitle?: string;
   /** Set it to false when `onClose` may leave the sheet open. */
   canDragToClose?: boolean;
+  /** Set it to false when the footer has a button that closes the sheet. */
+  hasCloseButton?: boolean;
   /** Mounted each time the sheet opens, outside the screen's own contexts. */
   children: ReactNode;
 }
@@ -24,6 +26,7 @@ export default function Sheet({
   title,
   subtitle,
   canDragToClose = true,
+  hasCloseButton = true,
   children,
 }: SheetProps): ReactNode {
   const navigation = useNavigation();
@@ -57,7 +60,12 @@ export default function Sheet({
         canDragToClose={canDragToClose}
         onClose={onClose}
       >
-        <SheetContent isOpen={isOpen} title={title} subtitle={subtitle}>
+        <SheetContent
+          isOpen={isOpen}
+          title={title}
+          subtitle={subtitle}
+          onClose={hasCloseButton ? onClose : undefined}
+        >
           {children}
         </SheetContent>
       </SheetPanel>

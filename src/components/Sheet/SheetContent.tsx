@@ -7,17 +7,21 @@ import { spacing } from '../../theme/metrics';
 import AppText from '../Text/AppText';
 import { FooterHostContext } from './FooterHostContext';
 import { IsInSheetContext } from './IsInSheetContext';
+import SheetCloseButton from './SheetCloseButton';
 
 interface SheetContentProps {
   isOpen: boolean;
   title?: string;
   subtitle?: string;
+  /** Adds a close button beside `title`. */
+  onClose?(): void;
   children: ReactNode;
 }
 
 function SheetContent({
   title,
   subtitle,
+  onClose,
   children,
 }: SheetContentProps): ReactNode {
   const safeArea = useSafeAreaInsets();
@@ -37,12 +41,21 @@ function SheetContent({
           style={{ paddingBottom: Math.max(footerHeight, minBottomPadding) }}
         >
           {Boolean(title) && (
-            <View className="mb-1 gap-1">
-              <AppText variant="cardTitle" role="heading">
-                {title}
-              </AppText>
+            <View className="-mt-2">
+              <View className="-mb-[5px] flex-row items-start">
+                <AppText
+                  variant="cardTitle"
+                  role="heading"
+                  className="flex-1 py-[9px]"
+                >
+                  {title}
+                </AppText>
+                {onClose && <SheetCloseButton onPress={onClose} />}
+              </View>
               {Boolean(subtitle) && (
-                <AppText color="foregroundMuted">{subtitle}</AppText>
+                <AppText color="foregroundMuted" className="mb-1">
+                  {subtitle}
+                </AppText>
               )}
             </View>
           )}
