@@ -195,6 +195,37 @@ it('keeps a refused message with the server’s reason', async () => {
   expect(screen.getByText('No league found')).toBeOnTheScreen();
 });
 
+it('removes a refused message that is dismissed', async () => {
+  await renderLoadedChat(
+    createChatServer().refuse(`POST ${PATH}`, 404, 'No league found'),
+  );
+  await sendText('Deal me in');
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText(/Deal me in/)).not.toBeOnTheScreen();
+});
+
+it('keeps a refused message visible to a removed member', async () => {
+  const server = createChatServer().refuse(
+    `POST ${PATH}`,
+    404,
+    'No league found',
+  );
+  await renderLoadedChat(server);
+  await sendText('Deal me in');
+  server.refuse(`GET ${PATH}`, 404, 'No league found');
+
+  await act(async () =>
+    server.sockets[0].deliverFrame({
+      type: 'refused',
+      channel: 'league:league',
+    }),
+  );
+
+  expect(await screen.findByText('“Deal me in”')).toBeOnTheScreen();
+});
+
 it.each([' ', 'a'.repeat(1001)])(
   'disables Send for invalid text %#',
   async text => {

@@ -8,6 +8,7 @@ import DaySeparator from './DaySeparator';
 import LikeChip from './LikeChip';
 import MessageBubble from './MessageBubble';
 import type { MessageGrouping } from './messageGrouping';
+import MessageRefusal from './MessageRefusal';
 
 interface MessageRowProps extends MessageGrouping {
   message: ChatMessage;
@@ -70,6 +71,7 @@ function MessageRow({
           />
         </View>
       </View>
+      {message.write && <MessageRefusal write={message.write} />}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import Ban from 'lucide-react-native/icons/ban';
-import Coins from 'lucide-react-native/icons/coins';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { showSuccessToast } from '../../utils/toasts';
+import PokerChip from '../Artwork/PokerChip';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
 import ReportSheet from '../Moderation/ReportSheet';
@@ -72,8 +73,11 @@ export default function MessageSheets({
         <ListGroup>
           {!message?.write?.refusalMessage && (
             <ListRow
-              icon={Coins}
-              iconColor="highlight"
+              left={
+                <View className="h-10 w-10 items-center justify-center rounded-xl bg-highlight/15">
+                  <PokerChip size={22} />
+                </View>
+              }
               title={
                 message?.likedByUserIds.includes(viewerId)
                   ? 'Remove like'

@@ -50,6 +50,11 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
     listRef.current?.scrollToOffset({ offset: 0 });
   };
 
+  // A refused message shows its reason in the list, which only a member sees.
+  const unlistedWrite = chat.refusedWrites.find(
+    write => !isMember || write.kind !== 'createMessage',
+  );
+
   const header = (
     <ScreenHeader
       title={league?.name ?? 'Chat'}
@@ -58,10 +63,10 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   );
   const footer = (
     <>
-      {chat.refusedWrite && (
+      {unlistedWrite && (
         <RefusedWriteNotice
-          write={chat.refusedWrite}
-          description={describeChatWrite(chat.refusedWrite)}
+          write={unlistedWrite}
+          description={describeChatWrite(unlistedWrite)}
         />
       )}
       {isMember && <MessageComposer onSend={handleSend} />}

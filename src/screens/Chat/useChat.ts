@@ -18,7 +18,7 @@ import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
 interface Chat {
   /** Newest first. */
   messages: ChatMessage[];
-  refusedWrite?: QueuedWrite;
+  refusedWrites: QueuedWrite[];
   sendMessage(text: string): void;
   toggleLike(message: ChatMessage): void;
   deleteMessage(message: ChatMessage): void;
@@ -66,6 +66,6 @@ export function useChat(leagueId: string, pages?: MessagePage[]): Chat {
     dispatch(enqueueWrite(orderingKey, { kind: 'deleteMessage', args }));
   };
 
-  const refusedWrite = writes.find(write => write.refusalMessage !== null);
-  return { messages, refusedWrite, sendMessage, toggleLike, deleteMessage };
+  const refusedWrites = writes.filter(write => write.refusalMessage !== null);
+  return { messages, refusedWrites, sendMessage, toggleLike, deleteMessage };
 }
