@@ -74,6 +74,12 @@ describe('controls', () => {
     expect(screen.getByRole('button', { name: 'Raise' })).toBeDisabled();
   });
 
+  it('shows the amount to call when the only raise is all-in', async () => {
+    await renderTable({ stacks: [35, 1965] });
+
+    expect(screen.getByText('10 to call')).toBeOnTheScreen();
+  });
+
   it('waits during the opponent’s turn', async () => {
     await renderTable({ actions: [60] });
 

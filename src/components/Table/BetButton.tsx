@@ -4,20 +4,16 @@ import { Pressable } from 'react-native';
 import TableLabel from './TableLabel';
 
 const KINDS = {
-  fold: {
-    className: 'flex-[3] border-outlineStrong bg-brand/10',
-    color: 'loss',
-  },
-  call: {
-    className: 'flex-[4.4] border-outlineStrong bg-brand/10',
-    color: 'foreground',
-  },
-  raise: { className: 'flex-[5.4] border-brand bg-brand', color: 'foreground' },
+  fold: { widthClass: 'flex-[3]', color: 'loss' },
+  call: { widthClass: 'flex-[4.4]', color: 'foreground' },
+  raise: { widthClass: 'flex-[5.4]', color: 'foreground' },
 } as const;
 
 interface BetButtonProps {
   kind: keyof typeof KINDS;
   label: string;
+  /** Fills the button. Defaults to true for a raise. */
+  isPrimary?: boolean;
   /** Omit it to disable the button. */
   onPress?(): void;
   isSubmitting?: boolean;
@@ -27,6 +23,7 @@ interface BetButtonProps {
 export default function BetButton({
   kind,
   label,
+  isPrimary = kind === 'raise',
   onPress,
   isSubmitting = false,
 }: BetButtonProps): ReactNode {
@@ -39,7 +36,10 @@ export default function BetButton({
       onPress={onPress}
       className={clsx(
         'h-[52px] items-center justify-center rounded-full border px-2 active:opacity-70',
-        KINDS[kind].className,
+        KINDS[kind].widthClass,
+        isPrimary
+          ? 'border-brand bg-brand'
+          : 'border-outlineStrong bg-brand/10',
         isDisabled && 'opacity-30',
       )}
     >

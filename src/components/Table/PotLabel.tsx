@@ -9,7 +9,7 @@ import TableLabel from './TableLabel';
 import { describeHandWinner } from './tableText';
 
 const PILL_CLASS =
-  'h-[30px] max-w-[248px] flex-row items-center gap-1.5 rounded-full border pl-1 pr-3.5';
+  'h-7 max-w-[248px] flex-row items-center gap-1.5 rounded-full border pl-1 pr-3.5';
 
 interface PotLabelProps {
   hand: HandView;
@@ -31,9 +31,11 @@ export default function PotLabel({
         aria-label={`Pot ${amount}`}
         className={clsx(PILL_CLASS, 'border-foreground/5 bg-background/50')}
       >
-        <PokerChip size={22} />
-        <TableLabel color="foregroundMuted">Pot</TableLabel>
-        <TableLabel variant="heading">{amount}</TableLabel>
+        <PokerChip size={20} />
+        <View className="flex-row items-baseline gap-1.5">
+          <TableLabel color="foregroundMuted">Pot</TableLabel>
+          <TableLabel variant="heading">{amount}</TableLabel>
+        </View>
       </View>
     );
   }
@@ -55,7 +57,7 @@ export default function PotLabel({
       )}
     >
       <View className="shrink-0">
-        <PokerChip size={22} />
+        <PokerChip size={20} />
       </View>
       <TableLabel variant="heading" color={color} className="-mr-0.5 shrink">
         {subject}

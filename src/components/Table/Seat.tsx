@@ -32,7 +32,9 @@ export default function Seat({
 }: SeatProps): ReactNode {
   const { display } = plateProps;
   const handName = useValueAfterFlip(display.handName);
-  const handNameStyle = HAND_NAME_STYLES[display.outcome ?? 'undecided'];
+  const handLabel = display.isFolded ? 'Folded' : handName;
+  const outcome = display.isFolded ? 'lost' : display.outcome;
+  const handNameStyle = HAND_NAME_STYLES[outcome ?? 'undecided'];
 
   return (
     <>
@@ -66,7 +68,7 @@ export default function Seat({
           </SlideIn>
         </Anchored>
       )}
-      {handName !== null && (
+      {handLabel !== null && (
         <Anchored point={layout.handName}>
           <View
             className={clsx(
@@ -75,7 +77,7 @@ export default function Seat({
             )}
           >
             <TableLabel variant="pill" color={handNameStyle.color}>
-              {handName}
+              {handLabel}
             </TableLabel>
           </View>
         </Anchored>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import CardSlot from '../Artwork/CardSlot';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import Anchored from './Anchored';
 import BoardCards from './BoardCards';
 import ControlPanel from './ControlPanel';
 import Felt from './Felt';
+import type { SeatLayout } from './tableLayout';
 import TableScreenLayout from './TableScreenLayout';
 import { useSurfaceLayout } from './useSurfaceLayout';
 
@@ -17,12 +19,31 @@ const HEADER = (
     <SkeletonBlock width={48} height={48} radius={24} />
   </>
 );
-const SEAT_PLATE = (
-  <View className="h-12 w-[118px] flex-row items-center gap-2 rounded-full border border-outlineStrong bg-card pl-1.5">
-    <SkeletonBlock width={36} height={36} />
-    <SkeletonBlock width={50} height={12} />
-  </View>
-);
+
+function SeatSkeleton({ layout }: { layout: SeatLayout }): ReactNode {
+  const card = (
+    <View className="rounded-lg bg-card">
+      <CardSlot width={layout.cardWidth} />
+    </View>
+  );
+  return (
+    <>
+      {' '}
+      <Anchored point={layout.cards}>
+        <View className="flex-row gap-1">
+          {card}
+          {card}
+        </View>
+      </Anchored>
+      <Anchored point={layout.plate}>
+        <View className="h-12 w-[118px] flex-row items-center gap-2 rounded-full border border-outlineStrong bg-card pl-1.5">
+          <SkeletonBlock width={36} height={36} />
+          <SkeletonBlock width={50} height={12} />
+        </View>
+      </Anchored>
+    </>
+  );
+}
 
 export default function TableSkeleton({
   onBack,
@@ -40,7 +61,7 @@ export default function TableSkeleton({
         onLayout={handleLayout}
       >
         <Felt {...layout.felt} />
-        <Anchored point={layout.opponent.plate}>{SEAT_PLATE}</Anchored>
+        <SeatSkeleton layout={layout.opponent} />
         <Anchored point={layout.board}>
           <BoardCards
             cards={[]}
@@ -48,7 +69,7 @@ export default function TableSkeleton({
             winningCards={null}
           />
         </Anchored>
-        <Anchored point={layout.viewer.plate}>{SEAT_PLATE}</Anchored>
+        <SeatSkeleton layout={layout.viewer} />
       </View>
       <ControlPanel header="Finding your seat…" />
     </TableScreenLayout>

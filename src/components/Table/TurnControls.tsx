@@ -6,6 +6,7 @@ import {
 } from '@homefelt/domain';
 import { useState, type ReactNode } from 'react';
 import { useIsSlow } from '../../hooks/useIsSlow';
+import { formatInteger } from '../../utils/formatCount';
 import ConfirmSheet from '../Sheet/ConfirmSheet';
 import BetButton from './BetButton';
 import BetSizePicker from './BetSizePicker';
@@ -51,6 +52,10 @@ export default function TurnControls({
     : handleFold;
 
   const submissionText = isSubmissionSlow && 'Sending your move…';
+  const callPrompt =
+    callAmount > 0
+      ? `${formatInteger(callAmount)} to call`
+      : 'Check or go all-in';
   const prompt = canChooseSize ? (
     <BetSizePicker
       betSize={betSize}
@@ -59,7 +64,7 @@ export default function TurnControls({
       onChange={setBetSize}
     />
   ) : (
-    status || 'Your move'
+    status || callPrompt
   );
 
   return (
@@ -72,6 +77,7 @@ export default function TurnControls({
       />
       <BetButton
         kind="call"
+        isPrimary={!canRaise}
         label={formatActionLabel({
           type: checkOrCall.type,
           amount: callAmount,
@@ -92,7 +98,7 @@ export default function TurnControls({
           onPress={() => onAction({ type: 'raise', raiseTo })}
         />
       ) : (
-        <BetButton kind="raise" label="Raise" />
+        <BetButton kind="raise" label="Raise" isPrimary={false} />
       )}
       <ConfirmSheet
         isOpen={isConfirmingFold}

@@ -79,7 +79,7 @@ export function getSeatDisplay(
     hasButton: seatIndex === hand.buttonSeatIndex,
     stack: frame.stacks[seatIndex],
     bet: frame.bets[seatIndex],
-    actionLabel: isFolded ? 'Fold' : getActionLabel(hand, frame, seatIndex),
+    actionLabel: isFolded ? null : getActionLabel(hand, frame, seatIndex),
     holeCards,
     handName:
       holeCards && !isFolded
