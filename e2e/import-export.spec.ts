@@ -23,7 +23,7 @@ test('imports a file into the all-time standings', async ({
   await page.getByRole('radio', { name: 'June 7' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Import 1 session' }).click();
-  await page.getByRole('button', { name: 'See all-time standings' }).click();
+  await page.getByRole('button', { name: 'See standings' }).click();
 
   await expect(page.getByText('Zoë').filter({ visible: true })).toBeVisible();
   await expect(

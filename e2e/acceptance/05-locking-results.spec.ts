@@ -47,7 +47,7 @@ test('refuses an edit that arrives after the lock', async ({
 
   await pressSheetButton(page, 'Edit Buy-in $20');
   await page.getByRole('textbox', { name: 'Amount' }).fill('10');
-  await pressSheetButton(page, 'Change to $10');
+  await pressSheetButton(page, 'Save $10');
   await phone.setAirplaneMode(false);
 
   await expect(page.getByTestId('winner')).toContainText('+$15');

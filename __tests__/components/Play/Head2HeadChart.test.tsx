@@ -23,6 +23,19 @@ it('totals real opponents and their mirrors separately', async () => {
   ).toBeOnTheScreen();
 });
 
+it.each([
+  [{ winCount: 3, lossCount: 1 }, '75% wins'],
+  [{ winCount: 0, lossCount: 0 }, 'No matches yet'],
+])('captions a record of %j as "%s"', async (real, expectedText) => {
+  const server = new FakeServer().reply('GET /head2head', [
+    createFriendRecord('Maya', { real }),
+  ]);
+
+  await renderScreen(Head2HeadChart, { server });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('offers a retry when the record fails to load', async () => {
   await renderScreen(Head2HeadChart, {
     server: new FakeServer().refuse('GET /head2head', 500, 'Try again.'),

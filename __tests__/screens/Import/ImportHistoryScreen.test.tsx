@@ -142,7 +142,7 @@ describe('importing', () => {
     const { navigations } = await renderWithPickedFile();
     await pressButton('Import 1 session');
 
-    await pressButton('See all-time standings');
+    await pressButton('See standings');
 
     expect(navigations).toMatchObject([{ name: 'LeagueArchive' }]);
   });

@@ -35,7 +35,7 @@ it('shows an error when the badges fail to load', async () => {
     server: createServer().refuse(BADGES_ROUTE, 500, 'Try again.'),
   });
 
-  expect(await screen.findByText('Couldn’t load badges')).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t load the badges')).toBeOnTheScreen();
 });
 
 it('lists the locked badge nearest to its target first', async () => {

@@ -41,11 +41,7 @@ it.each([
     /Changed by RiverRat/,
     { action: 'edited', previousAmount: 1500 },
   ],
-  [
-    'Maya’s buy-in of $20 deleted',
-    /Deleted by RiverRat/,
-    { action: 'deleted' },
-  ],
+  ['Maya’s buy-in of $20', /Deleted by RiverRat/, { action: 'deleted' }],
 ])('shows "%s" with its author', async (title, authorText, item) => {
   await renderHistory(
     new FakeServer().reply(HISTORY_ROUTE, createEntryHistory([item])),
@@ -54,6 +50,23 @@ it.each([
   expect(await screen.findByText(title)).toBeOnTheScreen();
   expect(screen.getByText(authorText)).toBeOnTheScreen();
 });
+
+it.each([
+  ['2021-04-08T23:30:00', '11:30 PM'],
+  ['2021-04-09T00:30:00', 'Fri 12:30 AM'],
+])(
+  'dates an entry of %s as "%s" in a session of April 8',
+  async (createdAt, expectedText) => {
+    const history = {
+      ...createEntryHistory([{ createdAt }]),
+      localDate: '2021-04-08',
+    };
+
+    await renderHistory(new FakeServer().reply(HISTORY_ROUTE, history));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('replaces the empty state when an entry arrives', async () => {
   const server = new FakeServer().reply(HISTORY_ROUTE, createEntryHistory([]));

@@ -57,7 +57,8 @@ it('has an empty state', async () => {
 it('shows an ordinary member the totals and no link button', async () => {
   await renderGuests(createGuestServer({ isCommissioner: false }));
 
-  expect(await screen.findByText('3 sessions · +$45')).toBeOnTheScreen();
+  expect(await screen.findByText('+$45')).toBeOnTheScreen();
+  expect(screen.getByText('3 sessions')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Link/ })).toBeNull();
 });
 

@@ -183,7 +183,7 @@ describe('the player sheet', () => {
     await pressRow('RiverRat');
     await pressButton('Edit Buy-in $20');
     await fillField('Amount', '35');
-    await pressButton('Change to $35');
+    await pressButton('Save $35');
 
     expect(await screen.findByText('Buy-in $35')).toBeOnTheScreen();
   });

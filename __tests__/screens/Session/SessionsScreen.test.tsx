@@ -63,7 +63,7 @@ describe('the list', () => {
       createLeagueServer({ sessions: [createSessionSummary()] }),
     );
 
-    await pressButton(/5 players · 4h 18m/);
+    await pressButton(/4h 18m/);
 
     expect(navigations).toEqual([
       { name: 'SessionRecap', params: { sessionId: 'session' } },
@@ -79,9 +79,8 @@ describe('the list', () => {
 
     await renderSessions(createLeagueServer({ sessions: [session] }));
 
-    expect(
-      await screen.findByText('5 players · Imported · Off by 1'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Imported')).toBeOnTheScreen();
+    expect(screen.getByText('Off by 1')).toBeOnTheScreen();
   });
 
   it('loads older sessions at its end', async () => {
@@ -109,9 +108,8 @@ describe('the banner', () => {
       createLeagueServer({ league: { openSessionId: 'session' } }),
     );
 
-    expect(
-      await screen.findByText(/1 player · \$20 bought in/),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('1 player')).toBeOnTheScreen();
+    expect(screen.getByText('$20 bought in')).toBeOnTheScreen();
   });
 
   it('offers an ordinary member no start', async () => {

@@ -81,7 +81,7 @@ describe('import preview', () => {
     );
 
     expect(summary?.warnings).toMatchObject([
-      { rowNumber: 2, message: expect.stringContaining('off by $0.50') },
+      { rowNumber: 2, message: expect.stringContaining('Off by 0.50') },
     ]);
   });
 

@@ -8,7 +8,6 @@ import { useDismissReportMutation } from '../../store/api/reportEndpoints';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
 import AuthorHeader from '../Feed/AuthorHeader';
-import ConnectionHint from '../Feedback/ConnectionHint';
 import Card from '../Layout/Card';
 import QuotedText from '../Moderation/QuotedText';
 import { REPORT_REASON_LABELS } from '../Moderation/reportReasons';
@@ -65,7 +64,7 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
           <AppText variant="caption">“{report.note}”</AppText>
         )}
       </View>
-      <ConnectionHint action="Reviewing" />
+
       <View className="flex-row gap-3">
         <ActionButton
           label="Dismiss"

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { radii, sizes } from '../../theme/metrics';
 import AuthorCardSkeleton from '../Feed/AuthorCardSkeleton';
+import ConnectionHint from '../Feedback/ConnectionHint';
 import EmptyView from '../Feedback/EmptyView';
 import QueryView, { type QueryResult } from '../Feedback/QueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
@@ -24,6 +26,7 @@ export default function ReviewQueue<Item>({
   getKey,
   renderCard,
 }: ReviewQueueProps<Item>): ReactNode {
+  const isOffline = useIsOffline();
   return (
     <QueryView
       query={query}
@@ -47,6 +50,7 @@ export default function ReviewQueue<Item>({
           renderItem={({ item }) => renderCard(item)}
           paging={query}
           onRefresh={query.refetch}
+          header={isOffline && <ConnectionHint action="Reviewing" />}
           empty={
             <EmptyView
               {...emptyState}

@@ -8,7 +8,6 @@ import { formatWithPattern } from '../../utils/formatTime';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
 import AuthorHeader from '../Feed/AuthorHeader';
-import ConnectionHint from '../Feedback/ConnectionHint';
 import Card from '../Layout/Card';
 import QuotedText from '../Moderation/QuotedText';
 import AppText from '../Text/AppText';
@@ -45,7 +44,7 @@ export default function VerificationRequestCard({
       <AppText variant="caption">
         On Homefelt since {formatWithPattern(joinedAt, 'MMMM yyyy')}
       </AppText>
-      <ConnectionHint action="Reviewing" />
+
       <View className="flex-row gap-3">
         <ActionButton
           label="Reject"

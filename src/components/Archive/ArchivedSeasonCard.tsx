@@ -49,16 +49,19 @@ export default function ArchivedSeasonCard({
           color={hasChampion ? colors.highlight : colors.foregroundSubtle}
         />
         <View className="flex-1">
-          <AppText variant="cardTitle">{`Season ${season.number}`}</AppText>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <AppText variant="cardTitle">{`Season ${season.number}`}</AppText>
+            {season.isProvisional && (
+              <Pill label="Provisional" color="info" className="my-0.5" />
+            )}
+          </View>
           <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
             {formatSeasonDates(season)}
           </AppText>
         </View>
         <ChevronRight size={18} color={colors.foregroundSubtle} />
       </View>
-      {season.isProvisional && (
-        <Pill hasDot label="Provisional" color="info" className="self-start" />
-      )}
+
       <View className="flex-row items-center gap-3 border-t border-divider pt-3">
         {hasChampion ? (
           <>

@@ -97,9 +97,15 @@ export default function EmptyIllustration({
         <View
           key={chip.color}
           className="absolute"
-          style={{ left: chip.left * scale, top: chip.top * scale }}
+          style={{
+            left: Math.round(chip.left * scale),
+            top: Math.round(chip.top * scale),
+          }}
         >
-          <PokerChip size={chip.diameter * scale} color={chip.color} />
+          <PokerChip
+            size={Math.round(chip.diameter * scale)}
+            color={chip.color}
+          />
         </View>
       ))}
       <View className="absolute" style={{ top: 52 * scale }}>

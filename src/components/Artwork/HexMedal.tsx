@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Lock from 'lucide-react-native/icons/lock';
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Polygon, Stop } from 'react-native-svg';
@@ -9,43 +8,38 @@ interface HexMedalProps {
   icon: LucideIcon;
   color?: string;
   size?: number;
-  /** Replaces `color` with grey and `icon` with a lock. */
-  isLocked?: boolean;
 }
 
 const HEXAGON_POINTS = '50,3 91,26.5 91,73.5 50,97 9,73.5 9,26.5';
 const ICON_SIZE_RATIO = 0.44;
 
 export default function HexMedal({
-  icon,
+  icon: Icon,
   color = colors.highlight,
   size = 48,
-  isLocked = false,
 }: HexMedalProps): ReactNode {
   const gradientId = useId();
-  const Icon = isLocked ? Lock : icon;
-  const medalColor = isLocked ? colors.foregroundSubtle : color;
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={medalColor} stopOpacity={0.26} />
-            <Stop offset={1} stopColor={medalColor} stopOpacity={0.08} />
+            <Stop offset={0} stopColor={color} stopOpacity={0.26} />
+            <Stop offset={1} stopColor={color} stopOpacity={0.08} />
           </LinearGradient>
         </Defs>
         <Polygon points={HEXAGON_POINTS} fill={colors.card} />
         <Polygon
           points={HEXAGON_POINTS}
           fill={`url(#${gradientId})`}
-          stroke={medalColor}
+          stroke={color}
           strokeWidth={3.5}
           strokeLinejoin="round"
         />
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
-        <Icon size={size * ICON_SIZE_RATIO} color={medalColor} />
+        <Icon size={size * ICON_SIZE_RATIO} color={color} />
       </View>
     </View>
   );

@@ -6,14 +6,13 @@ import type {
   PlayerBadge,
 } from '../../store/api/generated/profiles';
 import { colors } from '../../theme/colors';
-import HexMedal from '../Artwork/HexMedal';
 import ProgressRing from '../Feedback/ProgressRing';
 import Card from '../Layout/Card';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
 import SectionHeading from '../Text/SectionHeading';
-import { getBadgeArtwork } from './badgeArtwork';
+import BadgeMedal from './BadgeMedal';
 import BadgeProgress from './BadgeProgress';
 import BadgeTile from './BadgeTile';
 import { sortBadges } from './sortBadges';
@@ -69,12 +68,7 @@ export default function BadgeCollection({
               <ListRow
                 key={badge.code}
                 title={badge.name}
-                left={
-                  <HexMedal
-                    icon={getBadgeArtwork(badge.code).icon}
-                    color={colors.foregroundSubtle}
-                  />
-                }
+                left={<BadgeMedal code={badge.code} isLocked />}
                 subtitle={
                   <View className="gap-1">
                     <AppText variant="caption">{badge.description}</AppText>

@@ -13,13 +13,17 @@ export default function BadgeProgress({
 }): ReactNode {
   const { code, progress, target } = badge;
   return (
-    <View className="flex-row items-center gap-3 self-stretch">
+    <View className="mt-1 gap-1 self-stretch">
       <ProgressBar
         progress={progress / target}
         color={getBadgeArtwork(code).color}
-        className="flex-1"
       />
-      <AppText variant="pill" color="foregroundMuted" isTabular>
+      <AppText
+        variant="pill"
+        color="foregroundMuted"
+        isTabular
+        className="text-right"
+      >
         {formatInteger(progress)} of {formatInteger(target)}
       </AppText>
     </View>

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type {
   BadgeCode,
   PlayerBadge,
 } from '../../store/api/generated/profiles';
 import LinkButton from '../Button/LinkButton';
-import QueryView, { type QueryResult } from '../Feedback/QueryView';
+import type { QueryResult } from '../Feedback/QueryView';
+import SectionQueryView from '../Feedback/SectionQueryView';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import SectionHeading from '../Text/SectionHeading';
 import BadgeSheet from './BadgeSheet';
@@ -25,7 +26,7 @@ export default function BadgeSection({
 }: BadgeSectionProps): ReactNode {
   const navigation = useNavigation();
   const [selectedCode, setSelectedCode] = useState<BadgeCode | null>(null);
-  const tileCount = useHasLargeText() ? 3 : 4;
+  const tileCount = useIsNarrow() ? 3 : 4;
 
   return (
     <>
@@ -39,14 +40,13 @@ export default function BadgeSection({
           />
         }
       />
-      <QueryView
-        isInline
+      <SectionQueryView
         query={query}
-        errorTitle="Couldn’t load badges"
+        errorMessage="Couldn’t load the badges."
         skeleton={<SkeletonBlock height={74} />}
       >
         {badges => (
-          <View className="-mx-2 flex-row">
+          <View className="flex-row">
             {sortBadges(badges)
               .slice(0, tileCount)
               .map(badge => (
@@ -59,7 +59,7 @@ export default function BadgeSection({
               ))}
           </View>
         )}
-      </QueryView>
+      </SectionQueryView>
       <BadgeSheet
         badge={query.data?.find(badge => badge.code === selectedCode)}
         onClose={() => setSelectedCode(null)}

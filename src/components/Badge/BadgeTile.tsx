@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { PlayerBadge } from '../../store/api/generated/profiles';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import AppText from '../Text/AppText';
 import BadgeMedal from './BadgeMedal';
 
@@ -28,7 +29,7 @@ export default function BadgeTile({
       <AppText
         variant="caption"
         numberOfLines={2}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         className="text-center"
       >
         {badge.name}

@@ -41,7 +41,7 @@ export default function BotFields({
           autoCorrect={false}
           returnKeyType="done"
         />
-        <Card isPadded={false} className="px-4 pb-1 pt-3.5">
+        <Card isPadded={false} className="gap-1.5 px-4 pb-1 pt-3.5">
           {DIAL_KEYS.map(key => (
             <Controller
               key={key}

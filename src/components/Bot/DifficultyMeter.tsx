@@ -5,12 +5,15 @@ import {
 } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import ProgressRing from '../Feedback/ProgressRing';
 import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
 import { describeDials, getDifficultyLabel } from './botText';
 
 const MIN_FULL_LAYOUT_HEIGHT = 700;
+/** The caption, the label and a description of two lines. */
+const FULL_TEXT_HEIGHT = 80;
 
 /** Its height does not depend on `dials`, so a slider below it stays under the thumb. */
 export default function DifficultyMeter({
@@ -20,6 +23,7 @@ export default function DifficultyMeter({
 }): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const fullTextHeight = FULL_TEXT_HEIGHT * useFontScale();
   const difficulty = calculateDifficulty(dials);
   const label = getDifficultyLabel(difficulty);
 
@@ -46,11 +50,18 @@ export default function DifficultyMeter({
           </AppText>
         )}
       </ProgressRing>
-      <View className="flex-1">
-        <AppText variant="caption">Difficulty</AppText>
+      <View
+        className="flex-1 justify-center"
+        style={!isCompact && { minHeight: fullTextHeight }}
+      >
+        <AppText variant="caption">
+          {isCompact
+            ? `Difficulty ${difficulty} of ${MAX_DIFFICULTY}`
+            : 'Difficulty'}
+        </AppText>
         <AppText variant="cardTitle">{label}</AppText>
         {!isCompact && (
-          <AppText variant="caption" numberOfLines={2} className="min-h-9">
+          <AppText variant="caption" numberOfLines={2}>
             {describeDials(dials)}
           </AppText>
         )}

@@ -1,9 +1,9 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useIsSlow } from '../../hooks/useIsSlow';
-import { colors } from '../../theme/colors';
+import { colors, type ColorName } from '../../theme/colors';
 import AppText from '../Text/AppText';
 
 const VARIANTS = {
@@ -26,6 +26,8 @@ export interface ActionButtonProps {
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
   icon?: LucideIcon;
+  /** Defaults to the color of `label`. */
+  iconColor?: ColorName;
   isDisabled?: boolean;
   /** Disables the button at once and shows a spinner after one second. */
   isSubmitting?: boolean;
@@ -40,6 +42,7 @@ export default function ActionButton({
   variant = 'primary',
   size = 'main',
   icon: Icon,
+  iconColor = VARIANTS[variant].color,
   isDisabled = false,
   isSubmitting = false,
   accessibilityLabel = label,
@@ -48,6 +51,8 @@ export default function ActionButton({
   const isSlow = useIsSlow(isSubmitting);
   const isInactive = isDisabled || isSubmitting;
   const { color } = VARIANTS[variant];
+  // A compact button is as wide as its content, which a spinner beside the label would widen.
+  const isLabelCovered = isSlow && size === 'compact' && !Icon;
 
   return (
     <Pressable
@@ -65,17 +70,21 @@ export default function ActionButton({
       )}
     >
       {isSlow && (
-        <ActivityIndicator aria-label="Working" color={colors[color]} />
+        <View
+          className={clsx(isLabelCovered && 'absolute inset-0 justify-center')}
+        >
+          <ActivityIndicator aria-label="Working" color={colors[color]} />
+        </View>
       )}
       {Icon && !isSlow && (
-        <Icon size={SIZES[size].iconSize} color={colors[color]} />
+        <Icon size={SIZES[size].iconSize} color={colors[iconColor]} />
       )}
       <AppText
         variant={SIZES[size].textVariant}
         weight="bold"
         color={color}
         numberOfLines={2}
-        className="shrink text-center"
+        className={clsx('shrink text-center', isLabelCovered && 'opacity-0')}
       >
         {label}
       </AppText>

@@ -53,11 +53,20 @@ export default function MonthlyBarChart({
     <ChartCard
       title={title}
       right={
-        <View className="items-end">
-          <AppText weight="bold" color={getColor(selected.value)} isTabular>
+        <View className="max-w-[58%]">
+          <AppText
+            weight="bold"
+            color={getColor(selected.value)}
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="text-right"
+          >
             {formatValue(selected.value)}
           </AppText>
-          <AppText variant="caption">{selectedMonthName}</AppText>
+          <AppText variant="caption" className="text-right">
+            {selectedMonthName}
+          </AppText>
         </View>
       }
     >

@@ -47,7 +47,7 @@ export default function ProfitChartCaption({
   }
   return (
     <View className={ROW_CLASS}>
-      <View className="flex-row gap-2">
+      <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
         <AppText variant="caption" color="foreground">
           {formatDay(touchedPoint.date)}
         </AppText>

@@ -8,7 +8,6 @@ import { useServerTime } from '../../hooks/useServerTime';
 import type { PlayerSummary } from '../../store/api/generated/feed';
 import type { ThemeColor } from '../../theme/themeColor';
 import { formatAge, MINUTE_MS } from '../../utils/formatTime';
-import IconTile from '../Layout/IconTile';
 import PlayerAvatar from '../Player/PlayerAvatar';
 import PlayerName from '../Player/PlayerName';
 import AppText from '../Text/AppText';
@@ -26,7 +25,8 @@ interface AuthorHeaderProps {
   detail?: string | null;
   timestamp: string;
   tag?: AuthorHeaderTag;
-  className?: string;
+  /** Keeps the end of the first line free for the card's options button. */
+  hasOptionsButton?: boolean;
 }
 
 /** The top of a card about one player. A press opens their profile. */
@@ -35,7 +35,7 @@ export default function AuthorHeader({
   detail,
   timestamp,
   tag,
-  className,
+  hasOptionsButton = false,
 }: AuthorHeaderProps): ReactNode {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
@@ -51,31 +51,36 @@ export default function AuthorHeader({
       onPress={() =>
         navigation.navigate('PlayerProfile', { userId: author.id })
       }
-      className={clsx(
-        'min-h-11 flex-row items-center gap-2.5 active:opacity-60',
-        className,
-      )}
+      className="gap-2 active:opacity-60"
     >
-      <PlayerAvatar id={author.id} name={author.displayName} size={38} />
-      <View className="flex-1">
-        <View className="flex-row items-center justify-between gap-2">
-          <PlayerName name={author.displayName} isVerified={author.verified} />
-          {tag && !isNarrow && <Pill {...tag} />}
-          {tag && isNarrow && (
-            <IconTile icon={tag.icon} color={tag.color} size={24} />
-          )}
-        </View>
-        <View className="flex-row gap-1">
-          {Boolean(detail) && (
-            <AppText variant="caption" numberOfLines={1} className="shrink">
-              {detail}
+      <View className="min-h-11 flex-row items-center gap-2.5">
+        <PlayerAvatar id={author.id} name={author.displayName} size={38} />
+        <View className="flex-1 gap-0.5">
+          <View
+            className={clsx(
+              'flex-row items-center justify-between gap-2',
+              hasOptionsButton && 'pr-6',
+            )}
+          >
+            <PlayerName
+              name={author.displayName}
+              isVerified={author.verified}
+            />
+            {tag && !isNarrow && <Pill {...tag} />}
+          </View>
+          <View className="flex-row gap-1">
+            {Boolean(detail) && (
+              <AppText variant="caption" numberOfLines={1} className="shrink">
+                {detail}
+              </AppText>
+            )}
+            <AppText variant="caption" className="shrink-0">
+              {detail ? `· ${age}` : age}
             </AppText>
-          )}
-          <AppText variant="caption" className="shrink-0">
-            {detail ? `· ${age}` : age}
-          </AppText>
+          </View>
         </View>
       </View>
+      {tag && isNarrow && <Pill {...tag} className="self-start" />}
     </Pressable>
   );
 }

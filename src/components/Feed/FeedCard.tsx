@@ -6,7 +6,6 @@ import Link from 'lucide-react-native/icons/link';
 import Medal from 'lucide-react-native/icons/medal';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { FeedItem, SessionLink } from '../../store/api/generated/feed';
 import { formatDay } from '../../utils/formatTime';
 import IconButton from '../Button/IconButton';
@@ -54,23 +53,21 @@ function FeedCard({ post, onOptionsPress }: FeedCardProps): ReactNode {
 
   return (
     <Card isPadded={false} className="gap-2 px-4 pb-4 pt-3">
-      <View className="flex-row">
-        <AuthorHeader
-          author={author}
-          detail={session?.leagueName}
-          timestamp={post.createdAt}
-          tag={POST_TAGS[post.kind]}
-          className="flex-1"
-        />
-        <IconButton
-          icon={EllipsisVertical}
-          label={`Options for ${author.displayName}’s post`}
-          variant="plain"
-          color="foregroundSubtle"
-          className="-ml-1.5 -mr-4 -mt-[9px]"
-          onPress={() => onOptionsPress(post)}
-        />
-      </View>
+      <AuthorHeader
+        author={author}
+        detail={session?.leagueName}
+        timestamp={post.createdAt}
+        tag={POST_TAGS[post.kind]}
+        hasOptionsButton
+      />
+      <IconButton
+        icon={EllipsisVertical}
+        label={`Options for ${author.displayName}’s post`}
+        variant="plain"
+        color="foregroundSubtle"
+        className="absolute right-0 top-0.5"
+        onPress={() => onOptionsPress(post)}
+      />
       {renderBody(post)}
       {session && (
         <LinkButton

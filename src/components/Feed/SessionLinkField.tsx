@@ -45,6 +45,7 @@ export default function SessionLinkField({
                 label="Remove session link"
                 variant="plain"
                 color="foregroundMuted"
+                className="-mr-3"
                 onPress={() => onChange(null)}
               />
             )

@@ -1,9 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import ActionButton from '../Button/ActionButton';
 import IconTile from '../Layout/IconTile';
+import { IsInSheetContext } from '../Sheet/IsInSheetContext';
 import CenteredMessage from './CenteredMessage';
 
 interface ErrorViewProps {
@@ -21,9 +22,17 @@ export default function ErrorView({
   isRetrying,
 }: ErrorViewProps): ReactNode {
   const isNarrow = useIsNarrow();
+  const isInSheet = useContext(IsInSheetContext);
   return (
     <CenteredMessage
-      artwork={<IconTile icon={TriangleAlert} color="loss" size={64} />}
+      artwork={
+        <IconTile
+          icon={TriangleAlert}
+          color="loss"
+          size={isInSheet ? 48 : 64}
+        />
+      }
+      isCompact={isInSheet}
       title={title}
       message={message}
       // The padding wraps the server error message between its two sentences.

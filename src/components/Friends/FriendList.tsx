@@ -45,7 +45,6 @@ export default function FriendList({
         )}
       </ListGroup>
       <ConnectionHint action="Answering a request" />
-      {hasFriends && <SectionHeading title="Your friends" />}
     </>
   );
 
@@ -79,7 +78,16 @@ export default function FriendList({
       paging={friendPaging}
       onRefresh={onRefresh}
       renderItem={({ item }) => <RelatedPlayerRow player={item} />}
-      header={hasFriends ? requestSection : otherSections}
+      header={
+        hasFriends ? (
+          <>
+            {requestSection}
+            <SectionHeading title="Your friends" />
+          </>
+        ) : (
+          otherSections
+        )
+      }
       footer={hasFriends && suggestionSection}
       empty={
         !hasOtherPlayers && (

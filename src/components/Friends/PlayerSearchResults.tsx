@@ -1,5 +1,6 @@
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchPlayersQuery } from '../../store/api/friendEndpoints';
 import EmptyView from '../Feedback/EmptyView';
@@ -32,12 +33,14 @@ export default function PlayerSearchResults({
             />
           )}
           empty={
-            <EmptyView
-              isCompact
-              icon={UserSearch}
-              title="No players found"
-              message="Search for the start of their display name."
-            />
+            <View className="pt-4">
+              <EmptyView
+                isCompact
+                icon={UserSearch}
+                title="No players found"
+                message="Search for the start of their display name."
+              />
+            </View>
           }
         />
       )}

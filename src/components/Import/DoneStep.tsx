@@ -48,7 +48,7 @@ export default function DoneStep({
       }
       footer={
         <ActionButton
-          label="See all-time standings"
+          label="See standings"
           onPress={() =>
             navigation.popTo('LeagueArchive', {
               leagueId,

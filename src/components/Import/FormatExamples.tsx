@@ -32,7 +32,7 @@ const EXAMPLES = {
     caption:
       'Open the game’s Ledger in Poker Now and download it. No editing needed.',
     rows: [
-      ['nickname', 'buy_in', 'stack', 'net'],
+      ['Player', 'Buy-in', 'Stack', 'Net'],
       ['Maya', '2000', '6500', '+4500'],
       ['Theo', '6000', '2500', '−3500'],
       ['Priya', '2000', '1000', '−1000'],

@@ -6,6 +6,7 @@ import { formatCount } from '../../utils/formatCount';
 import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import Pill from '../Text/Pill';
 
 interface ImportSessionRowProps {
@@ -21,7 +22,7 @@ export default function ImportSessionRow({
   return (
     <ListRow
       title={
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="mb-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText weight="semibold">
             {formatWithPattern(localDate, 'EEE, MMM d, yyyy')}
           </AppText>
@@ -35,7 +36,14 @@ export default function ImportSessionRow({
           )}
         </View>
       }
-      subtitle={`${formatCount(playerCount, 'player')} · ${winnerName} ${formatNet(winnerNet, currency)}`}
+      subtitle={
+        <DetailLine
+          details={[
+            formatCount(playerCount, 'player'),
+            `${winnerName} ${formatNet(winnerNet, currency)}`,
+          ]}
+        />
+      }
     />
   );
 }

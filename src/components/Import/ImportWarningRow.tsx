@@ -13,7 +13,11 @@ export default function ImportWarningRow({
     <View accessible className="gap-1 px-3.5 py-3">
       <View className="flex-row items-center justify-between gap-3">
         <AppText weight="semibold">Row {warning.rowNumber}</AppText>
-        {warning.isLeftOut && <Pill label="Left out" color="loss" />}
+        {warning.isLeftOut ? (
+          <Pill label="Left out" color="loss" />
+        ) : (
+          <Pill label="Note" color="highlight" />
+        )}
       </View>
       <AppText variant="caption">{warning.message}</AppText>
     </View>

@@ -7,6 +7,7 @@ import { formatWithPattern } from '../../utils/formatTime';
 import ActionButton from '../Button/ActionButton';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
+import DetailLine from '../Text/DetailLine';
 import SectionHeading from '../Text/SectionHeading';
 import { getSourceName } from './importLabels';
 import UndoImportSheet from './UndoImportSheet';
@@ -38,7 +39,14 @@ export default function LatestImportSection({
           icon={FileCheck}
           iconColor="profit"
           title={getSourceName(latestImport.fileName)}
-          subtitle={`${formatCount(latestImport.sessionCount, 'session')} · ${formatWithPattern(latestImport.createdAt, 'MMM d')}`}
+          subtitle={
+            <DetailLine
+              details={[
+                formatCount(latestImport.sessionCount, 'session'),
+                formatWithPattern(latestImport.createdAt, 'MMM d'),
+              ]}
+            />
+          }
           actions={
             <ActionButton
               label="Undo"

@@ -21,6 +21,7 @@ export default function PasteStep({
   onBack,
 }: PasteStepProps): ReactNode {
   const isOffline = useIsOffline();
+  const isEmpty = text.trim() === '';
 
   return (
     <StepLayout
@@ -31,7 +32,7 @@ export default function PasteStep({
           <ConnectionHint action="Importing" />
           <ActionButton
             label="Preview"
-            isDisabled={isOffline || text.trim() === ''}
+            isDisabled={isOffline || isEmpty}
             onPress={onContinue}
           />
         </>
@@ -41,7 +42,11 @@ export default function PasteStep({
         <TextField
           label="Cells from your sheet"
           placeholder="Touch and hold here, then tap Paste"
-          hint="In Sheets, Excel or Numbers, select the table with its header row and copy it."
+          hint={
+            isEmpty
+              ? 'In Sheets, Excel or Numbers, select the table with its header row and copy it.'
+              : 'The columns don’t have to line up here. The preview shows how they’re read.'
+          }
           value={text}
           onChangeText={onChangeText}
           multiline

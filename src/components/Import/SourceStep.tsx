@@ -82,17 +82,17 @@ export default function SourceStep({
     <>
       <ErrorText message={refusalMessage} className="text-center" />
       <ConnectionHint action="Importing" />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <ActionButton
           label="Paste cells"
           variant="secondary"
-          className="flex-1"
+          className="min-w-[47%] grow"
           isDisabled={isOffline}
           onPress={onPaste}
         />
         <ActionButton
           label="Choose file"
-          className="flex-1"
+          className="min-w-[47%] grow"
           isDisabled={isOffline}
           isSubmitting={isPicking}
           onPress={handleChooseFile}

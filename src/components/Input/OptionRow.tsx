@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { useIsSlow } from '../../hooks/useIsSlow';
 import { colors } from '../../theme/colors';
 import ListRow, { type ListRowProps } from '../Layout/ListRow';
 
@@ -13,6 +14,8 @@ interface OptionRowProps extends Pick<
   subtitle?: string;
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** Shows a spinner in place of the mark after one second. */
+  isSubmitting?: boolean;
   onPress(): void;
 }
 
@@ -20,8 +23,24 @@ interface OptionRowProps extends Pick<
 export default function OptionRow({
   role = 'radio',
   isSelected,
+  isSubmitting = false,
   ...rowProps
 }: OptionRowProps): ReactNode {
+  const isSlow = useIsSlow(isSubmitting);
+  const mark = (
+    <View
+      className={clsx(
+        'h-6 w-6 items-center justify-center border-2',
+        role === 'radio' ? 'rounded-full' : 'rounded-lg',
+        isSelected ? 'border-brand bg-brand' : 'border-foregroundSubtle',
+      )}
+    >
+      {isSelected && (
+        <Check size={14} strokeWidth={3.5} color={colors.foreground} />
+      )}
+    </View>
+  );
+
   return (
     <ListRow
       {...rowProps}
@@ -30,17 +49,11 @@ export default function OptionRow({
       accessibilityHint={rowProps.subtitle}
       isChecked={isSelected}
       right={
-        <View
-          className={clsx(
-            'h-6 w-6 items-center justify-center border-2',
-            role === 'radio' ? 'rounded-full' : 'rounded-lg',
-            isSelected ? 'border-brand bg-brand' : 'border-foregroundSubtle',
-          )}
-        >
-          {isSelected && (
-            <Check size={14} strokeWidth={3.5} color={colors.foreground} />
-          )}
-        </View>
+        isSlow ? (
+          <ActivityIndicator aria-label="Saving" color={colors.brandText} />
+        ) : (
+          mark
+        )
       }
     />
   );

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import AppText from '../Text/AppText';
 
@@ -25,6 +26,8 @@ export default function SegmentedControl<Value extends string | number>({
   onChange,
   className,
 }: SegmentedControlProps<Value>): ReactNode {
+  // Equal widths leave no padding around the longest label of large text.
+  const widthClass = useHasLargeText() ? 'shrink grow' : 'flex-1';
   return (
     <View
       role="tablist"
@@ -43,7 +46,7 @@ export default function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 py-1 active:opacity-70"
+            className={clsx('min-h-11 py-1 active:opacity-70', widthClass)}
           >
             <View
               className={clsx(

@@ -30,7 +30,7 @@ export default function ValueSlider({
   return (
     <View>
       {!isLabelHidden && (
-        <View className="flex-row justify-between gap-3">
+        <View className="-mb-1.5 flex-row justify-between gap-3">
           <AppText weight="semibold" className="shrink">
             {label}
           </AppText>
@@ -44,7 +44,7 @@ export default function ValueSlider({
         <ProgressBar
           progress={range === 0 ? 1 : (value - minValue) / range}
           color="brand"
-          className="absolute left-1 right-1"
+          className="absolute left-0 right-0"
         />
         <Slider
           accessibilityLabel={label}
@@ -65,4 +65,7 @@ export default function ValueSlider({
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: sizes.touchTarget } });
+const styles = StyleSheet.create({
+  // The thumb stops short of the slider's edges.
+  slider: { height: sizes.touchTarget, marginHorizontal: -4 },
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ThemeColor } from '../../theme/themeColor';
 import AppText from '../Text/AppText';
 import Card from './Card';
@@ -11,54 +12,42 @@ export interface Stat {
   color?: ThemeColor;
 }
 
-/** Four cells of large text take two rows. Equal widths align their columns. */
-const GRID_CELL_WIDTH = 112;
+/** The cells share this much of a row equally. The rest lets one cell be wider without a wrap. */
+const SHARED_WIDTH_PERCENT = 90;
 
-interface StatCellProps extends Stat {
-  minWidth: number;
-}
+/** The longest value of which four fit across a narrow screen. */
+const MAX_NARROW_VALUE_LENGTH = 6;
 
-function StatCell({ label, value, color, minWidth }: StatCellProps): ReactNode {
-  return (
-    <View
-      accessible
-      aria-label={`${label}: ${value}`}
-      className="items-center"
-      style={{ minWidth }}
-    >
-      <AppText variant="heading" color={color} isTabular>
-        {value}
-      </AppText>
-      <AppText variant="caption">{label}</AppText>
-    </View>
-  );
-}
-
-/** A row of figures. With too little room, it wraps in the middle. */
+/** A row of figures in equal columns. With too little room, it wraps. */
 export default function StatStrip({
   stats,
 }: {
   stats: readonly Stat[];
 }): ReactNode {
-  const isGrid = useHasLargeText() && stats.length === 4;
-  const middleIndex = Math.ceil(stats.length / 2);
-  const halves = [stats.slice(0, middleIndex), stats.slice(middleIndex)];
+  const hasLargeText = useHasLargeText();
+  const hasLongValue =
+    useIsNarrow() &&
+    stats.some(({ value }) => value.length > MAX_NARROW_VALUE_LENGTH);
+  const isGrid = stats.length === 4 && (hasLargeText || hasLongValue);
+  const columnCount = isGrid ? 2 : stats.length;
 
   return (
-    <Card isPadded={false} className="flex-row flex-wrap gap-2 px-3 py-3">
-      {halves.map((half, index) => (
+    <Card
+      isPadded={false}
+      className="flex-row flex-wrap justify-around gap-y-2 px-1 py-3"
+    >
+      {stats.map(({ label, value, color }) => (
         <View
-          key={index}
-          className="max-w-full flex-row flex-wrap justify-around gap-2"
-          style={{ flexGrow: half.length }}
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          className="items-center px-1"
+          style={{ minWidth: `${SHARED_WIDTH_PERCENT / columnCount}%` }}
         >
-          {half.map(stat => (
-            <StatCell
-              key={stat.label}
-              {...stat}
-              minWidth={isGrid ? GRID_CELL_WIDTH : 0}
-            />
-          ))}
+          <AppText variant="heading" color={color} isTabular>
+            {value}
+          </AppText>
+          <AppText variant="caption">{label}</AppText>
         </View>
       ))}
     </Card>

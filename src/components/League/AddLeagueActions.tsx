@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { colors } from '../../theme/colors';
 import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
@@ -16,6 +17,7 @@ const ACTIONS = [
 
 export default function AddLeagueActions(): ReactNode {
   const navigation = useNavigation();
+  const labelVariant = useIsNarrow() ? 'pill' : 'caption';
   return (
     <View className="flex-row gap-2.5">
       {ACTIONS.map(({ routeName, label, icon: Icon }) => (
@@ -27,7 +29,7 @@ export default function AddLeagueActions(): ReactNode {
         >
           <Icon size={21} color={colors.highlight} />
           <AppText
-            variant="caption"
+            variant={labelVariant}
             weight="semibold"
             color="foreground"
             className="text-center"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { LeagueProfile } from '../../store/api/generated/joinRequests';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 
 /** A league's name, city and buy-in. It takes the free width of a row. */
 export default function LeagueTitle({
@@ -19,7 +20,12 @@ export default function LeagueTitle({
       >
         {league.name}
       </AppText>
-      <AppText variant="caption">{`${league.city.name} · ${formatMoney(league.buyIn, league.currency)} buy-in`}</AppText>
+      <DetailLine
+        details={[
+          league.city.name,
+          `${formatMoney(league.buyIn, league.currency)} buy-in`,
+        ]}
+      />
     </View>
   );
 }

@@ -73,14 +73,16 @@ export default function PublicLeagueCard({
         <PokerChip size={44} color={getAvatarPalette(league.id).start} />
         <LeagueTitle league={league} />
       </View>
-      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-2">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center gap-2">
         <View className="flex-row items-center gap-1.5">
           <Users size={16} color={colors.foregroundMuted} />
           <AppText variant="caption">
             {formatCount(league.memberCount, 'member')}
           </AppText>
         </View>
-        <SeatAction league={league} />
+        <View className="ml-auto">
+          <SeatAction league={league} />
+        </View>
       </View>
     </Card>
   );

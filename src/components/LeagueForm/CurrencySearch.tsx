@@ -8,6 +8,7 @@ import QueryView from '../Feedback/QueryView';
 import OptionRow from '../Input/OptionRow';
 import SearchField from '../Input/SearchField';
 import ListGroup from '../Layout/ListGroup';
+import AppText from '../Text/AppText';
 import { filterCurrencies } from './filterCurrencies';
 
 interface CurrencySearchProps {
@@ -35,17 +36,24 @@ export default function CurrencySearch({
       );
     }
     return (
-      <ListGroup role="radiogroup">
-        {matches.map(currency => (
-          <OptionRow
-            key={currency.code}
-            title={currency.name}
-            subtitle={currency.code}
-            isSelected={currency.code === selectedCode}
-            onPress={() => onSelect(currency)}
-          />
-        ))}
-      </ListGroup>
+      <>
+        <ListGroup role="radiogroup">
+          {matches.map(currency => (
+            <OptionRow
+              key={currency.code}
+              title={currency.name}
+              subtitle={currency.code}
+              isSelected={currency.code === selectedCode}
+              onPress={() => onSelect(currency)}
+            />
+          ))}
+        </ListGroup>
+        {searchText.trim() === '' && (
+          <AppText variant="caption" className="mt-3 text-center">
+            Search for any other currency.
+          </AppText>
+        )}
+      </>
     );
   };
 

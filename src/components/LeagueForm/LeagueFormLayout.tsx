@@ -24,6 +24,8 @@ interface LeagueFormLayoutProps {
   /** Disables the button until a value differs from `defaultValues`. */
   isChangeRequired?: boolean;
   submitLabel: string;
+  /** What submitting does, as in "Creating a league". */
+  submitAction: string;
   /** Rejects with the server's refusal. */
   saveLeague(fields: LeagueFields): Promise<unknown>;
   onSaved(): void;
@@ -38,6 +40,7 @@ export default function LeagueFormLayout({
   isCurrencyLocked = false,
   isChangeRequired = false,
   submitLabel,
+  submitAction,
   saveLeague,
   onSaved,
   children,
@@ -64,7 +67,7 @@ export default function LeagueFormLayout({
       footer={
         <>
           <ErrorText message={errors.root?.message} className="text-center" />
-          <ConnectionHint action="Saving a league" />
+          <ConnectionHint action={submitAction} />
           <ActionButton
             label={submitLabel}
             isDisabled={isOffline || (isChangeRequired && !isDirty)}

@@ -14,7 +14,7 @@ import {
 import { formatRelativeDay, MINUTE_MS } from '../../utils/formatTime';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import IconButton from '../Button/IconButton';
-import QueryView from '../Feedback/QueryView';
+import SectionQueryView from '../Feedback/SectionQueryView';
 import SkeletonRows from '../Feedback/SkeletonRows';
 import ListGroup from '../Layout/ListGroup';
 import ListRow from '../Layout/ListRow';
@@ -80,10 +80,9 @@ export default function PendingMemberList({
   return (
     <>
       <SectionHeading title="Join requests" />
-      <QueryView
-        isInline
+      <SectionQueryView
         query={pendingQuery}
-        errorTitle="Couldn’t load the requests"
+        errorMessage="Couldn’t load the requests."
         skeleton={<SkeletonRows rowCount={1} />}
       >
         {members => (
@@ -101,7 +100,7 @@ export default function PendingMemberList({
             )}
           </ListGroup>
         )}
-      </QueryView>
+      </SectionQueryView>
     </>
   );
 }

@@ -35,7 +35,7 @@ export default function EditEntrySheet({
         <AmountForm
           type={entry.type}
           currency={session.currency}
-          actionLabel="Change to"
+          actionLabel="Save"
           initialAmount={entry.amount}
           onSubmit={amount => {
             editEntry(entry.id, amount);

@@ -12,6 +12,7 @@ import StatStrip from '../Layout/StatStrip';
 import { describeEntry } from '../Session/entryText';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import SectionHeading from '../Text/SectionHeading';
 import type { SessionSheetProps } from './useSheetStack';
 
@@ -73,7 +74,14 @@ function PossibleDuplicateList({
               key={entry.id}
               left={<SessionPlayerAvatar player={player} />}
               title={describeEntry(player.displayName, entry, session.currency)}
-              subtitle={`${formatTimeOfDay(entry.createdAt)} · by ${author.displayName}`}
+              subtitle={
+                <DetailLine
+                  details={[
+                    formatTimeOfDay(entry.createdAt),
+                    `by ${author.displayName}`,
+                  ]}
+                />
+              }
               onPress={() => sheets.pushSheet({ kind: 'player', membershipId })}
             />
           );

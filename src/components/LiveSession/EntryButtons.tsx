@@ -41,7 +41,8 @@ export default function EntryButtons({
   const isLabelLong = buyInLabel.length > MAX_SHORT_LABEL_LENGTH;
   const hasCashedOut = participant?.status === 'cashedOut';
   const hasIcon = !isNarrow && !isLabelLong;
-  const hasEqualWidths = !isNarrow || (!isLabelLong && !hasCashedOut);
+  const isPlaying = participant !== undefined && !hasCashedOut;
+  const hasEqualWidths = !isNarrow || (!isLabelLong && isPlaying);
   const buttonClass = clsx(
     'max-w-full grow',
     hasEqualWidths ? 'min-w-[48%]' : 'min-w-[43%]',
@@ -68,7 +69,7 @@ export default function EntryButtons({
         />
       ) : (
         <ActionButton
-          label={isNarrow ? 'Custom' : 'Other amount'}
+          label="Other amount"
           variant="secondary"
           className={buttonClass}
           onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}

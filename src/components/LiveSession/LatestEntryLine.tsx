@@ -8,15 +8,18 @@ import { colors } from '../../theme/colors';
 import { formatTimeOfDay } from '../../utils/formatTime';
 import LinkButton from '../Button/LinkButton';
 import { describeEntry } from '../Session/entryText';
-import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 
-function describeLatestEntry(session: LiveSession): string {
+function describeLatestEntry(session: LiveSession): string[] {
   const entry = listActiveEntries(session.entries).at(-1);
   if (!entry) {
-    return 'Every entry was deleted';
+    return ['Every entry was deleted'];
   }
   const { displayName } = getPlayer(session, entry.membershipId);
-  return `${formatTimeOfDay(entry.createdAt)} · ${describeEntry(displayName, entry, session.currency)}`;
+  return [
+    formatTimeOfDay(entry.createdAt),
+    describeEntry(displayName, entry, session.currency),
+  ];
 }
 
 export default function LatestEntryLine({
@@ -31,9 +34,9 @@ export default function LatestEntryLine({
   return (
     <View className="-mt-2 flex-row items-center gap-2">
       <History size={15} color={colors.foregroundMuted} />
-      <AppText variant="caption" numberOfLines={2} className="flex-1">
-        {describeLatestEntry(session)}
-      </AppText>
+      <View className="flex-1 py-1">
+        <DetailLine details={describeLatestEntry(session)} />
+      </View>
       <LinkButton
         label="All entries"
         onPress={() =>

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServerTime } from '../../hooks/useServerTime';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import {
@@ -15,10 +16,12 @@ interface LiveSessionHeaderProps {
 }
 
 function SessionClock({ startedAt }: { startedAt: string }): ReactNode {
+  // Large text needs the width of the dot for the title.
+  const hasDot = !useHasLargeText();
   const nowMs = useServerTime(SECOND_MS);
   return (
     <Pill
-      hasDot
+      hasDot={hasDot}
       color="profit"
       maxFontScale={MAX_DISPLAY_FONT_SCALE}
       label={formatClock(nowMs - Date.parse(startedAt))}

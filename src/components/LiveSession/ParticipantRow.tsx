@@ -1,5 +1,7 @@
 import type { Currency, Participant } from '@homefelt/domain';
+import clsx from 'clsx';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Copy from 'lucide-react-native/icons/copy';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { SessionPlayer } from '../../store/api/generated/entries';
@@ -10,12 +12,11 @@ import Pill from '../Text/Pill';
 import ChangeFlash from './ChangeFlash';
 import { describeStatus, listFigures } from './participantText';
 import type { SessionSheet } from './useSheetStack';
-import type { TableLayout } from './useTableLayout';
+import { AVATAR_WIDTH, type TableLayout } from './useTableLayout';
 
 interface StatusLineProps {
   statusText: string;
   hasPendingEntry: boolean;
-  hasPossibleDuplicate: boolean;
 }
 
 /** The participant's fields are separate props, so that an entry re-renders only its own row. */
@@ -33,7 +34,6 @@ interface ParticipantRowProps extends Participant {
 function StatusLine({
   statusText,
   hasPendingEntry,
-  hasPossibleDuplicate,
 }: StatusLineProps): ReactNode {
   if (hasPendingEntry) {
     return (
@@ -45,13 +45,7 @@ function StatusLine({
       />
     );
   }
-  if (hasPossibleDuplicate) {
-    return (
-      <AppText variant="caption" color="highlight">
-        Possible duplicate
-      </AppText>
-    );
-  }
+
   return (
     <AppText variant="caption" numberOfLines={1}>
       {statusText}
@@ -78,16 +72,18 @@ function ParticipantRow({
       accessibilityHint="Shows this player’s entries"
       testID={`participant-${membershipId}`}
       onPress={() => onOpenSheet({ kind: 'player', membershipId })}
-      className="min-h-[58px] justify-center px-3.5 py-1.5 active:bg-cardRaised"
+      className="min-h-[58px] justify-center px-3.5 py-2 active:bg-cardRaised"
     >
       <ChangeFlash
         value={figures.map(figure => figure.value).join()}
         isNew={isNew}
       />
-      <View className="flex-row flex-wrap items-center gap-y-1">
+      <View className={layout.isStacked ? 'gap-1' : 'flex-row items-center'}>
         <View
-          className="grow flex-row items-center gap-2.5"
-          style={{ flexBasis: layout.minPlayerWidth }}
+          className={clsx(
+            'flex-row items-center gap-2.5',
+            !layout.isStacked && 'flex-1',
+          )}
         >
           {layout.hasAvatars && <SessionPlayerAvatar player={player} />}
           <View className="flex-1">
@@ -97,7 +93,6 @@ function ParticipantRow({
                 player.kind === 'guest' ? 'Guest' : describeStatus(participant)
               }
               hasPendingEntry={hasPendingEntry}
-              hasPossibleDuplicate={hasPossibleDuplicate}
             />
           </View>
         </View>
@@ -124,6 +119,14 @@ function ParticipantRow({
           ))}
         </View>
       </View>
+      {hasPossibleDuplicate && (
+        <View
+          className="mb-0.5 mt-1 items-start"
+          style={layout.hasAvatars && { marginLeft: AVATAR_WIDTH }}
+        >
+          <Pill label="Possible duplicate" color="highlight" icon={Copy} />
+        </View>
+      )}
     </Pressable>
   );
 }

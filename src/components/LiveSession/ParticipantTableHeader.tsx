@@ -9,14 +9,8 @@ function ParticipantTableHeader({
   layout: TableLayout;
 }): ReactNode {
   return (
-    <View aria-hidden className="flex-row flex-wrap px-3.5 py-2.5">
-      <AppText
-        variant="caption"
-        className="grow"
-        style={{ flexBasis: layout.minPlayerWidth }}
-      >
-        Player
-      </AppText>
+    <View aria-hidden className="flex-row px-3.5 py-2.5">
+      {!layout.isStacked && <AppText variant="caption">Player</AppText>}
       <View className="ml-auto max-w-full flex-row">
         {COLUMN_LABELS.map((label, index) => (
           <AppText

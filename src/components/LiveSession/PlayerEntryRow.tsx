@@ -12,7 +12,7 @@ import { showInfoToast } from '../../utils/toasts';
 import IconButton from '../Button/IconButton';
 import ListRow from '../Layout/ListRow';
 import { ENTRY_TYPE_LABELS } from '../Session/entryText';
-import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import Pill from '../Text/Pill';
 import type { SessionSheetProps } from './useSheetStack';
 
@@ -49,15 +49,28 @@ export default function PlayerEntryRow({
     <ListRow
       title={title}
       subtitle={
-        <View className="items-start gap-1">
-          <AppText variant="caption">
-            {formatTimeOfDay(entry.createdAt)} · by {author.displayName}
-          </AppText>
+        <View className="gap-1">
+          <DetailLine
+            details={[
+              formatTimeOfDay(entry.createdAt),
+              `by ${author.displayName}`,
+            ]}
+          />
           {entry.isPending && (
-            <Pill label="pending" color="highlight" icon={CloudOff} />
+            <Pill
+              label="pending"
+              color="highlight"
+              icon={CloudOff}
+              className="self-start"
+            />
           )}
           {session.possibleDuplicates.includes(entry) && (
-            <Pill label="Possible duplicate" color="highlight" icon={Copy} />
+            <Pill
+              label="Possible duplicate"
+              color="highlight"
+              icon={Copy}
+              className="self-start"
+            />
           )}
         </View>
       }

@@ -11,7 +11,8 @@ export const COLUMN_LABELS = ['In', 'Out', 'Net'];
 /** The screen margin, the card's border and the row's padding. */
 const ROW_INSET = spacing.screenMargin + 15;
 const MIN_NAME_WIDTH = 86;
-const AVATAR_WIDTH = 46;
+/** Includes the gap before the name. */
+export const AVATAR_WIDTH = 46;
 const MIN_COLUMN_GAP = 10;
 const MAX_COLUMN_GAP = 18;
 const MIN_FIGURE_LENGTH = 4;
@@ -22,8 +23,8 @@ const CHARACTER_WIDTH_RATIO = 0.58;
 
 export interface TableLayout {
   hasAvatars: boolean;
-  /** A row with less room for its player moves its figures to a second line. */
-  minPlayerWidth: number;
+  /** The figures leave no room for the name, so they take a line below it. */
+  isStacked: boolean;
   figureVariant: TextVariant;
   /** In the order of `COLUMN_LABELS`. */
   columnWidths: number[];
@@ -47,10 +48,9 @@ function calculateTableLayout(
     fontSizes[figureVariant].fontSize * fontScale * CHARACTER_WIDTH_RATIO;
   const figureWidths = figureLengths.map(length => length * characterWidth);
 
-  const minPlayerWidth = MIN_NAME_WIDTH * fontScale;
   const usedWidth = figureWidths.reduce(
     (sum, figureWidth) => sum + figureWidth,
-    2 * ROW_INSET + AVATAR_WIDTH + minPlayerWidth,
+    2 * ROW_INSET + AVATAR_WIDTH + MIN_NAME_WIDTH * fontScale,
   );
   const availableGap = (windowWidth - usedWidth) / COLUMN_LABELS.length;
   const columnGap =
@@ -58,7 +58,8 @@ function calculateTableLayout(
 
   return {
     hasAvatars: availableGap >= MIN_COLUMN_GAP,
-    minPlayerWidth,
+    isStacked:
+      availableGap + AVATAR_WIDTH / COLUMN_LABELS.length < MIN_COLUMN_GAP,
     figureVariant,
     columnWidths: figureWidths.map(figureWidth => figureWidth + columnGap),
   };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import type { FriendMirror } from '../../store/api/generated/mirrors';
@@ -30,6 +31,7 @@ export default function FriendMirrorList({
           message="Take on a friend’s mirror, even while they sleep."
           action={{
             label: 'Add friends',
+            icon: UserPlus,
             variant: 'secondary',
             onPress: () => navigation.navigate('Friends'),
           }}

@@ -57,13 +57,13 @@ export default function RundownCard({
         </AppText>
       </View>
       {rundowns.today && (
-        <View className="flex-row gap-2">
+        <View className="flex-row gap-3">
           {listStats(rundowns.today).map(({ label, value }) => (
             <View
               key={label}
               accessible
               aria-label={`${label}: ${value}`}
-              className="flex-1"
+              className="min-w-[25%] grow"
             >
               <AppText variant="cardTitle" isTabular>
                 {value}

@@ -39,9 +39,6 @@ export default function TendenciesCard({
   }
   return (
     <Card className="gap-3.5">
-      {listStreetTendencies(profile).map(tendency => (
-        <TendencyRow key={tendency.street} tendency={tendency} />
-      ))}
       <View
         aria-hidden
         className="flex-row flex-wrap justify-between gap-x-2 gap-y-1"
@@ -56,6 +53,9 @@ export default function TendenciesCard({
           </View>
         ))}
       </View>
+      {listStreetTendencies(profile).map(tendency => (
+        <TendencyRow key={tendency.street} tendency={tendency} />
+      ))}
     </Card>
   );
 }

@@ -9,8 +9,6 @@ import PlayerAvatar from '../Player/PlayerAvatar';
 import AppText from '../Text/AppText';
 import { NOTIFICATION_ICONS } from './notificationIcons';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 interface InboxRowProps {
   notification: InboxNotification;
   nowMs: number;
@@ -28,7 +26,7 @@ export default function InboxRow({
   const age = formatAge(createdAt, nowMs);
   const ageText = (
     <AppText variant="caption" color="foregroundSubtle">
-      {age.replaceAll(' ', NO_BREAK_SPACE)}
+      {age}
     </AppText>
   );
 
@@ -43,7 +41,7 @@ export default function InboxRow({
         actor ? (
           <View>
             <PlayerAvatar id={actor.id} name={actor.displayName} size={40} />
-            <View className="absolute -bottom-1.5 -right-1.5 overflow-hidden rounded-full border-2 border-card bg-card">
+            <View className="absolute -bottom-2.5 -right-1.5 overflow-hidden rounded-full border-2 border-card bg-card">
               <IconTile {...NOTIFICATION_ICONS[kind]} size={20} />
             </View>
           </View>
@@ -65,13 +63,10 @@ export default function InboxRow({
         </View>
       }
       subtitle={
-        isNarrow ? (
-          <AppText variant="caption">
-            {body} {ageText}
-          </AppText>
-        ) : (
-          body
-        )
+        <>
+          <AppText variant="caption">{body}</AppText>
+          {isNarrow && ageText}
+        </>
       }
     />
   );

@@ -2,6 +2,7 @@ import { BOT_STYLES, type BotStyle } from '@homefelt/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import HexMedal from '../Artwork/HexMedal';
 import ActionButton from '../Button/ActionButton';
 import Card from '../Layout/Card';
@@ -12,8 +13,11 @@ import { BOT_MEDALS } from './botMedals';
 import BotStyleDetails from './BotStyleDetails';
 import MatchRules from './MatchRules';
 
+const MIN_CARD_WIDTH = 104;
+
 export default function BotStylePicker(): ReactNode {
   const navigation = useNavigation();
+  const minWidth = MIN_CARD_WIDTH * useFontScale();
   const [selectedStyle, setSelectedStyle] = useState<BotStyle | null>(null);
 
   const startMatch = ({ id }: BotStyle): void => {
@@ -29,14 +33,15 @@ export default function BotStylePicker(): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         className="-mx-5 grow-0"
-        contentContainerClassName="gap-2.5 px-5"
+        contentContainerClassName="gap-2.5 px-5 py-px"
       >
         {BOT_STYLES.map(botStyle => (
           <Card
             key={botStyle.id}
             aria-label={`${botStyle.name}, ${botStyle.tagline}`}
             isPadded={false}
-            className="min-w-[104px] items-center px-2.5 py-3.5"
+            className="items-center px-1.5 py-3.5"
+            style={{ minWidth }}
             onPress={() => setSelectedStyle(botStyle)}
           >
             <HexMedal {...BOT_MEDALS[botStyle.id]} size={50} />

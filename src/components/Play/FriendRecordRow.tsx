@@ -42,7 +42,11 @@ export default function FriendRecordRow({
         <PlayerAvatar
           id={friend.id}
           name={friend.displayName}
-          isOnline={isStatusKnown && isOnline}
+          dotColor={
+            isStatusKnown && isOnline
+              ? AVAILABILITY_COLORS[availability]
+              : undefined
+          }
         />
       }
       title={

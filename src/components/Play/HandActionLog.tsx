@@ -1,4 +1,4 @@
-import type { HandView } from '@homefelt/domain';
+import type { ActionRecord, HandView } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatActionLabel } from '../Table/tableText';
@@ -9,6 +9,13 @@ import { listStreetReviews } from './handReview';
 interface HandActionLogProps {
   hand: HandView;
   opponentName: string;
+}
+
+/** A call's amount is only what it added, so "All-in 280" would understate the bet. */
+function formatLoggedAction(action: ActionRecord): string {
+  return action.type === 'call' && action.isAllIn
+    ? `${formatActionLabel({ ...action, isAllIn: false })}, all-in`
+    : formatActionLabel(action);
 }
 
 export default function HandActionLog({
@@ -46,11 +53,7 @@ export default function HandActionLog({
               isTabular
               className="shrink text-right"
             >
-              {/* A call's amount is only what it added, so "All-in" would understate the bet. */}
-              {formatActionLabel({
-                ...action,
-                isAllIn: action.isAllIn && action.type !== 'call',
-              })}
+              {formatLoggedAction(action)}
             </AppText>
           </View>
         ))}

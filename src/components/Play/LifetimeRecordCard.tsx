@@ -7,6 +7,7 @@ import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
 import {
   calculateLifetimeRecord,
+  calculateMatchWinRate,
   describeWinLoss,
   formatWinLoss,
 } from './friendRecords';
@@ -18,8 +19,7 @@ export default function LifetimeRecordCard({
   records: readonly FriendRecord[];
 }): ReactNode {
   const total = calculateLifetimeRecord(records);
-  const matchCount = total.winCount + total.lossCount;
-  const winRate = matchCount === 0 ? 0 : total.winCount / matchCount;
+  const winRate = calculateMatchWinRate(total);
 
   return (
     <Card variant="hero" className="gap-3.5">
@@ -39,7 +39,7 @@ export default function LifetimeRecordCard({
             {formatWinLoss(total)}
           </AppText>
         </View>
-        {matchCount > 0 && (
+        {winRate !== null && (
           <ProgressRing progress={winRate} size={68} thickness={5}>
             <AppText weight="bold" isTabular allowFontScaling={false}>
               {formatPercent(winRate)}
@@ -50,7 +50,7 @@ export default function LifetimeRecordCard({
               allowFontScaling={false}
               className="-mt-1"
             >
-              won
+              wins
             </AppText>
           </ProgressRing>
         )}

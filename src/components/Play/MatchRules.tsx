@@ -11,7 +11,7 @@ import StatStrip from '../Layout/StatStrip';
 const RULES = [
   { label: 'Chips', value: formatInteger(STARTING_STACK) },
   { label: 'Clock', value: formatClock(MATCH_DURATION_MS) },
-  { label: 'Blind levels', value: formatClock(BLIND_LEVEL_DURATION_MS) },
+  { label: 'Blinds up', value: formatClock(BLIND_LEVEL_DURATION_MS) },
 ];
 
 export default function MatchRules(): ReactNode {

@@ -30,7 +30,7 @@ export default function SentChallengeActions({
   if (status === 'pending') {
     return (
       <>
-        <ConnectionHint action="Cancelling" />
+        <ConnectionHint action="Canceling" />
         <ActionButton
           label="Cancel challenge"
           variant="secondary"

@@ -55,6 +55,15 @@ export function calculateLifetimeRecord(
   return sumRecords(records.flatMap(({ real, mirror }) => [real, mirror]));
 }
 
+/** Null before the first match. */
+export function calculateMatchWinRate({
+  winCount,
+  lossCount,
+}: WinLossRecord): number | null {
+  const matchCount = winCount + lossCount;
+  return matchCount === 0 ? null : winCount / matchCount;
+}
+
 /** "18–11" */
 export function formatWinLoss({ winCount, lossCount }: WinLossRecord): string {
   return `${formatInteger(winCount)}–${formatInteger(lossCount)}`;

@@ -1,9 +1,11 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import {
   getAvatarPalette,
   type AvatarPalette,
 } from '../../theme/avatarPalettes';
+import { colors } from '../../theme/colors';
 import { resolveColor, type ThemeColor } from '../../theme/themeColor';
 import AppText from '../Text/AppText';
 
@@ -13,11 +15,13 @@ const RING_INSET = 4;
 interface PlayerAvatarProps {
   /** Picks the colours: the user's id, or the membership's id for a player without a user. */
   id: string;
+  /** A blank name draws a person icon. */
   name: string;
   /** Includes the ring. */
   size?: number;
   ringColor?: ThemeColor;
-  isOnline?: boolean;
+  /** Draws a presence dot. */
+  dotColor?: ThemeColor;
 }
 
 /** An inset shadow draws the gradient, because an SVG per avatar slows a list's first frame. */
@@ -40,10 +44,10 @@ function PlayerAvatar({
   name,
   size = 36,
   ringColor,
-  isOnline = false,
+  dotColor,
 }: PlayerAvatarProps): ReactNode {
   const diameter = ringColor ? size - 2 * RING_INSET : size;
-  const [initial = ''] = name.trim();
+  const [initial] = name.trim();
 
   const circle = (
     <View
@@ -51,16 +55,20 @@ function PlayerAvatar({
       className="items-center justify-center"
       style={getCircleStyle(getAvatarPalette(id), diameter)}
     >
-      <AppText
-        weight="bold"
-        allowFontScaling={false}
-        style={{ fontSize: diameter * 0.42, lineHeight: diameter * 0.56 }}
-      >
-        {initial.toUpperCase()}
-      </AppText>
+      {initial ? (
+        <AppText
+          weight="bold"
+          allowFontScaling={false}
+          style={{ fontSize: diameter * 0.42, lineHeight: diameter * 0.56 }}
+        >
+          {initial.toUpperCase()}
+        </AppText>
+      ) : (
+        <UserRound size={diameter / 2} color={colors.foreground} />
+      )}
     </View>
   );
-  if (!ringColor && !isOnline) {
+  if (!ringColor && !dotColor) {
     return circle;
   }
 
@@ -76,8 +84,11 @@ function PlayerAvatar({
         />
       )}
       {circle}
-      {isOnline && (
-        <View className="absolute -bottom-px -right-px h-3.5 w-3.5 rounded-full border-2 border-card bg-profit" />
+      {dotColor && (
+        <View
+          className="absolute -bottom-px -right-px h-3.5 w-3.5 rounded-full border-2 border-card"
+          style={{ backgroundColor: resolveColor(dotColor) }}
+        />
       )}
     </View>
   );

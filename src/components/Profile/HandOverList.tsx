@@ -20,13 +20,15 @@ export default function HandOverList({
     return null;
   }
 
+  const isSingle = leagues.length === 1;
   return (
     <>
+      {' '}
       <Notice
         icon={Crown}
         color="highlight"
-        title="Hand over your leagues first"
-        message="Make another member the commissioner of each league below."
+        title={`Hand over your ${isSingle ? 'league' : 'leagues'} first`}
+        message={`Make another member the commissioner of ${isSingle ? 'the' : 'each'} league below.`}
       />
       <ListGroup>
         {leagues.map(({ id, name, city }) => (

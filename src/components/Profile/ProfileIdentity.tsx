@@ -6,7 +6,7 @@ import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import PlayerAvatar from '../Player/PlayerAvatar';
 import PlayerName from '../Player/PlayerName';
-import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 
 interface ProfileIdentityProps {
   player: Pick<PlayerProfile, 'id' | 'displayName' | 'verified' | 'cityName'>;
@@ -40,28 +40,15 @@ export default function ProfileIdentity({
             numberOfLines={player.displayName.includes(' ') ? 2 : 1}
           />
         </View>
-        <View className="flex-row flex-wrap gap-x-2.5">
-          <AppText
-            variant="caption"
-            color="foreground"
-            weight="medium"
-            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-            numberOfLines={1}
-          >
-            {player.cityName}
-          </AppText>
-          {counts && (
-            <AppText
-              variant="caption"
-              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {formatCount(counts.friendCount, 'friend')} ·{' '}
-              {formatCount(counts.leagueCount, 'league')}
-            </AppText>
-          )}
-        </View>
+        <DetailLine
+          details={[
+            player.cityName,
+            counts && formatCount(counts.friendCount, 'friend'),
+            counts && formatCount(counts.leagueCount, 'league'),
+          ]}
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          numberOfLines={1}
+        />
       </View>
       {right}
     </View>

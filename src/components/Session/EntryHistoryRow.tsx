@@ -1,11 +1,13 @@
 import { formatMoney, type Currency } from '@homefelt/domain';
+import clsx from 'clsx';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { EntryHistoryItem } from '../../store/api/generated/entries';
-import { formatWithPattern } from '../../utils/formatTime';
+import { formatTimeOfDay, formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import { ENTRY_ICONS } from './entryIcons';
 import {
   describeEntry,
@@ -27,6 +29,8 @@ const CHANGE_ICONS = {
 interface EntryHistoryRowProps {
   item: EntryHistoryItem;
   currency: Currency;
+  /** The calendar date on which the session started. */
+  sessionDate: string;
 }
 
 function describeItem(item: EntryHistoryItem, currency: Currency): string {
@@ -36,7 +40,7 @@ function describeItem(item: EntryHistoryItem, currency: Currency): string {
   }
   const entryName = formatEntryName(displayName, item.type);
   return item.previousAmount === null
-    ? `${entryName} of ${formatMoney(item.amount, currency)} deleted`
+    ? `${entryName} of ${formatMoney(item.amount, currency)}`
     : `${entryName}: ${formatAmountChange(item.previousAmount, item.amount, currency)}`;
 }
 
@@ -54,8 +58,14 @@ function describeAuthor({
 export default function EntryHistoryRow({
   item,
   currency,
+  sessionDate,
 }: EntryHistoryRowProps): ReactNode {
   const { action, createdAt } = item;
+  const isOnSessionDate =
+    formatWithPattern(createdAt, 'yyyy-MM-dd') === sessionDate;
+  const timeText = isOnSessionDate
+    ? formatTimeOfDay(createdAt)
+    : formatWithPattern(createdAt, 'EEE h:mm a');
 
   return (
     <ListRow
@@ -63,9 +73,14 @@ export default function EntryHistoryRow({
         ? ENTRY_ICONS[item.type]
         : CHANGE_ICONS[action])}
       title={
-        <AppText weight="semibold">{describeItem(item, currency)}</AppText>
+        <AppText
+          weight="semibold"
+          className={clsx(action === 'deleted' && 'line-through')}
+        >
+          {describeItem(item, currency)}
+        </AppText>
       }
-      subtitle={`${formatWithPattern(createdAt, 'EEE h:mm a')} · ${describeAuthor(item)}`}
+      subtitle={<DetailLine details={[timeText, describeAuthor(item)]} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { formatCount } from '../../utils/formatCount';
 import { formatDuration, MINUTE_MS } from '../../utils/formatTime';
 import Card from '../Layout/Card';
 import ListRow from '../Layout/ListRow';
-import { joinDetails } from './sessionText';
+import DetailLine from '../Text/DetailLine';
 
 interface OpenSessionCardProps {
   sessionId: string;
@@ -25,23 +25,26 @@ export default function OpenSessionCard({
   const nowMs = useServerTime(MINUTE_MS);
   const isNarrow = useIsNarrow();
 
-  const summarizeSession = ({
+  const renderSummary = ({
     entries,
     participants,
     currency,
     startedAt,
-  }: LiveSession): string =>
-    joinDetails([
-      formatCount(participants.length, 'player'),
-      `${formatMoney(calculateTotals(entries).buyInTotal, currency)} bought in`,
-      !isNarrow && formatDuration(nowMs - Date.parse(startedAt)),
-    ]);
+  }: LiveSession): ReactNode => (
+    <DetailLine
+      details={[
+        formatCount(participants.length, 'player'),
+        `${formatMoney(calculateTotals(entries).buyInTotal, currency)} bought in`,
+        !isNarrow && formatDuration(nowMs - Date.parse(startedAt)),
+      ]}
+    />
+  );
 
   return (
     <Card accentColor="profit" isPadded={false}>
       <ListRow
         title="Game on"
-        subtitle={session ? summarizeSession(session) : 'Open the live session'}
+        subtitle={session ? renderSummary(session) : 'Open the live session'}
         left={
           <View className="h-4 w-4 items-center justify-center rounded-full bg-profit/20">
             <View className="h-2 w-2 rounded-full bg-profit" />

@@ -23,6 +23,8 @@ export default function PlayerGrid({
   onPress,
 }: PlayerGridProps): ReactNode {
   const widthClass = useHasLargeText() ? 'w-1/2' : 'w-1/3';
+  // Every tile has a caption or none has, so that all are equally high.
+  const hasCaptions = players.some(player => player.kind === 'guest');
   return (
     <View className="-m-1 flex-row flex-wrap">
       {players.map(player => {
@@ -54,22 +56,18 @@ export default function PlayerGrid({
               >
                 {player.displayName}
               </AppText>
-              {isGuest && (
+              {hasCaptions && (
                 <AppText
                   variant="pill"
                   weight="regular"
                   color="foregroundMuted"
                 >
-                  Guest
+                  {isGuest ? 'Guest' : 'Member'}
                 </AppText>
               )}
               {isSelected && (
-                <View className="absolute right-1.5 top-1.5 h-5 w-5 items-center justify-center rounded-full bg-brand">
-                  <Check
-                    size={12}
-                    strokeWidth={3.5}
-                    color={colors.foreground}
-                  />
+                <View className="absolute right-1 top-1 h-4 w-4 items-center justify-center rounded-full bg-brand">
+                  <Check size={10} strokeWidth={4} color={colors.foreground} />
                 </View>
               )}
             </Pressable>

@@ -9,26 +9,19 @@ import { formatCount } from '../../utils/formatCount';
 import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import NetText from '../Text/NetText';
-import {
-  formatSessionDuration,
-  formatWinnerNames,
-  joinDetails,
-} from './sessionText';
-
-function summarizeSession(session: SessionSummary): string {
-  const { playerCount, isImported, imbalance, currency } = session;
-  return joinDetails([
-    formatCount(playerCount, 'player'),
-    formatSessionDuration(session),
-    isImported && 'Imported',
-    imbalance !== 0 && formatImbalance(imbalance, currency),
-  ]);
-}
+import { formatSessionDuration, formatWinnerNames } from './sessionText';
 
 function SessionRow({ session }: { session: SessionSummary }): ReactNode {
   const navigation = useNavigation();
-  const { localDate, viewerNet } = session;
+  const { localDate, viewerNet, imbalance, currency } = session;
+  const details = [
+    formatCount(session.playerCount, 'player'),
+    formatSessionDuration(session),
+    session.isImported && 'Imported',
+    imbalance !== 0 && formatImbalance(imbalance, currency),
+  ];
 
   return (
     <ListRow
@@ -54,11 +47,11 @@ function SessionRow({ session }: { session: SessionSummary }): ReactNode {
           </AppText>
         </View>
       }
-      subtitle={summarizeSession(session)}
+      subtitle={<DetailLine details={details} />}
       right={
         <View className="max-w-[40%] items-end">
           {viewerNet !== null && (
-            <NetText net={viewerNet} currency={session.currency} />
+            <NetText net={viewerNet} currency={currency} />
           )}
           <AppText variant="caption" color="foregroundSubtle">
             {viewerNet === null ? 'Sat out' : 'Your net'}

@@ -23,11 +23,3 @@ export function formatWinnerNames(
 export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00a0');
 }
-
-/** "9 players · 3h 05m". Omits empty `details`, and wraps only between two of them. */
-export function joinDetails(details: (string | false | null)[]): string {
-  return details
-    .filter(detail => typeof detail === 'string')
-    .map(preventLineBreaks)
-    .join(' · ');
-}

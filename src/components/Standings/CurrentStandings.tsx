@@ -6,10 +6,12 @@ import type { League } from '../../store/api/generated/leagues';
 import type { Standing } from '../../store/api/generated/standings';
 import LinkButton from '../Button/LinkButton';
 import EmptyView from '../Feedback/EmptyView';
-import QueryView, { type QueryResult } from '../Feedback/QueryView';
+import type { QueryResult } from '../Feedback/QueryView';
+import SectionQueryView from '../Feedback/SectionQueryView';
 import Card from '../Layout/Card';
 import SectionHeading from '../Text/SectionHeading';
 import StandingsTable from './StandingsTable';
+import StandingsTableSkeleton from './StandingsTableSkeleton';
 
 interface CurrentStandingsProps {
   league: League;
@@ -57,13 +59,13 @@ export default function CurrentStandings({
           />
         }
       />
-      <QueryView
-        isInline
+      <SectionQueryView
         query={query}
-        errorTitle="Couldn’t load the standings"
+        errorMessage="Couldn’t load the standings."
+        skeleton={<StandingsTableSkeleton />}
       >
         {renderStandings}
-      </QueryView>
+      </SectionQueryView>
     </>
   );
 }

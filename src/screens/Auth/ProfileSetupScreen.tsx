@@ -60,7 +60,7 @@ export default function ProfileSetupScreen(): ReactNode {
         <View className="items-center gap-2 pt-1">
           <PlayerAvatar
             id={userId}
-            name={typedName.trim() || '?'}
+            name={typedName}
             size={72}
             ringColor="brand"
           />

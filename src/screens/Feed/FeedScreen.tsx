@@ -44,6 +44,7 @@ export default function FeedScreen(): ReactNode {
               label="Bad beat"
               accessibilityLabel="Post a bad beat"
               icon={Plus}
+              iconColor="highlight"
               variant="secondary"
               size="compact"
               onPress={() => navigation.navigate('ComposeBadBeat')}

@@ -54,6 +54,7 @@ export default function CreateLeagueScreen({
         isPublic: false,
       }}
       submitLabel="Create league"
+      submitAction="Creating a league"
       saveLeague={saveLeague}
       onSaved={handleSaved}
     >

@@ -2,7 +2,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionButton from '../../components/Button/ActionButton';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import EmptyView from '../../components/Feedback/EmptyView';
@@ -25,6 +25,9 @@ import {
   useWithdrawJoinRequestMutation,
 } from '../../store/api/joinRequestEndpoints';
 import { showInfoToast } from '../../utils/toasts';
+
+/** In a shorter window, large text leaves no room for the illustration. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 const HEADER = <ScreenHeader title="Join request" />;
 
@@ -53,6 +56,7 @@ function WaitingView({
 }: WaitingViewProps): ReactNode {
   const isOffline = useIsOffline();
   const hasLargeText = useHasLargeText();
+  const { height } = useWindowDimensions();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <ScreenLayout
@@ -75,7 +79,7 @@ function WaitingView({
           {!hasLargeText && <Pill hasDot label="Pending" color="highlight" />}
         </Card>
         <EmptyView
-          isCompact={hasLargeText}
+          isCompact={hasLargeText && height < MIN_ILLUSTRATED_HEIGHT}
           icon={Hourglass}
           title="Waiting for commissioner"
           message="No need to stay here. The league appears in your list as soon as they let you in."

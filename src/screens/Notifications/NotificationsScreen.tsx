@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import IconButton from '../../components/Button/IconButton';
@@ -94,6 +95,7 @@ export default function NotificationsScreen({
                 message="Game nights, join requests and friend requests show up here."
                 action={{
                   label: 'Add friends',
+                  icon: UserPlus,
                   onPress: () => navigation.navigate('Friends'),
                 }}
               />

@@ -8,6 +8,7 @@ import { colors } from '../../theme/colors';
 import type { WelcomePageContent } from './welcomePages';
 
 const UNSCALED_ARTWORK_HEIGHT = 250;
+const MIN_ARTWORK_HEIGHT = 150;
 const ARTWORK_HEIGHT_PER_WINDOW_HEIGHT = 0.33;
 /** Larger text takes its extra height from the artwork. */
 const UNSCALED_TEXT_HEIGHT = 180;
@@ -19,8 +20,10 @@ interface WelcomePageProps {
 export default function WelcomePage({ page }: WelcomePageProps): ReactNode {
   const { height } = useWindowDimensions();
   const extraTextHeight = UNSCALED_TEXT_HEIGHT * (useFontScale() - 1);
-  const artworkHeight =
-    height * ARTWORK_HEIGHT_PER_WINDOW_HEIGHT - extraTextHeight;
+  const artworkHeight = Math.max(
+    MIN_ARTWORK_HEIGHT,
+    height * ARTWORK_HEIGHT_PER_WINDOW_HEIGHT - extraTextHeight,
+  );
 
   return (
     <ScrollView

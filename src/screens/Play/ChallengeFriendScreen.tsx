@@ -54,7 +54,7 @@ export default function ChallengeFriendScreen(): ReactNode {
                 <Notice
                   icon={Zap}
                   color="highlight"
-                  title="Sudden death"
+                  title="Sudden-death overtime"
                   message="If you both still have chips when the clock runs out, the next hand that isn’t split wins the match."
                 />
               )

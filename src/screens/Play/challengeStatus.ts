@@ -34,7 +34,7 @@ export function describeChallengeStatus({
       };
     case 'cancelled':
       return {
-        title: 'Challenge cancelled',
+        title: 'Challenge canceled',
         message: `${name} can no longer accept it.`,
       };
   }

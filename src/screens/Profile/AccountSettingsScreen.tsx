@@ -17,6 +17,7 @@ import { useNotificationPermission } from '../../components/Notifications/useNot
 import SignOutSheet from '../../components/Profile/SignOutSheet';
 import { VISIBILITY_OPTIONS } from '../../components/Profile/visibilityOptions';
 import AppText from '../../components/Text/AppText';
+import DetailLine from '../../components/Text/DetailLine';
 import SectionHeading from '../../components/Text/SectionHeading';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
@@ -35,7 +36,9 @@ export default function AccountSettingsScreen({
           <ListRow
             icon={UserPen}
             title="Name and city"
-            subtitle={`${profile.displayName} · ${profile.city.name}`}
+            subtitle={
+              <DetailLine details={[profile.displayName, profile.city.name]} />
+            }
             onPress={() => navigate('ProfileEditor')}
           />
           <ListRow

@@ -33,7 +33,7 @@ export default function BadgesScreen({
     >
       <QueryView
         query={query}
-        errorTitle="Couldn’t load badges"
+        errorTitle="Couldn’t load the badges"
         skeleton={
           <>
             <SkeletonBlock height={184} />

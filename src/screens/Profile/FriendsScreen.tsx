@@ -1,7 +1,9 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '@homefelt/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
+import HeadingSkeleton from '../../components/Feedback/HeadingSkeleton';
 import QueryView from '../../components/Feedback/QueryView';
+import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import FriendList from '../../components/Friends/FriendList';
 import PlayerSearchResults from '../../components/Friends/PlayerSearchResults';
 import { useFriendsOverview } from '../../components/Friends/useFriendsOverview';
@@ -26,7 +28,16 @@ export default function FriendsScreen(): ReactNode {
         className="px-5 pb-3"
       />
       {searchText.trim() === '' ? (
-        <QueryView query={query} errorTitle="Couldn’t load your friends">
+        <QueryView
+          query={query}
+          errorTitle="Couldn’t load your friends"
+          skeleton={
+            <>
+              <HeadingSkeleton />
+              <SkeletonRows />
+            </>
+          }
+        >
           {overview => (
             <FriendList
               overview={overview}

@@ -1,7 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
 import OptionRow from '../../components/Input/OptionRow';
 import ListGroup from '../../components/Layout/ListGroup';
@@ -14,18 +13,16 @@ import AppText from '../../components/Text/AppText';
 import SectionHeading from '../../components/Text/SectionHeading';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useIsSlow } from '../../hooks/useIsSlow';
 import { useEditProfileMutation } from '../../store/api/accountEndpoints';
 import { getErrorMessage } from '../../store/api/apiError';
 import type { StatVisibility } from '../../store/api/generated/account';
-import { colors } from '../../theme/colors';
 import { showErrorToast } from '../../utils/toasts';
 
 export default function StatVisibilityScreen(): ReactNode {
   const { profile } = useAccount();
   const isOffline = useIsOffline();
-  const [editProfile, { isLoading }] = useEditProfileMutation();
-  const isSlow = useIsSlow(isLoading);
+  const [editProfile, { isLoading, originalArgs }] = useEditProfileMutation();
+  const submittedValue = originalArgs?.editProfileRequest.statVisibility;
 
   // Not optimistic: the checked option must never claim more privacy than the server enforces.
   const handleSelect = async (
@@ -40,18 +37,7 @@ export default function StatVisibilityScreen(): ReactNode {
   };
 
   return (
-    <ScreenLayout
-      header={
-        <ScreenHeader
-          title="Who sees your money"
-          right={
-            isSlow && (
-              <ActivityIndicator aria-label="Saving" color={colors.brandText} />
-            )
-          }
-        />
-      }
-    >
+    <ScreenLayout header={<ScreenHeader title="Who sees your money" />}>
       <ScreenScrollView>
         <AppText color="foregroundMuted">
           This covers your profit, your graphs, your big wins and The Haul
@@ -67,6 +53,7 @@ export default function StatVisibilityScreen(): ReactNode {
                 subtitle={description}
                 isSelected={value === profile.statVisibility}
                 isDisabled={isOffline || isLoading}
+                isSubmitting={isLoading && value === submittedValue}
                 onPress={() => handleSelect(value)}
               />
             ),

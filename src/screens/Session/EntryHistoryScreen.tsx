@@ -34,13 +34,17 @@ export default function EntryHistoryScreen({
         errorTitle="Couldn’t load the history"
         skeleton={<SkeletonRows rowCount={8} />}
       >
-        {({ items, currency }) => (
+        {({ items, currency, localDate }) => (
           <PagedList
             isGrouped
             data={items}
             keyExtractor={item => String(item.revision)}
             renderItem={({ item }) => (
-              <EntryHistoryRow item={item} currency={currency} />
+              <EntryHistoryRow
+                item={item}
+                currency={currency}
+                sessionDate={localDate}
+              />
             )}
             onRefresh={query.refetch}
             empty={

@@ -1,6 +1,6 @@
-import { formatNet } from '@homefelt/domain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import ActionButton from '../../components/Button/ActionButton';
 import EmptyView from '../../components/Feedback/EmptyView';
 import Notice from '../../components/Feedback/Notice';
@@ -15,6 +15,8 @@ import { useLeague } from '../../components/League/useLeague';
 import LinkGuestForm from '../../components/Session/LinkGuestForm';
 import SessionPlayerAvatar from '../../components/Session/SessionPlayerAvatar';
 import Sheet from '../../components/Sheet/Sheet';
+import AppText from '../../components/Text/AppText';
+import NetText from '../../components/Text/NetText';
 import type { ScreenProps } from '../../navigation/rootStack';
 import type { Guest } from '../../store/api/generated/guests';
 import type { League } from '../../store/api/generated/leagues';
@@ -28,15 +30,23 @@ interface GuestRowProps {
 }
 
 function GuestRow({ guest, league, onLink }: GuestRowProps): ReactNode {
-  const sessionsText = formatCount(guest.sessionCount, 'session');
   return (
     <ListRow
       left={<SessionPlayerAvatar player={guest} />}
       title={guest.displayName}
       subtitle={
-        league
-          ? `${sessionsText} · ${formatNet(guest.net, league.currency)}`
-          : sessionsText
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="caption">
+            {formatCount(guest.sessionCount, 'session')}
+          </AppText>
+          {league && (
+            <NetText
+              variant="caption"
+              net={guest.net}
+              currency={league.currency}
+            />
+          )}
+        </View>
       }
       actions={
         league?.isCommissioner && (
@@ -88,7 +98,7 @@ export default function GuestsScreen({
             onRefresh={query.refetch}
             header={
               guests.length > 0 && (
-                <Notice message="When a guest joins the league, the commissioner links their results to the new member." />
+                <Notice message="When a guest joins the league, their results can be linked to the new member." />
               )
             }
             empty={
