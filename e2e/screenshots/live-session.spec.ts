@@ -107,13 +107,15 @@ test('pending and refused entries', async ({
 }) => {
   await phone.network.failResponse('POST /sessions/:id/entries', {
     status: 409,
-    code: 'SESSION_LOCKED',
-    message: 'This session has ended and its results are locked.',
+    code: 'ALREADY_CASHED_OUT',
+    message: 'This player already has a cash-out. Change that one instead.',
   });
   await phone.launchApp({ player, link });
   await page.getByText('Still on the table').waitFor();
   await phone.setAirplaneMode(true);
-  await pressButton(page, 'Rebuy $20');
+  await pressButton(page, 'Cash out');
+  await page.getByRole('textbox').fill('55');
+  await pressButton(page, 'Cash out $55');
   await captureScreen('offline-pending');
   await phone.setAirplaneMode(false);
   await page.getByText('Not saved').waitFor();

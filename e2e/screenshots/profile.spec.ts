@@ -184,6 +184,7 @@ test('extreme profile', async ({
 
   const carousel = page.getByTestId('chart-carousel');
   await captureScreen('extreme-monthly', carousel);
+  await captureLargeText('extreme-monthly', carousel);
   await swipeToPage(carousel, 2);
   await captureScreen('extreme-outcomes', carousel);
   await swipeToPage(carousel, 3);

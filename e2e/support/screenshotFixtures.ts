@@ -3,6 +3,7 @@ import type { Locator } from '@playwright/test';
 import { applyPhoneTextSizes } from './applyPhoneTextSizes';
 import { LARGE_DISPLAY, SMALL_DISPLAY } from './displays';
 import { test as phoneTest, expect } from './fixtures';
+import { listClippedTexts } from './listClippedTexts';
 import { SCREENSHOT_DIRECTORY } from './paths';
 import type { Phone } from './Phone';
 import type { TestPlayer } from './TestServer';
@@ -50,6 +51,9 @@ export const test = phoneTest.extend<ScreenshotFixtures>({
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, areaName, fileName),
         });
+        expect
+          .soft(await listClippedTexts(page), `Clipped text in ${fileName}`)
+          .toEqual([]);
       }
     }),
 
