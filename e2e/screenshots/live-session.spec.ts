@@ -175,13 +175,20 @@ test('re-entry and duplicates', async ({
   await captureScreen('cash-out-re-entry');
 });
 
-test('balancing', async ({ phone, page, player, captureScreen }) => {
+test('balancing', async ({
+  phone,
+  page,
+  player,
+  captureScreen,
+  captureLargeText,
+}) => {
   await replaceSession(phone, [...BUY_INS, ...createCashOuts(-100)]);
   await phone.launchApp({ player, link });
   await pressButton(page, 'End session');
   await captureScreen('end-unbalanced');
   await pressSheetButton(page, 'Balance the table');
   await captureScreen('balance-spread');
+  await captureLargeText('balance-spread');
   await page.getByRole('tab', { name: 'One player' }).click();
   await captureScreen('balance-assign');
 });

@@ -65,12 +65,12 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
         )}
       </View>
 
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <ActionButton
           label="Dismiss"
           variant="secondary"
           size="compact"
-          className="flex-1"
+          className="min-w-[47%] grow"
           isDisabled={isOffline}
           isSubmitting={dismissal.isLoading}
           onPress={handleDismiss}
@@ -79,7 +79,7 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
           label={labels.actionLabel}
           variant="destructive"
           size="compact"
-          className="flex-1"
+          className="min-w-[47%] grow"
           isDisabled={isOffline || dismissal.isLoading}
           onPress={() => setIsConfirming(true)}
         />

@@ -45,13 +45,13 @@ export default function VerificationRequestCard({
         On Homefelt since {formatWithPattern(joinedAt, 'MMMM yyyy')}
       </AppText>
 
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <ActionButton
           label="Reject"
           accessibilityLabel={`Reject ${displayName}`}
           variant="secondary"
           size="compact"
-          className="flex-1"
+          className="min-w-[47%] grow"
           isDisabled={isOffline || isLoading}
           onPress={() => setIsRejecting(true)}
         />
@@ -59,7 +59,7 @@ export default function VerificationRequestCard({
           label="Approve"
           accessibilityLabel={`Approve ${displayName}`}
           size="compact"
-          className="flex-1"
+          className="min-w-[47%] grow"
           isDisabled={isOffline}
           isSubmitting={isLoading}
           onPress={handleApprove}

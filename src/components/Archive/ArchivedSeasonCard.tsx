@@ -81,11 +81,15 @@ export default function ArchivedSeasonCard({
                   {formatCount(season.sessionCount, 'session')}
                 </AppText>
               </View>
-              <View className="flex-row gap-2">
+              <View className="flex-row items-center gap-2">
                 <AppText weight="bold" numberOfLines={1} className="flex-1">
                   {joinPlayerNames(champions)}
                 </AppText>
-                <NetText net={champions[0].net} currency={season.currency} />
+                <NetText
+                  net={champions[0].net}
+                  currency={season.currency}
+                  className="max-w-[55%]"
+                />
               </View>
             </View>
           </>

@@ -61,8 +61,13 @@ export default function ChampionHero({ season }: ChampionHeroProps): ReactNode {
       <AppText variant="caption" weight="semibold" color="highlight">
         {getChampionTitle(season)}
       </AppText>
-      <View className="flex-row flex-wrap justify-center gap-x-2 self-stretch">
-        <AppText variant="title" className="shrink text-center">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-2 self-stretch">
+        <AppText
+          variant="title"
+          numberOfLines={champions.length}
+          adjustsFontSizeToFit
+          className="max-w-full text-center"
+        >
           {joinPlayerNames(champions)}
         </AppText>
         <NetText

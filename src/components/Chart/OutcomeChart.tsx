@@ -32,7 +32,7 @@ export default function OutcomeChart({
 
   return (
     <ChartCard title="Session outcomes">
-      <View className="flex-row items-center gap-6">
+      <View className="flex-row items-center gap-4">
         <View className="items-center justify-center">
           <Svg width={DIAMETER} height={DIAMETER}>
             <VictoryPie
@@ -61,7 +61,7 @@ export default function OutcomeChart({
               key={name}
               accessible
               aria-label={`${name}: ${formatInteger(count)}`}
-              className="flex-row items-center gap-2"
+              className="flex-row items-center gap-1.5"
             >
               <View
                 className="h-2.5 w-2.5 rounded-full"

@@ -58,7 +58,7 @@ function AddPlayerForm({ session, sheets }: SessionSheetProps): ReactNode {
     <>
       <SearchField
         label="Name"
-        placeholder="Member or guest name"
+        placeholder="Member or guest"
         value={text}
         onChangeText={setText}
         autoCapitalize="words"

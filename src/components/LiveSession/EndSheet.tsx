@@ -40,6 +40,7 @@ export default function EndSheet({
       isOpen={sheets.topSheet?.kind === 'end'}
       title={title}
       subtitle={explanation}
+      hasCloseButton={false}
       onClose={sheets.popSheet}
     >
       {nextStep !== 'discard' && (

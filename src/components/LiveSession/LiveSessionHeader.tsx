@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServerTime } from '../../hooks/useServerTime';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import {
   formatClock,
   formatTimeOfDay,
@@ -23,7 +22,7 @@ function SessionClock({ startedAt }: { startedAt: string }): ReactNode {
     <Pill
       hasDot={hasDot}
       color="profit"
-      maxFontScale={MAX_DISPLAY_FONT_SCALE}
+      maxFontScale={1}
       label={formatClock(nowMs - Date.parse(startedAt))}
     />
   );

@@ -1,5 +1,4 @@
 import { formatMoney, type Currency, type EntryType } from '@homefelt/domain';
-import { preventLineBreaks } from './sessionText';
 
 export const ENTRY_TYPE_LABELS: Record<EntryType, string> = {
   buyin: 'Buy-in',
@@ -27,13 +26,11 @@ export function formatEntryName(playerName: string, type: EntryType): string {
   return `${playerName}’s ${ENTRY_TYPE_LABELS[type].toLowerCase()}`;
 }
 
-/** "$65 → $66.50" */
+/** "$65 → $66.50". It wraps only before the arrow. */
 export function formatAmountChange(
   previousAmount: number,
   amount: number,
   currency: Currency,
 ): string {
-  return preventLineBreaks(
-    `${formatMoney(previousAmount, currency)} → ${formatMoney(amount, currency)}`,
-  );
+  return `${formatMoney(previousAmount, currency)} →\u00a0${formatMoney(amount, currency)}`;
 }

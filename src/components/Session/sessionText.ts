@@ -18,8 +18,3 @@ export function formatWinnerNames(
     ? `${names[0]} & ${names.length - 1} others`
     : names.join(' & ');
 }
-
-/** Makes `text` wrap as one word. */
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
-}

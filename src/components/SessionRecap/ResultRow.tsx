@@ -64,7 +64,10 @@ export default function ResultRow({
       <NetText
         net={result.net}
         currency={currency}
-        className={clsx('text-right', barRatio !== null && '-ml-2.5 w-[72px]')}
+        className={clsx(
+          'max-w-[45%] text-right',
+          barRatio !== null && '-ml-2.5 w-[72px]',
+        )}
       />
     </Pressable>
   );

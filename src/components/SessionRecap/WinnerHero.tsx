@@ -47,8 +47,13 @@ export default function WinnerHero({
       >
         Winner winner, chicken dinner
       </AppText>
-      <View className="mt-0.5 max-w-full flex-row flex-wrap justify-center gap-x-2">
-        <AppText variant="title" className="max-w-full text-center">
+      <View className="mt-0.5 max-w-full flex-row flex-wrap items-center justify-center gap-x-2">
+        <AppText
+          variant="title"
+          numberOfLines={winners.length}
+          adjustsFontSizeToFit
+          className="max-w-full text-center"
+        >
           {formatWinnerNames(winners)}
         </AppText>
         <NetText

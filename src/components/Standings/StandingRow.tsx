@@ -62,7 +62,9 @@ function SortedFigure({
   currency,
 }: StandingFiguresProps): ReactNode {
   if (sortKey === 'net') {
-    return <NetText net={standing.net} currency={currency} />;
+    return (
+      <NetText net={standing.net} currency={currency} className="max-w-[45%]" />
+    );
   }
   const figures = {
     winRate: formatPercent(standing.winRate),
