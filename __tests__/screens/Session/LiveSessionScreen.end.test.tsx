@@ -38,6 +38,20 @@ async function openEndSheet(server) {
 
 describe('an unbalanced table', () => {
   it.each([
+    [0, /a buy-in logged twice/],
+    [1050, /a missed rebuy/],
+  ])(
+    'with a second cash-out of %i suggests %s',
+    async (cashOut, expectedCause) => {
+      await openEndSheet(
+        createSessionServer(createCashedOutEntries(3000, cashOut)),
+      );
+
+      expect(await screen.findByText(expectedCause)).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
     [0, 'Off by 10', 'Cash-outs are $10 short of the buy-ins.'],
     [1050, 'Off by 0.50', 'Cash-outs are $0.50 over the buy-ins.'],
   ])(
@@ -179,7 +193,7 @@ describe('a balanced table', () => {
     await openEndSheet(createSessionServer(entries.slice(0, -1)));
 
     await pressButton('Cash out Theo');
-    await pressButton('The last $10');
+    await pressButton('The rest: $10');
     await pressButton('Cash out $10');
 
     expect(

@@ -28,6 +28,8 @@ export interface ActionButtonProps {
   icon?: LucideIcon;
   /** Defaults to the color of `label`. */
   iconColor?: ColorName;
+  /** Lets the label fit half of a small screen's width. */
+  hasTightPadding?: boolean;
   isDisabled?: boolean;
   /** Disables the button at once and shows a spinner after one second. */
   isSubmitting?: boolean;
@@ -43,6 +45,7 @@ export default function ActionButton({
   size = 'main',
   icon: Icon,
   iconColor = VARIANTS[variant].color,
+  hasTightPadding = false,
   isDisabled = false,
   isSubmitting = false,
   accessibilityLabel = label,
@@ -62,7 +65,8 @@ export default function ActionButton({
       disabled={isInactive}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-full border px-4 py-1 active:opacity-70',
+        'flex-row items-center justify-center gap-2 rounded-full border py-1 active:opacity-70',
+        hasTightPadding ? 'px-2' : 'px-4',
         VARIANTS[variant].className,
         SIZES[size].className,
         isInactive && !isSlow && 'opacity-50',

@@ -37,7 +37,7 @@ function listPresets(
   if (!isLastPlayer || remainingAmount <= 0) {
     return [BUSTED_PRESET];
   }
-  const label = `The last ${formatMoney(remainingAmount, currency)}`;
+  const label = `The rest: ${formatMoney(remainingAmount, currency)}`;
   return [BUSTED_PRESET, { label, amount: remainingAmount }];
 }
 

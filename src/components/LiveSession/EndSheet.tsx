@@ -8,7 +8,7 @@ import Sheet from '../Sheet/Sheet';
 import SheetFooter from '../Sheet/SheetFooter';
 import EndChecklist from './EndChecklist';
 import EndSessionForm from './EndSessionForm';
-import { getEndStatus } from './endStatus';
+import { getEndStatus, getRecountAdvice } from './endStatus';
 import type { SessionSheetProps } from './useSheetStack';
 
 export default function EndSheet({
@@ -49,7 +49,7 @@ export default function EndSheet({
       {nextStep === 'cashOut' && <SheetFooter>{backButton}</SheetFooter>}
       {nextStep === 'balance' && (
         <>
-          <Notice message="Recount the chips and look for a missed rebuy. If it’s still off, share out the difference." />
+          <Notice message={getRecountAdvice(session)} />
           <SheetFooter>
             <ActionButton
               label="Balance the table"

@@ -1,5 +1,4 @@
 import { formatMoney } from '@homefelt/domain';
-import clsx from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,6 +15,7 @@ import { useEntryActions } from './useEntryActions';
 import type { SessionSheet } from './useSheetStack';
 
 const MAX_SHORT_LABEL_LENGTH = 11;
+const BUTTON_CLASS = 'min-w-[45%] max-w-full grow';
 
 interface EntryButtonsProps {
   session: LiveSession;
@@ -41,12 +41,6 @@ export default function EntryButtons({
   const isLabelLong = buyInLabel.length > MAX_SHORT_LABEL_LENGTH;
   const hasCashedOut = participant?.status === 'cashedOut';
   const hasIcon = !isNarrow && !isLabelLong;
-  const isPlaying = participant !== undefined && !hasCashedOut;
-  const hasEqualWidths = !isNarrow || (!isLabelLong && isPlaying);
-  const buttonClass = clsx(
-    'max-w-full grow',
-    hasEqualWidths ? 'min-w-[48%]' : 'min-w-[43%]',
-  );
 
   const handleBuyIn = (): void => {
     // A double tap would log two entries, and Undo would remove only one.
@@ -64,14 +58,16 @@ export default function EntryButtons({
         <ActionButton
           label={hasCashedOut ? 'Edit cash-out' : 'Cash out'}
           variant="secondary"
-          className={buttonClass}
+          className={BUTTON_CLASS}
+          hasTightPadding
           onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}
         />
       ) : (
         <ActionButton
           label="Other amount"
           variant="secondary"
-          className={buttonClass}
+          className={BUTTON_CLASS}
+          hasTightPadding
           onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}
         />
       )}
@@ -79,7 +75,8 @@ export default function EntryButtons({
         <ActionButton
           label={buyInLabel}
           icon={hasIcon ? Plus : undefined}
-          className={buttonClass}
+          className={BUTTON_CLASS}
+          hasTightPadding
           onPress={handleBuyIn}
         />
       )}

@@ -19,6 +19,15 @@ function describeImbalance({ entries, currency }: LiveSession): string {
   return `Cash-outs are ${formatMoney(Math.abs(imbalance), currency)} ${direction} the buy-ins.`;
 }
 
+/** Names the mistake that would cause an imbalance in this direction. */
+export function getRecountAdvice({ entries }: LiveSession): string {
+  const likelyCause =
+    calculateImbalance(entries) < 0
+      ? 'a buy-in logged twice'
+      : 'a missed rebuy';
+  return `Recount the chips and look for ${likelyCause}. If it’s still off, share out the difference.`;
+}
+
 export function getEndStatus(session: LiveSession): EndStatus {
   const imbalance = calculateImbalance(session.entries);
   const isCashOutMissing = listMissingCashOuts(session.entries).length > 0;
