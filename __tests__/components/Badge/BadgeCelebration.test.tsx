@@ -64,6 +64,14 @@ it('shows the next badge after a press', async () => {
   expect(screen.getByText('Heater')).toBeOnTheScreen();
 });
 
+it('closes on a press outside the badge', async () => {
+  await earnBadges([FELT_MILEAGE]);
+
+  await pressButton('Close celebration');
+
+  expect(screen.queryByText('Felt Mileage')).not.toBeOnTheScreen();
+});
+
 it('stays hidden at a heads-up table', async () => {
   await earnBadges([FELT_MILEAGE], MatchWithCelebration);
 

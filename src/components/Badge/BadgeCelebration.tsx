@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, ZoomIn } from 'react-native-reanimated';
 import { useRealtimeEvent } from '../../realtime/useRealtimeEvent';
 import { useServices } from '../../services/ServicesContext';
@@ -15,7 +15,7 @@ import { useIsAtTable } from './useIsAtTable';
 
 export const CELEBRATION_DURATION_MS = 3500;
 
-/** Shows each badge as the user earns it, over any screen, without blocking that screen. */
+/** Shows each badge as the user earns it, over any screen. A press anywhere dismisses it. */
 export default function BadgeCelebration(): ReactNode {
   const { haptics } = useServices();
   const [queuedBadges, setQueuedBadges] = useState<BadgeSummary[]>([]);
@@ -39,6 +39,8 @@ export default function BadgeCelebration(): ReactNode {
     return () => clearTimeout(timer);
   }, [badge, haptics]);
 
+  const handleDismiss = (): void => setQueuedBadges(queuedBadges.slice(1));
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       {badge && (
@@ -46,7 +48,14 @@ export default function BadgeCelebration(): ReactNode {
           entering={FadeIn}
           exiting={FadeOut}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
+        >
+          <Pressable
+            role="button"
+            aria-label="Close celebration"
+            className="flex-1"
+            onPress={handleDismiss}
+          />
+        </Animated.View>
       )}
       {badge && (
         <Animated.View
@@ -59,7 +68,7 @@ export default function BadgeCelebration(): ReactNode {
             variant="hero"
             accessibilityHint="Dismisses the celebration"
             className="w-[280px] items-center gap-2 py-6"
-            onPress={() => setQueuedBadges(queuedBadges.slice(1))}
+            onPress={handleDismiss}
           >
             <Pill label="Badge earned" color="highlight" />
             <BadgeBurst code={badge.code} />
@@ -79,7 +88,6 @@ const styles = StyleSheet.create({
   },
   backdrop: {
     backgroundColor: applyOpacity('background', 0.8),
-    pointerEvents: 'none',
   },
   card: { borderRadius: radii.card, boxShadow: artworkShadows.rail },
 });
