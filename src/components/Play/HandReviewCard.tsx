@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { colors } from '../../theme/colors';
 import { getNetColor } from '../../theme/themeColor';
 import { formatInteger } from '../../utils/formatCount';
@@ -31,8 +32,12 @@ export default function HandReviewCard({
   opponentName,
 }: HandReviewCardProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isNarrow = useIsNarrow();
   const net = getHandNet(hand, hand.seatIndex);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const blinds = (
+    <AppText variant="caption">Blinds {formatBlinds(hand)}</AppText>
+  );
 
   return (
     <Card isPadded={false}>
@@ -45,7 +50,7 @@ export default function HandReviewCard({
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
             <AppText weight="bold">Hand {handNumber}</AppText>
-            <AppText variant="caption">Blinds {formatBlinds(hand)}</AppText>
+            {!isNarrow && blinds}
           </View>
           <AppText variant="caption">Net</AppText>
           <AppText variant="heading" color={getNetColor(net)} isTabular>
@@ -53,6 +58,7 @@ export default function HandReviewCard({
           </AppText>
           <Chevron size={18} color={colors.foregroundSubtle} />
         </View>
+        {isNarrow && <View className="-mt-2.5">{blinds}</View>}
         <HandCardsSummary hand={hand} />
         {hand.result && (
           <AppText variant="caption">

@@ -14,8 +14,7 @@ export interface StreetReview {
   actions: ActionRecord[];
 }
 
-/** The streets that were dealt, those of an all-in run-out included. */
-export function listStreetReviews(hand: HandView): StreetReview[] {
+function listDealtStreets(hand: HandView): StreetReview[] {
   const dealtStreets = STREETS.filter(
     street => BOARD_CARD_COUNTS[street] <= hand.boardCards.length,
   );
@@ -31,4 +30,20 @@ export function listStreetReviews(hand: HandView): StreetReview[] {
       actions: hand.actions.filter(action => action.street === street),
     };
   });
+}
+
+/** The streets with betting, and then the cards dealt after an all-in as one run-out. */
+export function listStreetReviews(hand: HandView): StreetReview[] {
+  const streets = listDealtStreets(hand);
+  const bettingStreets = streets.filter(street => street.actions.length > 0);
+  const runOutCards = streets
+    .slice(bettingStreets.length)
+    .flatMap(street => street.cards);
+  if (runOutCards.length === 0) {
+    return bettingStreets;
+  }
+  return [
+    ...bettingStreets,
+    { name: 'Run-out', cards: runOutCards, actions: [] },
+  ];
 }
