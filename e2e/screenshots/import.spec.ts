@@ -140,7 +140,7 @@ test('import of a Poker Now ledger', async ({
   await captureScreen('question-amount-unit');
   await page.getByRole('radio', { name: '$20' }).click();
   await pressButton(page, 'Continue');
-  await page.getByText('2 accounts merged').waitFor();
+  await page.getByText('2 players merged').waitFor();
   await captureScreen('preview-merged');
   await pressButton(page, 'Gus');
   await captureScreen('match-sheet-merged');

@@ -90,7 +90,7 @@ describe('cards', () => {
     ],
     ['3 buy-ins', createBigWinPost({ buyInMultiple: 3, hours: null })],
     ['Felt Mileage', createAchievementPost()],
-    ['Maya, Priya', createRecapPost({ dinnerWinnerNames: ['Maya', 'Priya'] })],
+    ['Maya & Priya', createRecapPost({ dinnerWinnerNames: ['Maya', 'Priya'] })],
     ['3h 05m', createRecapPost({ durationMs: 185 * MINUTE_MS })],
     [
       'Hidden',

@@ -7,14 +7,11 @@ import type { ArchivedSeasonSummary } from '../../store/api/generated/seasons';
 import { colors } from '../../theme/colors';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
+import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import HexMedal from '../Artwork/HexMedal';
 import Card from '../Layout/Card';
 import { toAvatar } from '../League/leaguePlayers';
-import {
-  formatSeasonDates,
-  getChampionTitle,
-  joinPlayerNames,
-} from '../League/leagueText';
+import { formatSeasonDates, getChampionTitle } from '../League/leagueText';
 import AvatarStack from '../Player/AvatarStack';
 import AppText from '../Text/AppText';
 import NetText from '../Text/NetText';
@@ -83,7 +80,9 @@ export default function ArchivedSeasonCard({
               </View>
               <View className="flex-row items-center gap-2">
                 <AppText weight="bold" numberOfLines={1} className="flex-1">
-                  {joinPlayerNames(champions)}
+                  {formatPlayerNames(
+                    champions.map(player => player.displayName),
+                  )}
                 </AppText>
                 <NetText
                   net={champions[0].net}

@@ -4,8 +4,9 @@ import { Pressable, View } from 'react-native';
 import type { LeaguePlayer } from '../../store/api/generated/leagues';
 import type { ArchivedSeasonSummary } from '../../store/api/generated/seasons';
 import { colors } from '../../theme/colors';
+import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import { toAvatar, useOpenProfile } from '../League/leaguePlayers';
-import { getChampionTitle, joinPlayerNames } from '../League/leagueText';
+import { getChampionTitle } from '../League/leagueText';
 import PlayerAvatar from '../Player/PlayerAvatar';
 import AppText from '../Text/AppText';
 import NetText from '../Text/NetText';
@@ -68,7 +69,7 @@ export default function ChampionHero({ season }: ChampionHeroProps): ReactNode {
           adjustsFontSizeToFit
           className="max-w-full text-center"
         >
-          {joinPlayerNames(champions)}
+          {formatPlayerNames(champions.map(player => player.displayName))}
         </AppText>
         <NetText
           variant="title"

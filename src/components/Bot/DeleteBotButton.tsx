@@ -28,7 +28,7 @@ export default function DeleteBotButton({
       <MutationConfirmSheet
         isOpen={isConfirming}
         title={`Delete ${bot.name}?`}
-        message="Its dials are gone for good. Hands you played against it still count for your mirror."
+        message="This can’t be undone. Hands you played against it still count for your mirror."
         confirmLabel="Delete"
         runMutation={() => deleteBot({ botId: bot.id })}
         onSuccess={onDeleted}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { RecapPost } from '../../store/api/generated/feed';
+import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import { formatDuration } from '../../utils/formatTime';
 import AppText from '../Text/AppText';
 import NetText from '../Text/NetText';
@@ -37,7 +38,7 @@ export default function RecapBody({ post }: RecapBodyProps): ReactNode {
       {hasDinnerWinner && (
         <RecapStat label="Dinner">
           <AppText variant="heading" numberOfLines={2}>
-            {dinnerWinnerNames.join(', ')}
+            {formatPlayerNames(dinnerWinnerNames)}
           </AppText>
         </RecapStat>
       )}

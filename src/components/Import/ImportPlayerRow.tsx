@@ -23,7 +23,7 @@ function describeFileNames(player: ImportPlayer): string | null {
   if (filePlayers.length > 1) {
     return aliases.length > 0
       ? `Merged with “${aliases.join('”, “')}”`
-      : `${filePlayers.length} accounts merged`;
+      : `${filePlayers.length} players merged`;
   }
   return aliases.length > 0 ? `Listed as “${aliases.join('”, “')}”` : null;
 }
@@ -57,7 +57,7 @@ export default function ImportPlayerRow({
             >
               {kindLabel}
             </AppText>
-            {` · ${formatCount(player.sessionCount, 'night')}`}
+            {` · ${formatCount(player.sessionCount, 'session')}`}
           </AppText>
           {fileNames !== null && (
             <AppText variant="caption" color="highlight" numberOfLines={1}>

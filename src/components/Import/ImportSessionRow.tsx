@@ -40,7 +40,7 @@ export default function ImportSessionRow({
         <DetailLine
           details={[
             formatCount(playerCount, 'player'),
-            `${winnerName} ${formatNet(winnerNet, currency)}`,
+            `Best: ${winnerName} ${formatNet(winnerNet, currency)}`,
           ]}
         />
       }

@@ -1,6 +1,5 @@
 import type { Currency } from '@homefelt/domain';
 import Fish from 'lucide-react-native/icons/fish';
-import FishOff from 'lucide-react-native/icons/fish-off';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -69,7 +68,7 @@ export default function FishRows(props: FishRowsProps): ReactNode {
   }
   return (
     <ListRow
-      icon={hasLargeText ? undefined : FishOff}
+      icon={hasLargeText ? undefined : Fish}
       iconColor="foregroundMuted"
       title={
         <AppText

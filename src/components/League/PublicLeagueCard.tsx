@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../store/api/apiError';
 import type { PublicLeague } from '../../store/api/generated/leagues';
@@ -48,7 +50,11 @@ function SeatAction({ league }: PublicLeagueCardProps): ReactNode {
         />
       );
     case 'pending':
-      return <Pill hasDot label="Pending" color="highlight" />;
+      return (
+        <View className="flex-row">
+          <Pill hasDot label="Pending" color="highlight" />
+        </View>
+      );
     case 'active':
       return (
         <ActionButton
@@ -67,22 +73,27 @@ function SeatAction({ league }: PublicLeagueCardProps): ReactNode {
 export default function PublicLeagueCard({
   league,
 }: PublicLeagueCardProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Card className="gap-2">
       <View className="flex-row items-center gap-3">
         <PokerChip size={44} color={getAvatarPalette(league.id).start} />
         <LeagueTitle league={league} />
       </View>
-      <View className="min-h-11 flex-row flex-wrap content-center items-center gap-2">
+      <View
+        className={clsx(
+          'gap-2',
+          !hasLargeText &&
+            'min-h-11 flex-row flex-wrap content-center items-center justify-between',
+        )}
+      >
         <View className="flex-row items-center gap-1.5">
           <Users size={16} color={colors.foregroundMuted} />
           <AppText variant="caption">
             {formatCount(league.memberCount, 'member')}
           </AppText>
         </View>
-        <View className="ml-auto">
-          <SeatAction league={league} />
-        </View>
+        <SeatAction league={league} />
       </View>
     </Card>
   );

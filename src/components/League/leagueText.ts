@@ -1,5 +1,4 @@
 import { SEASON_LENGTH_DAYS } from '@homefelt/domain';
-import type { LeaguePlayer } from '../../store/api/generated/leagues';
 import type { ArchivedSeasonSummary } from '../../store/api/generated/seasons';
 import { formatWithPattern } from '../../utils/formatTime';
 
@@ -24,11 +23,6 @@ export function formatSeasonDates(season: {
 }): string {
   const start = formatWithPattern(season.startDate, 'MMM d');
   return `${start} – ${formatWithPattern(season.endDate, 'MMM d, yyyy')}`;
-}
-
-/** "Maya & Theo" */
-export function joinPlayerNames(players: LeaguePlayer[]): string {
-  return players.map(player => player.displayName).join(' & ');
 }
 
 export function getChampionTitle({

@@ -40,6 +40,7 @@ export default function CurrencyField({
       <Sheet
         isOpen={isSearching}
         title="Currency"
+        subtitle="Pick a common one, or search."
         onClose={() => setIsSearching(false)}
       >
         <CurrencySearch selectedCode={value.code} onSelect={handleSelect} />

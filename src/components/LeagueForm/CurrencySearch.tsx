@@ -8,7 +8,6 @@ import QueryView from '../Feedback/QueryView';
 import OptionRow from '../Input/OptionRow';
 import SearchField from '../Input/SearchField';
 import ListGroup from '../Layout/ListGroup';
-import AppText from '../Text/AppText';
 import { filterCurrencies } from './filterCurrencies';
 
 interface CurrencySearchProps {
@@ -21,6 +20,8 @@ export default function CurrencySearch({
   onSelect,
 }: CurrencySearchProps): ReactNode {
   const [searchText, setSearchText] = useState('');
+  // The unfiltered height is kept, so that the sheet does not drop while the user types.
+  const [listHeight, setListHeight] = useState(0);
   const currenciesQuery = useListCurrenciesQuery();
 
   const renderCurrencies = (currencies: CurrencyOption[]): ReactNode => {
@@ -36,24 +37,17 @@ export default function CurrencySearch({
       );
     }
     return (
-      <>
-        <ListGroup role="radiogroup">
-          {matches.map(currency => (
-            <OptionRow
-              key={currency.code}
-              title={currency.name}
-              subtitle={currency.code}
-              isSelected={currency.code === selectedCode}
-              onPress={() => onSelect(currency)}
-            />
-          ))}
-        </ListGroup>
-        {searchText.trim() === '' && (
-          <AppText variant="caption" className="mt-3 text-center">
-            Search for any other currency.
-          </AppText>
-        )}
-      </>
+      <ListGroup role="radiogroup">
+        {matches.map(currency => (
+          <OptionRow
+            key={currency.code}
+            title={currency.name}
+            subtitle={currency.code}
+            isSelected={currency.code === selectedCode}
+            onPress={() => onSelect(currency)}
+          />
+        ))}
+      </ListGroup>
     );
   };
 
@@ -64,8 +58,12 @@ export default function CurrencySearch({
         value={searchText}
         onChangeText={setSearchText}
       />
-      <View className="min-h-[296px]">
-        <View>
+      <View style={{ minHeight: listHeight }}>
+        <View
+          onLayout={event =>
+            searchText === '' && setListHeight(event.nativeEvent.layout.height)
+          }
+        >
           <QueryView
             isInline
             query={currenciesQuery}

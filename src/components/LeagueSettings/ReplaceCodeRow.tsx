@@ -21,6 +21,7 @@ export default function ReplaceCodeRow({
       <ListRow
         icon={RefreshCw}
         title="Replace invite code"
+        subtitle={isOffline && 'Needs a connection'}
         isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />

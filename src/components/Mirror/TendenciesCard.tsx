@@ -39,10 +39,7 @@ export default function TendenciesCard({
   }
   return (
     <Card className="gap-3.5">
-      <View
-        aria-hidden
-        className="flex-row flex-wrap justify-between gap-x-2 gap-y-1"
-      >
+      <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">
         {ACTION_KINDS.map(kind => (
           <View key={kind} className="flex-row items-center gap-1.5">
             <View

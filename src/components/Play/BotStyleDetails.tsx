@@ -6,6 +6,7 @@ import {
 } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import HexMedal from '../Artwork/HexMedal';
 import ProgressBar from '../Feedback/ProgressBar';
 import Card from '../Layout/Card';
@@ -17,6 +18,7 @@ export default function BotStyleDetails({
 }: {
   botStyle: BotStyle;
 }): ReactNode {
+  const hasLargeText = useHasLargeText();
   const medal = BOT_MEDALS[botStyle.id];
   const traits = [
     { label: 'Tightness', progress: botStyle.dials.tight / DIAL_MAX },
@@ -30,7 +32,7 @@ export default function BotStyleDetails({
 
   return (
     <Card accentColor={medal.color} className="flex-row items-center gap-3">
-      <HexMedal {...medal} size={72} />
+      {!hasLargeText && <HexMedal {...medal} size={72} />}
       <View aria-hidden className="gap-1.5">
         {traits.map(({ label }) => (
           <AppText key={label} variant="caption">

@@ -39,13 +39,13 @@ export default function MatchStats({
             value: formatInteger(hands.length),
           },
           {
-            label: pluralizeNoun(wonHandCount, 'Hand won', 'Hands won'),
+            label: 'Won',
             value: formatInteger(wonHandCount),
           },
           {
             label: 'Best pot',
             value: formatInteger(biggestWonPot),
-            color: 'highlight',
+            color: biggestWonPot > 0 ? 'highlight' : 'foreground',
           },
         ]}
       />

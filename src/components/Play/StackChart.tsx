@@ -6,8 +6,8 @@ import { formatInteger } from '../../utils/formatCount';
 
 const TOTAL_CHIP_COUNT = 2 * STARTING_STACK;
 
-/** With more bars, the gaps would take most of a small phone's width. */
-const MAX_SPACED_BAR_COUNT = 40;
+/** The gaps take the rest of the chart's width. */
+const TOTAL_BAR_WIDTH_PERCENT = 65;
 
 function getBarClass(change: number): string {
   if (change === 0) {
@@ -22,6 +22,7 @@ export default function StackChart({
 }: {
   stackHistory: readonly number[];
 }): ReactNode {
+  const barWidthPercent = TOTAL_BAR_WIDTH_PERCENT / stackHistory.length;
   const lowestStack = formatInteger(Math.min(...stackHistory));
   const highestStack = formatInteger(Math.max(...stackHistory));
 
@@ -30,15 +31,13 @@ export default function StackChart({
       accessible
       role="img"
       aria-label={`Your stack ranged from ${lowestStack} to ${highestStack} chips`}
-      className={clsx(
-        'h-16 flex-row justify-around',
-        stackHistory.length <= MAX_SPACED_BAR_COUNT && 'gap-0.5',
-      )}
+      className="h-16 flex-row justify-around"
     >
       {stackHistory.map((stack, index) => (
         <View
           key={index}
-          className="max-w-4 flex-1 justify-end overflow-hidden rounded bg-foreground/5"
+          className="max-w-4 justify-end overflow-hidden rounded bg-foreground/5"
+          style={{ width: `${barWidthPercent}%` }}
         >
           <View
             className={clsx(

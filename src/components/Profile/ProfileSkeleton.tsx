@@ -22,6 +22,7 @@ export default function ProfileSkeleton({
           </View>
         </View>
       )}
+      {variant === 'player' && <SkeletonBlock height={44} radius={22} />}
       <SkeletonBlock height={230} />
       <SkeletonBlock height={66} />
       {variant === 'tab' && <SkeletonBlock height={60} />}

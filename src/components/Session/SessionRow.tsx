@@ -6,12 +6,13 @@ import { View } from 'react-native';
 import type { SessionSummary } from '../../store/api/generated/sessions';
 import { colors } from '../../theme/colors';
 import { formatCount } from '../../utils/formatCount';
+import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
 import DetailLine from '../Text/DetailLine';
 import NetText from '../Text/NetText';
-import { formatSessionDuration, formatWinnerNames } from './sessionText';
+import { formatSessionDuration } from './sessionText';
 
 function SessionRow({ session }: { session: SessionSummary }): ReactNode {
   const navigation = useNavigation();
@@ -43,7 +44,9 @@ function SessionRow({ session }: { session: SessionSummary }): ReactNode {
             numberOfLines={session.winners.length > 1 ? 2 : 1}
             className="flex-1"
           >
-            {formatWinnerNames(session.winners)}
+            {formatPlayerNames(
+              session.winners.map(player => player.displayName),
+            )}
           </AppText>
         </View>
       }

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SessionRecap } from '../../store/api/generated/sessions';
 import { colors } from '../../theme/colors';
+import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import Glow from '../Artwork/Glow';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
-import { formatWinnerNames } from '../Session/sessionText';
 import AppText from '../Text/AppText';
 import NetText from '../Text/NetText';
 
@@ -54,7 +54,7 @@ export default function WinnerHero({
           adjustsFontSizeToFit
           className="max-w-full text-center"
         >
-          {formatWinnerNames(winners)}
+          {formatPlayerNames(winners.map(player => player.displayName))}
         </AppText>
         <NetText
           variant="title"

@@ -22,7 +22,7 @@ const HEADER = (
 
 function SeatSkeleton({ layout }: { layout: SeatLayout }): ReactNode {
   const card = (
-    <View className="rounded-lg bg-card">
+    <View className="rounded-lg bg-divider">
       <CardSlot width={layout.cardWidth} />
     </View>
   );

@@ -72,12 +72,12 @@ const COMPACT_LAYOUT: TableLayout = {
     dealerButton: { x: 122, y: 80 },
   },
   viewer: {
-    cardWidth: 52,
-    cards: { x: -78, y: 306 },
-    plate: { x: 60, y: 306 },
-    bet: { x: 0, y: 219 },
-    handName: { x: 0, y: 249 },
-    dealerButton: { x: 122, y: 258 },
+    cardWidth: 49,
+    cards: { x: -78, y: 300 },
+    plate: { x: 60, y: 301 },
+    bet: { x: 0, y: 218 },
+    handName: { x: 0, y: 247 },
+    dealerButton: { x: 122, y: 255 },
   },
 };
 

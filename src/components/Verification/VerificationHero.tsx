@@ -15,7 +15,7 @@ const HEADINGS: Record<
 > = {
   none: {
     title: 'Get the gold check',
-    message: 'It tells every table that Homefelt knows you’re a real person.',
+    message: 'It shows everyone that you’re a real person.',
   },
   pending: {
     title: 'Waiting for review',

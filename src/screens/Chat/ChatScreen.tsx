@@ -1,6 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type FlatList } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import {
   describeChatWrite,
   type ChatMessage,
@@ -76,25 +76,27 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   return (
     <ScreenLayout header={header} footer={footer} glowColor={null}>
       {isMember && chat.messages.length > 0 ? (
-        <PagedList
-          ref={listRef}
-          inverted
-          data={chat.messages}
-          paging={pagesQuery}
-          keyExtractor={message => message.id}
-          keyboardDismissMode="interactive"
-          maintainVisibleContentPosition={SCROLL_ANCHOR}
-          contentContainerStyle={styles.listContent}
-          renderItem={({ item, index }) => (
-            <MessageRow
-              message={item}
-              viewerId={viewerId}
-              onToggleLike={chat.toggleLike}
-              onOpenOptions={setSelectedMessage}
-              {...getMessageGrouping(chat.messages, index)}
-            />
-          )}
-        />
+        <View className="flex-1 border-t border-divider">
+          <PagedList
+            ref={listRef}
+            inverted
+            data={chat.messages}
+            paging={pagesQuery}
+            keyExtractor={message => message.id}
+            keyboardDismissMode="interactive"
+            maintainVisibleContentPosition={SCROLL_ANCHOR}
+            contentContainerStyle={styles.listContent}
+            renderItem={({ item, index }) => (
+              <MessageRow
+                message={item}
+                viewerId={viewerId}
+                onToggleLike={chat.toggleLike}
+                onOpenOptions={setSelectedMessage}
+                {...getMessageGrouping(chat.messages, index)}
+              />
+            )}
+          />
+        </View>
       ) : (
         <LeagueQueryView
           query={pagesQuery}

@@ -9,8 +9,8 @@ import QueryView from '../../components/Feedback/QueryView';
 import PagedList, { CARDS_PER_SCREEN } from '../../components/Layout/PagedList';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
-import CardSkeletons from '../../components/League/CardSkeletons';
 import PublicLeagueCard from '../../components/League/PublicLeagueCard';
+import PublicLeagueSkeletons from '../../components/League/PublicLeagueSkeletons';
 import { useAccount } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/rootStack';
 import type { City } from '../../store/api/generated/leagues';
@@ -43,7 +43,7 @@ export default function FindTableScreen({
         // `data` would keep the previous city's leagues while the next ones load.
         query={{ ...leaguesQuery, data: leaguesQuery.currentData }}
         errorTitle="Couldn’t load the leagues"
-        skeleton={<CardSkeletons height={130} />}
+        skeleton={<PublicLeagueSkeletons />}
       >
         {({ pages }) => (
           <PagedList

@@ -26,7 +26,7 @@ import {
 } from '../../store/api/joinRequestEndpoints';
 import { showInfoToast } from '../../utils/toasts';
 
-/** In a shorter window, large text leaves no room for the illustration. */
+/** In a shorter window, large text or the offline notices leave no room for the illustration. */
 const MIN_ILLUSTRATED_HEIGHT = 700;
 
 const HEADER = <ScreenHeader title="Join request" />;
@@ -79,7 +79,9 @@ function WaitingView({
           {!hasLargeText && <Pill hasDot label="Pending" color="highlight" />}
         </Card>
         <EmptyView
-          isCompact={hasLargeText && height < MIN_ILLUSTRATED_HEIGHT}
+          isCompact={
+            (hasLargeText || isOffline) && height < MIN_ILLUSTRATED_HEIGHT
+          }
           icon={Hourglass}
           title="Waiting for commissioner"
           message="No need to stay here. The league appears in your list as soon as they let you in."

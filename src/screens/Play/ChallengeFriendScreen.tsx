@@ -55,7 +55,7 @@ export default function ChallengeFriendScreen(): ReactNode {
                   icon={Zap}
                   color="highlight"
                   title="Sudden-death overtime"
-                  message="If you both still have chips when the clock runs out, the next hand that isn’t split wins the match."
+                  message="If you both still have chips when the clock runs out, the next hand that isn’t split decides the match."
                 />
               )
             }

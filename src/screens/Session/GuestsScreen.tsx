@@ -107,7 +107,7 @@ export default function GuestsScreen({
                 title="No guests yet"
                 message="The commissioner can add anyone to a live session by name, no account needed."
                 action={{
-                  label: 'Go to sessions',
+                  label: 'Go to Sessions',
                   onPress: () => navigation.navigate('Sessions', { leagueId }),
                 }}
               />

@@ -93,7 +93,7 @@ export function readTable(text: string): Table {
   const table = { header: { ...headerRow, cells: headers }, rows };
   if (hasHeaders(table, HAND_LOG_HEADERS)) {
     throw new UnreadableFileException(
-      'That is Poker Now’s hand log. Open the game’s Ledger there and download that instead.',
+      'It’s Poker Now’s hand log. Download the game’s Ledger instead.',
     );
   }
   if (rows.length === 0) {
