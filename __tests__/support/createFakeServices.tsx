@@ -84,7 +84,7 @@ export function createFakeServices(network: Network) {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareFile: jest.fn().mockResolvedValue(undefined),
     },
-    clipboard: { setText: jest.fn() },
+    clipboard: { getText: jest.fn(async () => ''), setText: jest.fn() },
     haptics: { trigger: jest.fn() },
     display: { keepAwake: jest.fn(() => jest.fn()) },
     codeScanner: {

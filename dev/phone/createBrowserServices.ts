@@ -59,6 +59,7 @@ export function createBrowserServices(phoneStore: PhoneStore): DeviceServices {
         phoneStore.recordOutput({ kind: 'sharedFile', file }),
     },
     clipboard: {
+      getText: () => navigator.clipboard.readText(),
       setText: text => phoneStore.recordOutput({ kind: 'copiedText', text }),
     },
     haptics: { trigger: () => {} },

@@ -99,6 +99,8 @@ export interface ShareSheet {
 }
 
 export interface Clipboard {
+  /** Empty when the clipboard has no text, or the user refuses the paste. */
+  getText(): Promise<string>;
   setText(text: string): void;
 }
 

@@ -70,6 +70,25 @@ describe('choosing a source', () => {
     expect(server.getRequests(PREVIEW_ROUTE)).toEqual([]);
   });
 
+  it('pastes the clipboard’s cells', async () => {
+    const { services } = await renderImportScreen();
+    services.clipboard.getText.mockResolvedValue('Date\tAna');
+    await pressButton('Paste cells');
+
+    await pressButton('Paste');
+
+    expect(screen.getByLabelText(CELLS_LABEL)).toHaveDisplayValue('Date\tAna');
+  });
+
+  it('says when the clipboard has nothing to paste', async () => {
+    await renderImportScreen();
+    await pressButton('Paste cells');
+
+    await pressButton('Paste');
+
+    expect(await screen.findByText(/Nothing to paste/)).toBeOnTheScreen();
+  });
+
   it('previews pasted cells', async () => {
     const { server } = await renderImportScreen();
     await pasteCells('Date\tAna');

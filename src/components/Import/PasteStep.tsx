@@ -1,6 +1,9 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useServices } from '../../services/ServicesContext';
+import { showInfoToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
 import ConnectionHint from '../Feedback/ConnectionHint';
 import TextField from '../Input/TextField';
@@ -20,8 +23,18 @@ export default function PasteStep({
   onContinue,
   onBack,
 }: PasteStepProps): ReactNode {
+  const { clipboard } = useServices();
   const isOffline = useIsOffline();
   const isEmpty = text.trim() === '';
+
+  const handlePaste = async (): Promise<void> => {
+    const copiedText = await clipboard.getText().catch(() => '');
+    if (copiedText.trim() === '') {
+      showInfoToast('Nothing to paste. Copy the cells first.');
+      return;
+    }
+    onChangeText(copiedText);
+  };
 
   return (
     <StepLayout
@@ -30,18 +43,26 @@ export default function PasteStep({
       footer={
         <>
           <ConnectionHint action="Importing" />
-          <ActionButton
-            label="Preview"
-            isDisabled={isOffline || isEmpty}
-            onPress={onContinue}
-          />
+          {isEmpty ? (
+            <ActionButton
+              label="Paste"
+              icon={ClipboardPaste}
+              onPress={handlePaste}
+            />
+          ) : (
+            <ActionButton
+              label="Preview"
+              isDisabled={isOffline}
+              onPress={onContinue}
+            />
+          )}
         </>
       }
     >
       <ScreenScrollView>
         <TextField
           label="Cells from your sheet"
-          placeholder="Touch and hold here, then tap Paste"
+          placeholder="Your copied cells go here"
           hint={
             isEmpty
               ? 'In Sheets, Excel or Numbers, select the table with its header row and copy it.'
