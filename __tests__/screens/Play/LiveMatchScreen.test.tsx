@@ -3,6 +3,7 @@ import {
   fireEventAsync,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import LiveMatchScreen from '../../../src/screens/Play/LiveMatchScreen';
 import type { LiveMatch } from '../../../src/store/api/generated/matches';
@@ -108,6 +109,16 @@ describe('actions', () => {
 
     expect(await screen.findByText('Sending your move…')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Fold' })).toBeDisabled();
+  });
+
+  it('shows a spinner on the pressed button while its action is slow', async () => {
+    const { server } = await renderMatch();
+    server.hold(ACTION_ROUTE);
+
+    await pressButton('Call 10');
+
+    const button = screen.getByRole('button', { name: 'Call 10' });
+    expect(await within(button).findByLabelText('Working')).toBeOnTheScreen();
   });
 
   it('offers the next turn even if the previous response is late', async () => {

@@ -3,6 +3,7 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatInteger } from '../../utils/formatCount';
+import AppText from '../Text/AppText';
 
 const TOTAL_CHIP_COUNT = 2 * STARTING_STACK;
 
@@ -16,38 +17,52 @@ function getBarClass(change: number): string {
   return change > 0 ? 'bg-profit' : 'bg-loss';
 }
 
-/** One bar for each value of `stackHistory`, coloured by its change from the previous one. */
+interface StackChartProps {
+  /** The starting stack, and then the stack after each hand. */
+  stackHistory: readonly number[];
+}
+
+/** One bar for each hand, coloured by the change of the stack. */
 export default function StackChart({
   stackHistory,
-}: {
-  stackHistory: readonly number[];
-}): ReactNode {
-  const barWidthPercent = TOTAL_BAR_WIDTH_PERCENT / stackHistory.length;
+}: StackChartProps): ReactNode {
+  const [startingStack, ...stacks] = stackHistory;
+  const barWidthPercent = TOTAL_BAR_WIDTH_PERCENT / stacks.length;
   const lowestStack = formatInteger(Math.min(...stackHistory));
   const highestStack = formatInteger(Math.max(...stackHistory));
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Your stack ranged from ${lowestStack} to ${highestStack} chips`}
-      className="h-16 flex-row justify-around"
-    >
-      {stackHistory.map((stack, index) => (
-        <View
-          key={index}
-          className="max-w-4 justify-end overflow-hidden rounded bg-foreground/5"
-          style={{ width: `${barWidthPercent}%` }}
-        >
+    <View className="gap-1.5">
+      <View
+        accessible
+        role="img"
+        aria-label={`Your stack ranged from ${lowestStack} to ${highestStack} chips`}
+        className="h-14 flex-row justify-around"
+      >
+        {stacks.map((stack, index) => (
           <View
-            className={clsx(
-              'min-h-0.5 rounded',
-              getBarClass(stack - (stackHistory[index - 1] ?? stack)),
-            )}
-            style={{ height: `${(100 * stack) / TOTAL_CHIP_COUNT}%` }}
-          />
-        </View>
-      ))}
+            key={index}
+            className="max-w-8 justify-end overflow-hidden rounded bg-foreground/5"
+            style={{ width: `${barWidthPercent}%` }}
+          >
+            <View
+              className={clsx(
+                'min-h-0.5 rounded',
+                getBarClass(stack - stackHistory[index]),
+              )}
+              style={{ height: `${(100 * stack) / TOTAL_CHIP_COUNT}%` }}
+            />
+          </View>
+        ))}
+      </View>
+      <View className="flex-row justify-between gap-3">
+        <AppText variant="caption" isTabular>
+          Start {formatInteger(startingStack)}
+        </AppText>
+        <AppText variant="caption" isTabular>
+          End {formatInteger(stacks.at(-1) ?? startingStack)}
+        </AppText>
+      </View>
     </View>
   );
 }

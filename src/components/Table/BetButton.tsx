@@ -1,6 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { useIsSlow } from '../../hooks/useIsSlow';
+import { colors } from '../../theme/colors';
 import TableLabel from './TableLabel';
 
 const KINDS = {
@@ -9,14 +11,17 @@ const KINDS = {
   raise: { widthClass: 'flex-[5.4]', color: 'foreground' },
 } as const;
 
+export type BetButtonKind = keyof typeof KINDS;
+
 interface BetButtonProps {
-  kind: keyof typeof KINDS;
+  kind: BetButtonKind;
   label: string;
   /** Fills the button. Defaults to true for a raise. */
   isPrimary?: boolean;
   /** Omit it to disable the button. */
   onPress?(): void;
-  isSubmitting?: boolean;
+  /** The button whose action is being sent. It shows a spinner after one second, and all are disabled. */
+  submittingKind?: BetButtonKind | null;
 }
 
 /** Each kind has a fixed share of the row, so that no button moves under the thumb. */
@@ -25,13 +30,15 @@ export default function BetButton({
   label,
   isPrimary = kind === 'raise',
   onPress,
-  isSubmitting = false,
+  submittingKind = null,
 }: BetButtonProps): ReactNode {
-  const isDisabled = !onPress || isSubmitting;
+  const isDisabled = !onPress || submittingKind !== null;
+  const isSlow = useIsSlow(submittingKind === kind);
   return (
     <Pressable
       role="button"
       aria-label={label}
+      aria-busy={submittingKind === kind}
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(
@@ -40,12 +47,23 @@ export default function BetButton({
         isPrimary
           ? 'border-brand bg-brand'
           : 'border-outlineStrong bg-brand/10',
-        isDisabled && 'opacity-30',
+        isDisabled && !isSlow && 'opacity-30',
       )}
     >
-      <TableLabel weight="bold" color={KINDS[kind].color} adjustsFontSizeToFit>
-        {label}
-      </TableLabel>
+      {isSlow ? (
+        <ActivityIndicator
+          aria-label="Working"
+          color={colors[KINDS[kind].color]}
+        />
+      ) : (
+        <TableLabel
+          weight="bold"
+          color={KINDS[kind].color}
+          adjustsFontSizeToFit
+        >
+          {label}
+        </TableLabel>
+      )}
     </Pressable>
   );
 }

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useIsSlow } from '../../hooks/useIsSlow';
 import { formatInteger } from '../../utils/formatCount';
 import ConfirmSheet from '../Sheet/ConfirmSheet';
-import BetButton from './BetButton';
+import BetButton, { type BetButtonKind } from './BetButton';
 import BetSizePicker from './BetSizePicker';
 import { DEFAULT_BET_SIZE, getRaiseRange, resolveRaiseTo } from './betSizing';
 import ControlPanel from './ControlPanel';
@@ -33,6 +33,8 @@ export default function TurnControls({
 }: TurnControlsProps): ReactNode {
   const [betSize, setBetSize] = useState(DEFAULT_BET_SIZE);
   const [isConfirmingFold, setIsConfirmingFold] = useState(false);
+  const [pressedKind, setPressedKind] = useState<BetButtonKind | null>(null);
+  const submittingKind = isSubmitting ? pressedKind : null;
   const isSubmissionSlow = useIsSlow(isSubmitting);
 
   const { hand, isOvertimeHand } = view;
@@ -43,9 +45,13 @@ export default function TurnControls({
   const canRaise = range !== null && raiseTo !== null;
   const canChooseSize = canRaise && range.minRaiseTo < range.maxRaiseTo;
 
+  const submitAction = (kind: BetButtonKind, action: PlayerAction): void => {
+    setPressedKind(kind);
+    onAction(action);
+  };
   const handleFold = (): void => {
     setIsConfirmingFold(false);
-    onAction({ type: 'fold' });
+    submitAction('fold', { type: 'fold' });
   };
   const handleFoldPress = isOvertimeHand
     ? () => setIsConfirmingFold(true)
@@ -72,7 +78,7 @@ export default function TurnControls({
       <BetButton
         kind="fold"
         label="Fold"
-        isSubmitting={isSubmitting}
+        submittingKind={submittingKind}
         onPress={callAmount > 0 ? handleFoldPress : undefined}
       />
       <BetButton
@@ -83,8 +89,8 @@ export default function TurnControls({
           amount: callAmount,
           isAllIn: false,
         })}
-        isSubmitting={isSubmitting}
-        onPress={() => onAction(checkOrCall)}
+        submittingKind={submittingKind}
+        onPress={() => submitAction('call', checkOrCall)}
       />
       {canRaise ? (
         <BetButton
@@ -94,8 +100,8 @@ export default function TurnControls({
             amount: raiseTo,
             isAllIn: raiseTo === range.maxRaiseTo,
           })}
-          isSubmitting={isSubmitting}
-          onPress={() => onAction({ type: 'raise', raiseTo })}
+          submittingKind={submittingKind}
+          onPress={() => submitAction('raise', { type: 'raise', raiseTo })}
         />
       ) : (
         <BetButton kind="raise" label="Raise" isPrimary={false} />

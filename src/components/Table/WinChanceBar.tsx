@@ -40,7 +40,7 @@ export default function WinChanceBar({
     <View
       accessible
       aria-label={`Your chance to win: ${percent}%`}
-      className="gap-2"
+      className="gap-1.5"
     >
       <View className="flex-row items-baseline gap-1.5">
         <TableLabel variant="cardTitle" color="profit">
@@ -55,6 +55,9 @@ export default function WinChanceBar({
         </TableLabel>
       </View>
       <WinLossBar winCount={percent} lossCount={100 - percent} />
+      <TableLabel variant="caption" className="text-center">
+        Chance to win
+      </TableLabel>
     </View>
   );
 }
