@@ -17,6 +17,13 @@ it.each([
 });
 
 it.each([
+  ['2026-11-10', 'Tue, Nov 10'],
+  ['2026-11-09', 'Nov 9, 2026'],
+])('formats last year’s %s as %s on January 9', (date, expected) => {
+  expect(formatDay(date, new Date(2027, 0, 9).getTime())).toBe(expected);
+});
+
+it.each([
   ['2027-04-08T00:00', 'Today'],
   ['2027-04-07T23:59', 'Yesterday'],
   ['2027-04-06T23:59', 'Tue, Apr 6'],

@@ -11,6 +11,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** A day this recent needs no year, even across New Year. */
+const RECENT_DAY_COUNT = 60;
+
 /** `parseISO` reads a calendar date as local midnight; `new Date` reads UTC. */
 function toDate(input: DateInput): Date {
   return typeof input === 'string' ? parseISO(input) : new Date(input);
@@ -30,10 +33,13 @@ export function formatTimeOfDay(input: DateInput): string {
   return formatWithPattern(input, 'h:mm a');
 }
 
-/** "Thu, Apr 8", or "Apr 8, 2025" outside the year of `nowMs`. */
+/** "Thu, Apr 8", or "Apr 8, 2025" when it is neither recent nor in the year of `nowMs`. */
 export function formatDay(input: DateInput, nowMs = Date.now()): string {
-  const isCurrentYear = isSameYear(toDate(input), nowMs);
-  return formatWithPattern(input, isCurrentYear ? 'EEE, MMM d' : 'MMM d, yyyy');
+  const date = toDate(input);
+  const isYearImplied =
+    isSameYear(date, nowMs) ||
+    Math.abs(differenceInCalendarDays(nowMs, date)) <= RECENT_DAY_COUNT;
+  return formatWithPattern(input, isYearImplied ? 'EEE, MMM d' : 'MMM d, yyyy');
 }
 
 /** "Today", "Yesterday", or as `formatDay`. */
