@@ -21,7 +21,7 @@ const MEMBER_NAMES = [
 const GUEST_NAME = 'Cousin Ray';
 
 async function submitChipCount(page: Page, chipCount: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Chip count' }).fill(chipCount);
+  await page.getByRole('textbox', { name: 'Value of chips' }).fill(chipCount);
   await pressSheetButton(page, /^Cash out \$/);
 }
 

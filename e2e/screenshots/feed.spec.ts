@@ -99,10 +99,12 @@ test('cards of a friend outside the league', async ({
   captureLargeText,
 }) => {
   await phone.network.editResponse<FeedPage>('GET /feed', ({ items }) => ({
-    items: pickOnePostPerKind(items).map(post => ({
+    items: pickOnePostPerKind(items).map((post, index) => ({
       ...post,
       session: null,
+      createdAt: items[index].createdAt,
       ...(post.kind === 'recap' && {
+        author: { id: 'priya', displayName: 'Priya', verified: false },
         dinnerWinnerNames: [],
         authorResult: { net: null, currency: null },
       }),

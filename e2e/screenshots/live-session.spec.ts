@@ -72,10 +72,10 @@ test('table and entry sheets', async ({
   await captureLargeText('table');
 
   await pressButton(page, 'Cash out');
-  await page.getByLabel('Chip count').fill('86,40');
+  await page.getByLabel('Value of chips').fill('86,40');
   await captureScreen('cash-out');
   await captureLargeText('cash-out');
-  await page.getByLabel('Chip count').fill('1.240');
+  await page.getByLabel('Value of chips').fill('1.240');
   await pressSheetButton(page, 'Cash out');
   await captureScreen('cash-out-invalid');
   await closeSheet(page);
@@ -171,7 +171,7 @@ test('re-entry and duplicates', async ({
   await pressButton(page, 'End session');
   await captureScreen('end-blocked');
   await pressSheetButton(page, 'Cash out Maya');
-  await page.getByLabel('Chip count now').fill('10');
+  await page.getByLabel('Value of chips now').fill('10');
   await captureScreen('cash-out-re-entry');
 });
 

@@ -142,10 +142,14 @@ test.describe('sending a challenge', () => {
   test('long name', async ({
     phone,
     page,
+    player,
     captureScreen,
     captureLargeText,
   }) => {
-    const challenge = createChallenge({ opponent: LONG_NAME_PLAYER });
+    const challenge = createChallenge({
+      challenger: { ...VIEWER, id: player.id },
+      opponent: LONG_NAME_PLAYER,
+    });
     await phone.network.replaceResponse('POST /challenges', challenge);
     await phone.network.replaceResponse('GET /challenges/:id', challenge);
     await page.getByRole('button', { name: 'Challenge Maya' }).click();
@@ -156,7 +160,8 @@ test.describe('sending a challenge', () => {
     await captureScreen('challenge-offline');
   });
 
-  test('each status', async ({ phone, page, captureScreen }) => {
+  test('each status', async ({ phone, page, player, captureScreen }) => {
+    const challenger = { ...VIEWER, id: player.id };
     for (const status of [
       'declined',
       'expired',
@@ -165,11 +170,11 @@ test.describe('sending a challenge', () => {
     ] as const) {
       await phone.network.replaceResponse(
         'POST /challenges',
-        createChallenge({ id: status }),
+        createChallenge({ challenger, id: status }),
       );
       await phone.network.replaceResponse(
         'GET /challenges/:id',
-        createChallenge({ id: status, status }),
+        createChallenge({ challenger, id: status, status }),
       );
       await page.getByRole('button', { name: 'Challenge Maya' }).click();
       await captureScreen(`challenge-${status}`);

@@ -34,7 +34,7 @@ const SCREENS = {
     endpoint: 'GET /sessions/:id/recap',
   },
   history: {
-    title: 'Entry history',
+    title: 'All entries',
     link: `${DEMO_OPEN_SESSION_LINK}/history`,
     endpoint: 'GET /sessions/:id/history',
   },

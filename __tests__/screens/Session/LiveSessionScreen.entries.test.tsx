@@ -115,7 +115,7 @@ describe('the cash-out sheet', () => {
     );
 
     await pressButton('Cash out');
-    await fillField('Chip count', '86,40');
+    await fillField('Value of chips', '86,40');
     await pressButton('Cash out $86.40');
 
     expect(await findRequestBody(server, CREATE_ROUTE)).toMatchObject({
@@ -131,7 +131,7 @@ describe('the cash-out sheet', () => {
     await renderLiveSession(createSessionServer([VIEWER_BUY_IN]));
 
     await pressButton('Cash out');
-    await fillField('Chip count', text);
+    await fillField('Value of chips', text);
     await pressButton(/^Cash out/);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -147,7 +147,7 @@ describe('the cash-out sheet', () => {
     await renderLiveSession(server);
 
     await pressButton('Cash out');
-    await fillField('Chip count now', '10');
+    await fillField('Value of chips now', '10');
     await screen.findByText('$50 earlier + $10 now · Net +$20');
     await pressButton('Cash out $60');
 

@@ -41,7 +41,7 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
     <Card className="gap-3">
       <AuthorHeader
         author={report.reportedPlayer}
-        detail="Reported"
+
         timestamp={report.createdAt}
         tag={labels.tag}
       />

@@ -52,7 +52,12 @@ export default function ArchivedSeasonCard({
               <Pill label="Provisional" color="info" className="my-0.5" />
             )}
           </View>
-          <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {formatSeasonDates(season)}
           </AppText>
         </View>
@@ -68,7 +73,11 @@ export default function ArchivedSeasonCard({
             />
             <View className="flex-1">
               <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-                <AppText variant="caption" color="highlight">
+                <AppText
+                  variant="caption"
+                  color="highlight"
+                  maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+                >
                   {getChampionTitle(season)}
                 </AppText>
                 <AppText

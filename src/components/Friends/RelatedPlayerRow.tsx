@@ -71,7 +71,14 @@ export default function RelatedPlayerRow({
   return (
     <ListRow
       left={hasAvatar && <PlayerAvatar id={id} name={displayName} />}
-      title={<PlayerName name={displayName} isVerified={verified} />}
+      title={
+        <PlayerName
+          name={displayName}
+          isVerified={verified}
+          canWrap
+          className="mr-1"
+        />
+      }
       subtitle={subtitle ?? STATUS_TEXTS[relationship] ?? cityName}
       onPress={() => navigation.navigate('PlayerProfile', { userId: id })}
       actions={

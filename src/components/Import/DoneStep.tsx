@@ -86,6 +86,8 @@ export default function DoneStep({
             icon={Undo2}
             iconColor="loss"
             title="Undo import"
+            titleColor="loss"
+            hasChevron={false}
             subtitle={isOffline && 'Needs a connection'}
             isDisabled={isOffline}
             onPress={() => setIsConfirmingUndo(true)}

@@ -108,7 +108,7 @@ export default function SourceStep({
     >
       <QueryView
         query={latestImportQuery}
-        errorTitle="Couldn’t open imports"
+        errorTitle="Couldn’t load your imports"
         skeleton={SKELETON}
       >
         {({ latestImport }) => (

@@ -32,7 +32,7 @@ export default function UndoImportSheet({
     <MutationConfirmSheet
       isOpen={isOpen}
       title="Undo this import?"
-      message={`This takes ${sessions} out of the standings and everyone’s stats. Guests it added go too, unless they’ve played since.`}
+      message={`This takes ${sessions} out of the standings and everyone’s stats. Its new guests are removed too, unless they’ve played since.`}
       confirmLabel={`Remove ${sessions}`}
       cancelLabel="Keep the import"
       runMutation={() => undoImport({ leagueId, importId: historyImport.id })}

@@ -16,7 +16,7 @@ export const COLUMN_ROLES: Record<
   rebuyCount: { label: 'Rebuy count', hint: 'Each costs one more buy-in' },
   cashOut: { label: 'Cash-out', hint: 'Money out. Several columns add up' },
   hours: { label: 'Hours', hint: 'Time at the table' },
-  game: { label: 'Game', hint: 'Tells two games on one date apart' },
+  game: { label: 'Game', hint: 'Separates games on one date' },
   currency: { label: 'Currency', hint: 'Must match the league’s' },
   playerNet: { label: 'A player’s nets', hint: 'The header is their name' },
   dateNet: { label: 'A night’s nets', hint: 'The header is its date' },

@@ -22,6 +22,7 @@ export default function LeaguePlayerRow({
   ...rowProps
 }: LeaguePlayerRowProps): ReactNode {
   const account = useAccount();
+  const isViewer = player.userId === account.id;
   const openProfile = useOpenProfile(player);
 
   return (
@@ -38,7 +39,8 @@ export default function LeaguePlayerRow({
         <PlayerName
           name={player.displayName}
           isVerified={player.verified}
-          isViewer={hasPills && player.userId === account.id}
+          color={isViewer && !hasPills ? 'brandText' : 'foreground'}
+          isViewer={hasPills && isViewer}
           isGuest={hasPills && player.kind === 'guest'}
         />
       }

@@ -50,7 +50,7 @@ export default function SuccessorRow({
       <MutationConfirmSheet
         isOpen={isConfirming}
         title={`Make ${displayName} the commissioner?`}
-        message="You become a regular member. Only they can give the role back."
+        message={`You become a regular member. Only ${displayName} can give the role back.`}
         confirmLabel="Hand over"
         runMutation={() =>
           handOverLeague({ leagueId, handOverRequest: { membershipId } })

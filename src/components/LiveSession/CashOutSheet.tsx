@@ -85,7 +85,7 @@ function CashOutForm({
     <AmountForm
       type="cashout"
       currency={currency}
-      fieldLabel={isReentry ? 'Chip count now' : 'Chip count'}
+      fieldLabel={isReentry ? 'Value of chips now' : 'Value of chips'}
       actionLabel="Cash out"
       initialAmount={isReentry ? undefined : cashOut?.amount}
       baseAmount={earlierAmount}

@@ -10,7 +10,7 @@ import { getErrorMessage } from '../../store/api/apiError';
 import { useEndSessionMutation } from '../../store/api/sessionEndpoints';
 import type { LiveSession } from '../../store/ledger/liveSession';
 import { formatDuration, MINUTE_MS } from '../../utils/formatTime';
-import ActionButton from '../Button/ActionButton';
+import ActionButton, { type ActionButtonProps } from '../Button/ActionButton';
 import LinkButton from '../Button/LinkButton';
 import ConnectionHint from '../Feedback/ConnectionHint';
 import Notice from '../Feedback/Notice';
@@ -29,7 +29,7 @@ const DISCARD_BUTTON = {
 interface EndSessionFormProps {
   session: LiveSession;
   /** Rendered below the button that ends the session. */
-  backButton: ReactNode;
+  backButton: ActionButtonProps;
   onDiscarded(): void;
 }
 
@@ -85,6 +85,7 @@ export default function EndSessionForm({
               <LinkButton
                 label="Change"
                 accessibilityLabel="Change the end time"
+                isDisabled={isLoading}
                 onPress={() => setPickedEndTime(new Date(nowMs))}
               />
             }
@@ -110,7 +111,7 @@ export default function EndSessionForm({
           isSubmitting={isLoading}
           onPress={handleEnd}
         />
-        {backButton}
+        <ActionButton {...backButton} isDisabled={isLoading} />
       </SheetFooter>
     </>
   );

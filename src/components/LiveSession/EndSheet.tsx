@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { showInfoToast } from '../../utils/toasts';
-import ActionButton from '../Button/ActionButton';
+import ActionButton, { type ActionButtonProps } from '../Button/ActionButton';
 import Notice from '../Feedback/Notice';
 import Sheet from '../Sheet/Sheet';
 import SheetFooter from '../Sheet/SheetFooter';
@@ -27,13 +27,11 @@ export default function EndSheet({
     }
   };
 
-  const backButton = (
-    <ActionButton
-      label="Back to the table"
-      variant="secondary"
-      onPress={sheets.popSheet}
-    />
-  );
+  const backButton: ActionButtonProps = {
+    label: 'Back to the table',
+    variant: 'secondary',
+    onPress: sheets.popSheet,
+  };
 
   return (
     <Sheet
@@ -46,7 +44,11 @@ export default function EndSheet({
       {nextStep !== 'discard' && (
         <EndChecklist session={session} sheets={sheets} />
       )}
-      {nextStep === 'cashOut' && <SheetFooter>{backButton}</SheetFooter>}
+      {nextStep === 'cashOut' && (
+        <SheetFooter>
+          <ActionButton {...backButton} />
+        </SheetFooter>
+      )}
       {nextStep === 'balance' && (
         <>
           <Notice message={getRecountAdvice(session)} />
@@ -56,7 +58,7 @@ export default function EndSheet({
               icon={Scale}
               onPress={() => sheets.pushSheet({ kind: 'balance' })}
             />
-            {backButton}
+            <ActionButton {...backButton} />
           </SheetFooter>
         </>
       )}

@@ -23,7 +23,11 @@ import ListRow from '../Layout/ListRow';
 import Sheet from '../Sheet/Sheet';
 import SheetFooter from '../Sheet/SheetFooter';
 import ErrorText from '../Text/ErrorText';
-import { REPORT_REASON_LABELS, REPORT_REASONS } from './reportReasons';
+import {
+  REPORT_REASON_ICONS,
+  REPORT_REASON_LABELS,
+  REPORT_REASONS,
+} from './reportReasons';
 
 const reportFormSchema = z
   .object({
@@ -98,6 +102,7 @@ export default function ReportFormSheet({
           {REPORT_REASONS.map(reason => (
             <ListRow
               key={reason}
+              icon={REPORT_REASON_ICONS[reason]}
               title={REPORT_REASON_LABELS[reason]}
               onPress={() => handleReasonSelect(reason)}
             />

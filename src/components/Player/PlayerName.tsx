@@ -14,7 +14,8 @@ interface PlayerNameProps {
   isGuest?: boolean;
   variant?: TextVariant;
   color?: ThemeColor;
-  numberOfLines?: number;
+  /** Lets a name of several words take a second line. */
+  canWrap?: boolean;
   className?: string;
 }
 
@@ -25,7 +26,7 @@ function PlayerName({
   isGuest = false,
   variant = 'body',
   color = 'foreground',
-  numberOfLines = 1,
+  canWrap = false,
   className,
 }: PlayerNameProps): ReactNode {
   return (
@@ -34,7 +35,7 @@ function PlayerName({
         variant={variant}
         weight="bold"
         color={color}
-        numberOfLines={numberOfLines}
+        numberOfLines={canWrap && name.includes(' ') ? 2 : 1}
         className="min-w-0 shrink"
       >
         {name}

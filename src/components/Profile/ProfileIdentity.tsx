@@ -37,7 +37,7 @@ export default function ProfileIdentity({
             name={player.displayName}
             isVerified={player.verified}
             variant={nameVariant}
-            numberOfLines={player.displayName.includes(' ') ? 2 : 1}
+            canWrap
           />
         </View>
         <DetailLine

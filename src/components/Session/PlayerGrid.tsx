@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { LeaguePlayer } from '../../store/api/generated/entries';
 import { colors } from '../../theme/colors';
@@ -23,10 +23,9 @@ export default function PlayerGrid({
   onPress,
 }: PlayerGridProps): ReactNode {
   const widthClass = useHasLargeText() ? 'w-1/2' : 'w-1/3';
-  // Every tile has a caption or none has, so that all are equally high.
-  const hasCaptions = players.some(player => player.kind === 'guest');
+
   return (
-    <View className="-m-1 flex-row flex-wrap">
+    <View className="-mx-1 -mb-1 flex-row flex-wrap gap-y-1.5">
       {players.map(player => {
         const isSelected = selectedIds?.includes(player.membershipId);
         const isGuest = player.kind === 'guest';
@@ -40,7 +39,7 @@ export default function PlayerGrid({
               aria-checked={isSelected}
               onPress={() => onPress(player)}
               className={clsx(
-                'grow items-center rounded-2xl border px-1.5 py-2 active:opacity-60',
+                'grow items-center rounded-2xl border px-1.5 pb-2.5 pt-3.5 active:opacity-60',
                 isSelected
                   ? 'border-brand bg-brand/20'
                   : 'border-divider bg-card',
@@ -56,14 +55,17 @@ export default function PlayerGrid({
               >
                 {player.displayName}
               </AppText>
-              {hasCaptions && (
-                <AppText
-                  variant="pill"
-                  weight="regular"
-                  color="foregroundMuted"
-                >
-                  {isGuest ? 'Guest' : 'Member'}
-                </AppText>
+              {isGuest && (
+                <View className="absolute -top-[9px] rounded-full border border-outlineStrong bg-cardRaised px-1.5">
+                  <AppText
+                    variant="pill"
+                    color="foregroundMuted"
+                    allowFontScaling={false}
+                    style={styles.guestLabel}
+                  >
+                    Guest
+                  </AppText>
+                </View>
               )}
               {isSelected && (
                 <View className="absolute right-1 top-1 h-4 w-4 items-center justify-center rounded-full bg-brand">
@@ -77,3 +79,7 @@ export default function PlayerGrid({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  guestLabel: { fontSize: 11, lineHeight: 13 },
+});

@@ -23,7 +23,7 @@ const HEADINGS: Record<
   },
   approved: {
     title: 'You’re verified',
-    message: 'The gold check shows beside your name at every table.',
+    message: 'The gold check now shows beside your name.',
   },
   rejected: {
     title: 'Not verified this time',

@@ -44,8 +44,8 @@ export default function LeagueSettingsScreen({
             <LeagueOverviewCard league={league} />
             {league.isCommissioner && (
               <>
-                <ConnectionHint action="Changing the league" />
                 <PendingMemberList leagueId={leagueId} />
+                <ConnectionHint action="Answering a request" />
               </>
             )}
             <PlayerSettings league={league} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import BadgeCollection from '../../components/Badge/BadgeCollection';
 import BadgeSheet from '../../components/Badge/BadgeSheet';
+import HeadingSkeleton from '../../components/Feedback/HeadingSkeleton';
 import QueryView from '../../components/Feedback/QueryView';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
 import SkeletonRows from '../../components/Feedback/SkeletonRows';
@@ -37,7 +38,8 @@ export default function BadgesScreen({
         skeleton={
           <>
             <SkeletonBlock height={184} />
-            <SkeletonRows />
+            <HeadingSkeleton />
+            <SkeletonRows rowHeight={98} />
           </>
         }
       >

@@ -24,7 +24,7 @@ export default function EntryHistoryScreen({
     <ScreenLayout
       header={
         <ScreenHeader
-          title="Entry history"
+          title="All entries"
           subtitle={query.data && formatDay(query.data.localDate)}
         />
       }

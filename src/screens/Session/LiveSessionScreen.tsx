@@ -4,13 +4,13 @@ import { useCallback, type ReactNode } from 'react';
 import EmptyView from '../../components/Feedback/EmptyView';
 import QueryView from '../../components/Feedback/QueryView';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
-import SkeletonRows from '../../components/Feedback/SkeletonRows';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import EntryButtons from '../../components/LiveSession/EntryButtons';
 import LiveSessionBody from '../../components/LiveSession/LiveSessionBody';
 import LiveSessionHeader from '../../components/LiveSession/LiveSessionHeader';
+import ParticipantTableSkeleton from '../../components/LiveSession/ParticipantTableSkeleton';
 import SessionSheets from '../../components/LiveSession/SessionSheets';
 import { useSheetStack } from '../../components/LiveSession/useSheetStack';
 import { useLiveSession } from '../../hooks/useLiveSession';
@@ -83,7 +83,7 @@ export default function LiveSessionScreen({
         skeleton={
           <>
             <SkeletonBlock height={142} />
-            <SkeletonRows />
+            <ParticipantTableSkeleton />
           </>
         }
       >
