@@ -229,6 +229,29 @@ describe('time and connection', () => {
     ).toBeOnTheScreen();
   });
 
+  it('disables the controls without a connection', async () => {
+    const { server } = await renderMatch();
+
+    await act(async () => server.setReachable(false));
+
+    expect(
+      await screen.findByText('Your move needs a connection.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Call 10' })).toBeDisabled();
+  });
+
+  it('enables the controls when the connection returns', async () => {
+    const { server } = await renderMatch();
+    await act(async () => server.setReachable(false));
+    await screen.findByText('Your move needs a connection.');
+
+    await act(async () => server.setReachable(true));
+
+    expect(
+      await screen.findByRole('button', { name: 'Call 10', disabled: false }),
+    ).toBeOnTheScreen();
+  });
+
   it('fetches the missed actions after reconnecting', async () => {
     const { server } = await renderMatch({
       view: createSeatView({ actions: ['call'] }),

@@ -82,6 +82,8 @@ export default function LiveTable({ match }: { match: LiveMatch }): ReactNode {
       }
       banner={renderBanner()}
       isSubmitting={isSubmitting}
+      // One failed request is not enough, because the turn timer leaves little time for a retry.
+      isOffline={isOffline && !isSocketConnected}
       resultView={
         outcome && <LiveMatchResult match={match} outcome={outcome} />
       }

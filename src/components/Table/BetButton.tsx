@@ -20,8 +20,9 @@ interface BetButtonProps {
   isPrimary?: boolean;
   /** Omit it to disable the button. */
   onPress?(): void;
-  /** The button whose action is being sent. It shows a spinner after one second, and all are disabled. */
-  submittingKind?: BetButtonKind | null;
+  isDisabled?: boolean;
+  /** Shows a spinner after one second. */
+  isSubmitting?: boolean;
 }
 
 /** Each kind has a fixed share of the row, so that no button moves under the thumb. */
@@ -30,16 +31,17 @@ export default function BetButton({
   label,
   isPrimary = kind === 'raise',
   onPress,
-  submittingKind = null,
+  isDisabled = false,
+  isSubmitting = false,
 }: BetButtonProps): ReactNode {
-  const isDisabled = !onPress || submittingKind !== null;
-  const isSlow = useIsSlow(submittingKind === kind);
+  const isInactive = !onPress || isDisabled;
+  const isSlow = useIsSlow(isSubmitting);
   return (
     <Pressable
       role="button"
       aria-label={label}
-      aria-busy={submittingKind === kind}
-      disabled={isDisabled}
+      aria-busy={isSubmitting}
+      disabled={isInactive}
       onPress={onPress}
       className={clsx(
         'h-[52px] items-center justify-center rounded-full border px-2 active:opacity-70',
@@ -47,7 +49,7 @@ export default function BetButton({
         isPrimary
           ? 'border-brand bg-brand'
           : 'border-outlineStrong bg-brand/10',
-        isDisabled && !isSlow && 'opacity-30',
+        isInactive && !isSlow && 'opacity-30',
       )}
     >
       {isSlow ? (

@@ -25,6 +25,8 @@ interface HeadsUpTableProps {
   banner?: ReactNode;
   /** The viewer has acted, and `view` does not show the action yet. */
   isSubmitting?: boolean;
+  /** An action cannot be sent. */
+  isOffline?: boolean;
   /** Replaces the table once the current hand has played out. */
   resultView?: ReactNode;
   onAction(action: PlayerAction): void;
@@ -40,6 +42,7 @@ export default function HeadsUpTable({
   turnTimer = null,
   banner,
   isSubmitting = false,
+  isOffline = false,
   resultView,
   onAction,
   onLeave,
@@ -94,6 +97,7 @@ export default function HeadsUpTable({
             legalActions={legalActions}
             status={status}
             isSubmitting={isSubmitting}
+            isOffline={isOffline}
             onAction={onAction}
           />
         ) : (

@@ -20,6 +20,7 @@ interface TurnControlsProps {
   status: string;
   /** Disables the controls and keeps the bet size for a retry. */
   isSubmitting: boolean;
+  isOffline: boolean;
   onAction(action: PlayerAction): void;
 }
 
@@ -29,12 +30,14 @@ export default function TurnControls({
   legalActions,
   status,
   isSubmitting,
+  isOffline,
   onAction,
 }: TurnControlsProps): ReactNode {
   const [betSize, setBetSize] = useState(DEFAULT_BET_SIZE);
   const [isConfirmingFold, setIsConfirmingFold] = useState(false);
   const [pressedKind, setPressedKind] = useState<BetButtonKind | null>(null);
   const submittingKind = isSubmitting ? pressedKind : null;
+  const isDisabled = isSubmitting || isOffline;
   const isSubmissionSlow = useIsSlow(isSubmitting);
 
   const { hand, isOvertimeHand } = view;
@@ -58,6 +61,9 @@ export default function TurnControls({
     : handleFold;
 
   const submissionText = isSubmissionSlow && 'Sending your move…';
+  const disabledText = isOffline
+    ? 'Your move needs a connection.'
+    : submissionText;
   const callPrompt =
     callAmount > 0
       ? `${formatInteger(callAmount)} to call`
@@ -74,11 +80,12 @@ export default function TurnControls({
   );
 
   return (
-    <ControlPanel header={isSubmitting ? submissionText : prompt}>
+    <ControlPanel header={isDisabled ? disabledText : prompt}>
       <BetButton
         kind="fold"
         label="Fold"
-        submittingKind={submittingKind}
+        isDisabled={isDisabled}
+        isSubmitting={submittingKind === 'fold'}
         onPress={callAmount > 0 ? handleFoldPress : undefined}
       />
       <BetButton
@@ -89,7 +96,8 @@ export default function TurnControls({
           amount: callAmount,
           isAllIn: false,
         })}
-        submittingKind={submittingKind}
+        isDisabled={isDisabled}
+        isSubmitting={submittingKind === 'call'}
         onPress={() => submitAction('call', checkOrCall)}
       />
       {canRaise ? (
@@ -100,7 +108,8 @@ export default function TurnControls({
             amount: raiseTo,
             isAllIn: raiseTo === range.maxRaiseTo,
           })}
-          submittingKind={submittingKind}
+          isDisabled={isDisabled}
+          isSubmitting={submittingKind === 'raise'}
           onPress={() => submitAction('raise', { type: 'raise', raiseTo })}
         />
       ) : (
