@@ -36,7 +36,8 @@ it.each([
   ['2027-04-08T19:48', '12m'],
   ['2027-04-08T16:30', '3h'],
   ['2027-04-06T12:00', 'Tue'],
-  ['2027-04-01T12:00', 'Thu, Apr 1'],
+  ['2027-04-01T12:00', 'Apr 1'],
+  ['2025-04-01T12:00', 'Apr 2025'],
 ])('formats the age of %s as %s', (time, expected) => {
   expect(formatAge(time, NOW_MS)).toBe(expected);
 });

@@ -144,6 +144,7 @@ test('league home with extreme values', async ({
       [...standings, ...standings].map((standing, index) => ({
         ...standing,
         membershipId: String(index),
+        userId: index < standings.length ? standing.userId : String(index),
         displayName: LONG_PLAYER_NAME,
         rank: index + 1,
         net: index < standings.length ? LARGE_NET : -LARGE_NET,

@@ -19,6 +19,12 @@ function toDate(input: DateInput): Date {
   return typeof input === 'string' ? parseISO(input) : new Date(input);
 }
 
+function isYearImplied(input: DateInput, nowMs: number): boolean {
+  const date = toDate(input);
+  const dayCount = Math.abs(differenceInCalendarDays(nowMs, date));
+  return isSameYear(date, nowMs) || dayCount <= RECENT_DAY_COUNT;
+}
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -35,11 +41,10 @@ export function formatTimeOfDay(input: DateInput): string {
 
 /** "Thu, Apr 8", or "Apr 8, 2025" when it is neither recent nor in the year of `nowMs`. */
 export function formatDay(input: DateInput, nowMs = Date.now()): string {
-  const date = toDate(input);
-  const isYearImplied =
-    isSameYear(date, nowMs) ||
-    Math.abs(differenceInCalendarDays(nowMs, date)) <= RECENT_DAY_COUNT;
-  return formatWithPattern(input, isYearImplied ? 'EEE, MMM d' : 'MMM d, yyyy');
+  return formatWithPattern(
+    input,
+    isYearImplied(input, nowMs) ? 'EEE, MMM d' : 'MMM d, yyyy',
+  );
 }
 
 /** "Today", "Yesterday", or as `formatDay`. */
@@ -51,7 +56,7 @@ export function formatRelativeDay(input: DateInput, nowMs: number): string {
   return dayCount === 1 ? 'Yesterday' : formatDay(input, nowMs);
 }
 
-/** "now", "12m", "3h", "Tue" within a week, or as `formatDay`. */
+/** "now", "12m", "3h", "Tue" within a week, and then "Apr 8" or "Apr 2025". */
 export function formatAge(input: DateInput, nowMs: number): string {
   const ageMs = nowMs - toDate(input).getTime();
   if (ageMs < MINUTE_MS) {
@@ -63,9 +68,13 @@ export function formatAge(input: DateInput, nowMs: number): string {
   if (ageMs < DAY_MS) {
     return `${Math.floor(ageMs / HOUR_MS)}h`;
   }
-  return ageMs < 6 * DAY_MS
-    ? formatWithPattern(input, 'EEE')
-    : formatDay(input, nowMs);
+  if (ageMs < 6 * DAY_MS) {
+    return formatWithPattern(input, 'EEE');
+  }
+  return formatWithPattern(
+    input,
+    isYearImplied(input, nowMs) ? 'MMM d' : 'MMM yyyy',
+  );
 }
 
 /** "3h 05m", or "14m" below an hour. */

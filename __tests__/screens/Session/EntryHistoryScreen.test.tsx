@@ -25,7 +25,7 @@ it('says what failed after an error', async () => {
   );
 
   expect(
-    await screen.findByText('Couldn’t load the history'),
+    await screen.findByText('Couldn’t load the entries'),
   ).toBeOnTheScreen();
 });
 

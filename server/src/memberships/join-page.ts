@@ -9,7 +9,7 @@ const STYLES = `
   p { margin: 0; color: #a79bb8 }
   .code { margin: 24px 0 12px; padding: 16px; border: 1px solid #5b1f7d; border-radius: 20px;
     background: #0e0618; color: #ffb444; font-size: 34px; font-weight: 800;
-    letter-spacing: 0.2em; user-select: all }
+    letter-spacing: 0.2em; text-indent: 0.2em; user-select: all }
   a { display: block; margin-bottom: 20px; padding: 15px; border-radius: 27px; background: #8b3dff;
     color: #fff; font-size: 17px; font-weight: 700; text-decoration: none }`;
 

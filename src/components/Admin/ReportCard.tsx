@@ -65,12 +65,13 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
         )}
       </View>
 
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row gap-3">
         <ActionButton
           label="Dismiss"
           variant="secondary"
           size="compact"
-          className="min-w-[47%] grow"
+          className="flex-1"
+          hasTightPadding
           isDisabled={isOffline}
           isSubmitting={dismissal.isLoading}
           onPress={handleDismiss}
@@ -79,7 +80,8 @@ export default function ReportCard({ report }: ReportCardProps): ReactNode {
           label={labels.actionLabel}
           variant="destructive"
           size="compact"
-          className="min-w-[47%] grow"
+          className="flex-1"
+          hasTightPadding
           isDisabled={isOffline || dismissal.isLoading}
           onPress={() => setIsConfirming(true)}
         />

@@ -45,13 +45,14 @@ export default function VerificationRequestCard({
         On Homefelt since {formatWithPattern(joinedAt, 'MMMM yyyy')}
       </AppText>
 
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row gap-3">
         <ActionButton
           label="Reject"
           accessibilityLabel={`Reject ${displayName}`}
           variant="secondary"
           size="compact"
-          className="min-w-[47%] grow"
+          className="flex-1"
+          hasTightPadding
           isDisabled={isOffline || isLoading}
           onPress={() => setIsRejecting(true)}
         />
@@ -59,7 +60,8 @@ export default function VerificationRequestCard({
           label="Approve"
           accessibilityLabel={`Approve ${displayName}`}
           size="compact"
-          className="min-w-[47%] grow"
+          className="flex-1"
+          hasTightPadding
           isDisabled={isOffline}
           isSubmitting={isLoading}
           onPress={handleApprove}

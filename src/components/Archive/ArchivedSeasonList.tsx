@@ -39,7 +39,7 @@ export default function ArchivedSeasonList({
             <EmptyView
               icon={Archive}
               title="No finished seasons yet"
-              message={`This one ends on ${lastDay}. Its champion and final standings are then kept here.`}
+              message={`This season ends on ${lastDay}. Its champion and final standings are then kept here.`}
             />
           }
         />

@@ -23,7 +23,7 @@ export default function BadgeSheet({
 }: BadgeSheetProps): ReactNode {
   return (
     <Sheet isOpen={badge !== undefined} onClose={onClose}>
-      <View className="items-center gap-3 px-4 pb-3 pt-1">
+      <View className="items-center gap-3 pb-3 pt-1">
         {badge && badge.earnedAt !== null && (
           <>
             <BadgeBurst code={badge.code} />

@@ -34,7 +34,7 @@ export default function RecapBody({ post }: RecapBodyProps): ReactNode {
   const hasDinnerWinner = dinnerWinnerNames.length > 0;
 
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+    <View className="flex-row flex-wrap gap-3">
       {hasDinnerWinner && (
         <RecapStat label="Dinner">
           <AppText variant="heading" numberOfLines={2}>

@@ -25,7 +25,7 @@ function describeFileNames(player: ImportPlayer): string | null {
       ? `Merged with “${aliases.join('”, “')}”`
       : `${filePlayers.length} players merged`;
   }
-  return aliases.length > 0 ? `Listed as “${aliases.join('”, “')}”` : null;
+  return aliases.length > 0 ? `From “${aliases.join('”, “')}”` : null;
 }
 
 export default function ImportPlayerRow({

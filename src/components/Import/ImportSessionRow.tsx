@@ -1,12 +1,14 @@
-import { formatImbalance, formatNet, type Currency } from '@homefelt/domain';
+import { formatImbalance, type Currency } from '@homefelt/domain';
+import Drumstick from 'lucide-react-native/icons/drumstick';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ImportSession } from '../../store/api/generated/imports';
+import { colors } from '../../theme/colors';
 import { formatCount } from '../../utils/formatCount';
 import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
-import DetailLine from '../Text/DetailLine';
+import NetText from '../Text/NetText';
 import Pill from '../Text/Pill';
 
 interface ImportSessionRowProps {
@@ -37,12 +39,25 @@ export default function ImportSessionRow({
         </View>
       }
       subtitle={
-        <DetailLine
-          details={[
-            formatCount(playerCount, 'player'),
-            `Best: ${winnerName} ${formatNet(winnerNet, currency)}`,
-          ]}
-        />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
+            <View className="max-w-full flex-row items-center gap-1.5">
+              <Drumstick size={14} color={colors.highlight} />
+              <AppText
+                variant="caption"
+                color="foreground"
+                numberOfLines={1}
+                className="shrink"
+              >
+                {winnerName}
+              </AppText>
+            </View>
+            <NetText variant="caption" net={winnerNet} currency={currency} />
+          </View>
+          <AppText variant="caption">
+            {formatCount(playerCount, 'player')}
+          </AppText>
+        </View>
       }
     />
   );

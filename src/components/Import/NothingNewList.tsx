@@ -2,7 +2,6 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
 import type { ImportSummary } from '../../store/api/generated/imports';
-import { formatCount } from '../../utils/formatCount';
 import EmptyView from '../Feedback/EmptyView';
 import PagedList from '../Layout/PagedList';
 import ImportWarningRow from './ImportWarningRow';
@@ -21,7 +20,7 @@ export default function NothingNewList({
       <EmptyView
         icon={FileCheck}
         title="Nothing new here"
-        message={`${formatCount(summary.knownSessionCount, 'session')} already in the league.`}
+        message="These sessions are already in the league."
       />
     ) : (
       <EmptyView

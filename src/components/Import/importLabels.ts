@@ -13,13 +13,13 @@ export const COLUMN_ROLES: Record<
   net: { label: 'Net', hint: 'Won or lost that night' },
   buyIn: { label: 'Buy-in', hint: 'Money in. Several columns add up' },
   buyInCount: { label: 'Buy-in count', hint: 'How many times they bought in' },
-  rebuyCount: { label: 'Rebuy count', hint: 'Each costs one more buy-in' },
+  rebuyCount: { label: 'Rebuy count', hint: 'How many times they rebought' },
   cashOut: { label: 'Cash-out', hint: 'Money out. Several columns add up' },
   hours: { label: 'Hours', hint: 'Time at the table' },
   game: { label: 'Game', hint: 'Separates games on one date' },
-  currency: { label: 'Currency', hint: 'Must match the league’s' },
-  playerNet: { label: 'A player’s nets', hint: 'The header is their name' },
-  dateNet: { label: 'A night’s nets', hint: 'The header is its date' },
+  currency: { label: 'Currency', hint: 'Must be the league’s currency' },
+  playerNet: { label: 'A player’s nets', hint: 'Headed by the player’s name' },
+  dateNet: { label: 'A night’s nets', hint: 'Headed by the night’s date' },
   ignored: { label: 'Not used', hint: 'Leave this column out' },
 };
 

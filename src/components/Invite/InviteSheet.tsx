@@ -44,7 +44,7 @@ export default function InviteSheet({
     <Sheet
       isOpen={isOpen}
       title="Invite players"
-      subtitle="The commissioner approves everyone."
+      subtitle="The commissioner decides who joins."
       onClose={onClose}
     >
       <Card variant="hero" className="items-center gap-3">

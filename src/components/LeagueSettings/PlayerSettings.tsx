@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import ContactRound from 'lucide-react-native/icons/contact-round';
 import Crown from 'lucide-react-native/icons/crown';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import type { League } from '../../store/api/generated/leagues';
@@ -51,7 +51,7 @@ export default function PlayerSettings({
           onPress={() => navigation.navigate('LeagueMembers', { leagueId })}
         />
         <ListRow
-          icon={UserRoundPlus}
+          icon={ContactRound}
           title="Guests"
           onPress={() => navigation.navigate('Guests', { leagueId })}
         />

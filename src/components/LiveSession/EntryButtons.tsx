@@ -1,4 +1,5 @@
 import { formatMoney } from '@homefelt/domain';
+import clsx from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,7 +16,6 @@ import { useEntryActions } from './useEntryActions';
 import type { SessionSheet } from './useSheetStack';
 
 const MAX_SHORT_LABEL_LENGTH = 11;
-const BUTTON_CLASS = 'min-w-[45%] max-w-full grow';
 
 interface EntryButtonsProps {
   session: LiveSession;
@@ -41,6 +41,10 @@ export default function EntryButtons({
   const isLabelLong = buyInLabel.length > MAX_SHORT_LABEL_LENGTH;
   const hasCashedOut = participant?.status === 'cashedOut';
   const hasIcon = !isNarrow && !isLabelLong;
+  const buttonClass = clsx(
+    'max-w-full grow',
+    isNarrow && isLabelLong ? 'min-w-[43%]' : 'min-w-[48%]',
+  );
 
   const handleBuyIn = (): void => {
     // A double tap would log two entries, and Undo would remove only one.
@@ -58,7 +62,7 @@ export default function EntryButtons({
         <ActionButton
           label={hasCashedOut ? 'Edit cash-out' : 'Cash out'}
           variant="secondary"
-          className={BUTTON_CLASS}
+          className={buttonClass}
           hasTightPadding
           onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}
         />
@@ -66,7 +70,7 @@ export default function EntryButtons({
         <ActionButton
           label="Other amount"
           variant="secondary"
-          className={BUTTON_CLASS}
+          className={buttonClass}
           hasTightPadding
           onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}
         />
@@ -75,7 +79,7 @@ export default function EntryButtons({
         <ActionButton
           label={buyInLabel}
           icon={hasIcon ? Plus : undefined}
-          className={BUTTON_CLASS}
+          className={buttonClass}
           hasTightPadding
           onPress={handleBuyIn}
         />

@@ -53,13 +53,15 @@ function calculateTableLayout(
     2 * ROW_INSET + AVATAR_WIDTH + MIN_NAME_WIDTH * fontScale,
   );
   const availableGap = (windowWidth - usedWidth) / COLUMN_LABELS.length;
-  const columnGap =
-    availableGap >= MAX_COLUMN_GAP ? MAX_COLUMN_GAP : MIN_COLUMN_GAP;
+  const hasAvatars = availableGap >= MIN_COLUMN_GAP;
+  const freeGap = hasAvatars
+    ? availableGap
+    : availableGap + AVATAR_WIDTH / COLUMN_LABELS.length;
+  const columnGap = freeGap >= MAX_COLUMN_GAP ? MAX_COLUMN_GAP : MIN_COLUMN_GAP;
 
   return {
-    hasAvatars: availableGap >= MIN_COLUMN_GAP,
-    isStacked:
-      availableGap + AVATAR_WIDTH / COLUMN_LABELS.length < MIN_COLUMN_GAP,
+    hasAvatars,
+    isStacked: freeGap < MIN_COLUMN_GAP,
     figureVariant,
     columnWidths: figureWidths.map(figureWidth => figureWidth + columnGap),
   };

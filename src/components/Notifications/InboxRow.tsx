@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { InboxNotification } from '../../store/api/generated/notifications';
 import { formatAge } from '../../utils/formatTime';
 import IconTile from '../Layout/IconTile';
@@ -9,9 +8,6 @@ import ListRow from '../Layout/ListRow';
 import PlayerAvatar from '../Player/PlayerAvatar';
 import AppText from '../Text/AppText';
 import { NOTIFICATION_ICONS } from './notificationIcons';
-
-/** As in "12m" or "Tue". */
-const MAX_SHORT_AGE_LENGTH = 3;
 
 interface InboxRowProps {
   notification: InboxNotification;
@@ -24,13 +20,11 @@ export default function InboxRow({
   nowMs,
   onPress,
 }: InboxRowProps): ReactNode {
-  const isNarrow = useIsNarrow();
-  const hasLargeText = useHasLargeText();
+  // A date in large text would leave the title beside it no room.
+  const isAgeBelow = useHasLargeText();
   const { kind, actor, title, body, isRead, createdAt } = notification;
   const age = formatAge(createdAt, nowMs);
-  // On a narrow screen, a date beside the title would leave the title no room.
-  const isAgeBelow =
-    hasLargeText || (isNarrow && age.length > MAX_SHORT_AGE_LENGTH);
+
   const ageText = (
     <AppText variant="caption" color="foregroundSubtle">
       {age}

@@ -20,7 +20,7 @@ export default function ChallengeFriendRow({
       actions={
         <ChallengeButton
           opponentId={record.friend.id}
-          label={isNarrow ? 'Play' : 'Challenge'}
+          label={isNarrow ? 'Invite' : 'Challenge'}
           accessibilityLabel={`Challenge ${record.friend.displayName}`}
           size="compact"
           variant={isAvailable ? 'primary' : 'secondary'}

@@ -55,7 +55,7 @@ export default function LiveMatchResult({
         skeleton={
           <>
             <SkeletonBlock height={66} />
-            <SkeletonBlock height={130} />
+            <SkeletonBlock height={147} />
             <SkeletonRows rowCount={2} />
           </>
         }

@@ -31,7 +31,7 @@ export default function EntryHistoryScreen({
     >
       <QueryView
         query={query}
-        errorTitle="Couldn’t load the history"
+        errorTitle="Couldn’t load the entries"
         skeleton={<SkeletonRows rowCount={8} />}
       >
         {({ items, currency, localDate }) => (

@@ -1,4 +1,4 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import ContactRound from 'lucide-react-native/icons/contact-round';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ActionButton from '../../components/Button/ActionButton';
@@ -103,7 +103,7 @@ export default function GuestsScreen({
             }
             empty={
               <EmptyView
-                icon={UserPlus}
+                icon={ContactRound}
                 title="No guests yet"
                 message="The commissioner can add anyone to a live session by name, no account needed."
                 action={{
