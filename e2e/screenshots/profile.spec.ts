@@ -4,12 +4,13 @@ import type {
   MoneyStats,
   PlayerProfile,
 } from '../../src/store/api/generated/profiles';
+import { ignoreTimeouts } from '../support/ignoreTimeouts';
 import {
   createWinningPlayer,
   findPlayerId,
   swipeLeft,
 } from '../support/profile';
-import { test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/screenshotFixtures';
 import {
   createOpenSession,
   endSession,
@@ -17,6 +18,7 @@ import {
   pressButton,
 } from '../support/sessions';
 
+const CELEBRATION_DURATION_MS = 3500;
 const LONG_NAME = 'WWWinnerMcMoneymaker';
 const CHART_NAMES = ['monthly', 'outcomes', 'hours', 'leagues', 'head2head'];
 
@@ -136,11 +138,13 @@ test('short histories', async ({
   await page.getByText('No sessions yet').waitFor();
   await phone.network.waitForSocket();
 
+  await ignoreTimeouts(page, CELEBRATION_DURATION_MS);
   await server.advanceClock(20 * 60_000);
   await logCashOuts(session, [3500, 500]);
   await endSession(session);
   await page.getByText('Badge earned').first().waitFor();
   await captureScreen('badge-celebration');
+  await expect(page.getByLabel('Close celebration')).toBeVisible();
 
   await phone.restartApp('profile');
   await page.getByLabel('Profit graph').waitFor();
