@@ -6,6 +6,7 @@ import {
   createSinglePage,
 } from '../../fixtures/community';
 import { FakeServer } from '../../support/FakeServer';
+import { loseConnection } from '../../support/loseConnection';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
 
@@ -102,6 +103,19 @@ it('marks everything as read', async () => {
   await waitFor(() =>
     expect(screen.queryByLabelText(/^Unread/)).not.toBeOnTheScreen(),
   );
+});
+
+it('disables marking everything as read while offline', async () => {
+  const { server } = await renderInbox(
+    createInboxNotification({ isRead: false }),
+  );
+  await screen.findByText('1 unread');
+
+  await loseConnection(server);
+
+  expect(
+    screen.getByRole('button', { name: 'Mark all as read' }),
+  ).toBeDisabled();
 });
 
 it('lists a notification that arrives while it is open', async () => {

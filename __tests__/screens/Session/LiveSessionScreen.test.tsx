@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createEntry, createLedger } from '../../fixtures/sessions';
+import { createEntry, createLedger, GUEST_NAME } from '../../fixtures/sessions';
 import { pressButton } from '../../support/pressButton';
 import {
   createSessionServer,
@@ -47,6 +47,12 @@ it('shows each player’s buy-ins, cash-out and net', async () => {
     'Cashed out$30$65.50+$35.50',
     { exact: false },
   );
+});
+
+it('shows a guest’s status', async () => {
+  await renderLiveSession(createSessionServer([[GUEST_NAME, 'buyin', 2000]]));
+
+  expect(await findRow(GUEST_NAME)).toHaveTextContent(/Guest·Playing/);
 });
 
 it('shows what is still on the table', async () => {

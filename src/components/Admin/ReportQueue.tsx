@@ -14,8 +14,7 @@ export default function ReportQueue(): ReactNode {
       emptyState={{
         icon: ShieldCheck,
         title: 'No open reports',
-        message:
-          'Messages, posts and players that someone reports show up here.',
+        message: 'Reported messages, posts and players show up here.',
       }}
       getKey={report => report.id}
       renderCard={report => <ReportCard report={report} />}

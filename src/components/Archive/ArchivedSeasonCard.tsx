@@ -102,7 +102,7 @@ export default function ArchivedSeasonCard({
             </View>
           </>
         ) : (
-          <AppText color="foregroundMuted">No results</AppText>
+          <AppText color="foregroundMuted">Nobody played</AppText>
         )}
       </View>
     </Card>

@@ -60,7 +60,9 @@ export default function MessageSheets({
     <>
       <Sheet
         isOpen={message !== null && step === 'options'}
-        title={isOwn ? 'Your message' : message?.author.displayName}
+        title={
+          isOwn ? 'Your message' : `${message?.author.displayName}’s message`
+        }
         onClose={handleClose}
       >
         <AppText

@@ -23,6 +23,7 @@ export default function ImportSessionRow({
   const { localDate, playerCount, winnerName, winnerNet, imbalance } = session;
   return (
     <ListRow
+      className="py-1"
       title={
         <View className="mb-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText weight="semibold">

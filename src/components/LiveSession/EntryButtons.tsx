@@ -3,6 +3,7 @@ import clsx from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import {
   findParticipant,
@@ -32,6 +33,7 @@ export default function EntryButtons({
   onBuyInLogged,
 }: EntryButtonsProps): ReactNode {
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const { logEntry } = useEntryActions(session);
   const participant = findParticipant(session, membershipId);
   const { type, actionLabel } = getNextBuyIn(session, membershipId);
@@ -63,7 +65,7 @@ export default function EntryButtons({
           label={hasCashedOut ? 'Edit cash-out' : 'Cash out'}
           variant="secondary"
           className={buttonClass}
-          hasTightPadding
+          hasTightPadding={!hasLargeText}
           onPress={() => onOpenSheet({ kind: 'cashOut', membershipId })}
         />
       ) : (
@@ -71,7 +73,7 @@ export default function EntryButtons({
           label="Other amount"
           variant="secondary"
           className={buttonClass}
-          hasTightPadding
+          hasTightPadding={!hasLargeText}
           onPress={() => onOpenSheet({ kind: 'buyIn', membershipId })}
         />
       )}
@@ -80,7 +82,7 @@ export default function EntryButtons({
           label={buyInLabel}
           icon={hasIcon ? Plus : undefined}
           className={buttonClass}
-          hasTightPadding
+          hasTightPadding={!hasLargeText}
           onPress={handleBuyIn}
         />
       )}

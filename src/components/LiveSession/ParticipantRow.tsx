@@ -8,6 +8,7 @@ import type { SessionPlayer } from '../../store/api/generated/entries';
 import PlayerName from '../Player/PlayerName';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import Pill from '../Text/Pill';
 import ChangeFlash from './ChangeFlash';
 import { describeStatus, listFigures } from './participantText';
@@ -16,6 +17,7 @@ import { AVATAR_WIDTH, type TableLayout } from './useTableLayout';
 
 interface StatusLineProps {
   statusText: string;
+  isGuest: boolean;
   hasPendingEntry: boolean;
 }
 
@@ -33,6 +35,7 @@ interface ParticipantRowProps extends Participant {
 
 function StatusLine({
   statusText,
+  isGuest,
   hasPendingEntry,
 }: StatusLineProps): ReactNode {
   if (hasPendingEntry) {
@@ -46,6 +49,9 @@ function StatusLine({
     );
   }
 
+  if (isGuest) {
+    return <DetailLine details={['Guest', statusText]} />;
+  }
   return (
     <AppText variant="caption" numberOfLines={1}>
       {statusText}
@@ -89,9 +95,8 @@ function ParticipantRow({
           <View className="flex-1">
             <PlayerName name={player.displayName} />
             <StatusLine
-              statusText={
-                player.kind === 'guest' ? 'Guest' : describeStatus(participant)
-              }
+              statusText={describeStatus(participant)}
+              isGuest={player.kind === 'guest'}
               hasPendingEntry={hasPendingEntry}
             />
           </View>

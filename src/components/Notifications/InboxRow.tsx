@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { InboxNotification } from '../../store/api/generated/notifications';
+import { fontSizes } from '../../theme/metrics';
 import { formatAge } from '../../utils/formatTime';
 import IconTile from '../Layout/IconTile';
 import ListRow from '../Layout/ListRow';
@@ -22,6 +24,7 @@ export default function InboxRow({
 }: InboxRowProps): ReactNode {
   // A date in large text would leave the title beside it no room.
   const isAgeBelow = useHasLargeText();
+  const titleLineHeight = fontSizes.body.lineHeight * useFontScale();
   const { kind, actor, title, body, isRead, createdAt } = notification;
   const age = formatAge(createdAt, nowMs);
 
@@ -51,7 +54,7 @@ export default function InboxRow({
         )
       }
       title={
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row gap-2">
           <AppText
             weight={isRead ? 'semibold' : 'bold'}
             numberOfLines={2}
@@ -59,8 +62,13 @@ export default function InboxRow({
           >
             {title}
           </AppText>
-          {!isAgeBelow && ageText}
-          {!isRead && <View className="h-2 w-2 rounded-full bg-highlight" />}
+          <View
+            className="flex-row items-center gap-2"
+            style={{ height: titleLineHeight }}
+          >
+            {!isAgeBelow && ageText}
+            {!isRead && <View className="h-2 w-2 rounded-full bg-highlight" />}
+          </View>
         </View>
       }
       subtitle={

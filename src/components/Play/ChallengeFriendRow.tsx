@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { FriendRecord } from '../../store/api/generated/head2head';
 import ChallengeButton from './ChallengeButton';
@@ -12,15 +12,17 @@ export default function ChallengeFriendRow({
 }: {
   record: FriendRecord;
 }): ReactNode {
-  const isNarrow = useIsNarrow();
+  // At a large text size, the name needs the avatar's width beside the button.
+  const hasAvatar = !useHasLargeText();
   const isAvailable = !useIsOffline() && getAvailability(record) === 'online';
   return (
     <FriendRecordRow
       record={record}
+      hasAvatar={hasAvatar}
       actions={
         <ChallengeButton
           opponentId={record.friend.id}
-          label={isNarrow ? 'Invite' : 'Challenge'}
+          label="Challenge"
           accessibilityLabel={`Challenge ${record.friend.displayName}`}
           size="compact"
           variant={isAvailable ? 'primary' : 'secondary'}

@@ -19,6 +19,7 @@ interface FriendRecordRowProps extends Pick<
   'subtitle' | 'right' | 'actions'
 > {
   record: FriendRecord;
+  hasAvatar?: boolean;
   /** What screen readers say after the name and status. */
   detailLabel?: string;
 }
@@ -26,6 +27,7 @@ interface FriendRecordRowProps extends Pick<
 /** A friend with their live status. It opens their profile. */
 export default function FriendRecordRow({
   record,
+  hasAvatar = true,
   detailLabel,
   ...rowProps
 }: FriendRecordRowProps): ReactNode {
@@ -39,15 +41,17 @@ export default function FriendRecordRow({
   return (
     <ListRow
       left={
-        <PlayerAvatar
-          id={friend.id}
-          name={friend.displayName}
-          dotColor={
-            isStatusKnown && isOnline
-              ? AVAILABILITY_COLORS[availability]
-              : undefined
-          }
-        />
+        hasAvatar && (
+          <PlayerAvatar
+            id={friend.id}
+            name={friend.displayName}
+            dotColor={
+              isStatusKnown && isOnline
+                ? AVAILABILITY_COLORS[availability]
+                : undefined
+            }
+          />
+        )
       }
       title={
         <PlayerName name={friend.displayName} isVerified={friend.verified} />

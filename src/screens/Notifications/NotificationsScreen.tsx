@@ -11,6 +11,7 @@ import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import InboxRow from '../../components/Notifications/InboxRow';
 import NotificationBanner from '../../components/Notifications/NotificationBanner';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { ScreenProps } from '../../navigation/rootStack';
@@ -30,6 +31,7 @@ export default function NotificationsScreen({
   navigation,
 }: ScreenProps<'Notifications'>): ReactNode {
   const openLink = useOpenLink();
+  const isOffline = useIsOffline();
   const nowMs = useServerTime(MINUTE_MS);
   const query = useInboxPagesInfiniteQuery();
   const unreadCount = useGetInboxSummaryQuery().data?.unreadCount ?? 0;
@@ -64,6 +66,7 @@ export default function NotificationsScreen({
               <IconButton
                 icon={CheckCheck}
                 label="Mark all as read"
+                isDisabled={isOffline}
                 isSubmitting={isMarkingRead}
                 onPress={handleMarkAllRead}
               />

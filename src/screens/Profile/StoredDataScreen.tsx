@@ -29,7 +29,7 @@ const TOPICS = [
   },
   {
     icon: MessageCircle,
-    title: 'What you share',
+    title: 'Chat, feed and friends',
     text: 'Messages, likes, posts, friends, blocks and notifications. Moderators read verification notes, and anything that gets reported.',
   },
   {

@@ -155,7 +155,7 @@ function readLedger(
   if (!firstStart) {
     throw new UnreadableCellError(
       rowNumber,
-      'No row has a start time, so the session is left out. Type one under session_start_at, like 2026-03-05 20:00.',
+      'No row has a start time, so the session is left out. Type one in the “session_start_at” column, like 2026-03-05 20:00.',
     );
   }
   const expectedEnd = firstStart.plus({ hours: MAX_EXPECTED_SPAN_HOURS });
