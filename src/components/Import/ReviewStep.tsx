@@ -7,7 +7,7 @@ import type {
 } from '../../store/api/generated/imports';
 import ActionButton from '../Button/ActionButton';
 import Sheet from '../Sheet/Sheet';
-import { getSourceName } from './importLabels';
+import { getSourceName, getSourcePlayerName } from './importLabels';
 import { getChangeSourceLabel, type ImportSource } from './importSource';
 import NothingNewList from './NothingNewList';
 import { applyAssignments } from './playerAssignments';
@@ -77,7 +77,9 @@ export default function ReviewStep({
       </View>
       <Sheet
         isOpen={selectedPlayer !== undefined}
-        title={`Who is “${selectedName}”?`}
+        title={
+          selectedPlayer && `Who is “${getSourcePlayerName(selectedPlayer)}”?`
+        }
         onClose={() => setSelectedName(null)}
       >
         {selectedPlayer && (

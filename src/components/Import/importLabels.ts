@@ -34,6 +34,12 @@ export function getColumnName(
   return column.header || `Column ${columnIndex + 1}`;
 }
 
+/** `player`'s name as the file spells it, before any shortening or match. */
+export function getSourcePlayerName(player: ImportPlayer): string {
+  const names = player.filePlayers.flatMap(filePlayer => filePlayer.names);
+  return names.includes(player.name) ? player.name : names[0];
+}
+
 /** The names that the file has for `player`, other than the one that is shown. */
 export function listAliases(player: ImportPlayer): string[] {
   const names = new Set(

@@ -49,13 +49,15 @@ export default function MatchStats({
           },
         ]}
       />
-      <Card className="gap-3">
-        <View className="flex-row items-baseline justify-between">
-          <AppText weight="semibold">Your stack</AppText>
-          <AppText variant="caption">Hand by hand</AppText>
-        </View>
-        <StackChart stackHistory={stackHistory} />
-      </Card>
+      {hands.length > 1 && (
+        <Card className="gap-3">
+          <View className="flex-row items-baseline justify-between">
+            <AppText weight="semibold">Your stack</AppText>
+            <AppText variant="caption">Hand by hand</AppText>
+          </View>
+          <StackChart stackHistory={stackHistory} />
+        </Card>
+      )}
       <ListGroup>
         {bestHand && (
           <ListRow

@@ -23,7 +23,7 @@ export default function TableBanner({
 
   return (
     <View
-      className="mx-5 mb-0.5 h-7 flex-row items-center justify-center gap-1.5 rounded-full px-2"
+      className="mx-5 mb-1.5 mt-1 h-6 flex-row items-center justify-center gap-1.5 rounded-full px-2"
       style={{ backgroundColor: getTint(color) }}
     >
       <Icon size={14} color={resolveColor(color)} />

@@ -60,9 +60,9 @@ const REGULAR_LAYOUT: TableLayout = {
 const COMPACT_SIZE: Size = { width: 320, height: 344 };
 const COMPACT_LAYOUT: TableLayout = {
   felt: { top: 26, width: 308, height: 286 },
-  boardCardWidth: 46,
+  boardCardWidth: 43,
   board: { x: 0, y: 168 },
-  pot: { x: 0, y: 114 },
+  pot: { x: 0, y: 115 },
   opponent: {
     cardWidth: 38,
     cards: { x: -72, y: 33 },

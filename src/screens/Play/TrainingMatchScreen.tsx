@@ -12,6 +12,7 @@ import MatchResultView from '../../components/Play/MatchResultView';
 import MatchStats from '../../components/Play/MatchStats';
 import { useViewerPlayer } from '../../components/Play/useViewerPlayer';
 import HeadsUpTable from '../../components/Table/HeadsUpTable';
+import SectionHeading from '../../components/Text/SectionHeading';
 import type { ScreenProps } from '../../navigation/rootStack';
 import { useGetMyMirrorQuery } from '../../store/api/mirrorEndpoints';
 import { createBotPolicy, getBotPlayer } from './trainingOpponent';
@@ -52,7 +53,12 @@ export default function TrainingMatchScreen({
         />
       }
     >
-      {isAntiMirror && <AttackedHabitList habits={state.attackedHabits} />}
+      {isAntiMirror && (
+        <>
+          <AttackedHabitList habits={state.attackedHabits} />
+          <SectionHeading title="This match" />
+        </>
+      )}
       <MatchStats
         hands={getHandHistory(match, VIEWER_SEAT_INDEX)}
         opponentName={bot.name}
