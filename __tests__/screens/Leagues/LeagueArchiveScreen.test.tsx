@@ -37,7 +37,7 @@ it.each([
     { isProvisional: true },
     /Provisional.*In the lead.*Maya/,
   ],
-  ['no champion when nobody played', { champions: [] }, /No results/],
+  ['no champion when nobody played', { champions: [] }, /Nobody played/],
 ])('lists a season with %s', async (_description, overrides, expectedText) => {
   await renderArchive({ seasons: [createArchivedSeason(overrides)] });
 

@@ -8,7 +8,6 @@ import type { SessionPlayer } from '../../store/api/generated/entries';
 import PlayerName from '../Player/PlayerName';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
 import AppText from '../Text/AppText';
-import DetailLine from '../Text/DetailLine';
 import Pill from '../Text/Pill';
 import ChangeFlash from './ChangeFlash';
 import { describeStatus, listFigures } from './participantText';
@@ -17,7 +16,6 @@ import { AVATAR_WIDTH, type TableLayout } from './useTableLayout';
 
 interface StatusLineProps {
   statusText: string;
-  isGuest: boolean;
   hasPendingEntry: boolean;
 }
 
@@ -35,7 +33,6 @@ interface ParticipantRowProps extends Participant {
 
 function StatusLine({
   statusText,
-  isGuest,
   hasPendingEntry,
 }: StatusLineProps): ReactNode {
   if (hasPendingEntry) {
@@ -49,9 +46,6 @@ function StatusLine({
     );
   }
 
-  if (isGuest) {
-    return <DetailLine details={['Guest', statusText]} />;
-  }
   return (
     <AppText variant="caption" numberOfLines={1}>
       {statusText}
@@ -96,7 +90,6 @@ function ParticipantRow({
             <PlayerName name={player.displayName} />
             <StatusLine
               statusText={describeStatus(participant)}
-              isGuest={player.kind === 'guest'}
               hasPendingEntry={hasPendingEntry}
             />
           </View>

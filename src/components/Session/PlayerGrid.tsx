@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { LeaguePlayer } from '../../store/api/generated/entries';
 import { colors } from '../../theme/colors';
@@ -15,8 +15,7 @@ interface PlayerGridProps {
   onPress(player: LeaguePlayer): void;
 }
 
-/** Several players a row, so that a whole league fits in a sheet. */
-export default function PlayerGrid({
+function PlayerTiles({
   players,
   role,
   selectedIds,
@@ -25,7 +24,7 @@ export default function PlayerGrid({
   const widthClass = useHasLargeText() ? 'w-1/2' : 'w-1/3';
 
   return (
-    <View className="-mx-1 -mb-1 flex-row flex-wrap gap-y-1.5">
+    <View className="-m-1 flex-row flex-wrap">
       {players.map(player => {
         const isSelected = selectedIds?.includes(player.membershipId);
         const isGuest = player.kind === 'guest';
@@ -39,7 +38,7 @@ export default function PlayerGrid({
               aria-checked={isSelected}
               onPress={() => onPress(player)}
               className={clsx(
-                'grow items-center rounded-2xl border px-1.5 pb-2.5 pt-3.5 active:opacity-60',
+                'grow items-center rounded-2xl border px-1.5 py-2 active:opacity-60',
                 isSelected
                   ? 'border-brand bg-brand/20'
                   : 'border-divider bg-card',
@@ -55,18 +54,6 @@ export default function PlayerGrid({
               >
                 {player.displayName}
               </AppText>
-              {isGuest && (
-                <View className="absolute -top-[9px] rounded-full border border-outlineStrong bg-cardRaised px-1.5">
-                  <AppText
-                    variant="pill"
-                    color="foregroundMuted"
-                    allowFontScaling={false}
-                    style={styles.guestLabel}
-                  >
-                    Guest
-                  </AppText>
-                </View>
-              )}
               {isSelected && (
                 <View className="absolute right-1 top-1 h-4 w-4 items-center justify-center rounded-full bg-brand">
                   <Check size={10} strokeWidth={4} color={colors.foreground} />
@@ -80,6 +67,24 @@ export default function PlayerGrid({
   );
 }
 
-const styles = StyleSheet.create({
-  guestLabel: { fontSize: 11, lineHeight: 13 },
-});
+/** Several players a row, so that a whole league fits in a sheet. Guests follow under their own caption. */
+export default function PlayerGrid({
+  players,
+  ...tileProps
+}: PlayerGridProps): ReactNode {
+  const members = players.filter(player => player.kind !== 'guest');
+  const guests = players.filter(player => player.kind === 'guest');
+  return (
+    <View className="gap-3">
+      {members.length > 0 && <PlayerTiles players={members} {...tileProps} />}
+      {guests.length > 0 && (
+        <View className="gap-1.5">
+          <AppText variant="caption" weight="semibold">
+            Guests
+          </AppText>
+          <PlayerTiles players={guests} {...tileProps} />
+        </View>
+      )}
+    </View>
+  );
+}
