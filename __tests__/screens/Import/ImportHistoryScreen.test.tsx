@@ -27,6 +27,17 @@ describe('choosing a source', () => {
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
+  it('offers an import when only the latest one fails to load', async () => {
+    await renderImportScreen(
+      createImportServer().refuse(LATEST_ROUTE, 500, 'Try later.'),
+    );
+
+    expect(
+      await screen.findByText('Couldn’t load your latest import.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Choose file' })).toBeEnabled();
+  });
+
   it('shows a refusal instead of the buttons', async () => {
     await renderImportScreen(
       createImportServer().refuse(LATEST_ROUTE, 403, 'Only the commissioner.'),

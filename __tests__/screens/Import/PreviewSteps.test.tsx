@@ -136,7 +136,7 @@ describe('import preview', () => {
 
     expect(
       await screen.findByRole('button', { name: /Ben/ }),
-    ).toHaveTextContent(/−\$10\.50.*New guest/);
+    ).toHaveTextContent(/New guest.*−\$10\.50/);
   });
 
   it('marks an unbalanced session', async () => {

@@ -1,6 +1,7 @@
-import type { Currency } from '@homefelt/domain';
+import { formatNet, type Currency } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ImportPlayer } from '../../store/api/generated/imports';
 import { formatCount } from '../../utils/formatCount';
 import ListRow from '../Layout/ListRow';
@@ -10,6 +11,9 @@ import AppText from '../Text/AppText';
 import NetText from '../Text/NetText';
 import { listAliases } from './importLabels';
 import { toMatchTarget } from './playerAssignments';
+
+/** A longer net shares the name's line, so that the captions keep their width. */
+const MAX_COLUMN_NET_LENGTH = 10;
 
 interface ImportPlayerRowProps {
   player: ImportPlayer;
@@ -35,6 +39,10 @@ export default function ImportPlayerRow({
 }: ImportPlayerRowProps): ReactNode {
   const { avatarId, kindLabel } = toMatchTarget(player);
   const fileNames = describeFileNames(player);
+  const isNetShort =
+    formatNet(player.net, currency).length <= MAX_COLUMN_NET_LENGTH;
+  const hasNetColumn = !useIsNarrow() && isNetShort;
+  const netText = <NetText net={player.net} currency={currency} />;
 
   return (
     <ListRow
@@ -45,7 +53,7 @@ export default function ImportPlayerRow({
             name={player.name}
             isVerified={player.leaguePlayer?.verified}
           />
-          <NetText net={player.net} currency={currency} />
+          {!hasNetColumn && netText}
         </View>
       }
       subtitle={
@@ -66,6 +74,7 @@ export default function ImportPlayerRow({
           )}
         </>
       }
+      right={hasNetColumn && netText}
       hasChevron={false}
       onPress={onPress}
     />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServices } from '../../services/ServicesContext';
+import { hasErrorStatus } from '../../store/api/apiError';
 import { useGetLatestImportQuery } from '../../store/api/importEndpoints';
 import { useGetLeagueQuery } from '../../store/api/leagueEndpoints';
 import HexMedal from '../Artwork/HexMedal';
@@ -11,6 +12,7 @@ import ActionButton from '../Button/ActionButton';
 import ConnectionHint from '../Feedback/ConnectionHint';
 import HeadingSkeleton from '../Feedback/HeadingSkeleton';
 import QueryView from '../Feedback/QueryView';
+import RetryRow from '../Feedback/RetryRow';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 import Card from '../Layout/Card';
 import ScreenHeader from '../Layout/ScreenHeader';
@@ -78,7 +80,16 @@ export default function SourceStep({
     }
   };
 
-  const footer = latestImportQuery.data && (
+  // The request also checks the role. Any other failure costs only the latest import's row.
+  const { data, error } = latestImportQuery;
+  const hasSectionError =
+    data === undefined &&
+    error !== undefined &&
+    !hasErrorStatus(error, 403) &&
+    !hasErrorStatus(error, 404);
+  const screenData = hasSectionError ? { latestImport: null } : data;
+
+  const footer = screenData && (
     <>
       <ErrorText message={refusalMessage} className="text-center" />
       <ConnectionHint action="Importing" />
@@ -107,13 +118,19 @@ export default function SourceStep({
       footer={footer}
     >
       <QueryView
-        query={latestImportQuery}
+        query={{ ...latestImportQuery, data: screenData }}
         errorTitle="Couldn’t load your imports"
         skeleton={SKELETON}
       >
         {({ latestImport }) => (
           <ScreenScrollView onRefresh={latestImportQuery.refetch}>
             <IntroductionCard />
+            {hasSectionError && (
+              <RetryRow
+                message="Couldn’t load your latest import."
+                onRetry={latestImportQuery.refetch}
+              />
+            )}
             {latestImport && (
               <LatestImportSection
                 leagueId={leagueId}

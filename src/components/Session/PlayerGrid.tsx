@@ -67,24 +67,31 @@ function PlayerTiles({
   );
 }
 
-/** Several players a row, so that a whole league fits in a sheet. Guests follow under their own caption. */
+/** Several players a row, so that a whole league fits in a sheet. Guests form a group of their own. */
 export default function PlayerGrid({
   players,
   ...tileProps
 }: PlayerGridProps): ReactNode {
   const members = players.filter(player => player.kind !== 'guest');
   const guests = players.filter(player => player.kind === 'guest');
+  if (guests.length === 0) {
+    return <PlayerTiles players={members} {...tileProps} />;
+  }
+  const groups = [
+    { title: 'Members', players: members },
+    { title: 'Guests', players: guests },
+  ].filter(group => group.players.length > 0);
+
   return (
     <View className="gap-3">
-      {members.length > 0 && <PlayerTiles players={members} {...tileProps} />}
-      {guests.length > 0 && (
-        <View className="gap-1.5">
+      {groups.map(group => (
+        <View key={group.title} className="gap-1.5">
           <AppText variant="caption" weight="semibold">
-            Guests
+            {group.title}
           </AppText>
-          <PlayerTiles players={guests} {...tileProps} />
+          <PlayerTiles players={group.players} {...tileProps} />
         </View>
-      )}
+      ))}
     </View>
   );
 }
