@@ -1,12 +1,4 @@
-import {
-  act,
-  fireEventAsync,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
-import LiveMatchScreen from '../../../src/screens/Play/LiveMatchScreen';
-import type { LiveMatch } from '../../../src/store/api/generated/matches';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   cacheCurrentMatchId,
   matchEndpoints,
@@ -17,40 +9,16 @@ import {
   createLiveMatch,
   createSeatView,
 } from '../../fixtures/play';
-import { advanceTime } from '../../support/advanceTime';
 import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
-import { renderScreen } from '../../support/renderScreen';
-
-const MATCH_ROUTE = 'GET /matches/match';
-const ACTION_ROUTE = 'POST /matches/match/actions';
-const LEAVE_ROUTE = 'POST /matches/match/leave';
-const HANDS_ROUTE = 'GET /matches/match/hands';
-const OPPONENT_LEFT = { winnerSeatIndex: 0, reason: 'left' } as const;
-
-function renderWithServer(server: FakeServer) {
-  return renderScreen(LiveMatchScreen, {
-    params: { matchId: 'match' },
-    server,
-  });
-}
-
-async function renderMatch(overrides?: Partial<LiveMatch>) {
-  const rendered = await renderWithServer(
-    new FakeServer()
-      .reply(MATCH_ROUTE, createLiveMatch(overrides))
-      .reply(HANDS_ROUTE, []),
-  );
-  await screen.findByText('Blinds 10/20');
-  return rendered;
-}
-
-async function publishMatch(server: FakeServer, overrides: Partial<LiveMatch>) {
-  await act(async () =>
-    server.publish({ type: 'match.action', match: createLiveMatch(overrides) }),
-  );
-  await advanceTime(2000);
-}
+import {
+  LEAVE_ROUTE,
+  MATCH_ROUTE,
+  OPPONENT_LEFT,
+  publishMatch,
+  renderMatch,
+  renderWithServer,
+} from './renderLiveMatch';
 
 it('shows a skeleton while the match loads', async () => {
   await renderWithServer(new FakeServer().hold(MATCH_ROUTE));
@@ -85,100 +53,6 @@ it.each([
     expect(data).toEqual({ matchId: expectedMatchId });
   },
 );
-
-describe('actions', () => {
-  it('sends an action with its hand number and action index', async () => {
-    const { server } = await renderMatch({
-      view: createSeatView({ actions: ['call', 60] }),
-    });
-
-    await pressButton('Call 40');
-
-    expect(server.getRequests(ACTION_ROUTE)[0].body).toEqual({
-      handNumber: 1,
-      actionIndex: 2,
-      action: { type: 'call' },
-    });
-  });
-
-  it('disables the controls while an action is being sent', async () => {
-    const { server } = await renderMatch();
-    server.hold(ACTION_ROUTE);
-
-    await pressButton('Call 10');
-
-    expect(await screen.findByText('Sending your move…')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Fold' })).toBeDisabled();
-  });
-
-  it('shows a spinner on the pressed button while its action is slow', async () => {
-    const { server } = await renderMatch();
-    server.hold(ACTION_ROUTE);
-
-    await pressButton('Call 10');
-
-    const button = screen.getByRole('button', { name: 'Call 10' });
-    expect(await within(button).findByLabelText('Working')).toBeOnTheScreen();
-  });
-
-  it('offers the next turn even if the previous response is late', async () => {
-    const { server } = await renderMatch();
-    server.hold(ACTION_ROUTE);
-    await pressButton('Call 10');
-
-    await publishMatch(server, {
-      revision: 3,
-      view: createSeatView({ actions: ['call', 60] }),
-    });
-
-    expect(screen.getByRole('button', { name: 'Call 40' })).toBeEnabled();
-  });
-
-  it('shows a refusal and keeps the turn', async () => {
-    const { server } = await renderMatch();
-    server.refuse(ACTION_ROUTE, 409, 'You can’t make that move now.');
-
-    await pressButton('Call 10');
-
-    expect(
-      await screen.findByText('You can’t make that move now.'),
-    ).toBeOnTheScreen();
-    expect(
-      await screen.findByRole('button', { name: 'Call 10' }),
-    ).toBeEnabled();
-  });
-
-  it('keeps the chosen bet size when sending it fails', async () => {
-    const { server } = await renderMatch();
-    server.handle(
-      ACTION_ROUTE,
-      () => new Promise(resolve => setTimeout(resolve, 2000, null)),
-    );
-    await fireEventAsync(screen.getByLabelText('Bet size'), 'valueChange', 310);
-
-    await pressButton('Raise to 310');
-    await screen.findByText('Sending your move…');
-    await advanceTime(1000);
-
-    expect(
-      await screen.findByRole('button', { name: 'Raise to 310' }),
-    ).toBeEnabled();
-  });
-
-  it('ignores an event with an older revision', async () => {
-    const { server } = await renderMatch({
-      revision: 3,
-      view: createSeatView({ actions: ['call', 60] }),
-    });
-
-    await publishMatch(server, {
-      revision: 2,
-      view: createSeatView({ actions: ['call'] }),
-    });
-
-    expect(screen.getByLabelText('Pot 80')).toBeOnTheScreen();
-  });
-});
 
 describe('time and connection', () => {
   it('runs the clock on server time', async () => {
