@@ -4,12 +4,11 @@ import { Pressable, View } from 'react-native';
 import type { LeaguePlayer } from '../../store/api/generated/leagues';
 import type { ArchivedSeasonSummary } from '../../store/api/generated/seasons';
 import { colors } from '../../theme/colors';
-import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import { toAvatar, useOpenProfile } from '../League/leaguePlayers';
 import { getChampionTitle } from '../League/leagueText';
 import PlayerAvatar from '../Player/PlayerAvatar';
+import WinnerHeadline from '../Player/WinnerHeadline';
 import AppText from '../Text/AppText';
-import NetText from '../Text/NetText';
 
 const SINGLE_AVATAR_SIZE = 96;
 const SHARED_AVATAR_SIZE = 80;
@@ -62,22 +61,11 @@ export default function ChampionHero({ season }: ChampionHeroProps): ReactNode {
       <AppText variant="caption" weight="semibold" color="highlight">
         {getChampionTitle(season)}
       </AppText>
-      <View className="flex-row flex-wrap items-center justify-center gap-x-2 self-stretch">
-        <AppText
-          variant="title"
-          numberOfLines={champions.length}
-          adjustsFontSizeToFit
-          className="max-w-full text-center"
-        >
-          {formatPlayerNames(champions.map(player => player.displayName))}
-        </AppText>
-        <NetText
-          variant="title"
-          weight="extrabold"
-          net={champions[0].net}
-          currency={currency}
-        />
-      </View>
+      <WinnerHeadline
+        winners={champions}
+        net={champions[0].net}
+        currency={currency}
+      />
     </View>
   );
 }

@@ -4,11 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SessionRecap } from '../../store/api/generated/sessions';
 import { colors } from '../../theme/colors';
-import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import Glow from '../Artwork/Glow';
+import WinnerHeadline from '../Player/WinnerHeadline';
 import SessionPlayerAvatar from '../Session/SessionPlayerAvatar';
 import AppText from '../Text/AppText';
-import NetText from '../Text/NetText';
 
 const MAX_AVATAR_COUNT = 3;
 
@@ -47,22 +46,11 @@ export default function WinnerHero({
       >
         Winner winner, chicken dinner
       </AppText>
-      <View className="mt-0.5 max-w-full flex-row flex-wrap items-center justify-center gap-x-2">
-        <AppText
-          variant="title"
-          numberOfLines={winners.length}
-          adjustsFontSizeToFit
-          className="max-w-full text-center"
-        >
-          {formatPlayerNames(winners.map(player => player.displayName))}
-        </AppText>
-        <NetText
-          variant="title"
-          weight="extrabold"
-          net={recap.results[0].net}
-          currency={recap.currency}
-        />
-      </View>
+      <WinnerHeadline
+        winners={winners}
+        net={recap.results[0].net}
+        currency={recap.currency}
+      />
     </View>
   );
 }
