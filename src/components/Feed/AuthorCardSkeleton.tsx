@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import SkeletonBlock from '../Feedback/SkeletonBlock';
+import IdentitySkeleton from '../Feedback/IdentitySkeleton';
 import Card from '../Layout/Card';
 
 const CARD_COUNT = 4;
@@ -16,13 +15,7 @@ export default function AuthorCardSkeleton({
 }: AuthorCardSkeletonProps): ReactNode {
   return Array.from({ length: CARD_COUNT }, (_, cardIndex) => (
     <Card key={cardIndex} className="gap-3">
-      <View className="h-11 flex-row items-center gap-2.5">
-        <SkeletonBlock width={38} height={38} />
-        <View className="flex-1 gap-2">
-          <SkeletonBlock width="30%" height={13} />
-          <SkeletonBlock width="50%" height={11} />
-        </View>
-      </View>
+      <IdentitySkeleton avatarSize={38} titleHeight={13} />
       {children}
     </Card>
   ));

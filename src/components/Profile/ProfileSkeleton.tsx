@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { CHART_PAGE_HEIGHT } from '../Chart/ChartCarousel';
+import IdentitySkeleton from '../Feedback/IdentitySkeleton';
 import SkeletonBlock from '../Feedback/SkeletonBlock';
 
 interface ProfileSkeletonProps {
@@ -14,13 +14,7 @@ export default function ProfileSkeleton({
   return (
     <>
       {variant === 'player' && (
-        <View className="flex-row items-center gap-3">
-          <SkeletonBlock width={68} height={68} radius={34} />
-          <View className="flex-1 gap-2">
-            <SkeletonBlock width="45%" height={18} />
-            <SkeletonBlock width="70%" height={12} />
-          </View>
-        </View>
+        <IdentitySkeleton avatarSize={68} titleHeight={18} />
       )}
       {variant === 'player' && <SkeletonBlock height={44} radius={22} />}
       <SkeletonBlock height={230} />
