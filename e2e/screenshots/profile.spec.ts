@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { CELEBRATION_DURATION_MS } from '../../src/components/Badge/celebrationDuration';
 import type {
   MoneyStats,
   PlayerProfile,
@@ -18,7 +19,6 @@ import {
   pressButton,
 } from '../support/sessions';
 
-const CELEBRATION_DURATION_MS = 3500;
 const LONG_NAME = 'WWWinnerMcMoneymaker';
 const CHART_NAMES = ['monthly', 'outcomes', 'hours', 'leagues', 'head2head'];
 

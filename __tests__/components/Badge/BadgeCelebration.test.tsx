@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
-import BadgeCelebration, {
-  CELEBRATION_DURATION_MS,
-} from '../../../src/components/Badge/BadgeCelebration';
+import BadgeCelebration from '../../../src/components/Badge/BadgeCelebration';
+import { CELEBRATION_DURATION_MS } from '../../../src/components/Badge/celebrationDuration';
 import ActionButton from '../../../src/components/Button/ActionButton';
 import { RootStack } from '../../../src/navigation/rootStack';
 import { createPlayerBadge } from '../../fixtures/players';

@@ -11,9 +11,8 @@ import Card from '../Layout/Card';
 import Pill from '../Text/Pill';
 import BadgeBurst from './BadgeBurst';
 import BadgeCaption from './BadgeCaption';
+import { CELEBRATION_DURATION_MS } from './celebrationDuration';
 import { useIsAtTable } from './useIsAtTable';
-
-export const CELEBRATION_DURATION_MS = 3500;
 
 /** Shows each badge as the user earns it, over any screen. A press anywhere dismisses it. */
 export default function BadgeCelebration(): ReactNode {
