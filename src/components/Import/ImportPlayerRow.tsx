@@ -1,7 +1,6 @@
-import { formatNet, type Currency } from '@homefelt/domain';
+import type { Currency } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ImportPlayer } from '../../store/api/generated/imports';
 import { formatCount } from '../../utils/formatCount';
 import ListRow from '../Layout/ListRow';
@@ -12,12 +11,11 @@ import NetText from '../Text/NetText';
 import { listAliases } from './importLabels';
 import { toMatchTarget } from './playerAssignments';
 
-/** A longer net shares the name's line, so that the captions keep their width. */
-const MAX_COLUMN_NET_LENGTH = 10;
-
 interface ImportPlayerRowProps {
   player: ImportPlayer;
   currency: Currency;
+  /** When false, the net shares the name's line. */
+  hasNetColumn: boolean;
   onPress(): void;
 }
 
@@ -35,13 +33,11 @@ function describeFileNames(player: ImportPlayer): string | null {
 export default function ImportPlayerRow({
   player,
   currency,
+  hasNetColumn,
   onPress,
 }: ImportPlayerRowProps): ReactNode {
   const { avatarId, kindLabel } = toMatchTarget(player);
   const fileNames = describeFileNames(player);
-  const isNetShort =
-    formatNet(player.net, currency).length <= MAX_COLUMN_NET_LENGTH;
-  const hasNetColumn = !useIsNarrow() && isNetShort;
   const netText = <NetText net={player.net} currency={currency} />;
 
   return (

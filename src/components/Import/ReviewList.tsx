@@ -1,5 +1,7 @@
+import { formatNet } from '@homefelt/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type {
   ImportPlayer,
   ImportSession,
@@ -16,6 +18,9 @@ import ImportPlayerRow from './ImportPlayerRow';
 import ImportSessionRow from './ImportSessionRow';
 import ImportSummaryCard from './ImportSummaryCard';
 import ImportWarningRow from './ImportWarningRow';
+
+/** A column for longer nets would truncate the players' captions. */
+const MAX_COLUMN_NET_LENGTH = 10;
 
 const TABS = [
   { value: 'players', label: 'Players' },
@@ -62,6 +67,7 @@ export default function ReviewList({
   onSelectPlayer,
 }: ReviewListProps): ReactNode {
   const [selectedTab, setSelectedTab] = useState<Tab>('players');
+  const isNarrow = useIsNarrow();
   const { currency } = summary;
   const totalCounts = {
     players: summary.players.length,
@@ -71,6 +77,11 @@ export default function ReviewList({
   const tab = totalCounts[selectedTab] > 0 ? selectedTab : 'players';
   const items: ReviewItem[] = summary[tab];
   const unlistedCount = totalCounts[tab] - items.length;
+  const hasNetColumn =
+    !isNarrow &&
+    summary.players.every(
+      ({ net }) => formatNet(net, currency).length <= MAX_COLUMN_NET_LENGTH,
+    );
 
   const renderItem = ({ item }: { item: ReviewItem }): ReactElement => {
     if ('filePlayers' in item) {
@@ -78,6 +89,7 @@ export default function ReviewList({
         <ImportPlayerRow
           player={item}
           currency={currency}
+          hasNetColumn={hasNetColumn}
           onPress={() => onSelectPlayer(item.name)}
         />
       );
