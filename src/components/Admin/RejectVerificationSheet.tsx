@@ -3,12 +3,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../store/api/apiError';
 import type { PendingVerification } from '../../store/api/generated/verification';
 import { useRejectVerificationMutation } from '../../store/api/verificationEndpoints';
 import { createTextFieldSchema } from '../../utils/createTextFieldSchema';
 import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import ActionButton from '../Button/ActionButton';
+import ConnectionHint from '../Feedback/ConnectionHint';
 import FormTextField from '../Input/FormTextField';
 import Sheet from '../Sheet/Sheet';
 import SheetFooter from '../Sheet/SheetFooter';
@@ -28,6 +30,7 @@ export default function RejectVerificationSheet({
   isOpen,
   onClose,
 }: RejectVerificationSheetProps): ReactNode {
+  const isOffline = useIsOffline();
   const [rejectVerification, { isLoading }] = useRejectVerificationMutation();
   const form = useForm({
     resolver: zodResolver(rejectionFormSchema),
@@ -62,9 +65,11 @@ export default function RejectVerificationSheet({
         enterKeyHint="done"
       />
       <SheetFooter>
+        <ConnectionHint action="Reviewing" />
         <ActionButton
           label="Reject request"
           variant="destructive"
+          isDisabled={isOffline}
           isSubmitting={isLoading}
           onPress={handleConfirm}
         />

@@ -40,6 +40,7 @@ export default function UpholdReportSheet({
       title={`${confirmLabel}?`}
       message={consequence}
       confirmLabel={confirmLabel}
+      requiresConnection
       isSubmitting={isLoading}
       onConfirm={handleConfirm}
       onClose={onClose}

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import ActionButton from '../Button/ActionButton';
+import ConnectionHint from '../Feedback/ConnectionHint';
 import ErrorText from '../Text/ErrorText';
 import Sheet from './Sheet';
 import SheetFooter from './SheetFooter';
@@ -12,6 +14,8 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** While offline, disables the confirm button and says why. */
+  requiresConnection?: boolean;
   isSubmitting?: boolean;
   /** Why the last attempt failed. */
   error?: string;
@@ -29,12 +33,14 @@ export default function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = true,
+  requiresConnection = false,
   isSubmitting,
   error,
   onConfirm,
   onClose,
   children,
 }: ConfirmSheetProps): ReactNode {
+  const isOffline = useIsOffline();
   return (
     <Sheet
       isOpen={isOpen}
@@ -46,9 +52,11 @@ export default function ConfirmSheet({
       {children}
       <SheetFooter>
         <ErrorText message={error} className="text-center" />
+        {requiresConnection && <ConnectionHint action="This" />}
         <ActionButton
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
+          isDisabled={requiresConnection && isOffline}
           isSubmitting={isSubmitting}
           onPress={onConfirm}
         />

@@ -1,12 +1,11 @@
 import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { getErrorMessage } from '../../store/api/apiError';
 import { showErrorToast } from '../../utils/toasts';
-import ConnectionHint from '../Feedback/ConnectionHint';
 import ConfirmSheet from './ConfirmSheet';
 
 interface MutationConfirmSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
-  'isSubmitting' | 'error' | 'onConfirm'
+  'requiresConnection' | 'isSubmitting' | 'error' | 'onConfirm'
 > {
   runMutation(): Promise<{ error?: unknown }>;
   onSuccess(): void;
@@ -17,7 +16,6 @@ export default function MutationConfirmSheet({
   runMutation,
   onSuccess,
   onClose,
-  children,
   ...sheetProps
 }: MutationConfirmSheetProps): ReactNode {
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -49,13 +47,11 @@ export default function MutationConfirmSheet({
   return (
     <ConfirmSheet
       {...sheetProps}
+      requiresConnection
       isSubmitting={isSubmitting}
       error={errorMessage}
       onConfirm={handleConfirm}
       onClose={handleClose}
-    >
-      {children}
-      <ConnectionHint action="This" />
-    </ConfirmSheet>
+    />
   );
 }

@@ -6,12 +6,10 @@ import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import DeletionSummary from '../../components/Profile/DeletionSummary';
 import HandOverList from '../../components/Profile/HandOverList';
-import ConfirmSheet from '../../components/Sheet/ConfirmSheet';
-import ErrorText from '../../components/Text/ErrorText';
+import MutationConfirmSheet from '../../components/Sheet/MutationConfirmSheet';
 import { useAccount } from '../../hooks/useAccount';
 import { useAuth } from '../../hooks/useAuth';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { getErrorMessage } from '../../store/api/apiError';
 import { useListLeaguesQuery } from '../../store/api/leagueEndpoints';
 import { useDeleteAccountMutation } from '../../store/api/profileEndpoints';
 
@@ -20,8 +18,7 @@ export default function DeleteAccountScreen(): ReactNode {
   const { signOut } = useAuth();
   const isOffline = useIsOffline();
   const { data: leagues = [] } = useListLeaguesQuery();
-  const [deleteAccount, { error, isLoading, isSuccess }] =
-    useDeleteAccountMutation();
+  const [deleteAccount, { isSuccess }] = useDeleteAccountMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   // The server checks this too, so deleting is still offered while the leagues are unknown.
@@ -29,30 +26,18 @@ export default function DeleteAccountScreen(): ReactNode {
     league => league.isCommissioner && league.otherMembers.length > 0,
   );
 
-  const handleDelete = async (): Promise<void> => {
-    const result = await deleteAccount();
-    if (result.error) {
-      setIsConfirming(false);
-      return;
-    }
-    await signOut({ shouldDiscardWrites: true });
-  };
-
   return (
     <ScreenLayout
       glowColor="loss"
       header={<ScreenHeader title="Delete account" subtitle={email} />}
       footer={
         <>
-          <ErrorText
-            message={error ? getErrorMessage(error) : undefined}
-            className="text-center"
-          />
           <ConnectionHint action="Deleting your account" />
           <ActionButton
             label="Delete my account"
             variant="destructive"
             isDisabled={isOffline || leaguesToHandOver.length > 0}
+            isSubmitting={isSuccess}
             onPress={() => setIsConfirming(true)}
           />
         </>
@@ -62,14 +47,14 @@ export default function DeleteAccountScreen(): ReactNode {
         <HandOverList leagues={leaguesToHandOver} />
         <DeletionSummary />
       </ScreenScrollView>
-      <ConfirmSheet
+      <MutationConfirmSheet
         isOpen={isConfirming}
         title="Delete your account?"
         message="This can’t be undone. Signing in with the same email later starts from nothing."
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
-        isSubmitting={isLoading || isSuccess}
-        onConfirm={handleDelete}
+        runMutation={deleteAccount}
+        onSuccess={() => signOut({ shouldDiscardWrites: true })}
         onClose={() => setIsConfirming(false)}
       />
     </ScreenLayout>

@@ -78,6 +78,7 @@ export default function ProfileEditorScreen(): ReactNode {
         title="Give up your gold check?"
         message={`It confirms that you are ${profile.displayName}. A new name removes it until you’re verified again.`}
         confirmLabel="Change name"
+        requiresConnection
         onConfirm={handleSave}
         onClose={() => setIsWarningOpen(false)}
       />
