@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ArchivedSeasonSummary } from '../../store/api/generated/seasons';
 import { colors } from '../../theme/colors';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
@@ -14,6 +15,7 @@ import { toAvatar } from '../League/leaguePlayers';
 import { formatSeasonDates, getChampionTitle } from '../League/leagueText';
 import AvatarStack from '../Player/AvatarStack';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import NetText from '../Text/NetText';
 import Pill from '../Text/Pill';
 
@@ -29,6 +31,7 @@ export default function ArchivedSeasonCard({
   season,
 }: ArchivedSeasonCardProps): ReactNode {
   const navigation = useNavigation();
+  const hasMedal = !useHasLargeText();
   const { champions } = season;
   const hasChampion = champions.length > 0;
 
@@ -40,11 +43,13 @@ export default function ArchivedSeasonCard({
       }
     >
       <View className="flex-row items-center gap-3">
-        <HexMedal
-          icon={Trophy}
-          size={44}
-          color={hasChampion ? colors.highlight : colors.foregroundSubtle}
-        />
+        {hasMedal && (
+          <HexMedal
+            icon={Trophy}
+            size={44}
+            color={hasChampion ? colors.highlight : colors.foregroundSubtle}
+          />
+        )}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <AppText variant="cardTitle">{`Season ${season.number}`}</AppText>
@@ -52,14 +57,12 @@ export default function ArchivedSeasonCard({
               <Pill label="Provisional" color="info" className="my-0.5" />
             )}
           </View>
-          <AppText
-            variant="caption"
-            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {formatSeasonDates(season)}
-          </AppText>
+          <DetailLine
+            details={[
+              formatSeasonDates(season),
+              hasChampion && formatCount(season.sessionCount, 'session'),
+            ]}
+          />
         </View>
         <ChevronRight size={18} color={colors.foregroundSubtle} />
       </View>
@@ -72,21 +75,13 @@ export default function ArchivedSeasonCard({
               players={champions.slice(0, MAX_AVATAR_COUNT).map(toAvatar)}
             />
             <View className="flex-1">
-              <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-                <AppText
-                  variant="caption"
-                  color="highlight"
-                  maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-                >
-                  {getChampionTitle(season)}
-                </AppText>
-                <AppText
-                  variant="caption"
-                  maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-                >
-                  {formatCount(season.sessionCount, 'session')}
-                </AppText>
-              </View>
+              <AppText
+                variant="caption"
+                color="highlight"
+                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+              >
+                {getChampionTitle(season)}
+              </AppText>
               <View className="flex-row items-center gap-2">
                 <AppText weight="bold" numberOfLines={1} className="flex-1">
                   {formatPlayerNames(

@@ -1,6 +1,7 @@
 import type { CashOutAdjustment, LedgerEntry } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { getPlayer, type LiveSession } from '../../store/ledger/liveSession';
 import { pluralizeNoun } from '../../utils/formatCount';
 import ListGroup from '../Layout/ListGroup';
@@ -20,6 +21,7 @@ export default function AdjustmentList({
   adjustments,
 }: AdjustmentListProps): ReactNode {
   const { currency } = session;
+  const hasAvatars = !useHasLargeText();
   return (
     <View className="gap-1.5">
       <AppText variant="caption" weight="semibold">
@@ -31,7 +33,7 @@ export default function AdjustmentList({
           return (
             <ListRow
               key={cashOut.id}
-              left={<SessionPlayerAvatar player={player} />}
+              left={hasAvatars && <SessionPlayerAvatar player={player} />}
               title={player.displayName}
               subtitle={formatAmountChange(
                 cashOut.amount,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { FriendMirror } from '../../store/api/generated/mirrors';
 import { tierColors } from '../../theme/tierColors';
@@ -17,15 +18,18 @@ export default function FriendMirrorRow({
 }): ReactNode {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
+  const hasAvatar = !useHasLargeText();
   return (
     <ListRow
       left={
-        <PlayerAvatar
-          id={owner.id}
-          name={owner.displayName}
-          size={40}
-          ringColor={tierColors[tier]}
-        />
+        hasAvatar && (
+          <PlayerAvatar
+            id={owner.id}
+            name={owner.displayName}
+            size={40}
+            ringColor={tierColors[tier]}
+          />
+        )
       }
       title={
         <PlayerName name={owner.displayName} isVerified={owner.verified} />

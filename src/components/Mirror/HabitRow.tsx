@@ -2,6 +2,7 @@ import type { Habit } from '@homefelt/domain';
 import Flag from 'lucide-react-native/icons/flag';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
 import { describeHabit } from './habitText';
@@ -15,9 +16,10 @@ interface HabitRowProps {
 
 export default function HabitRow({ habit, right }: HabitRowProps): ReactNode {
   const { title, detail } = describeHabit(habit);
+  const hasIcon = !useHasLargeText();
   return (
     <ListRow
-      icon={HABIT_ICONS[habit.kind]}
+      icon={hasIcon ? HABIT_ICONS[habit.kind] : undefined}
       iconColor="loss"
       // A string title is cut after two lines, which large text exceeds.
       title={<AppText weight="semibold">{title}</AppText>}

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { fontSizes } from '../../theme/metrics';
+import { useFontScale } from '../../hooks/useFontScale';
+import { fontSizes, MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import type { ThemeColor } from '../../theme/themeColor';
 import VerifiedCheck from '../Artwork/VerifiedCheck';
 import AppText, { type TextVariant } from '../Text/AppText';
@@ -29,6 +30,9 @@ function PlayerName({
   canWrap = false,
   className,
 }: PlayerNameProps): ReactNode {
+  const checkSize =
+    fontSizes[variant].fontSize *
+    Math.min(useFontScale(), MAX_DISPLAY_FONT_SCALE);
   return (
     <View className={clsx('shrink flex-row items-center gap-1.5', className)}>
       <AppText
@@ -40,7 +44,7 @@ function PlayerName({
       >
         {name}
       </AppText>
-      {isVerified && <VerifiedCheck size={fontSizes[variant].fontSize} />}
+      {isVerified && <VerifiedCheck size={checkSize} />}
       {isViewer && <Pill label="You" color="brandText" />}
       {isGuest && <Pill label="Guest" />}
     </View>

@@ -3,6 +3,7 @@ import clsx from 'clsx';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { EntryHistoryItem } from '../../store/api/generated/entries';
 import { formatTimeOfDay, formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
@@ -60,7 +61,10 @@ export default function EntryHistoryRow({
   currency,
   sessionDate,
 }: EntryHistoryRowProps): ReactNode {
+  const hasIcon = !useHasLargeText();
   const { action, createdAt } = item;
+  const iconProps =
+    action === 'created' ? ENTRY_ICONS[item.type] : CHANGE_ICONS[action];
   const isOnSessionDate =
     formatWithPattern(createdAt, 'yyyy-MM-dd') === sessionDate;
   const timeText = isOnSessionDate
@@ -69,9 +73,7 @@ export default function EntryHistoryRow({
 
   return (
     <ListRow
-      {...(action === 'created'
-        ? ENTRY_ICONS[item.type]
-        : CHANGE_ICONS[action])}
+      {...(hasIcon && iconProps)}
       title={
         <AppText
           weight="semibold"

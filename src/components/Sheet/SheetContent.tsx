@@ -42,7 +42,7 @@ function SheetContent({
         >
           {Boolean(title) && (
             <View className="-mt-2">
-              <View className="-mb-[5px] flex-row items-center">
+              <View className="-mb-[5px] flex-row items-start">
                 <AppText
                   variant="cardTitle"
                   role="heading"
