@@ -37,8 +37,8 @@ test('orders the standings by hours, descending', async ({
   await page.getByRole('tab', { name: 'Hours' }).click();
 
   await expect(page.getByTestId('standing')).toHaveText([
-    /Priya.*3 h$/,
-    /Theo.*2 h$/,
-    /Maya.*1 h$/,
+    /Priya.*3\.0 h$/,
+    /Theo.*2\.0 h$/,
+    /Maya.*1\.0 h$/,
   ]);
 });

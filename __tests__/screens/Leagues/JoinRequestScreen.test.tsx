@@ -5,7 +5,7 @@ import { FakeServer } from '../../support/FakeServer';
 import { pressButton } from '../../support/pressButton';
 import { renderScreen } from '../../support/renderScreen';
 
-const { membershipId } = createJoinRequest();
+const { membershipId, league } = createJoinRequest();
 const REQUEST_ROUTE = `GET /join-requests/${membershipId}`;
 const WITHDRAW_ROUTE = `DELETE /join-requests/${membershipId}`;
 
@@ -49,6 +49,17 @@ it('says when the request is declined', async () => {
   await publishAnswer(server);
 
   expect(await screen.findByText('No seat this time')).toBeOnTheScreen();
+});
+
+it('names the league that declined the request', async () => {
+  const { server } = await renderWaitingRequest();
+  server.refuse(REQUEST_ROUTE, 404, 'No league found');
+
+  await publishAnswer(server);
+
+  expect(
+    await screen.findByText(new RegExp(`^${league.name} declined`)),
+  ).toBeOnTheScreen();
 });
 
 it('goes back after a confirmed withdrawal', async () => {

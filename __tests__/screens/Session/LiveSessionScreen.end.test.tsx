@@ -138,7 +138,7 @@ describe('an unbalanced table', () => {
     await fireEventAsync.press(screen.getByRole('radio', { name: 'Theo' }));
     await pressButton('Update 1 cash-out');
 
-    expect(await screen.findByText('The table balances')).toBeOnTheScreen();
+    expect(await screen.findByText('The table is balanced')).toBeOnTheScreen();
     expect(await findRequestBody(server, BALANCE_ROUTE)).toEqual({
       revision: 4,
       membershipId: 'Theo',

@@ -35,8 +35,8 @@ it('says what failed after an error', async () => {
 
 it.each([
   ['Maya+$45', { Maya: 4500, Theo: -4500 }],
-  ['Maya & Theo+$10', { Maya: 1000, Theo: 1000, RiverRat: -2000 }],
-  ['Maya & 2 others$0', { Maya: 0, Theo: 0, RiverRat: 0 }],
+  ['Maya & Theo+$10each', { Maya: 1000, Theo: 1000, RiverRat: -2000 }],
+  ['Maya & 2 others$0each', { Maya: 0, Theo: 0, RiverRat: 0 }],
 ])('names the winner as %s', async (expectedText, netsByName) => {
   await renderRecap(createSessionRecap(netsByName));
 

@@ -18,8 +18,11 @@ export const COLUMN_ROLES: Record<
   hours: { label: 'Hours', hint: 'Time at the table' },
   game: { label: 'Game', hint: 'Separates games on one date' },
   currency: { label: 'Currency', hint: 'Must be the league’s currency' },
-  playerNet: { label: 'A player’s nets', hint: 'Headed by the player’s name' },
-  dateNet: { label: 'A night’s nets', hint: 'Headed by the night’s date' },
+  playerNet: {
+    label: 'One player’s results',
+    hint: 'Their name is the heading',
+  },
+  dateNet: { label: 'One night’s results', hint: 'Its date is the heading' },
   ignored: { label: 'Not used', hint: 'Leave this column out' },
 };
 

@@ -55,7 +55,7 @@ export function getEndStatus(session: LiveSession): EndStatus {
   }
   return {
     nextStep: 'lock',
-    title: 'The table balances',
+    title: 'The table is balanced',
     explanation:
       'Ending locks the results into the standings. No entry can change after that.',
   };

@@ -62,7 +62,12 @@ export default function HandReviewCard({
         <HandCardsSummary hand={hand} />
         {hand.result && (
           <AppText variant="caption">
-            {describeHandResult(hand, hand.result, opponentName)}
+            {describeHandResult(
+              hand,
+              hand.result,
+              opponentName,
+              `a pot of ${formatInteger(hand.result.pot)}`,
+            )}
           </AppText>
         )}
       </Pressable>

@@ -27,12 +27,16 @@ export default function WinnerHeadline({
       >
         {formatPlayerNames(winners.map(player => player.displayName))}
       </AppText>
-      <NetText
-        variant="title"
-        weight="extrabold"
-        net={net}
-        currency={currency}
-      />
+      <View className="max-w-full flex-row items-baseline gap-1.5">
+        <NetText
+          variant="title"
+          weight="extrabold"
+          net={net}
+          currency={currency}
+          className="shrink"
+        />
+        {winners.length > 1 && <AppText color="foregroundMuted">each</AppText>}
+      </View>
     </View>
   );
 }

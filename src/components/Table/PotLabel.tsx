@@ -42,11 +42,8 @@ export default function PotLabel({
 
   const isViewerWinner = hand.result.winnerSeatIndex === hand.seatIndex;
   const color = isViewerWinner ? 'profit' : 'foreground';
-  const { subject, predicate } = describeHandWinner(
-    hand,
-    hand.result,
-    opponentName,
-  );
+  const { subject, verb } = describeHandWinner(hand, hand.result, opponentName);
+  const predicate = `${verb} ${formatInteger(hand.result.pot)}`;
   return (
     <View
       accessible

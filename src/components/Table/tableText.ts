@@ -54,18 +54,18 @@ export function describeAction(
   return appendAmount(`${playerName} ${words.thirdPerson}`, amount);
 }
 
-/** "Maya" and "wins 480", separate so that a label can truncate the name alone. */
+/** "Maya" and "wins", separate so that a label can truncate the name alone. */
 export function describeHandWinner(
   hand: HandView,
-  { winnerSeatIndex, pot }: HandResult,
+  { winnerSeatIndex }: HandResult,
   opponentName: string,
-): { subject: string; predicate: string } {
+): { subject: string; verb: string } {
   if (winnerSeatIndex === null) {
-    return { subject: 'You', predicate: appendAmount('split', pot) };
+    return { subject: 'You', verb: 'split' };
   }
   return winnerSeatIndex === hand.seatIndex
-    ? { subject: 'You', predicate: appendAmount('win', pot) }
-    : { subject: opponentName, predicate: appendAmount('wins', pot) };
+    ? { subject: 'You', verb: 'win' }
+    : { subject: opponentName, verb: 'wins' };
 }
 
 /** The name of the winning hand, or who folded. */
@@ -87,10 +87,11 @@ export function describeHandResult(
   hand: HandView,
   result: HandResult,
   opponentName: string,
+  potText: string = formatInteger(result.pot),
 ): string {
   const ending = describeHandEnding(hand, result, opponentName);
-  const { subject, predicate } = describeHandWinner(hand, result, opponentName);
-  return `${ending}. ${subject} ${predicate}.`;
+  const { subject, verb } = describeHandWinner(hand, result, opponentName);
+  return `${ending}. ${subject} ${verb} ${potText}.`;
 }
 
 /** "20/40" */

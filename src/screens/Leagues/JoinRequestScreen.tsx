@@ -135,7 +135,7 @@ export default function JoinRequestScreen({
           <EmptyView
             icon={DoorClosed}
             title="No seat this time"
-            message="The commissioner declined your request. Try another game near you."
+            message={`${requestQuery.data?.league.name ?? 'The league'} declined your request. Try another game near you.`}
             action={{
               label: 'Find a Table',
               onPress: () => navigation.replace('FindTable'),
