@@ -128,7 +128,7 @@ test.describe('sending a challenge', () => {
       code: 'OPPONENT_BUSY',
       message: 'They’re in another match right now.',
     });
-    await page.getByRole('button', { name: 'Challenge Theo' }).click();
+    await page.getByRole('button', { name: 'Challenge Maya' }).click();
     await captureScreen('challenge-friend-busy');
   });
 

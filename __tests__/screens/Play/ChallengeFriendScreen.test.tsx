@@ -31,6 +31,16 @@ it('lists online friends, then busy ones, then offline ones', async () => {
   ]);
 });
 
+it('disables the challenge of a friend who is in a match', async () => {
+  await renderFriends([
+    createFriendRecord('Maya', { isOnline: true, isInMatch: true }),
+  ]);
+
+  expect(
+    await screen.findByRole('button', { name: 'Challenge Maya' }),
+  ).toBeDisabled();
+});
+
 it('shows that a friend has finished their match', async () => {
   const record = createFriendRecord('Maya', { isOnline: true });
   const { server } = await renderFriends([{ ...record, isInMatch: true }]);

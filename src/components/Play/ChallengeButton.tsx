@@ -16,6 +16,7 @@ interface ChallengeButtonProps extends Omit<ActionButtonProps, 'onPress'> {
 export default function ChallengeButton({
   opponentId,
   transition = 'push',
+  isDisabled = false,
   ...buttonProps
 }: ChallengeButtonProps): ReactNode {
   const navigation = useNavigation();
@@ -43,7 +44,7 @@ export default function ChallengeButton({
 
   return (
     <ActionButton
-      isDisabled={isOffline}
+      isDisabled={isDisabled || isOffline}
       isSubmitting={isLoading}
       onPress={handlePress}
       {...buttonProps}

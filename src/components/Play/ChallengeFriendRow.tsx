@@ -6,7 +6,7 @@ import ChallengeButton from './ChallengeButton';
 import FriendRecordRow from './FriendRecordRow';
 import { getAvailability } from './friendRecords';
 
-/** A busy or offline friend can be challenged too: their status may have changed, and the server decides. */
+/** An offline friend can be challenged too: they may open the app before the challenge expires. */
 export default function ChallengeFriendRow({
   record,
 }: {
@@ -14,7 +14,8 @@ export default function ChallengeFriendRow({
 }): ReactNode {
   // At a large text size, the name needs the avatar's width beside the button.
   const hasAvatar = !useHasLargeText();
-  const isAvailable = !useIsOffline() && getAvailability(record) === 'online';
+  const availability = getAvailability(record);
+  const isAvailable = !useIsOffline() && availability === 'online';
   return (
     <FriendRecordRow
       record={record}
@@ -25,6 +26,7 @@ export default function ChallengeFriendRow({
           label="Challenge"
           accessibilityLabel={`Challenge ${record.friend.displayName}`}
           size="compact"
+          isDisabled={availability === 'busy'}
           variant={isAvailable ? 'primary' : 'secondary'}
         />
       }

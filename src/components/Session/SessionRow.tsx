@@ -17,9 +17,6 @@ import { formatSessionDuration } from './sessionText';
 function SessionRow({ session }: { session: SessionSummary }): ReactNode {
   const navigation = useNavigation();
   const { localDate, viewerNet, imbalance, currency } = session;
-  const winnerNames = formatPlayerNames(
-    session.winners.map(player => player.displayName),
-  );
   const details = [
     formatCount(session.playerCount, 'player'),
     formatSessionDuration(session),
@@ -47,7 +44,9 @@ function SessionRow({ session }: { session: SessionSummary }): ReactNode {
             numberOfLines={session.winners.length > 1 ? 2 : 1}
             className="flex-1"
           >
-            {`${winnerNames} won`}
+            {formatPlayerNames(
+              session.winners.map(player => player.displayName),
+            )}
           </AppText>
         </View>
       }
