@@ -89,7 +89,7 @@ it('shows a sent request as pending before the refetch answers', async () => {
   expect(await screen.findByText('Waiting for review')).toBeOnTheScreen();
 });
 
-it('starts with an empty note after a rejection', async () => {
+it('offers the sent note for editing after a rejection', async () => {
   const { server } = await renderSentRequest();
   await screen.findByText('Waiting for review');
   server.reply(STATE_ROUTE, REJECTED_STATE);
@@ -103,7 +103,7 @@ it('starts with an empty note after a rejection', async () => {
 
   expect(
     await screen.findByLabelText('Note for the reviewer'),
-  ).toHaveDisplayValue('');
+  ).toHaveDisplayValue(NOTE);
 });
 
 it('refuses a note that is too short', async () => {

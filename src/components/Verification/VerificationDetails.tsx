@@ -90,7 +90,6 @@ export default function VerificationDetails({
             />
           )}
           {noteField}
-          <QuotedText label="Your last note" text={state.note} />
         </>
       );
   }

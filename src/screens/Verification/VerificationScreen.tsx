@@ -3,7 +3,7 @@ import {
   MIN_VERIFICATION_NOTE_LENGTH,
 } from '@homefelt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
@@ -45,17 +45,11 @@ export default function VerificationScreen(): ReactNode {
     useRequestVerificationMutation();
   const form = useForm({
     resolver: zodResolver(noteFormSchema),
-    defaultValues: { note: '' },
+    // After a rejection, the player edits the note that they sent.
+    values: { note: query.data && 'note' in query.data ? query.data.note : '' },
   });
   const canRequest =
     query.data?.status === 'none' || query.data?.status === 'rejected';
-
-  // A sent note must not return as a draft when the request is rejected.
-  useEffect(() => {
-    if (!canRequest) {
-      form.reset();
-    }
-  }, [canRequest, form]);
 
   const handleRequest = form.handleSubmit(verificationNote =>
     requestVerification({ verificationNote }),
