@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { colors, type ColorName } from '../../theme/colors';
 import EmptyIllustration from '../Artwork/EmptyIllustration';
 import ActionButton, { type ActionButtonProps } from '../Button/ActionButton';
 import IconTile from '../Layout/IconTile';
@@ -8,6 +9,8 @@ import CenteredMessage from './CenteredMessage';
 
 interface EmptyViewProps {
   icon: LucideIcon;
+  /** Colors the illustration's medal. */
+  medalColor?: ColorName;
   title: string;
   message?: string;
   /** The action that fills the view. */
@@ -20,6 +23,7 @@ interface EmptyViewProps {
 
 export default function EmptyView({
   icon,
+  medalColor = 'highlight',
   title,
   message,
   action,
@@ -32,7 +36,7 @@ export default function EmptyView({
         isCompact ? (
           <IconTile icon={icon} size={48} />
         ) : (
-          <EmptyIllustration icon={icon} />
+          <EmptyIllustration icon={icon} color={colors[medalColor]} />
         )
       }
       title={title}

@@ -35,6 +35,7 @@ export default function PreviewStatusStep({
   const errorView = isFileRefused ? (
     <EmptyView
       icon={FileX}
+      medalColor="loss"
       title="That can’t be imported"
       message={getErrorMessage(error)}
     />

@@ -7,7 +7,7 @@ import EmptyView from '../Feedback/EmptyView';
 import type { CameraStatus } from './useCameraAccess';
 
 interface CameraAccessViewProps {
-  status: Exclude<CameraStatus, 'granted'>;
+  status: Exclude<CameraStatus, 'granted' | 'unavailable'>;
   onRequestAccess(): void;
 }
 
@@ -55,15 +55,6 @@ export default function CameraAccessView({
             variant: 'secondary',
             onPress: () => codeScanner.openSettings(),
           }}
-        />
-      );
-    case 'unavailable':
-      return (
-        <EmptyView
-          isCompact
-          icon={CameraOff}
-          title="This phone has no camera"
-          message="Enter the invite code instead."
         />
       );
   }

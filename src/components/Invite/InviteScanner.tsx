@@ -1,10 +1,12 @@
 import { parseInviteLink } from '@homefelt/domain';
 import { useIsFocused } from '@react-navigation/native';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useServices } from '../../services/ServicesContext';
 import { colors } from '../../theme/colors';
+import Notice from '../Feedback/Notice';
 import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
 import CameraAccessView from './CameraAccessView';
@@ -75,6 +77,15 @@ export default function InviteScanner({
   onScan,
 }: InviteScannerProps): ReactNode {
   const { status, requestAccess } = useCameraAccess();
+  if (status === 'unavailable') {
+    return (
+      <Notice
+        icon={CameraOff}
+        title="This phone has no camera"
+        message="Enter the invite code instead."
+      />
+    );
+  }
   return (
     <Card
       variant="hero"

@@ -130,23 +130,39 @@ export default function JoinRequestScreen({
   }
   if (isDeclined) {
     return (
-      <ScreenLayout header={HEADER}>
+      <ScreenLayout
+        header={HEADER}
+        footer={
+          <ActionButton
+            label="Find a Table"
+            onPress={() => navigation.replace('FindTable')}
+          />
+        }
+      >
         <ScreenScrollView>
           <EmptyView
             icon={DoorClosed}
+            medalColor="foregroundMuted"
             title="No seat this time"
             message={`${requestQuery.data?.league.name ?? 'The league'} declined your request. Try another game near you.`}
-            action={{
-              label: 'Find a Table',
-              onPress: () => navigation.replace('FindTable'),
-            }}
           />
         </ScreenScrollView>
       </ScreenLayout>
     );
   }
+  const leagueId = requestQuery.data?.league.id;
   return (
-    <ScreenLayout header={HEADER}>
+    <ScreenLayout
+      header={HEADER}
+      footer={
+        leagueId !== undefined && (
+          <ActionButton
+            label="Open league"
+            onPress={() => navigation.replace('LeagueHome', { leagueId })}
+          />
+        )
+      }
+    >
       <QueryView
         query={requestQuery}
         errorTitle="Couldn’t load your request"
@@ -156,13 +172,9 @@ export default function JoinRequestScreen({
           <ScreenScrollView>
             <EmptyView
               icon={PartyPopper}
+              medalColor="profit"
               title="You’re in"
               message={`You have a seat in ${league.name}.`}
-              action={{
-                label: 'Open league',
-                onPress: () =>
-                  navigation.replace('LeagueHome', { leagueId: league.id }),
-              }}
             />
           </ScreenScrollView>
         )}
