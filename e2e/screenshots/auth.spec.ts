@@ -79,7 +79,7 @@ test('code and profile', async ({
   await captureScreen('city-search-error');
   await phone.network.restoreResponses();
   await page.getByLabel('Search cities').fill('zzzz');
-  await page.getByText('No city found').waitFor();
+  await page.getByText('No cities found').waitFor();
   await captureScreen('city-search-empty');
   await page.getByLabel('Search cities').fill('aus');
   const cityRow = page.getByRole('button', { name: 'Texas, United States' });

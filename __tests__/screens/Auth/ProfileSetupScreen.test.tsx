@@ -59,7 +59,7 @@ it('says when no city matches the search', async () => {
 
   await searchCity('zzz');
 
-  expect(await screen.findByText('No city found')).toBeOnTheScreen();
+  expect(await screen.findByText('No cities found')).toBeOnTheScreen();
 });
 
 it('offers a retry when the city search fails', async () => {

@@ -121,6 +121,6 @@ describe('a file with many names', () => {
 
     await searchNames('zzz');
 
-    expect(await screen.findByText('No name found')).toBeOnTheScreen();
+    expect(await screen.findByText('No names found')).toBeOnTheScreen();
   });
 });

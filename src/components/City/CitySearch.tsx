@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchCitiesQuery } from '../../store/api/accountEndpoints';
 import type { City } from '../../store/api/generated/cities';
 import EmptyView from '../Feedback/EmptyView';
+import NoMatchesView from '../Feedback/NoMatchesView';
 import QueryView from '../Feedback/QueryView';
 import SearchField from '../Input/SearchField';
 import ListGroup from '../Layout/ListGroup';
@@ -25,10 +25,8 @@ export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
 
   const renderCities = (cities: City[]): ReactNode =>
     cities.length === 0 ? (
-      <EmptyView
-        isCompact
-        icon={SearchX}
-        title="No city found"
+      <NoMatchesView
+        title="No cities found"
         message="Check the spelling, or try a town nearby."
       />
     ) : (

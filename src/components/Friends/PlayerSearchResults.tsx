@@ -1,9 +1,7 @@
-import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchPlayersQuery } from '../../store/api/friendEndpoints';
-import EmptyView from '../Feedback/EmptyView';
+import NoMatchesView from '../Feedback/NoMatchesView';
 import QueryView from '../Feedback/QueryView';
 import PagedList from '../Layout/PagedList';
 import RelatedPlayerRow from './RelatedPlayerRow';
@@ -33,14 +31,10 @@ export default function PlayerSearchResults({
             />
           )}
           empty={
-            <View className="pt-4">
-              <EmptyView
-                isCompact
-                icon={UserSearch}
-                title="No players found"
-                message="Search for the start of their display name."
-              />
-            </View>
+            <NoMatchesView
+              title="No players found"
+              message="Search for the start of their display name."
+            />
           }
         />
       )}

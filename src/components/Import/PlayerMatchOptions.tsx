@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import Split from 'lucide-react-native/icons/split';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,7 +6,7 @@ import type {
   ImportSummary,
   PlayerAssignment,
 } from '../../store/api/generated/imports';
-import EmptyView from '../Feedback/EmptyView';
+import NoMatchesView from '../Feedback/NoMatchesView';
 import OptionRow from '../Input/OptionRow';
 import SearchField from '../Input/SearchField';
 import IconTile from '../Layout/IconTile';
@@ -96,14 +95,10 @@ export default function PlayerMatchOptions({
         renderTarget={renderTarget}
       />
       {leagueMatches.length + mergeMatches.length === 0 && (
-        <View>
-          <EmptyView
-            isCompact
-            icon={SearchX}
-            title="No name found"
-            message="Check the spelling, or try a part of it."
-          />
-        </View>
+        <NoMatchesView
+          title="No names found"
+          message="Check the spelling, or try a part of it."
+        />
       )}
     </View>
   );

@@ -1,9 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CurrencyOption } from '../../store/api/generated/leagues';
 import { useListCurrenciesQuery } from '../../store/api/leagueEndpoints';
-import EmptyView from '../Feedback/EmptyView';
+import NoMatchesView from '../Feedback/NoMatchesView';
 import QueryView from '../Feedback/QueryView';
 import OptionRow from '../Input/OptionRow';
 import SearchField from '../Input/SearchField';
@@ -28,10 +27,8 @@ export default function CurrencySearch({
     const matches = filterCurrencies(currencies, searchText, selectedCode);
     if (matches.length === 0) {
       return (
-        <EmptyView
-          isCompact
-          icon={SearchX}
-          title="No currency found"
+        <NoMatchesView
+          title="No currencies found"
           message="Try its name or its three letters."
         />
       );
