@@ -3,9 +3,11 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { PlayerSummary } from '../../store/api/generated/feed';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/metrics';
 import type { ThemeColor } from '../../theme/themeColor';
 import { formatAge, MINUTE_MS } from '../../utils/formatTime';
 import PlayerAvatar from '../Player/PlayerAvatar';
@@ -38,6 +40,7 @@ export default function AuthorHeader({
   hasOptionsButton = false,
 }: AuthorHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrow();
   const age = formatAge(timestamp, useServerTime(MINUTE_MS));
 
@@ -51,36 +54,37 @@ export default function AuthorHeader({
       onPress={() =>
         navigation.navigate('PlayerProfile', { userId: author.id })
       }
-      className="gap-2 active:opacity-60"
+      className="min-h-11 flex-row items-center gap-2.5 active:opacity-60"
     >
-      <View className="min-h-11 flex-row items-center gap-2.5">
-        <PlayerAvatar id={author.id} name={author.displayName} size={38} />
-        <View className="flex-1 gap-0.5">
-          <View
-            className={clsx(
-              'flex-row items-center justify-between gap-2',
-              hasOptionsButton && 'pr-6',
-            )}
-          >
-            <PlayerName
-              name={author.displayName}
-              isVerified={author.verified}
+      <PlayerAvatar id={author.id} name={author.displayName} size={38} />
+      <View className="flex-1 gap-0.5">
+        <View
+          className={clsx(
+            'flex-row items-center justify-between gap-2',
+            hasLargeText && 'flex-wrap',
+            hasOptionsButton && 'pr-6',
+          )}
+        >
+          <PlayerName name={author.displayName} isVerified={author.verified} />
+          {tag && (
+            <Pill
+              {...tag}
+              icon={isNarrow ? undefined : tag.icon}
+              maxFontScale={MAX_DISPLAY_FONT_SCALE}
             />
-            {tag && !isNarrow && <Pill {...tag} />}
-          </View>
-          <View className="flex-row gap-1">
-            {Boolean(detail) && (
-              <AppText variant="caption" numberOfLines={1} className="shrink">
-                {detail}
-              </AppText>
-            )}
-            <AppText variant="caption" className="shrink-0">
-              {detail ? `· ${age}` : age}
+          )}
+        </View>
+        <View className="flex-row gap-1">
+          {Boolean(detail) && (
+            <AppText variant="caption" numberOfLines={1} className="shrink">
+              {detail}
             </AppText>
-          </View>
+          )}
+          <AppText variant="caption" className="shrink-0">
+            {detail ? `· ${age}` : age}
+          </AppText>
         </View>
       </View>
-      {tag && isNarrow && <Pill {...tag} className="self-start" />}
     </Pressable>
   );
 }

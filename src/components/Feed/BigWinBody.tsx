@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { BigWinPost } from '../../store/api/generated/feed';
 import { colors } from '../../theme/colors';
@@ -17,11 +18,12 @@ interface BigWinBodyProps {
 export default function BigWinBody({
   post: { net, currency, buyInMultiple, hours },
 }: BigWinBodyProps): ReactNode {
+  const hasChips = !useHasLargeText();
   const isNarrow = useIsNarrow();
   const buyIns = formatCount(buyInMultiple, 'buy-in');
 
   return (
-    <View accessible className="flex-row items-center gap-2">
+    <View accessible className="flex-row items-center gap-4">
       <View className="flex-1">
         <NetText
           net={net}
@@ -33,7 +35,9 @@ export default function BigWinBody({
           {hours ? `${buyIns} in ${formatCount(hours, 'hour')}` : buyIns}
         </AppText>
       </View>
-      <ChipRow size={isNarrow ? 32 : 42} chipColors={CHIP_COLORS} />
+      {hasChips && (
+        <ChipRow size={isNarrow ? 32 : 42} chipColors={CHIP_COLORS} />
+      )}
     </View>
   );
 }

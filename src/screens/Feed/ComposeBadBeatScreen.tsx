@@ -1,6 +1,5 @@
 import { MAX_BAD_BEAT_LENGTH } from '@homefelt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -9,12 +8,12 @@ import { z } from 'zod';
 import ActionButton from '../../components/Button/ActionButton';
 import SessionLinkField from '../../components/Feed/SessionLinkField';
 import ConnectionHint from '../../components/Feedback/ConnectionHint';
-import Notice from '../../components/Feedback/Notice';
 import FormTextField from '../../components/Input/FormTextField';
 import ScreenHeader from '../../components/Layout/ScreenHeader';
 import ScreenLayout from '../../components/Layout/ScreenLayout';
 import ScreenScrollView from '../../components/Layout/ScreenScrollView';
 import DiscardGuard from '../../components/Sheet/DiscardGuard';
+import AppText from '../../components/Text/AppText';
 import ErrorText from '../../components/Text/ErrorText';
 import { useGoBackWhenFinished } from '../../hooks/useGoBackWhenFinished';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -101,11 +100,7 @@ export default function ComposeBadBeatScreen(): ReactNode {
           autoFocus
         />
         <SessionLinkField session={session} onChange={setSession} />
-        <Notice
-          icon={Users}
-          color="brandText"
-          message={`Your friends and the members of ${session?.leagueName ?? 'your leagues'} will see this.`}
-        />
+        <AppText variant="caption">{`Your friends and the members of ${session?.leagueName ?? 'your leagues'} will see this.`}</AppText>
       </ScreenScrollView>
       <DiscardGuard
         hasUnsavedChanges={form.formState.isDirty && !isSuccess}
