@@ -12,7 +12,7 @@ export interface CharacterCounter {
 interface FieldFooterProps {
   /** Replaces `hint`. */
   error?: string;
-  hint?: string;
+  hint?: ReactNode;
   counter?: CharacterCounter;
 }
 

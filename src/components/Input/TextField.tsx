@@ -15,7 +15,7 @@ export interface TextFieldProps extends InputProps {
   isLabelHidden?: boolean;
   icon?: LucideIcon;
   error?: string;
-  hint?: string;
+  hint?: ReactNode;
   counter?: CharacterCounter;
   /** Rendered inside the field, before the text. */
   left?: ReactNode;

@@ -33,7 +33,7 @@ interface AmountFormProps {
   baseAmount?: number;
   presets?: AmountPreset[];
   /** Describes the effect of the amount that would be submitted. */
-  getHint?(amount: number): string;
+  getHint?(amount: number): ReactNode;
   onSubmit(amount: number): void;
 }
 

@@ -18,7 +18,7 @@ import { getEndStatus } from './endStatus';
 import type { SessionSheetProps } from './useSheetStack';
 
 const METHODS = [
-  { value: 'spread', label: 'Players with chips' },
+  { value: 'spread', label: 'Share it out' },
   { value: 'assign', label: 'One player' },
 ] as const;
 

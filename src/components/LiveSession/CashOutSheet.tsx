@@ -12,8 +12,10 @@ import {
   getPlayer,
   type LiveSession,
 } from '../../store/ledger/liveSession';
+import { getNetColor } from '../../theme/themeColor';
 import { formatEntryName } from '../Session/entryText';
 import Sheet from '../Sheet/Sheet';
+import AppText from '../Text/AppText';
 import AmountForm, { type AmountPreset } from './AmountForm';
 import { useEntryActions } from './useEntryActions';
 import type { SessionSheetProps } from './useSheetStack';
@@ -65,12 +67,20 @@ function CashOutForm({
   const isReentry = status === 'reentered' && cashOut !== undefined;
   const earlierAmount = isReentry ? cashOut.amount : 0;
 
-  const getHint = (amount: number): string => {
-    const netText = `Net ${formatNet(amount - buyInTotal, currency)}`;
-    return isReentry
-      ? `${formatMoney(earlierAmount, currency)} earlier + ${formatMoney(amount - earlierAmount, currency)} now · ${netText}`
-      : netText;
-  };
+  const getHint = (amount: number): ReactNode => (
+    <>
+      {isReentry &&
+        `${formatMoney(earlierAmount, currency)} earlier + ${formatMoney(amount - earlierAmount, currency)} now · `}
+      Net{' '}
+      <AppText
+        variant="caption"
+        weight="bold"
+        color={getNetColor(amount - buyInTotal)}
+      >
+        {formatNet(amount - buyInTotal, currency)}
+      </AppText>
+    </>
+  );
 
   const handleSubmit = (amount: number): void => {
     if (cashOut) {

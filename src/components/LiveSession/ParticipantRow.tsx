@@ -47,7 +47,7 @@ function StatusLine({
   }
 
   return (
-    <AppText variant="caption" numberOfLines={1}>
+    <AppText variant="caption" numberOfLines={1} className="shrink-0">
       {statusText}
     </AppText>
   );
@@ -86,7 +86,12 @@ function ParticipantRow({
           )}
         >
           {layout.hasAvatars && <SessionPlayerAvatar player={player} />}
-          <View className="flex-1">
+          <View
+            className={clsx(
+              'flex-1',
+              layout.isStacked && 'flex-row items-center justify-between gap-2',
+            )}
+          >
             <PlayerName name={player.displayName} />
             <StatusLine
               statusText={describeStatus(participant)}

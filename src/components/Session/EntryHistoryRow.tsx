@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { EntryHistoryItem } from '../../store/api/generated/entries';
 import { formatTimeOfDay, formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
@@ -34,15 +35,20 @@ interface EntryHistoryRowProps {
   sessionDate: string;
 }
 
-function describeItem(item: EntryHistoryItem, currency: Currency): string {
+function describeItem(
+  item: EntryHistoryItem,
+  currency: Currency,
+  isNarrow: boolean,
+): string {
   const { displayName } = item.player;
   if (item.action === 'created') {
     return describeEntry(displayName, item, currency);
   }
   const entryName = formatEntryName(displayName, item.type);
+  const separator = isNarrow ? ':\n' : ': ';
   return item.previousAmount === null
     ? `${entryName} of ${formatMoney(item.amount, currency)}`
-    : `${entryName}: ${formatAmountChange(item.previousAmount, item.amount, currency)}`;
+    : `${entryName}${separator}${formatAmountChange(item.previousAmount, item.amount, currency)}`;
 }
 
 function describeAuthor({
@@ -61,6 +67,7 @@ export default function EntryHistoryRow({
   currency,
   sessionDate,
 }: EntryHistoryRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const hasIcon = !useHasLargeText();
   const { action, createdAt } = item;
   const iconProps =
@@ -79,7 +86,7 @@ export default function EntryHistoryRow({
           weight="semibold"
           className={clsx(action === 'deleted' && 'line-through')}
         >
-          {describeItem(item, currency)}
+          {describeItem(item, currency, isNarrow)}
         </AppText>
       }
       subtitle={<DetailLine details={[timeText, describeAuthor(item)]} />}

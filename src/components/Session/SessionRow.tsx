@@ -21,7 +21,6 @@ function SessionRow({ session }: { session: SessionSummary }): ReactNode {
     formatCount(session.playerCount, 'player'),
     formatSessionDuration(session),
     session.isImported && 'Imported',
-    imbalance !== 0 && formatImbalance(imbalance, currency),
   ];
 
   return (
@@ -50,15 +49,24 @@ function SessionRow({ session }: { session: SessionSummary }): ReactNode {
           </AppText>
         </View>
       }
-      subtitle={<DetailLine details={details} />}
+      subtitle={
+        <>
+          <DetailLine details={details} />
+          {imbalance !== 0 && (
+            <AppText variant="caption" color="highlight">
+              {formatImbalance(imbalance, currency)}
+            </AppText>
+          )}
+        </>
+      }
       right={
         <View className="max-w-[40%] items-end">
-          {viewerNet !== null && (
-            <NetText net={viewerNet} currency={currency} />
-          )}
           <AppText variant="caption" color="foregroundSubtle">
             {viewerNet === null ? 'Sat out' : 'Your net'}
           </AppText>
+          {viewerNet !== null && (
+            <NetText net={viewerNet} currency={currency} />
+          )}
         </View>
       }
       onPress={() =>
