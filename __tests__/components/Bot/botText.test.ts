@@ -17,7 +17,7 @@ it.each([
   [{ sticky: 90 }, 'Hates to fold.'],
   [
     { tight: 100, sizing: 90, tilt: 20, bluff: 30 },
-    'Picks its spots, bets big and rarely rattles.',
+    'Picks its spots, bets big and keeps its cool.',
   ],
 ])('describes the dials %j as "%s"', (dials, expected) => {
   expect(describeDials({ ...MIDDLE_DIALS, ...dials })).toBe(expected);

@@ -44,9 +44,9 @@ it('lists each habit once, most attacked first', () => {
   );
 
   const attackCounts = screen
-    .getAllByText(/×$/)
+    .getAllByText(/attacks?$/)
     .map(pill => pill.props.children);
-  expect(attackCounts).toEqual(['2×', '1×']);
+  expect(attackCounts).toEqual(['2 attacks', '1 attack']);
 });
 
 it('says when no habit was attacked', () => {

@@ -77,11 +77,11 @@ it('keeps the input when the server refuses the bot', async () => {
   expect(screen.getByLabelText('Bot name')).toHaveDisplayValue('Aunt May');
 });
 
-it('says that saving needs a connection', async () => {
+it('says that saving or deleting needs a connection', async () => {
   await renderEditor(new FakeServer().setReachable(false));
 
   expect(
-    await screen.findByText('Saving needs a connection.'),
+    await screen.findByText('Saving or deleting needs a connection.'),
   ).toBeOnTheScreen();
 });
 

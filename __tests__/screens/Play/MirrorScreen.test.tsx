@@ -47,7 +47,7 @@ it('shows today’s rundown', async () => {
 
 it.each([
   [/No matches to report/, null],
-  [/Next rundown: 3 matches so far/, createRundown()],
+  [/3 new matches\. Results at 9 AM/, createRundown()],
 ])('says %s on a day without a rundown', async (expectedText, upcoming) => {
   await renderMirror(
     createMirrorServer().reply('GET /me/rundowns', { today: null, upcoming }),

@@ -32,7 +32,7 @@ export default function AllTimeStandings({
         <ScreenScrollView onRefresh={standingsQuery.refetch}>
           {standings.length > 0 ? (
             <>
-              <SectionHeading title="Every session so far" />
+              <SectionHeading title="All-time standings" />
               <StandingsTable
                 standings={standings}
                 currency={league.currency}

@@ -8,6 +8,7 @@ import { artworkShadows } from '../../theme/artwork';
 import { radii } from '../../theme/metrics';
 import { applyOpacity } from '../../theme/themeColor';
 import Card from '../Layout/Card';
+import AppText from '../Text/AppText';
 import Pill from '../Text/Pill';
 import BadgeBurst from './BadgeBurst';
 import BadgeCaption from './BadgeCaption';
@@ -72,6 +73,14 @@ export default function BadgeCelebration(): ReactNode {
             <Pill label="Badge earned" color="highlight" />
             <BadgeBurst code={badge.code} />
             <BadgeCaption badge={badge} />
+            <AppText
+              variant="caption"
+              color="brandText"
+              weight="semibold"
+              className="mt-2"
+            >
+              Tap to close
+            </AppText>
           </Card>
         </Animated.View>
       )}

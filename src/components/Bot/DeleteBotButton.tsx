@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useDeleteBotMutation } from '../../store/api/botEndpoints';
 import type { SavedBot } from '../../store/api/generated/bots';
 import IconButton from '../Button/IconButton';
@@ -14,6 +15,7 @@ export default function DeleteBotButton({
   bot,
   onDeleted,
 }: DeleteBotButtonProps): ReactNode {
+  const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const [deleteBot] = useDeleteBotMutation();
 
@@ -23,6 +25,7 @@ export default function DeleteBotButton({
         icon={Trash}
         label="Delete bot"
         color="loss"
+        isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
       <MutationConfirmSheet

@@ -63,6 +63,7 @@ export default function SavedBotCard({
           label="Play"
           accessibilityLabel={`Play ${name}`}
           icon={Swords}
+          iconColor="highlight"
           variant="secondary"
           size="compact"
           className="flex-1"

@@ -17,10 +17,10 @@ export const DIAL_LABELS: Record<DialKey, string> = {
 const DIAL_TRAITS: Record<DialKey, { low: string; high: string }> = {
   tight: { low: 'plays any two cards', high: 'picks its spots' },
   aggr: { low: 'prefers to call', high: 'loves to raise' },
-  bluff: { low: 'seldom bluffs', high: 'bluffs often' },
+  bluff: { low: 'plays it straight', high: 'bluffs often' },
   sticky: { low: 'gives up easily', high: 'hates to fold' },
   sizing: { low: 'bets small', high: 'bets big' },
-  tilt: { low: 'rarely rattles', high: 'chases losses' },
+  tilt: { low: 'keeps its cool', high: 'chases losses' },
 };
 
 /** Each covers two points of difficulty. */

@@ -33,7 +33,6 @@ export default function CurrencyField({
         label="Currency"
         icon={isNarrow ? undefined : Banknote}
         text={value.code}
-        hint={isLocked ? 'Locked after the first session.' : undefined}
         isDisabled={isLocked}
         onPress={() => setIsSearching(true)}
       />

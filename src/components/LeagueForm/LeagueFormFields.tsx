@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import CityField from '../City/CityField';
+import FieldFooter from '../Input/FieldFooter';
 import FormTextField from '../Input/FormTextField';
 import SwitchRow from '../Input/SwitchRow';
 import ListGroup from '../Layout/ListGroup';
@@ -34,28 +35,33 @@ export default function LeagueFormFields({
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('wholeBuyIn')}
       />
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={control}
-          name="wholeBuyIn"
-          label="Buy-in"
-          icon={Coins}
-          selectTextOnFocus
-          inputMode="numeric"
-          enterKeyHint="done"
-          className="flex-1"
-        />
-        <Controller
-          control={control}
-          name="currency"
-          render={({ field }) => (
-            <CurrencyField
-              value={field.value}
-              isLocked={isCurrencyLocked}
-              onChange={field.onChange}
-            />
-          )}
-        />
+      <View className="gap-1.5">
+        <View className="flex-row gap-3">
+          <FormTextField
+            control={control}
+            name="wholeBuyIn"
+            label="Buy-in"
+            icon={Coins}
+            selectTextOnFocus
+            inputMode="numeric"
+            enterKeyHint="done"
+            className="flex-1"
+          />
+          <Controller
+            control={control}
+            name="currency"
+            render={({ field }) => (
+              <CurrencyField
+                value={field.value}
+                isLocked={isCurrencyLocked}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </View>
+        {isCurrencyLocked && (
+          <FieldFooter hint="The first session locked the currency." />
+        )}
       </View>
       <Controller
         control={control}
@@ -77,7 +83,7 @@ export default function LeagueFormFields({
             <SwitchRow
               icon={Globe}
               title="Public league"
-              subtitle="Listed in Find a Table, by city only."
+              subtitle="List it in Find a Table, by city only."
               className="py-1"
               value={field.value}
               onChange={field.onChange}

@@ -1,8 +1,8 @@
 import { STRONGEST_BOT_STYLE, type Habit } from '@homefelt/domain';
 import type { ReactNode } from 'react';
+import { formatCount } from '../../utils/formatCount';
 import Notice from '../Feedback/Notice';
 import ListGroup from '../Layout/ListGroup';
-import Pill from '../Text/Pill';
 import SectionHeading from '../Text/SectionHeading';
 import HabitRow from './HabitRow';
 import { getHabitKey } from './habitText';
@@ -49,7 +49,7 @@ export default function AttackedHabitList({
           <HabitRow
             key={getHabitKey(habit)}
             habit={habit}
-            right={<Pill label={`${attackCount}×`} color="loss" />}
+            note={formatCount(attackCount, 'attack')}
           />
         ))}
       </ListGroup>

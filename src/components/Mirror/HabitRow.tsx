@@ -5,16 +5,18 @@ import type { ReactNode } from 'react';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import { describeHabit } from './habitText';
 
 const HABIT_ICONS = { overFold: Flag, overBluff: VenetianMask };
 
 interface HabitRowProps {
   habit: Habit;
-  right?: ReactNode;
+  /** Shown after the habit's situation. */
+  note?: string;
 }
 
-export default function HabitRow({ habit, right }: HabitRowProps): ReactNode {
+export default function HabitRow({ habit, note }: HabitRowProps): ReactNode {
   const { title, detail } = describeHabit(habit);
   const hasIcon = !useHasLargeText();
   return (
@@ -23,8 +25,7 @@ export default function HabitRow({ habit, right }: HabitRowProps): ReactNode {
       iconColor="loss"
       // A string title is cut after two lines, which large text exceeds.
       title={<AppText weight="semibold">{title}</AppText>}
-      subtitle={detail}
-      right={right}
+      subtitle={<DetailLine details={[detail, note]} />}
     />
   );
 }

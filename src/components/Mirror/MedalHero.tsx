@@ -22,7 +22,7 @@ export default function MedalHero({
     <View className="items-center pb-1 pt-2">
       <Glow color={color} opacity={0.26} style={styles.glow} />
       <HexMedal icon={icon} color={color} size={100} />
-      <AppText variant="title" role="heading" className="mt-1 text-center">
+      <AppText variant="title" role="heading" className="mt-2 text-center">
         {title}
       </AppText>
       <AppText color="foregroundMuted" className="text-center">

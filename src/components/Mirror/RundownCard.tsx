@@ -35,7 +35,7 @@ function describeNextRundown({
   upcoming,
 }: CurrentRundowns): string | null {
   if (upcoming !== null) {
-    return `Next rundown: ${formatCount(upcoming.matchCount, 'match', 'matches')} so far.`;
+    return `${formatCount(upcoming.matchCount, 'new match', 'new matches')}. Results at 9\u00A0AM.`;
   }
   return today === null
     ? 'No matches to report. When friends play your mirror, you get the results at 9\u00A0AM.'

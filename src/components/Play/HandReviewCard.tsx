@@ -66,7 +66,7 @@ export default function HandReviewCard({
               hand,
               hand.result,
               opponentName,
-              `a pot of ${formatInteger(hand.result.pot)}`,
+              `a\u00A0pot\u00A0of\u00A0${formatInteger(hand.result.pot)}`,
             )}
           </AppText>
         )}

@@ -3,11 +3,15 @@ import { PortalHost } from '@gorhom/portal';
 import { memo, useId, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme/metrics';
+import { useFontScale } from '../../hooks/useFontScale';
+import { fontSizes, spacing } from '../../theme/metrics';
 import AppText from '../Text/AppText';
 import { FooterHostContext } from './FooterHostContext';
 import { IsInSheetContext } from './IsInSheetContext';
 import SheetCloseButton from './SheetCloseButton';
+
+/** Makes one line of the title as high as the close button. */
+const TITLE_PADDING = 9;
 
 interface SheetContentProps {
   isOpen: boolean;
@@ -27,6 +31,8 @@ function SheetContent({
   const safeArea = useSafeAreaInsets();
   const footerHostName = useId();
   const [footerHeight, setFooterHeight] = useState(0);
+  const firstLineHeight =
+    fontSizes.cardTitle.lineHeight * useFontScale() + 2 * TITLE_PADDING;
   const minBottomPadding = safeArea.bottom + spacing.cardPadding;
 
   // A sheet is as high as its scroll content, so the footer overlaps padding of its own height.
@@ -46,11 +52,19 @@ function SheetContent({
                 <AppText
                   variant="cardTitle"
                   role="heading"
-                  className="flex-1 py-[9px]"
+                  className="flex-1"
+                  style={{ paddingVertical: TITLE_PADDING }}
                 >
                   {title}
                 </AppText>
-                {onClose && <SheetCloseButton onPress={onClose} />}
+                {onClose && (
+                  <View
+                    className="justify-center"
+                    style={{ height: firstLineHeight }}
+                  >
+                    <SheetCloseButton onPress={onClose} />
+                  </View>
+                )}
               </View>
               {Boolean(subtitle) && (
                 <AppText color="foregroundMuted" className="mb-1">

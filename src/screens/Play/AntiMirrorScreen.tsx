@@ -43,7 +43,7 @@ export default function AntiMirrorScreen({
           icon={Target}
           color={colors.loss}
           title="Built to beat you"
-          subtitle="It turns your own habits against you."
+          subtitle="It turns your habits against you."
         />
         <SectionHeading
           title="What it knows"

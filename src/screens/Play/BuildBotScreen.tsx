@@ -63,7 +63,7 @@ export default function BuildBotScreen({
       }
       footer={
         <>
-          <ConnectionHint action="Saving" />
+          <ConnectionHint action={bot ? 'Saving or deleting' : 'Saving'} />
           <View className="flex-row gap-3">
             <ActionButton
               label="Play"
