@@ -31,8 +31,8 @@ test('new mirror', async ({ server, phone, page, captureScreen }) => {
   await captureScreen('mirror-empty');
 
   await captureScreen(
-    'mirror-empty-tendencies',
-    page.getByText('How you play'),
+    'mirror-empty-friends',
+    page.getByRole('button', { name: 'Add friends' }),
   );
 
   await phone.openLink('anti-mirror');

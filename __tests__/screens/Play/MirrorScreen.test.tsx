@@ -56,6 +56,19 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('counts the matches played since today’s rundown', async () => {
+  await renderMirror(
+    createMirrorServer().reply('GET /me/rundowns', {
+      today: createRundown(),
+      upcoming: createRundown(),
+    }),
+  );
+
+  expect(
+    await screen.findByText('Your next rundown has 3 new matches.'),
+  ).toBeOnTheScreen();
+});
+
 it('shows the user’s tendencies by street', async () => {
   await renderMirror();
 

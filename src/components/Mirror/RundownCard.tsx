@@ -35,7 +35,14 @@ function describeNextRundown({
   upcoming,
 }: CurrentRundowns): string | null {
   if (upcoming !== null) {
-    return `${formatCount(upcoming.matchCount, 'new match', 'new matches')}. Results at 9\u00A0AM.`;
+    const newMatches = formatCount(
+      upcoming.matchCount,
+      'new match',
+      'new matches',
+    );
+    return today === null
+      ? `${newMatches}. Results at 9\u00A0AM.`
+      : `Your next rundown has ${newMatches}.`;
   }
   return today === null
     ? 'No matches to report. When friends play your mirror, you get the results at 9\u00A0AM.'

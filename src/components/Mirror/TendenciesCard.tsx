@@ -3,12 +3,9 @@ import {
   listStreetTendencies,
   type MirrorProfileData,
 } from '@homefelt/domain';
-import { useNavigation } from '@react-navigation/native';
-import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../theme/colors';
-import EmptyView from '../Feedback/EmptyView';
 import Card from '../Layout/Card';
 import AppText from '../Text/AppText';
 import TendencyRow, { ACTION_LEGEND } from './TendencyRow';
@@ -18,25 +15,6 @@ export default function TendenciesCard({
 }: {
   profile: MirrorProfileData;
 }): ReactNode {
-  const navigation = useNavigation();
-
-  if (profile.handsTrained === 0) {
-    const handleTrain = (): void =>
-      navigation.navigate('TrainingMatch', {
-        opponent: { kind: 'style', styleId: 'gambler' },
-      });
-    return (
-      <Card>
-        <EmptyView
-          isCompact
-          icon={ScanFace}
-          title="Nothing learned yet"
-          message="Every heads-up hand you play teaches your mirror to play like you."
-          action={{ label: 'Start training', onPress: handleTrain }}
-        />
-      </Card>
-    );
-  }
   return (
     <Card className="gap-3.5">
       <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">

@@ -1,5 +1,6 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
+import ActionButton from '../../components/Button/ActionButton';
 import QueryView from '../../components/Feedback/QueryView';
 import SectionQueryView from '../../components/Feedback/SectionQueryView';
 import SkeletonBlock from '../../components/Feedback/SkeletonBlock';
@@ -15,6 +16,7 @@ import TendenciesCard from '../../components/Mirror/TendenciesCard';
 import TierProgressCard from '../../components/Mirror/TierProgressCard';
 import AppText from '../../components/Text/AppText';
 import SectionHeading from '../../components/Text/SectionHeading';
+import type { ScreenProps } from '../../navigation/rootStack';
 import {
   useGetMyMirrorQuery,
   useListFriendMirrorsQuery,
@@ -35,10 +37,18 @@ const SCREEN_SKELETON = (
   </>
 );
 
-export default function MirrorScreen(): ReactNode {
+export default function MirrorScreen({
+  navigation,
+}: ScreenProps<'Mirror'>): ReactNode {
   const mirrorQuery = useGetMyMirrorQuery();
   const rundownsQuery = useGetCurrentRundownsQuery();
   const friendMirrorsQuery = useListFriendMirrorsQuery();
+  const isUntrained = mirrorQuery.data?.handsTrained === 0;
+
+  const handleTrain = (): void =>
+    navigation.navigate('TrainingMatch', {
+      opponent: { kind: 'style', styleId: 'gambler' },
+    });
 
   const handleRefresh = (): Promise<unknown> =>
     Promise.all([
@@ -50,6 +60,11 @@ export default function MirrorScreen(): ReactNode {
   return (
     <ScreenLayout
       header={<ScreenHeader title="Mirror Match" />}
+      footer={
+        isUntrained && (
+          <ActionButton label="Start training" onPress={handleTrain} />
+        )
+      }
       glowColor={mirrorQuery.data && tierColors[mirrorQuery.data.tier]}
     >
       <QueryView
@@ -63,7 +78,11 @@ export default function MirrorScreen(): ReactNode {
               icon={ScanFace}
               color={tierColors[mirror.tier]}
               title={`${mirror.tier} mirror`}
-              subtitle={`${formatCount(mirror.handsTrained, 'hand')} trained`}
+              subtitle={
+                isUntrained
+                  ? 'A bot that learns to play like you.'
+                  : `${formatCount(mirror.handsTrained, 'hand')} trained`
+              }
             />
             <TierProgressCard handsTrained={mirror.handsTrained} />
             <SectionQueryView
@@ -83,11 +102,15 @@ export default function MirrorScreen(): ReactNode {
               {mirrors => <FriendMirrorList mirrors={mirrors} />}
             </SectionQueryView>
 
-            <SectionHeading
-              title="How you play"
-              right={<AppText variant="caption">Private</AppText>}
-            />
-            <TendenciesCard profile={mirror} />
+            {!isUntrained && (
+              <>
+                <SectionHeading
+                  title="How you play"
+                  right={<AppText variant="caption">Private</AppText>}
+                />
+                <TendenciesCard profile={mirror} />
+              </>
+            )}
           </ScreenScrollView>
         )}
       </QueryView>
