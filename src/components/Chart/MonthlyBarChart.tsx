@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
 import { useFontScale } from '../../hooks/useFontScale';
 import type { MonthlyValue } from '../../store/api/generated/profiles';
@@ -77,6 +77,14 @@ export default function MonthlyBarChart({
         onSelect={setTouchedIndex}
       >
         <Svg width={width} height={height}>
+          <Rect
+            x={selectedIndex * columnWidth}
+            width={columnWidth}
+            height={height}
+            rx={6}
+            fill={colors.brand}
+            fillOpacity={0.16}
+          />
           <ZeroLine
             y={scaleValue(0, valueDomain, [
               height - PADDING.bottom,

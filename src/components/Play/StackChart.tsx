@@ -22,7 +22,7 @@ interface StackChartProps {
   stackHistory: readonly number[];
 }
 
-/** One bar for each hand, coloured by the change of the stack. */
+/** One bar for each hand, coloured by the change of the stack. A line marks `STARTING_STACK`. */
 export default function StackChart({
   stackHistory,
 }: StackChartProps): ReactNode {
@@ -55,6 +55,7 @@ export default function StackChart({
           </View>
         ))}
       </View>
+      <View className="absolute left-0 right-0 top-7 h-px bg-foreground/20" />
       <View className="flex-row justify-between gap-3">
         <AppText variant="caption" isTabular>
           Start {formatInteger(startingStack)}

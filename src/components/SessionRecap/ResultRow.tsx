@@ -20,11 +20,14 @@ interface ResultRowProps {
 function NetBar({ ratio }: { ratio: number }): ReactNode {
   return (
     <View className="h-2 w-[28%]">
+      <View className="absolute -top-1.5 left-1/2 h-5 w-px bg-outlineStrong" />
       {ratio !== 0 && (
         <View
           className={clsx(
-            'absolute h-2 min-w-2 rounded-full',
-            ratio > 0 ? 'left-1/2 bg-profit' : 'right-1/2 bg-loss',
+            'absolute h-2 min-w-1',
+            ratio > 0
+              ? 'left-1/2 rounded-r-full bg-profit'
+              : 'right-1/2 rounded-l-full bg-loss',
           )}
           style={{ width: `${Math.abs(ratio) * 50}%` }}
         />
