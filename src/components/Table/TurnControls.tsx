@@ -103,11 +103,15 @@ export default function TurnControls({
       {canRaise ? (
         <BetButton
           kind="raise"
-          label={formatActionLabel({
-            type: Math.max(...hand.bets) === 0 ? 'bet' : 'raise',
-            amount: raiseTo,
-            isAllIn: raiseTo === range.maxRaiseTo,
-          })}
+          label={
+            raiseTo === range.maxRaiseTo
+              ? 'All-in'
+              : formatActionLabel({
+                  type: Math.max(...hand.bets) === 0 ? 'bet' : 'raise',
+                  amount: raiseTo,
+                  isAllIn: false,
+                })
+          }
           isDisabled={isDisabled}
           isSubmitting={submittingKind === 'raise'}
           onPress={() => submitAction('raise', { type: 'raise', raiseTo })}
