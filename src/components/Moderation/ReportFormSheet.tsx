@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../store/api/apiError';
@@ -29,6 +30,9 @@ import {
   REPORT_REASONS,
 } from './reportReasons';
 
+/** In a shorter window, fields with labels do not fit above the keyboard. */
+const MIN_LABELLED_WINDOW_HEIGHT = 700;
+
 const reportFormSchema = z
   .object({
     reason: z.enum(REPORT_REASONS),
@@ -52,6 +56,7 @@ export default function ReportFormSheet({
   onClose,
 }: ReportFormSheetProps): ReactNode {
   const isOffline = useIsOffline();
+  const hasLabels = useWindowDimensions().height >= MIN_LABELLED_WINDOW_HEIGHT;
   const [isChoosingReason, setIsChoosingReason] = useState(true);
   const wasDismissedRef = useRef(false);
   const [createReport, { isLoading, error }] = useCreateReportMutation();
@@ -112,7 +117,7 @@ export default function ReportFormSheet({
         <>
           <PickerField
             label="Reason"
-            isLabelHidden
+            isLabelHidden={!hasLabels}
             icon={Flag}
             text={REPORT_REASON_LABELS[form.getValues('reason')]}
             isDisabled={isLoading}
@@ -122,9 +127,9 @@ export default function ReportFormSheet({
             control={form.control}
             name="note"
             label={noteLabel}
-            isLabelHidden
+            isLabelHidden={!hasLabels}
             icon={MessageSquareText}
-            placeholder={noteLabel}
+            placeholder={hasLabels ? 'What happened?' : noteLabel}
             enterKeyHint="done"
           />
           <SheetFooter>
