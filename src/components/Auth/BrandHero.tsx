@@ -19,7 +19,7 @@ export default function BrandHero({ cardWidth }: BrandHeroProps): ReactNode {
         spreadDegrees={26}
         overlapRatio={0.06}
       />
-      <View style={{ marginTop: -0.4 * cardWidth }}>
+      <View style={{ marginTop: Math.round(-0.4 * cardWidth) }}>
         <BrandMark size={cardWidth} />
       </View>
     </View>

@@ -23,7 +23,7 @@ export default function BadgeTile({
       role="button"
       aria-label={isLocked ? `${badge.name}, locked` : badge.name}
       onPress={onPress}
-      className={clsx('items-center gap-1 px-1 active:opacity-60', className)}
+      className={clsx('items-center gap-1 px-1.5 active:opacity-60', className)}
     >
       <BadgeMedal code={badge.code} size={52} isLocked={isLocked} />
       <AppText

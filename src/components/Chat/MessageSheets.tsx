@@ -70,7 +70,7 @@ export default function MessageSheets({
           numberOfLines={3}
           className="-mt-3 mb-1"
         >
-          {message?.text}
+          {`“${message?.text}”`}
         </AppText>
         <ListGroup>
           {!message?.write?.refusalMessage && (

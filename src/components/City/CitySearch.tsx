@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import clsx from 'clsx';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -22,6 +23,7 @@ export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
   const citiesQuery = useSearchCitiesQuery(query ? { query } : skipToken);
   // `data` keeps the previous search's cities, which must not hide a failure.
   const data = citiesQuery.error ? citiesQuery.currentData : citiesQuery.data;
+  const hasPromptOrError = !query || (citiesQuery.error !== undefined && !data);
 
   const renderCities = (cities: City[]): ReactNode =>
     cities.length === 0 ? (
@@ -55,7 +57,7 @@ export default function CitySearch({ onSelect }: CitySearchProps): ReactNode {
       />
       {/* The height of seven rows, so that the field stays put as results arrive. */}
       <View className="min-h-[414px]">
-        <View>
+        <View className={clsx(hasPromptOrError && 'pt-4')}>
           {query ? (
             <QueryView
               isInline

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import HeartCrack from 'lucide-react-native/icons/heart-crack';
@@ -6,6 +7,7 @@ import Link from 'lucide-react-native/icons/link';
 import Medal from 'lucide-react-native/icons/medal';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo, type ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { FeedItem, SessionLink } from '../../store/api/generated/feed';
 import { formatDay } from '../../utils/formatTime';
 import IconButton from '../Button/IconButton';
@@ -44,6 +46,7 @@ interface FeedCardProps {
 
 function FeedCard({ post, onOptionsPress }: FeedCardProps): ReactNode {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { author, session } = post;
 
   const handleSessionPress = ({ id, status }: SessionLink): void =>
@@ -65,7 +68,10 @@ function FeedCard({ post, onOptionsPress }: FeedCardProps): ReactNode {
         label={`Options for ${author.displayName}’s post`}
         variant="plain"
         color="foregroundSubtle"
-        className="absolute right-0 top-0.5"
+        className={clsx(
+          'absolute right-0',
+          hasLargeText ? 'top-1.5' : 'top-0.5',
+        )}
         onPress={() => onOptionsPress(post)}
       />
       {renderBody(post)}

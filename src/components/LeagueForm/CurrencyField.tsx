@@ -1,8 +1,9 @@
 import type { Currency } from '@homefelt/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import PickerField from '../Input/PickerField';
 import Sheet from '../Sheet/Sheet';
 import CurrencySearch from './CurrencySearch';
@@ -19,7 +20,7 @@ export default function CurrencyField({
   isLocked,
   onChange,
 }: CurrencyFieldProps): ReactNode {
-  const isNarrow = useIsNarrow();
+  const unlockedIcon = useHasLargeText() ? undefined : Banknote;
   const [isSearching, setIsSearching] = useState(false);
 
   const handleSelect = ({ code, exponent }: Currency): void => {
@@ -31,7 +32,7 @@ export default function CurrencyField({
     <View className="flex-1">
       <PickerField
         label="Currency"
-        icon={isNarrow ? undefined : Banknote}
+        icon={isLocked ? Lock : unlockedIcon}
         text={value.code}
         isDisabled={isLocked}
         onPress={() => setIsSearching(true)}

@@ -4,6 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import CityField from '../City/CityField';
 import FieldFooter from '../Input/FieldFooter';
 import FormTextField from '../Input/FormTextField';
@@ -21,6 +22,7 @@ export default function LeagueFormFields({
   form: { control, setFocus },
   isCurrencyLocked,
 }: LeagueFormFieldsProps): ReactNode {
+  const buyInIcon = useHasLargeText() ? undefined : Coins;
   return (
     <>
       <FormTextField
@@ -41,7 +43,7 @@ export default function LeagueFormFields({
             control={control}
             name="wholeBuyIn"
             label="Buy-in"
-            icon={Coins}
+            icon={buyInIcon}
             selectTextOnFocus
             inputMode="numeric"
             enterKeyHint="done"

@@ -11,7 +11,7 @@ import MutationConfirmSheet from '../Sheet/MutationConfirmSheet';
 const LEAVE_TEXT = {
   verb: 'Leave',
   message:
-    'You lose its standings and chat, and must ask again to rejoin. Your results stay in your stats.',
+    'You lose access to its standings and chat, and must ask again to rejoin. Your results stay in your stats.',
   confirmLabel: 'Leave',
 };
 

@@ -67,7 +67,7 @@ function AddPlayerForm({ session, sheets }: SessionSheetProps): ReactNode {
         hint={
           exactMatch && findParticipant(session, exactMatch.membershipId)
             ? `${exactMatch.displayName} is already at the table.`
-            : 'A guest needs no account.'
+            : 'A new name joins as a guest.'
         }
         onSubmitEditing={
           offeredPlayers.length === 0 ? handleAddGuest : undefined

@@ -12,6 +12,7 @@ import SegmentedControl from '../Input/SegmentedControl';
 import PlayerGrid from '../Session/PlayerGrid';
 import Sheet from '../Sheet/Sheet';
 import SheetFooter from '../Sheet/SheetFooter';
+import AppText from '../Text/AppText';
 import ErrorText from '../Text/ErrorText';
 import AdjustmentList from './AdjustmentList';
 import { getEndStatus } from './endStatus';
@@ -66,6 +67,11 @@ function BalanceForm({
               : 'Nobody has chips to spread it over. Pick one player.'
           }
         />
+      )}
+      {adjustments && membershipId === undefined && (
+        <AppText variant="caption">
+          Shared among the players who left with chips.
+        </AppText>
       )}
       <SheetFooter>
         <ErrorText

@@ -89,7 +89,7 @@ function ParticipantRow({
           <View
             className={clsx(
               'flex-1',
-              layout.isStacked && 'flex-row items-center justify-between gap-2',
+              layout.isStacked && 'flex-row items-baseline gap-2',
             )}
           >
             <PlayerName name={player.displayName} />

@@ -56,6 +56,7 @@ function ProfitCard({ profile, moneyStats }: ProfitCardProps): ReactNode {
             weight="extrabold"
             net={moneyStats.net}
             currency={moneyStats.currency}
+            className="mt-1"
           />
           {/* The key clears the touched point when the points change. */}
           <ProfitChart

@@ -38,7 +38,9 @@ export default function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactNode {
   const { height } = useWindowDimensions();
-  const cardWidth = (height * CARD_WIDTH_PER_WINDOW_HEIGHT) / useFontScale();
+  const cardWidth = Math.round(
+    (height * CARD_WIDTH_PER_WINDOW_HEIGHT) / useFontScale(),
+  );
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [requestCode, request] = useRequestCodeMutation();
   const form = useForm({

@@ -65,7 +65,7 @@ export default function StoredDataScreen(): ReactNode {
           icon={ShieldCheck}
           color="profit"
           title="Stats only"
-          message="Homefelt never asks for your address, location, contacts or payment details, and shows no ads."
+          message="Homefelt never asks for your address, exact location, contacts or payment details, and shows no ads."
         />
         {TOPICS.map(({ icon, title, text }) => (
           <Card key={title} className="gap-2">

@@ -7,7 +7,7 @@ export const MIN_IMPORT_YEAR = 1970;
 export const IMPORT_TOO_LARGE_MESSAGE =
   'That file is over 5 MB. Split it by year and import each part.';
 export const IMPORT_WORKBOOK_MESSAGE =
-  'That is a workbook. Save the sheet as CSV, or copy its cells and paste them here.';
+  'That is a workbook, not a CSV file. Save the sheet as CSV, or paste its cells.';
 
 const WORKBOOK_FILE_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
 
