@@ -20,10 +20,7 @@ export default function EditEntrySheet({
       isOpen={entry !== undefined}
       title={
         entry &&
-        formatEntryName(
-          getPlayer(session, entry.membershipId).displayName,
-          entry.type,
-        )
+        `Edit ${formatEntryName(getPlayer(session, entry.membershipId).displayName, entry.type)}`
       }
       subtitle={
         entry &&
