@@ -20,6 +20,11 @@ interface PlayerNameProps {
   className?: string;
 }
 
+function ScaledCheck({ variant }: { variant: TextVariant }): ReactNode {
+  const scale = Math.min(useFontScale(), MAX_DISPLAY_FONT_SCALE);
+  return <VerifiedCheck size={fontSizes[variant].fontSize * scale} />;
+}
+
 function PlayerName({
   name,
   isVerified = false,
@@ -30,9 +35,6 @@ function PlayerName({
   canWrap = false,
   className,
 }: PlayerNameProps): ReactNode {
-  const checkSize =
-    fontSizes[variant].fontSize *
-    Math.min(useFontScale(), MAX_DISPLAY_FONT_SCALE);
   return (
     <View className={clsx('shrink flex-row items-center gap-1.5', className)}>
       <AppText
@@ -44,7 +46,7 @@ function PlayerName({
       >
         {name}
       </AppText>
-      {isVerified && <VerifiedCheck size={checkSize} />}
+      {isVerified && <ScaledCheck variant={variant} />}
       {isViewer && <Pill label="You" color="brandText" />}
       {isGuest && <Pill label="Guest" />}
     </View>
