@@ -85,6 +85,14 @@ it('says that saving or deleting needs a connection', async () => {
   ).toBeOnTheScreen();
 });
 
+it('disables deleting while offline', async () => {
+  await renderEditor(new FakeServer().setReachable(false));
+
+  expect(
+    await screen.findByRole('button', { name: 'Delete bot', disabled: true }),
+  ).toBeOnTheScreen();
+});
+
 it('plays a new bot before it is saved', async () => {
   const { navigations } = await renderScreen(BuildBotScreen);
   await setDial('Bluff frequency', 100);
