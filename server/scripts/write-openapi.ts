@@ -10,7 +10,7 @@ import { errorBodySchema } from '../src/common/api.exception.js';
 const documentBase = new DocumentBuilder()
   .setTitle('Homefelt')
   .setDescription('Amounts are integers in minor units. Timestamps are UTC.')
-  .setVersion('1.2.0')
+  .setVersion('1.2.1')
   .addBearerAuth({ type: 'http', bearerFormat: 'opaque' })
   .addSecurityRequirements('bearer')
   .addGlobalResponse({ status: 'default', standardSchema: errorBodySchema })
