@@ -5,23 +5,16 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SessionSummary } from '../../store/api/generated/sessions';
 import { colors } from '../../theme/colors';
-import { formatCount } from '../../utils/formatCount';
 import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
-import DetailLine from '../Text/DetailLine';
 import NetText from '../Text/NetText';
-import { formatSessionDuration } from './sessionText';
+import SessionDetails from './SessionDetails';
 
 function SessionRow({ session }: { session: SessionSummary }): ReactNode {
   const navigation = useNavigation();
   const { localDate, viewerNet, imbalance, currency } = session;
-  const details = [
-    formatCount(session.playerCount, 'player'),
-    formatSessionDuration(session),
-    session.isImported && 'Imported',
-  ];
 
   return (
     <ListRow
@@ -51,7 +44,7 @@ function SessionRow({ session }: { session: SessionSummary }): ReactNode {
       }
       subtitle={
         <>
-          <DetailLine details={details} />
+          <SessionDetails session={session} />
           {imbalance !== 0 && (
             <AppText variant="caption" color="highlight">
               {formatImbalance(imbalance, currency)}
