@@ -1,20 +1,34 @@
-import { formatImbalance } from '@homefelt/domain';
+import { formatImbalance, formatNet } from '@homefelt/domain';
 import { useNavigation } from '@react-navigation/native';
 import Drumstick from 'lucide-react-native/icons/drumstick';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { SessionSummary } from '../../store/api/generated/sessions';
 import { colors } from '../../theme/colors';
+import { formatCount } from '../../utils/formatCount';
 import { formatPlayerNames } from '../../utils/formatPlayerNames';
 import { formatWithPattern } from '../../utils/formatTime';
 import ListRow from '../Layout/ListRow';
 import AppText from '../Text/AppText';
+import DetailLine from '../Text/DetailLine';
 import NetText from '../Text/NetText';
-import SessionDetails from './SessionDetails';
+import { formatSessionDuration } from './sessionText';
+
+/** Beside a longer net, the details do not fit on one line. */
+const MAX_SHORT_NET_LENGTH = 8;
 
 function SessionRow({ session }: { session: SessionSummary }): ReactNode {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { localDate, viewerNet, imbalance, currency } = session;
+  const hasLongNet =
+    formatNet(viewerNet ?? 0, currency).length > MAX_SHORT_NET_LENGTH;
+  const details = [
+    formatCount(session.playerCount, 'player'),
+    formatSessionDuration(session),
+    session.isImported && 'Imported',
+  ];
 
   return (
     <ListRow
@@ -44,7 +58,7 @@ function SessionRow({ session }: { session: SessionSummary }): ReactNode {
       }
       subtitle={
         <>
-          <SessionDetails session={session} />
+          <DetailLine details={details} canWrap={isNarrow || hasLongNet} />
           {imbalance !== 0 && (
             <AppText variant="caption" color="highlight">
               {formatImbalance(imbalance, currency)}

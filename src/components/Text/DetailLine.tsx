@@ -11,15 +11,25 @@ interface DetailLineProps extends Pick<
 > {
   /** Those that are not strings are omitted. */
   details: readonly (string | false | null | undefined)[];
+  /** Clear it where `details` fit on one line. That mounts one text instead of three views per detail. */
+  canWrap?: boolean;
 }
 
 /** A caption such as "9 players · 3h 05m". It wraps between `details`, and shows no separator at a wrap. */
 export default function DetailLine({
   details,
+  canWrap = true,
   ...textProps
 }: DetailLineProps): ReactNode {
   const separatorWidth = SEPARATOR_WIDTH * useFontScale();
   const texts = details.filter(detail => typeof detail === 'string');
+  if (!canWrap) {
+    return (
+      <AppText variant="caption" {...textProps}>
+        {texts.join(' · ')}
+      </AppText>
+    );
+  }
 
   // Every detail starts with a separator. The first one of each line falls outside the clipped frame.
   return (
