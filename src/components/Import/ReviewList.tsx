@@ -1,4 +1,3 @@
-import { formatNet } from '@homefelt/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -9,6 +8,7 @@ import type {
   ImportWarning,
 } from '../../store/api/generated/imports';
 import { formatCount, formatInteger } from '../../utils/formatCount';
+import { getMaxNetLength } from '../../utils/getMaxNetLength';
 import SegmentedControl from '../Input/SegmentedControl';
 import Card from '../Layout/Card';
 import ListRow from '../Layout/ListRow';
@@ -79,9 +79,7 @@ export default function ReviewList({
   const unlistedCount = totalCounts[tab] - items.length;
   const hasNetColumn =
     !isNarrow &&
-    summary.players.every(
-      ({ net }) => formatNet(net, currency).length <= MAX_COLUMN_NET_LENGTH,
-    );
+    getMaxNetLength(summary.players, currency) <= MAX_COLUMN_NET_LENGTH;
 
   const renderItem = ({ item }: { item: ReviewItem }): ReactElement => {
     if ('filePlayers' in item) {

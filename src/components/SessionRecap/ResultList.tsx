@@ -1,7 +1,7 @@
-import { formatNet } from '@homefelt/domain';
 import type { ReactNode } from 'react';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { SessionRecap } from '../../store/api/generated/sessions';
+import { getMaxNetLength } from '../../utils/getMaxNetLength';
 import ListGroup from '../Layout/ListGroup';
 import ResultRow from './ResultRow';
 
@@ -20,10 +20,7 @@ export default function ResultList({
     ...results.map(({ net }) => Math.abs(net)),
   );
   const hasBars =
-    !isNarrow &&
-    results.every(
-      ({ net }) => formatNet(net, currency).length <= MAX_NET_LENGTH_WITH_BARS,
-    );
+    !isNarrow && getMaxNetLength(results, currency) <= MAX_NET_LENGTH_WITH_BARS;
 
   return (
     <ListGroup>

@@ -1,4 +1,4 @@
-import { formatNet, type Currency } from '@homefelt/domain';
+import type { Currency } from '@homefelt/domain';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Standing } from '../../store/api/generated/standings';
 import { colors } from '../../theme/colors';
+import { getMaxNetLength } from '../../utils/getMaxNetLength';
 import LinkButton from '../Button/LinkButton';
 import SegmentedControl from '../Input/SegmentedControl';
 import Card from '../Layout/Card';
@@ -40,9 +41,8 @@ function StandingsTable({
   const hasLargeText = useHasLargeText();
   const drawnRowCount = useDeferredValue(rowCount, INITIAL_ROW_COUNT);
   const rows = orderStandings(standings, sortKey).slice(0, drawnRowCount);
-  const hasLongNet = standings.some(
-    ({ net }) => formatNet(net, currency).length > MAX_NET_LENGTH_WITH_AVATARS,
-  );
+  const hasLongNet =
+    getMaxNetLength(standings, currency) > MAX_NET_LENGTH_WITH_AVATARS;
   const hasAvatars = !hasLargeText && !(isNarrow && hasLongNet);
 
   return (
